@@ -1,0 +1,60 @@
+-- Up Migration
+
+CREATE TABLE games (
+  id uuid PRIMARY KEY,
+  sport text NOT NULL,
+  host_id uuid REFERENCES users ON DELETE SET NULL,
+  squad_id uuid REFERENCES squads ON DELETE SET NULL,
+  run_id uuid REFERENCES runs ON DELETE SET NULL,
+  season_id uuid REFERENCES seasons ON DELETE SET NULL,
+  status text NOT NULL DEFAULT 'live' CHECK (status IN ('live', 'final')),
+  score_a integer NOT NULL DEFAULT 0,
+  score_b integer NOT NULL DEFAULT 0,
+  started_at timestamptz(3) NOT NULL,
+  ended_at timestamptz(3),
+  elapsed_sec integer NOT NULL DEFAULT 0,
+  editable_until timestamptz(3)
+);
+CREATE INDEX ON games (host_id, started_at, id);
+CREATE INDEX ON games (squad_id, started_at, id) WHERE squad_id IS NOT NULL;
+CREATE INDEX ON games (run_id, started_at, id) WHERE run_id IS NOT NULL;
+CREATE INDEX ON games (season_id, started_at, id) WHERE season_id IS NOT NULL;
+
+-- A row with neither user_id nor guest_id is a deleted user. A guest without guest_name is unnamed.
+CREATE TABLE game_players (
+  game_id uuid NOT NULL REFERENCES games ON DELETE CASCADE,
+  id uuid NOT NULL,
+  team text NOT NULL CHECK (team IN ('A', 'B')),
+  user_id uuid REFERENCES users ON DELETE SET NULL,
+  guest_id uuid,
+  guest_name text,
+  PRIMARY KEY (game_id, id),
+  UNIQUE (user_id, game_id),
+  CHECK (user_id IS NULL OR guest_id IS NULL)
+);
+CREATE INDEX ON game_players (guest_id) WHERE guest_id IS NOT NULL;
+
+-- One row per player of a final game. Careers, leaderboards and standings aggregate this table and never scan events.
+CREATE TABLE game_results (
+  game_id uuid NOT NULL,
+  player_id uuid NOT NULL,
+  user_id uuid REFERENCES users ON DELETE SET NULL,
+  guest_id uuid,
+  squad_id uuid REFERENCES squads ON DELETE SET NULL,
+  season_id uuid REFERENCES seasons ON DELETE SET NULL,
+  sport text NOT NULL,
+  started_at timestamptz(3) NOT NULL,
+  team text NOT NULL CHECK (team IN ('A', 'B')),
+  outcome text NOT NULL CHECK (outcome IN ('win', 'loss', 'tie')),
+  points integer NOT NULL,
+  -- Event count by statKey.
+  stat_counts jsonb NOT NULL,
+  -- False when team events gave more than half of the game's points.
+  counts_toward_averages boolean NOT NULL,
+  PRIMARY KEY (game_id, player_id),
+  FOREIGN KEY (game_id, player_id) REFERENCES game_players ON DELETE CASCADE
+);
+CREATE INDEX ON game_results (user_id, started_at, game_id) WHERE user_id IS NOT NULL;
+CREATE INDEX ON game_results (guest_id) WHERE guest_id IS NOT NULL;
+CREATE INDEX ON game_results (squad_id) WHERE squad_id IS NOT NULL;
+CREATE INDEX ON game_results (season_id) WHERE season_id IS NOT NULL;

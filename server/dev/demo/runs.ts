@@ -1,0 +1,3 @@
+import type { DemoContext } from './context.ts';
+
+export async function createDemoRuns(_context: DemoContext): Promise<void> {}

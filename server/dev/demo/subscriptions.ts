@@ -1,0 +1,3 @@
+import type { DemoContext } from './context.ts';
+
+export async function createDemoSubscriptions(_context: DemoContext): Promise<void> {}

@@ -1,0 +1,4 @@
+export const cleanupJobHandlers = {};
+
+/** graphile-worker crontab lines. */
+export const cleanupJobSchedules: string[] = [];

@@ -1,0 +1,17 @@
+import { cleanupJobHandlers } from './cleanupJobs.ts';
+import { deleteMedia } from './deleteMedia.ts';
+import { pushJobHandlers } from './pushJobs.ts';
+import { runJobHandlers } from './runJobs.ts';
+import { sendSignInCode } from './sendSignInCode.ts';
+
+/** Each handler takes the Dependencies and its payload. */
+export const jobHandlers = {
+  sendSignInCode,
+  deleteMedia,
+  ...pushJobHandlers,
+  ...runJobHandlers,
+  ...cleanupJobHandlers,
+};
+
+export type JobName = keyof typeof jobHandlers;
+export type JobPayload<Name extends JobName> = Parameters<(typeof jobHandlers)[Name]>[1];

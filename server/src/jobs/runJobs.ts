@@ -1,0 +1,4 @@
+export const runJobHandlers = {};
+
+/** graphile-worker crontab lines. */
+export const runJobSchedules: string[] = [];

@@ -1,0 +1,116 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Sql } from 'sql-template-tag';
+
+export interface Queryable {
+  queryRows<Row>(statement: Sql): Promise<Row[]>;
+  queryOptionalRow<Row>(statement: Sql): Promise<Row | undefined>;
+  /** Throws when `statement` returns no row. */
+  queryRow<Row>(statement: Sql): Promise<Row>;
+  /** Returns the number of affected rows. */
+  executeStatement(statement: Sql): Promise<number>;
+}
+
+export interface Transaction extends Queryable {
+  /** `callback` is dropped when the transaction rolls back. */
+  runAfterCommit(callback: () => void): void;
+}
+
+export interface Database extends Queryable {
+  runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+const { builtins } = pg.types;
+
+/** Rows hold JSON-ready values: ISO 8601 strings for timestamps and dates, numbers for int8 and numeric. */
+const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(builtins.TIMESTAMPTZ, value => new Date(value).toISOString());
+typeParsers.setTypeParser(builtins.DATE, value => value);
+typeParsers.setTypeParser(builtins.INT8, Number);
+typeParsers.setTypeParser(builtins.NUMERIC, Number);
+
+const statementNamesByText = new Map<string, string>();
+
+/** A named statement is parsed once per connection. Pass lists as array parameters, so that the set of texts is finite. */
+function getStatementName(text: string): string {
+  let name = statementNamesByText.get(text);
+  if (name === undefined) {
+    name = `statement_${statementNamesByText.size}`;
+    statementNamesByText.set(text, name);
+  }
+  return name;
+}
+
+function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
+  function runQuery({ text, values }: Sql): Promise<pg.QueryResult> {
+    return client.query({ name: getStatementName(text), text, values });
+  }
+
+  async function queryRows<Row>(statement: Sql): Promise<Row[]> {
+    const result = await runQuery(statement);
+    return result.rows as Row[];
+  }
+
+  async function queryOptionalRow<Row>(statement: Sql): Promise<Row | undefined> {
+    const [row] = await queryRows<Row>(statement);
+    return row;
+  }
+
+  async function queryRow<Row>(statement: Sql): Promise<Row> {
+    const [row] = await queryRows<Row>(statement);
+    if (row === undefined) {
+      throw new Error(`statement returned no row: ${statement.text}`);
+    }
+    return row;
+  }
+
+  async function executeStatement(statement: Sql): Promise<number> {
+    const result = await runQuery(statement);
+    return result.rowCount ?? 0;
+  }
+
+  return { queryRows, queryOptionalRow, queryRow, executeStatement };
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10_000,
+    // JIT compilation takes longer than any of this server's aggregates take to run.
+    options: '-c jit=off -c TimeZone=UTC',
+    types: typeParsers,
+  });
+
+  // An unhandled 'error' event ends the process. The pool listens only on idle clients.
+  const logConnectionError = (error: Error): void => logger.warn(`database connection lost: ${error.message}`);
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+
+  async function runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    const client = await pool.connect();
+    const commitCallbacks: (() => void)[] = [];
+    let result: Result;
+    try {
+      await client.query('BEGIN');
+      result = await callback({
+        ...createQueryable(client),
+        runAfterCommit: commitCallback => commitCallbacks.push(commitCallback),
+      });
+      await client.query('COMMIT');
+    } catch (error) {
+      await client.query('ROLLBACK').catch(logConnectionError);
+      throw error;
+    } finally {
+      client.release();
+    }
+    commitCallbacks.forEach(commitCallback => commitCallback());
+    return result;
+  }
+
+  return { ...createQueryable(pool), runTransaction, close: () => pool.end() };
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraintName;
+}

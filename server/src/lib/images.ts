@@ -1,0 +1,55 @@
+import sharp, { type ResizeOptions } from 'sharp';
+import sql from 'sql-template-tag';
+import { LIMITS } from '../catalog/limits.ts';
+import type { Queryable } from './database.ts';
+import { createFieldError } from './errors.ts';
+import { getMediaUrl, type MediaKey } from './mediaStore.ts';
+import type { UrlSigner } from './urlSigner.ts';
+
+export interface EncodedImage {
+  content: Buffer;
+  width: number;
+  height: number;
+}
+
+// Uploads are untrusted, so every decoder is off except those of the accepted formats.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp', 'VipsForeignLoadNsgif'],
+});
+
+export function getImageKey(imageId: string): MediaKey {
+  return { tableName: 'images', id: imageId, fileName: 'image.jpg' };
+}
+
+export function getImageUrl(urlSigner: UrlSigner, imageId: string): string {
+  return getMediaUrl(urlSigner, getImageKey(imageId));
+}
+
+/** Re-encodes `input` as an upright JPEG without metadata. Throws invalid_image for `fieldName`. */
+export async function encodeImage(input: Buffer, size: ResizeOptions, fieldName: string): Promise<EncodedImage> {
+  try {
+    const { data, info } = await sharp(input, { limitInputPixels: LIMITS.image.maxPixelCount, autoOrient: true })
+      .resize(size)
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 82 })
+      .toBuffer({ resolveWithObject: true });
+    return { content: data, width: info.width, height: info.height };
+  } catch {
+    const message = `expected a JPEG, PNG, WebP or GIF image of at most ${LIMITS.image.maxPixelCount} pixels`;
+    throw createFieldError(fieldName, message, 'invalid_image');
+  }
+}
+
+/** Throws validation_failed for `fieldName` unless `ownerId` uploaded `imageId`. */
+export async function requireOwnImage(
+  database: Queryable,
+  { imageId, ownerId, fieldName }: { imageId: string; ownerId: string; fieldName: string },
+): Promise<void> {
+  const image = await database.queryOptionalRow(
+    sql`SELECT id FROM images WHERE id = ${imageId} AND owner_id = ${ownerId}`,
+  );
+  if (!image) {
+    throw createFieldError(fieldName, `image ${imageId} was not uploaded by user ${ownerId}`);
+  }
+}

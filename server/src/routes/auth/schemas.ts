@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { LIMITS } from '../../catalog/limits.ts';
+import { identifierSchema } from '../../lib/schemas.ts';
+
+const emailSchema = identifierSchema.max(LIMITS.email.maxLength).pipe(z.email());
+
+const codeSchema = z
+  .string()
+  .overwrite(code => code.replace(/[\s-]/g, ''))
+  .regex(/^\d*$/)
+  .length(LIMITS.signIn.codeLength)
+  .describe('Spaces and hyphens are ignored.');
+
+export const startSignInBodySchema = z.object({ email: emailSchema });
+export const verifySignInBodySchema = z.object({ email: emailSchema, code: codeSchema });
+export const tokenResponseSchema = z.object({ token: z.string() });

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const leagueInterestSchema = z.object({ isInterested: z.boolean() }).meta({ id: 'LeagueInterest' });

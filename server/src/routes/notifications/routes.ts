@@ -1,0 +1,4 @@
+import type { App } from '../../app.ts';
+import type { Dependencies } from '../../dependencies.ts';
+
+export function registerNotificationRoutes(_app: App, _dependencies: Dependencies): void {}
