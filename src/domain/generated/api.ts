@@ -1,0 +1,574 @@
+// Generated from server/openapi.json by `npm run api:generate`. Do not edit.
+
+export interface paths {
+    "/auth/start": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Email a sign-in code */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        email: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description No content */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange a sign-in code for a bearer token */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        email: string;
+                        /** @description Spaces and hyphens are ignored. */
+                        code: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            token: string;
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Revoke the bearer token */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description No content */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Check that the database answers */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            status: "ok";
+                        };
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/images/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload an image as the multipart part `file` */
+        post: {
+            parameters: {
+                query: {
+                    /** @description An avatar is cropped to a square. A photo keeps its aspect ratio. */
+                    kind: "avatar" | "photo";
+                };
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                201: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Image"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/league-interest": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the Leagues notification setting */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["LeagueInterest"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        /** Set the Leagues notification setting */
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["LeagueInterestInput"];
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["LeagueInterest"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the signed-in user */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["CurrentUser"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update the profile */
+        patch: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        handle?: string;
+                        displayName?: string;
+                        sports?: components["schemas"]["SportInput"][];
+                        avatarImageId?: string | null;
+                        bannerColor?: components["schemas"]["BannerColorInput"] | null;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["CurrentUser"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        trace?: never;
+    };
+    "/media/{tableName}/{id}/{fileName}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a file by its signed URL, with Range support */
+        get: {
+            parameters: {
+                query: {
+                    expires: number;
+                    signature: string;
+                };
+                header?: never;
+                path: {
+                    tableName: "images" | "highlights";
+                    id: string;
+                    fileName: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ErrorResponse"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** @enum {string} */
+        ErrorCodeInput: "validation_failed" | "invalid_sign_in_code" | "invalid_image" | "invalid_clip" | "clip_too_long" | "invalid_purchase" | "unauthenticated" | "forbidden" | "profile_incomplete" | "admin_required" | "host_required" | "pro_required" | "removed_from_squad" | "user_unavailable" | "not_found" | "invalid_invite_code" | "conflict" | "id_in_use" | "handle_taken" | "edit_window_expired" | "event_limit_reached" | "friend_limit_reached" | "squad_full" | "last_admin" | "rsvp_closed" | "run_not_scheduled" | "season_already_active" | "season_ended" | "highlight_limit_reached" | "pin_limit_reached" | "purchase_in_use" | "game_deleted" | "payload_too_large" | "rate_limited" | "internal_error" | "service_unavailable" | "store_unavailable" | "storage_full";
+        ErrorResponseInput: {
+            code: components["schemas"]["ErrorCodeInput"];
+            /** @description For developers. Clients choose the text that users see from `code`. */
+            message: string;
+            /** @description A message by dotted field path. */
+            fieldErrors?: {
+                [key: string]: string;
+            };
+        };
+        /** @enum {string} */
+        SportInput: "basketball" | "soccer" | "volleyball" | "pickleball" | "football" | "ultimate";
+        /** @enum {string} */
+        TeamInput: "A" | "B";
+        /** @enum {string} */
+        OutcomeInput: "win" | "loss" | "tie";
+        ImageInput: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+            width: number;
+            height: number;
+        };
+        LeagueInterestInput: {
+            isInterested: boolean;
+        };
+        /** @enum {string} */
+        BannerColorInput: "indigo" | "blue" | "teal" | "orange" | "rose" | "purple";
+        CurrentUserInput: {
+            /** Format: uuid */
+            id: string;
+            email: string;
+            /** @description Null until profile setup is complete. */
+            handle: string | null;
+            displayName: string | null;
+            avatarUrl: string | null;
+            sports: components["schemas"]["SportInput"][];
+            isPro: boolean;
+            proExpiresAt: string | null;
+            /** @description Null while `isPro` is false. */
+            bannerColor: components["schemas"]["BannerColorInput"] | null;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        /** @enum {string} */
+        ErrorCode: "validation_failed" | "invalid_sign_in_code" | "invalid_image" | "invalid_clip" | "clip_too_long" | "invalid_purchase" | "unauthenticated" | "forbidden" | "profile_incomplete" | "admin_required" | "host_required" | "pro_required" | "removed_from_squad" | "user_unavailable" | "not_found" | "invalid_invite_code" | "conflict" | "id_in_use" | "handle_taken" | "edit_window_expired" | "event_limit_reached" | "friend_limit_reached" | "squad_full" | "last_admin" | "rsvp_closed" | "run_not_scheduled" | "season_already_active" | "season_ended" | "highlight_limit_reached" | "pin_limit_reached" | "purchase_in_use" | "game_deleted" | "payload_too_large" | "rate_limited" | "internal_error" | "service_unavailable" | "store_unavailable" | "storage_full";
+        ErrorResponse: {
+            code: components["schemas"]["ErrorCode"];
+            /** @description For developers. Clients choose the text that users see from `code`. */
+            message: string;
+            /** @description A message by dotted field path. */
+            fieldErrors?: {
+                [key: string]: string;
+            };
+        };
+        /** @enum {string} */
+        Sport: "basketball" | "soccer" | "volleyball" | "pickleball" | "football" | "ultimate";
+        /** @enum {string} */
+        Team: "A" | "B";
+        /** @enum {string} */
+        Outcome: "win" | "loss" | "tie";
+        Image: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+            width: number;
+            height: number;
+        };
+        LeagueInterest: {
+            isInterested: boolean;
+        };
+        /** @enum {string} */
+        BannerColor: "indigo" | "blue" | "teal" | "orange" | "rose" | "purple";
+        CurrentUser: {
+            /** Format: uuid */
+            id: string;
+            email: string;
+            /** @description Null until profile setup is complete. */
+            handle: string | null;
+            displayName: string | null;
+            avatarUrl: string | null;
+            sports: components["schemas"]["Sport"][];
+            isPro: boolean;
+            proExpiresAt: string | null;
+            /** @description Null while `isPro` is false. */
+            bannerColor: components["schemas"]["BannerColor"] | null;
+            /** Format: date-time */
+            createdAt: string;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type ErrorCodeInput = components['schemas']['ErrorCodeInput'];
+export type ErrorResponseInput = components['schemas']['ErrorResponseInput'];
+export type SportInput = components['schemas']['SportInput'];
+export type TeamInput = components['schemas']['TeamInput'];
+export type OutcomeInput = components['schemas']['OutcomeInput'];
+export type ImageInput = components['schemas']['ImageInput'];
+export type LeagueInterestInput = components['schemas']['LeagueInterestInput'];
+export type BannerColorInput = components['schemas']['BannerColorInput'];
+export type CurrentUserInput = components['schemas']['CurrentUserInput'];
+export type ErrorCode = components['schemas']['ErrorCode'];
+export type ErrorResponse = components['schemas']['ErrorResponse'];
+export type Sport = components['schemas']['Sport'];
+export type Team = components['schemas']['Team'];
+export type Outcome = components['schemas']['Outcome'];
+export type Image = components['schemas']['Image'];
+export type LeagueInterest = components['schemas']['LeagueInterest'];
+export type BannerColor = components['schemas']['BannerColor'];
+export type CurrentUser = components['schemas']['CurrentUser'];
+export type $defs = Record<string, never>;
+export type operations = Record<string, never>;
