@@ -9,6 +9,7 @@ import { createMediaStore, type MediaStore } from './lib/mediaStore.ts';
 import { createUrlSigner, type UrlSigner } from './lib/urlSigner.ts';
 import { createEventPublisher, type EventPublisher } from './realtime/publisher.ts';
 import { createSocketPushSender, type PushSender } from './realtime/pushSender.ts';
+import type { PurchaseVerifiers } from './stores/purchaseVerifier.ts';
 
 export interface SignInRateLimits {
   maxHourlyCodesPerEmail: number;
@@ -25,6 +26,7 @@ export interface Dependencies {
   urlSigner: UrlSigner;
   mailer: Mailer;
   pushSender: PushSender;
+  purchaseVerifiers: PurchaseVerifiers;
   signInRateLimits: SignInRateLimits;
 }
 
@@ -43,6 +45,7 @@ export function createDependencies(config: Config, clock: Clock): Dependencies {
     urlSigner: createUrlSigner(config.PUBLIC_URL, config.URL_SIGNING_SECRET, clock),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     pushSender: createSocketPushSender(eventPublisher),
+    purchaseVerifiers: { app_store: undefined, google_play: undefined },
     signInRateLimits: LIMITS.signIn,
   };
 }

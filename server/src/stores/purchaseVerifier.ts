@@ -1,0 +1,31 @@
+import { createFieldError, type ApiError } from '../lib/errors.ts';
+
+export const STORES = ['app_store', 'google_play'] as const;
+
+export type Store = (typeof STORES)[number];
+
+/** One billing period of a Pro subscription, as its store states it. */
+export interface VerifiedPurchase {
+  /** The same for every period of one subscription. */
+  storePurchaseId: string;
+  /** The user who was signed in at purchase time. Undefined for a purchase made outside the app. */
+  buyerId?: string;
+  purchasedAt: Date;
+  expiresAt: Date;
+  revokedAt?: Date;
+  /** When the store stated these values. Of two proofs for one period, the later one applies. */
+  issuedAt: Date;
+  /** The `storePurchaseId` of the subscription that this one replaced at `purchasedAt`. */
+  replacedStorePurchaseId?: string;
+}
+
+export interface PurchaseVerifier {
+  /** Throws invalid_purchase unless the store issued `proof` for Pro, and store_unavailable without an answer. */
+  verifyProof(proof: string): Promise<VerifiedPurchase>;
+}
+
+export type PurchaseVerifiers = Record<Store, PurchaseVerifier | undefined>;
+
+export function createInvalidProofError(reason: string): ApiError {
+  return createFieldError('proof', reason, 'invalid_purchase');
+}
