@@ -1,4 +1,122 @@
 import type { App } from '../../app.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { idParamsSchema, noContentSchema } from '../../lib/schemas.ts';
+import { getGame } from './detail.ts';
+import { appendEvents, deleteEvent } from './eventService.ts';
+import type { GameRequest } from './queries.ts';
+import {
+  eventParamsSchema,
+  gameEndSchema,
+  gameUpdateSchema,
+  newEventsSchema,
+  newGameSchema,
+} from './requestSchemas.ts';
+import { gameSchema } from './schemas.ts';
+import { createGame, deleteGame, finalizeGame, updateGame } from './service.ts';
+import { withdrawFromGame } from './withdrawals.ts';
 
-export function registerGameRoutes(_app: App, _dependencies: Dependencies): void {}
+function toGameRequest({ params, userId }: { params: { id: string }; userId: string }): GameRequest {
+  return { gameId: params.id, userId };
+}
+
+export function registerGameRoutes(app: App, dependencies: Dependencies): void {
+  app.post(
+    '/games',
+    { schema: { summary: 'Start a game', body: newGameSchema, response: { 201: gameSchema } } },
+    async ({ userId, body }, reply) => {
+      await createGame(dependencies, userId, body);
+      return reply.code(201).send(await getGame(dependencies, { gameId: body.id, userId }));
+    },
+  );
+
+  app.get(
+    '/games/:id',
+    { schema: { summary: 'Get a game', params: idParamsSchema, response: { 200: gameSchema } } },
+    request => getGame(dependencies, toGameRequest(request)),
+  );
+
+  app.put(
+    '/games/:id',
+    {
+      schema: {
+        summary: "Replace a game's players, timer and settings",
+        description:
+          'The events of a player who changes team follow that player. The scoring events of an omitted player become ' +
+          'team events with the same ids, and their other events are deleted. `sport` is immutable.',
+        params: idParamsSchema,
+        body: gameUpdateSchema,
+        response: { 200: gameSchema },
+      },
+    },
+    async request => {
+      await updateGame(dependencies, toGameRequest(request), request.body);
+      return getGame(dependencies, toGameRequest(request));
+    },
+  );
+
+  app.delete(
+    '/games/:id',
+    {
+      schema: {
+        summary: 'Delete a game',
+        description: "Accepts an unknown id. The caller's later writes to the id answer game_deleted.",
+        params: idParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await deleteGame(dependencies, toGameRequest(request));
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/games/:id/events',
+    {
+      schema: {
+        summary: 'Add events to a game',
+        description: 'An event whose id is stored or deleted is ignored. One invalid event rejects the whole request.',
+        params: idParamsSchema,
+        body: newEventsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await appendEvents(dependencies, toGameRequest(request), request.body.events);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/games/:id/events/:eventId',
+    { schema: { summary: 'Delete an event', params: eventParamsSchema, response: { 204: noContentSchema } } },
+    async (request, reply) => {
+      await deleteEvent(dependencies, toGameRequest(request), request.params.eventId);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/games/:id/final',
+    { schema: { summary: 'End a game', params: idParamsSchema, body: gameEndSchema, response: { 200: gameSchema } } },
+    async request => {
+      await finalizeGame(dependencies, toGameRequest(request), request.body);
+      return getGame(dependencies, toGameRequest(request));
+    },
+  );
+
+  app.delete(
+    '/games/:id/players/me',
+    {
+      schema: {
+        summary: 'Replace the signed-in user in a game with an unnamed guest',
+        params: idParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await withdrawFromGame(dependencies, toGameRequest(request));
+      return reply.code(204).send();
+    },
+  );
+}

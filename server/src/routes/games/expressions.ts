@@ -1,0 +1,33 @@
+import sql, { type Sql } from 'sql-template-tag';
+
+/** The winner of the `games` row in scope: 'A', 'B', 'tie', or null while it is live. */
+export const GAME_WINNER = sql`CASE
+  WHEN games.status = 'live' THEN NULL
+  WHEN games.score_a > games.score_b THEN 'A'
+  WHEN games.score_a < games.score_b THEN 'B'
+  ELSE 'tie'
+END`;
+
+/** Selects the fields that a game and a list item share, from the `games` row in scope. */
+export const GAME_COLUMNS = sql`
+  games.id, games.sport, games.status, games.host_id AS "hostId", games.squad_id AS "squadId",
+  (SELECT name FROM squads WHERE squads.id = games.squad_id) AS "squadName",
+  games.run_id AS "runId", games.season_id AS "seasonId", games.score_a AS "scoreA", games.score_b AS "scoreB",
+  ${GAME_WINNER} AS winner,
+  games.target_score AS "targetScore", games.win_by_two AS "winByTwo", games.started_at AS "startedAt"`;
+
+/** Aggregates events into the `games` columns of the same names. */
+export const EVENT_TOTAL_COLUMNS = sql`
+  coalesce(sum(points) FILTER (WHERE team = 'A'), 0) AS score_a,
+  coalesce(sum(points) FILTER (WHERE team = 'B'), 0) AS score_b,
+  count(*) AS event_count`;
+
+/** The ids of the host and the players of the `games` row in scope. */
+export const PARTICIPANT_IDS = sql`ARRAY(
+  SELECT user_id FROM game_players WHERE game_id = games.id AND user_id IS NOT NULL
+  UNION SELECT games.host_id WHERE games.host_id IS NOT NULL
+)`;
+
+export function buildOpposingTeam(team: Sql): Sql {
+  return sql`CASE ${team} WHEN 'A' THEN 'B' WHEN 'B' THEN 'A' END`;
+}
