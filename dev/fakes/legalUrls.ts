@@ -1,0 +1,4 @@
+export const FAKE_LEGAL_URLS = {
+  privacyPolicyUrl: 'https://example.com/privacy',
+  termsOfUseUrl: 'https://example.com/terms',
+};
