@@ -3,9 +3,12 @@ import type { Dependencies } from '../../dependencies.ts';
 import { createPageSchema } from '../../lib/pagination.ts';
 import { noContentSchema } from '../../lib/schemas.ts';
 import { toUserSummary, userSummarySchema } from '../../lib/userSummary.ts';
+import { sportFilterSchema } from '../careers/schemas.ts';
 import { userIdParamsSchema } from '../users/schemas.ts';
+import { listLeaderboardRows } from './leaderboard.ts';
 import { listFriends } from './queries.ts';
 import { registerFriendRequestRoutes } from './requestRoutes.ts';
+import { leaderboardEntrySchema } from './schemas.ts';
 import { removeFriend } from './service.ts';
 
 export function registerFriendRoutes(app: App, dependencies: Dependencies): void {
@@ -19,6 +22,21 @@ export function registerFriendRoutes(app: App, dependencies: Dependencies): void
     async ({ userId }) => {
       const rows = await listFriends(database, userId);
       return { items: rows.map(row => toUserSummary(urlSigner, row.user)), nextCursor: null };
+    },
+  );
+
+  app.get(
+    '/friends/leaderboard',
+    {
+      schema: {
+        summary: 'Rank the signed-in user and their friends by win percentage',
+        querystring: sportFilterSchema,
+        response: { 200: createPageSchema(leaderboardEntrySchema) },
+      },
+    },
+    async ({ userId, query }) => {
+      const rows = await listLeaderboardRows(database, userId, query.sport);
+      return { items: rows.map(row => ({ ...row, user: toUserSummary(urlSigner, row.user) })), nextCursor: null };
     },
   );
 

@@ -1,0 +1,86 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { LIMITS } from '../../catalog/limits.ts';
+import type { Sport } from '../../catalog/sports.ts';
+import { buildBlockCondition, buildGameVisibilityCondition } from '../../lib/access.ts';
+import type { Queryable } from '../../lib/database.ts';
+import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
+import { WIN_LOSS_RECORD_COLUMNS, type WinLossRecord } from '../../lib/winLossRecord.ts';
+import type { GameResult } from './insights.ts';
+import { buildSportCondition } from './queries.ts';
+import type { CareerInsights } from './schemas.ts';
+
+export interface InsightScope {
+  userId: string;
+  viewerId: string;
+  sport?: Sport;
+}
+
+interface InsightRow {
+  /** Oldest first. */
+  results: GameResult[];
+  bestTeammate: { user: UserSummaryRow; record: WinLossRecord } | null;
+  headToHead: CareerInsights['headToHead'];
+}
+
+function buildResultsJson({ userId, sport }: InsightScope): Sql {
+  return sql`(
+    SELECT coalesce(json_agg(result), '[]')
+    FROM (
+      SELECT game_id AS "gameId", sport, started_at AS "startedAt", outcome, points, stat_counts AS "statCounts"
+      FROM game_results
+      WHERE user_id = ${userId} AND ${buildSportCondition(sport)}
+      ORDER BY started_at, game_id
+    ) result
+  )`;
+}
+
+/** Skips a teammate whom the user has blocked, and one who has blocked the viewer. */
+function buildBestTeammateJson({ userId, viewerId, sport }: InsightScope): Sql {
+  return sql`(
+    SELECT json_build_object('user', ${buildUserSummaryJson('teammate')}, 'record', record)
+    FROM (
+      SELECT teammate_result.user_id, ${WIN_LOSS_RECORD_COLUMNS}
+      FROM game_results
+      JOIN game_results teammate_result USING (game_id, team)
+      WHERE game_results.user_id = ${userId} AND ${buildSportCondition(sport)} AND teammate_result.user_id <> ${userId}
+      GROUP BY teammate_result.user_id
+    ) record
+    JOIN users teammate ON teammate.id = record.user_id
+    WHERE record."gameCount" >= ${LIMITS.friends.minRankedGameCount} AND record."winCount" > 0
+      AND NOT ${buildBlockCondition(userId, sql`teammate.id`)}
+      AND NOT ${buildBlockCondition(sql`teammate.id`, viewerId)}
+    ORDER BY record."winPercentage" DESC, record."winCount" DESC, teammate.handle
+    LIMIT 1
+  )`;
+}
+
+function buildHeadToHeadJson({ userId, viewerId, sport }: InsightScope): Sql {
+  return sql`(
+    WITH shared_results AS (
+      SELECT game_results.outcome, game_results.team = other_result.team AS is_same_team
+      FROM game_results
+      JOIN game_results other_result USING (game_id)
+      WHERE game_results.user_id = ${viewerId} AND other_result.user_id = ${userId} AND ${buildSportCondition(sport)}
+    )
+    SELECT json_build_object('asTeammates', as_teammates, 'asOpponents', as_opponents)
+    FROM
+      (SELECT ${WIN_LOSS_RECORD_COLUMNS} FROM shared_results game_results WHERE is_same_team) as_teammates,
+      (SELECT ${WIN_LOSS_RECORD_COLUMNS} FROM shared_results game_results WHERE NOT is_same_team) as_opponents
+  )`;
+}
+
+export function findInsightRow(database: Queryable, scope: InsightScope): Promise<InsightRow | undefined> {
+  const headToHeadJson = scope.userId === scope.viewerId ? sql`NULL` : buildHeadToHeadJson(scope);
+  return database.queryOptionalRow(sql`
+    SELECT ${buildResultsJson(scope)} AS results, ${buildBestTeammateJson(scope)} AS "bestTeammate",
+      ${headToHeadJson} AS "headToHead"
+    FROM users
+    WHERE users.id = ${scope.userId}`);
+}
+
+export async function filterVisibleGameIds(database: Queryable, gameIds: string[], viewerId: string): Promise<string[]> {
+  const games = await database.queryRows<{ id: string }>(
+    sql`SELECT id FROM games WHERE id = ANY(${gameIds}) AND ${buildGameVisibilityCondition(viewerId)}`,
+  );
+  return games.map(game => game.id);
+}

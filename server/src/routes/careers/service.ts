@@ -1,0 +1,48 @@
+import { SPORT_CONFIGS } from '../../catalog/sports.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { createNotFoundError } from '../../lib/errors.ts';
+import { toUserSummary } from '../../lib/userSummary.ts';
+import { filterVisibleGameIds, findInsightRow, type InsightScope } from './insightQueries.ts';
+import { computePersonalBests, computeStreaks, computeWinPercentageHistory } from './insights.ts';
+import { findCareer, type CareerSplitRow } from './queries.ts';
+import type { Career, CareerInsights, CareerSplit } from './schemas.ts';
+
+function computeAverage(total: number, gameCount: number): number | null {
+  return gameCount === 0 ? null : Math.round((10 * total) / gameCount) / 10;
+}
+
+function toCareerSplit({ statTotals, ...split }: CareerSplitRow): CareerSplit {
+  const averages = SPORT_CONFIGS[split.sport].statTypes.map(
+    ({ key }) => [key, computeAverage(statTotals[key] ?? 0, split.averagedGameCount)] as const,
+  );
+  return { ...split, statsPerGame: Object.fromEntries(averages) };
+}
+
+export async function getCareer({ database }: Dependencies, userId: string): Promise<Career> {
+  const career = await findCareer(database, userId);
+  if (!career) {
+    throw createNotFoundError('user', userId);
+  }
+  return { overall: career.overall, splits: career.splits.map(toCareerSplit) };
+}
+
+export async function getCareerInsights(
+  { database, urlSigner }: Dependencies,
+  scope: InsightScope,
+): Promise<CareerInsights> {
+  const row = await findInsightRow(database, scope);
+  if (!row) {
+    throw createNotFoundError('user', scope.userId);
+  }
+  const { results, bestTeammate, headToHead } = row;
+  const personalBests = computePersonalBests(results);
+  const gameIds = personalBests.map(best => best.gameId);
+  const visibleGameIds = await filterVisibleGameIds(database, gameIds, scope.viewerId);
+  return {
+    ...computeStreaks(results),
+    personalBests: personalBests.map(best => (visibleGameIds.includes(best.gameId) ? best : { ...best, gameId: null })),
+    winPercentageHistory: computeWinPercentageHistory(results),
+    bestTeammate: bestTeammate && { ...bestTeammate, user: toUserSummary(urlSigner, bestTeammate.user) },
+    headToHead,
+  };
+}
