@@ -1,0 +1,6 @@
+import { z } from 'zod';
+import { timeZoneSchema } from '../squads/timeZones.ts';
+
+export const exportQuerySchema = z.object({ timeZone: timeZoneSchema.default('UTC') });
+
+export const csvResponseSchema = { content: { 'text/csv': { schema: z.string() } } };
