@@ -1,17 +1,19 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { createFriendship, listFriendIds, listFriendRequestUserIds, sendFriendRequest } from '../support/friends.ts';
+import {
+  createFriendship,
+  createUserPair,
+  listFriendIds,
+  listFriendRequestUserIds,
+  sendFriendRequest,
+} from '../support/friends.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
 
-function createUserPair() {
-  return Promise.all([server.createUser(), server.createUser()]);
-}
-
 test('answers a new request with the status pending', async () => {
-  const [sender, recipient] = await createUserPair();
+  const [sender, recipient] = await createUserPair(server);
 
   const response = await sendFriendRequest(sender, recipient);
 
@@ -20,7 +22,7 @@ test('answers a new request with the status pending', async () => {
 });
 
 test('lists a request as incoming for its recipient', async () => {
-  const [sender, recipient] = await createUserPair();
+  const [sender, recipient] = await createUserPair(server);
   await sendFriendRequest(sender, recipient);
 
   const response = await recipient.get('/friend-requests?direction=incoming');
@@ -30,7 +32,7 @@ test('lists a request as incoming for its recipient', async () => {
 });
 
 test('lists a request only as outgoing for its sender', async () => {
-  const [sender, recipient] = await createUserPair();
+  const [sender, recipient] = await createUserPair(server);
 
   await sendFriendRequest(sender, recipient);
 
@@ -41,7 +43,7 @@ test('lists a request only as outgoing for its sender', async () => {
 
 test('pages requests, newest first', async () => {
   const recipient = await server.createUser();
-  const [earlierSender, laterSender] = await createUserPair();
+  const [earlierSender, laterSender] = await createUserPair(server);
   await sendFriendRequest(earlierSender, recipient);
   server.clock.advanceTime(1000);
   await sendFriendRequest(laterSender, recipient);
@@ -56,7 +58,7 @@ test('pages requests, newest first', async () => {
 });
 
 test('makes both users friends when the recipient accepts', async () => {
-  const [sender, recipient] = await createUserPair();
+  const [sender, recipient] = await createUserPair(server);
   await sendFriendRequest(sender, recipient);
 
   await recipient.post(`/friend-requests/${sender.id}/accept`);
@@ -67,7 +69,7 @@ test('makes both users friends when the recipient accepts', async () => {
 });
 
 test('answers a repeated acceptance with 204', async () => {
-  const [sender, recipient] = await createUserPair();
+  const [sender, recipient] = await createUserPair(server);
   await createFriendship(sender, recipient);
 
   const response = await recipient.post(`/friend-requests/${sender.id}/accept`);
@@ -76,7 +78,7 @@ test('answers a repeated acceptance with 204', async () => {
 });
 
 test('does not let the sender accept their own request', async () => {
-  const [sender, recipient] = await createUserPair();
+  const [sender, recipient] = await createUserPair(server);
   await sendFriendRequest(sender, recipient);
 
   const response = await sender.post(`/friend-requests/${recipient.id}/accept`);
@@ -86,7 +88,7 @@ test('does not let the sender accept their own request', async () => {
 });
 
 test('removes a request that the recipient declines', async () => {
-  const [sender, recipient] = await createUserPair();
+  const [sender, recipient] = await createUserPair(server);
   await sendFriendRequest(sender, recipient);
 
   await recipient.post(`/friend-requests/${sender.id}/decline`);
@@ -95,7 +97,7 @@ test('removes a request that the recipient declines', async () => {
 });
 
 test('removes a request that the sender cancels', async () => {
-  const [sender, recipient] = await createUserPair();
+  const [sender, recipient] = await createUserPair(server);
   await sendFriendRequest(sender, recipient);
 
   await sender.delete(`/friend-requests/${recipient.id}`);
@@ -104,7 +106,7 @@ test('removes a request that the sender cancels', async () => {
 });
 
 test('keeps the friendship when a cancellation arrives after the acceptance', async () => {
-  const [sender, recipient] = await createUserPair();
+  const [sender, recipient] = await createUserPair(server);
   await createFriendship(sender, recipient);
 
   await sender.delete(`/friend-requests/${recipient.id}`);
@@ -113,7 +115,7 @@ test('keeps the friendship when a cancellation arrives after the acceptance', as
 });
 
 test('accepts a request that crosses one from the other user', async () => {
-  const [user, otherUser] = await createUserPair();
+  const [user, otherUser] = await createUserPair(server);
   await sendFriendRequest(otherUser, user);
 
   const response = await sendFriendRequest(user, otherUser);
@@ -123,7 +125,7 @@ test('accepts a request that crosses one from the other user', async () => {
 });
 
 test('makes one friendship from concurrent crossing requests', async () => {
-  const [user, otherUser] = await createUserPair();
+  const [user, otherUser] = await createUserPair(server);
 
   const responses = await Promise.all([sendFriendRequest(user, otherUser), sendFriendRequest(otherUser, user)]);
 
@@ -133,7 +135,7 @@ test('makes one friendship from concurrent crossing requests', async () => {
 });
 
 test('answers a request to a friend with the status accepted', async () => {
-  const [user, friend] = await createUserPair();
+  const [user, friend] = await createUserPair(server);
   await createFriendship(user, friend);
 
   const response = await sendFriendRequest(user, friend);

@@ -1,5 +1,9 @@
 import assert from 'node:assert/strict';
 
+export function createUserPair(server) {
+  return Promise.all([server.createUser(), server.createUser()]);
+}
+
 export function sendFriendRequest(sender, recipient) {
   return sender.post('/friend-requests', { userId: recipient.id });
 }

@@ -78,7 +78,11 @@ export function findInsightRow(database: Queryable, scope: InsightScope): Promis
     WHERE users.id = ${scope.userId}`);
 }
 
-export async function filterVisibleGameIds(database: Queryable, gameIds: string[], viewerId: string): Promise<string[]> {
+export async function filterVisibleGameIds(
+  database: Queryable,
+  gameIds: string[],
+  viewerId: string,
+): Promise<string[]> {
   const games = await database.queryRows<{ id: string }>(
     sql`SELECT id FROM games WHERE id = ANY(${gameIds}) AND ${buildGameVisibilityCondition(viewerId)}`,
   );

@@ -57,7 +57,9 @@ export const careerInsightsSchema = z
     personalBests: z.array(personalBestSchema),
     winPercentageHistory: z
       .array(winPercentagePointSchema)
-      .describe(`At most ${MAX_HISTORY_POINT_COUNT} points, oldest first, from the first win or loss to the last game.`),
+      .describe(
+        `At most ${MAX_HISTORY_POINT_COUNT} points, oldest first, from the first win or loss to the last game.`,
+      ),
     bestTeammate: z
       .object({ user: userSummarySchema, record: winLossRecordSchema })
       .nullable()

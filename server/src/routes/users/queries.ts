@@ -12,7 +12,11 @@ type UserProfileRow = Omit<UserProfile, keyof UserSummary> & { user: UserSummary
 const HANDLE_UPPER_BOUND_SUFFIX = '~';
 
 /** The prefix is matched as a range: the generic plan of a prepared LIKE cannot use the index on `handle`. */
-export function searchUsers(database: Queryable, prefix: string, viewerId: string): Promise<{ user: UserSummaryRow }[]> {
+export function searchUsers(
+  database: Queryable,
+  prefix: string,
+  viewerId: string,
+): Promise<{ user: UserSummaryRow }[]> {
   return database.queryRows(sql`
     SELECT ${buildUserSummaryJson('users')} AS "user"
     FROM users
