@@ -1,0 +1,26 @@
+import type { Dependencies } from '../../dependencies.ts';
+import { lockSquad } from '../../lib/access.ts';
+import type { Transaction } from '../../lib/database.ts';
+import { createFieldError } from '../../lib/errors.ts';
+import { openRsvps } from './rsvps.ts';
+import { insertDueRuns, insertSeries, listDueSeries } from './seriesQueries.ts';
+import { withWriteContext } from './writeContext.ts';
+
+export async function startSeries(transaction: Transaction, runId: string): Promise<void> {
+  if (!(await insertSeries(transaction, runId))) {
+    throw createFieldError('repeatsWeekly', `the host of run ${runId} is not a member of its squad`);
+  }
+}
+
+/** Idempotent, also across instances: the due weeks are computed again under the squad's lock. */
+export async function openWeeklyRuns(dependencies: Dependencies): Promise<void> {
+  const { database, clock } = dependencies;
+  for (const series of await listDueSeries(database, clock.getCurrentTime())) {
+    await withWriteContext(dependencies, series.hostId, async context => {
+      await lockSquad(context.transaction, series.squadId);
+      for (const run of await insertDueRuns(context.transaction, series.id, context.now)) {
+        await openRsvps(context, run, series.hostId);
+      }
+    });
+  }
+}
