@@ -43,7 +43,7 @@ async function updateStoredPlayers(transaction: Transaction, { gameId, players }
     UPDATE game_players SET
       team = drafted.team,
       draft_index = drafted."draftIndex",
-      guest_name = CASE WHEN guest_id = drafted."guestId" THEN drafted."guestName" ELSE guest_name END
+      guest_name = coalesce(CASE WHEN guest_id = drafted."guestId" THEN drafted."guestName" END, guest_name)
     FROM ${buildDraftedTable(players)}
     WHERE game_players.game_id = ${gameId} AND game_players.id = drafted.id`);
 }

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from '../../catalog/limits.ts';
 import { TEAM_POINTS_STAT_KEY } from '../../catalog/sports.ts';
+import { pageQuerySchema } from '../../lib/pagination.ts';
 import { idSchema, lineSchema, sportSchema, teamSchema, textSchema, timestampSchema } from '../../lib/schemas.ts';
+import { gameStatusSchema } from './schemas.ts';
 
 const MAX_DURATION_SEC = 2 ** 31 - 1;
 
@@ -100,6 +102,16 @@ export const eventParamsSchema = z.object({ id: idSchema, eventId: idSchema });
 
 export const gameEndSchema = z.object({ endedAt: pastTimestampSchema, elapsedSec: durationSchema });
 
+export const gameListQuerySchema = pageQuerySchema.extend({
+  userId: idSchema.optional().describe('Games that this user plays in.'),
+  squadId: idSchema.optional(),
+  seasonId: idSchema.optional(),
+  runId: idSchema.optional(),
+  sport: sportSchema.optional(),
+  status: gameStatusSchema.optional(),
+});
+
+export type GameListQuery = z.infer<typeof gameListQuerySchema>;
 export type GameSettings = z.infer<typeof gameSettingsSchema>;
 export type NewGame = z.infer<typeof newGameSchema>;
 export type GameUpdate = z.infer<typeof gameUpdateSchema>;

@@ -1,17 +1,20 @@
 import type { App } from '../../app.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { createPageSchema } from '../../lib/pagination.ts';
 import { idParamsSchema, noContentSchema } from '../../lib/schemas.ts';
 import { getGame } from './detail.ts';
 import { appendEvents, deleteEvent } from './eventService.ts';
+import { listGames } from './list.ts';
 import type { GameRequest } from './queries.ts';
 import {
   eventParamsSchema,
   gameEndSchema,
+  gameListQuerySchema,
   gameUpdateSchema,
   newEventsSchema,
   newGameSchema,
 } from './requestSchemas.ts';
-import { gameSchema } from './schemas.ts';
+import { gameListItemSchema, gameSchema } from './schemas.ts';
 import { createGame, deleteGame, finalizeGame, updateGame } from './service.ts';
 import { withdrawFromGame } from './withdrawals.ts';
 
@@ -27,6 +30,21 @@ export function registerGameRoutes(app: App, dependencies: Dependencies): void {
       await createGame(dependencies, userId, body);
       return reply.code(201).send(await getGame(dependencies, { gameId: body.id, userId }));
     },
+  );
+
+  app.get(
+    '/games',
+    {
+      schema: {
+        summary: 'List visible games, newest first',
+        description:
+          'Without `userId`, `squadId`, `seasonId` and `runId` it lists the games that the viewer hosts or plays in, ' +
+          "and with `status=live` also the live games of the viewer's squads.",
+        querystring: gameListQuerySchema,
+        response: { 200: createPageSchema(gameListItemSchema) },
+      },
+    },
+    request => listGames(dependencies.database, request.userId, request.query),
   );
 
   app.get(

@@ -1,8 +1,14 @@
 import { z } from 'zod';
-import { responseIdSchema, responseTimestampSchema, sportSchema, teamSchema } from '../../lib/schemas.ts';
+import {
+  outcomeSchema,
+  responseIdSchema,
+  responseTimestampSchema,
+  sportSchema,
+  teamSchema,
+} from '../../lib/schemas.ts';
 import { userSummarySchema } from '../../lib/userSummary.ts';
 
-const gameStatusSchema = z.enum(['live', 'final']).meta({ id: 'GameStatus' });
+export const gameStatusSchema = z.enum(['live', 'final']).meta({ id: 'GameStatus' });
 
 const winnerSchema = z.enum(['A', 'B', 'tie']).meta({ id: 'GameWinner' });
 
@@ -67,6 +73,28 @@ export const gameSchema = gameFieldsSchema
   })
   .meta({ id: 'Game' });
 
+const gameSubjectSchema = z
+  .object({
+    team: teamSchema,
+    outcome: outcomeSchema.nullable().describe('Null while the game is live.'),
+    points: z.int().nullable().describe('Null while the game is live.'),
+    statCounts: z.record(z.string(), z.int()).describe('Event count by `statKey`. Empty while the game is live.'),
+  })
+  .meta({ id: 'GameSubject' });
+
+export const gameListItemSchema = gameFieldsSchema
+  .extend({
+    subject: gameSubjectSchema
+      .nullable()
+      .describe('The `userId` of the query, or else the viewer. Null unless they played.'),
+    otherPlayerName: z
+      .string()
+      .nullable()
+      .describe('The name of a teammate of the subject, or else of another player.'),
+  })
+  .meta({ id: 'GameListItem' });
+
+export type GameListItem = z.infer<typeof gameListItemSchema>;
 export type GameStatus = z.infer<typeof gameStatusSchema>;
 export type GameTimer = z.infer<typeof gameTimerSchema>;
 export type GamePlayer = z.infer<typeof gamePlayerSchema>;

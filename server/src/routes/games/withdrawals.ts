@@ -50,7 +50,7 @@ async function replaceUserWithUnnamedGuest(transaction: Transaction, { gameId, u
     UPDATE game_players SET user_id = NULL, guest_id = gen_random_uuid()
     WHERE game_id = ${gameId} AND user_id = ${userId}`);
   await transaction.executeStatement(
-    sql`INSERT INTO game_withdrawals (game_id, user_id) VALUES (${gameId}, ${userId})`,
+    sql`INSERT INTO game_withdrawals (game_id, user_id) VALUES (${gameId}, ${userId}) ON CONFLICT DO NOTHING`,
   );
 }
 
@@ -65,7 +65,7 @@ export function withdrawFromGame(
       throw createNotFoundError('game', gameId);
     }
     const access = await getWithdrawalAccess(transaction, request, clock.getCurrentTime());
-    if (access.hasWithdrawn) {
+    if (access.hasWithdrawn && !game.participantIds.includes(userId)) {
       return;
     }
     if (!access.isVisible) {
