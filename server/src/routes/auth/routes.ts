@@ -2,7 +2,7 @@ import type { App } from '../../app.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { noContentSchema } from '../../lib/schemas.ts';
 import { deleteToken } from './queries.ts';
-import { startSignInBodySchema, tokenResponseSchema, verifySignInBodySchema } from './schemas.ts';
+import { credentialsSchema, startSignInBodySchema, verifySignInBodySchema } from './schemas.ts';
 import { requestSignInCode, verifySignInCode } from './service.ts';
 
 export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
@@ -25,10 +25,10 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
       schema: {
         summary: 'Exchange a sign-in code for a bearer token',
         body: verifySignInBodySchema,
-        response: { 200: tokenResponseSchema },
+        response: { 200: credentialsSchema },
       },
     },
-    async ({ body }) => ({ token: await verifySignInCode(dependencies, body.email, body.code) }),
+    ({ body }) => verifySignInCode(dependencies, body.email, body.code),
   );
 
   app.post(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../../catalog/limits.ts';
-import { identifierSchema } from '../../lib/schemas.ts';
+import { identifierSchema, responseIdSchema } from '../../lib/schemas.ts';
 
 const emailSchema = identifierSchema.max(LIMITS.email.maxLength).pipe(z.email());
 
@@ -13,4 +13,6 @@ const codeSchema = z
 
 export const startSignInBodySchema = z.object({ email: emailSchema });
 export const verifySignInBodySchema = z.object({ email: emailSchema, code: codeSchema });
-export const tokenResponseSchema = z.object({ token: z.string() });
+export const credentialsSchema = z.object({ token: z.string(), userId: responseIdSchema }).meta({ id: 'Credentials' });
+
+export type Credentials = z.infer<typeof credentialsSchema>;

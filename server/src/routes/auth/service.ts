@@ -13,6 +13,7 @@ import {
   upsertUser,
   type CodeRequest,
 } from './queries.ts';
+import type { Credentials } from './schemas.ts';
 import { issueToken } from './tokens.ts';
 
 const { codeLength, codeLifetimeMinutes } = LIMITS.signIn;
@@ -45,15 +46,15 @@ export function requestSignInCode(
   });
 }
 
-/** Returns a bearer token. The first verification of `email` creates its user. */
+/** The first verification of `email` creates its user. */
 export async function verifySignInCode(
   { database, clock }: Dependencies,
   email: string,
   code: string,
-): Promise<string> {
+): Promise<Credentials> {
   const now = clock.getCurrentTime();
   // A mismatch returns instead of throwing, because a rollback would undo the attempt count.
-  const token = await database.runTransaction(async transaction => {
+  const credentials = await database.runTransaction(async transaction => {
     await acquireSignInLock(transaction, email);
     const usableCodes = await recordCodeAttempt(transaction, email, now);
     const match = usableCodes.find(usableCode => usableCode.code === code);
@@ -62,10 +63,10 @@ export async function verifySignInCode(
     }
     await markCodeUsed(transaction, match.id);
     const user = await upsertUser(transaction, email, now);
-    return issueToken(transaction, user.id, now);
+    return { userId: user.id, token: await issueToken(transaction, user.id, now) };
   });
-  if (token === undefined) {
+  if (!credentials) {
     throw createFieldError('code', 'incorrect, expired, used or out of attempts', 'invalid_sign_in_code');
   }
-  return token;
+  return credentials;
 }
