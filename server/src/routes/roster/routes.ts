@@ -1,4 +1,27 @@
 import type { App } from '../../app.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { createPageSchema } from '../../lib/pagination.ts';
+import { toUserSummary } from '../../lib/userSummary.ts';
+import { listRosterRows, MAX_ROSTER_SIZE, RECENT_GAME_COUNT } from './queries.ts';
+import { rosterEntrySchema } from './schemas.ts';
 
-export function registerRosterRoutes(_app: App, _dependencies: Dependencies): void {}
+export function registerRosterRoutes(app: App, { database, urlSigner }: Dependencies): void {
+  app.get(
+    '/roster',
+    {
+      schema: {
+        summary: 'List the players that the signed-in user can draft',
+        description:
+          `The viewer, friends, squad members, and the named guests of the last ${RECENT_GAME_COUNT} games of each ` +
+          'squad and of the viewer as host. The viewer comes first, then those who shared a game with the viewer most ' +
+          `recently. It does not page, and holds at most ${MAX_ROSTER_SIZE} entries.`,
+        response: { 200: createPageSchema(rosterEntrySchema) },
+      },
+    },
+    async request => {
+      const rows = await listRosterRows(database, request.userId);
+      const items = rows.map(row => ({ ...row, user: row.user && toUserSummary(urlSigner, row.user) }));
+      return { items, nextCursor: null };
+    },
+  );
+}
