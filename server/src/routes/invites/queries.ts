@@ -60,10 +60,18 @@ export function findInvitee(
     WHERE handle = ${handle}`);
 }
 
-export function findInvite(database: Queryable, { squadId, userId }: SquadUserKey): Promise<InviteRow | undefined> {
-  return database.queryOptionalRow(
+export function getInvite(database: Queryable, { squadId, userId }: SquadUserKey): Promise<InviteRow> {
+  return database.queryRow(
     sql`${INVITES_QUERY} WHERE squad_invites.squad_id = ${squadId} AND squad_invites.user_id = ${userId}`,
   );
+}
+
+/** Returns undefined when no invite is pending. */
+export async function findInviterId(database: Queryable, { squadId, userId }: SquadUserKey): Promise<string | undefined> {
+  const invite = await database.queryOptionalRow<{ inviterId: string }>(
+    sql`SELECT inviter_id AS "inviterId" FROM squad_invites WHERE squad_id = ${squadId} AND user_id = ${userId}`,
+  );
+  return invite?.inviterId;
 }
 
 export function findSquadInvites(database: Queryable, squadId: string): Promise<InviteRow[]> {

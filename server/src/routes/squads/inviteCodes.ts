@@ -1,14 +1,14 @@
 import { randomInt } from 'node:crypto';
+import { z } from 'zod';
 import { LIMITS } from '../../catalog/limits.ts';
-import { textSchema } from '../../lib/schemas.ts';
 
 /** Omits the look-alike characters 0, O, 1, I and L. */
 const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
-export const inviteCodeSchema = textSchema
+export const inviteCodeSchema = z.string()
   .toUpperCase()
-  .overwrite(code => code.replace(/[\s\p{Dash}]/gu, ''))
-  .describe('Case, spaces and hyphens are ignored.');
+  .overwrite(code => code.replace(/[^A-Z0-9]/g, ''))
+  .describe('Case, spaces, hyphens and other punctuation are ignored.');
 
 export function generateInviteCode(): string {
   const generateCharacter = (): string => INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));

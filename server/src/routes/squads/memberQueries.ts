@@ -43,17 +43,9 @@ export function countMembers(
     WHERE squad_id = ${squadId}`);
 }
 
-/** Returns false when the user is already a member. */
-export async function insertMember(
-  database: Queryable,
-  { squadId, userId, role }: Membership,
-  now: Date,
-): Promise<boolean> {
-  const rowCount = await database.executeStatement(sql`
-    INSERT INTO squad_members (squad_id, user_id, role, joined_at)
-    VALUES (${squadId}, ${userId}, ${role}, ${now})
-    ON CONFLICT DO NOTHING`);
-  return rowCount > 0;
+export async function insertMember(database: Queryable, { squadId, userId, role }: Membership, now: Date): Promise<void> {
+  await database.executeStatement(sql`
+    INSERT INTO squad_members (squad_id, user_id, role, joined_at) VALUES (${squadId}, ${userId}, ${role}, ${now})`);
 }
 
 export function updateMemberRole(

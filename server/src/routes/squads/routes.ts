@@ -4,8 +4,9 @@ import { createPageSchema } from '../../lib/pagination.ts';
 import { idParamsSchema, noContentSchema } from '../../lib/schemas.ts';
 import { generateInviteCode } from './inviteCodes.ts';
 import { registerMemberRoutes } from './memberRoutes.ts';
-import { newSquadSchema, squadSchema, squadUpdateSchema } from './schemas.ts';
+import { newSquadSchema, squadSchema, squadStatsQuerySchema, squadStatsSchema, squadUpdateSchema } from './schemas.ts';
 import { createSquad, deleteSquad, getSquad, listSquads, updateSquad } from './service.ts';
+import { getSquadStats } from './statsService.ts';
 
 export function registerSquadRoutes(app: App, dependencies: Dependencies): void {
   app.get(
@@ -70,6 +71,19 @@ export function registerSquadRoutes(app: App, dependencies: Dependencies): void 
       await deleteSquad(dependencies, { squadId: params.id, userId });
       return reply.code(204).send();
     },
+  );
+
+  app.get(
+    '/squads/:id/stats',
+    {
+      schema: {
+        summary: "Get a squad's totals and contributors, for one sport or for all",
+        params: idParamsSchema,
+        querystring: squadStatsQuerySchema,
+        response: { 200: squadStatsSchema },
+      },
+    },
+    ({ params, query, userId }) => getSquadStats(dependencies, { squadId: params.id, userId }, query.sport),
   );
 
   registerMemberRoutes(app, dependencies);

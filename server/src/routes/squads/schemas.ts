@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../../catalog/limits.ts';
 import { idSchema, lineSchema, responseIdSchema, responseTimestampSchema, sportSchema } from '../../lib/schemas.ts';
 import { userSummarySchema } from '../../lib/userSummary.ts';
+import { winLossRecordSchema } from '../../lib/winLossRecord.ts';
 import { timeZoneSchema } from './timeZones.ts';
 
 const squadNameSchema = lineSchema.min(LIMITS.squad.minNameLength).max(LIMITS.squad.maxNameLength);
@@ -39,7 +40,33 @@ export const squadMemberSchema = z
 export const squadUserParamsSchema = z.object({ id: idSchema, userId: idSchema });
 export const memberUpdateSchema = z.object({ role: squadRoleSchema });
 
+const squadContributorSchema = winLossRecordSchema
+  .extend({
+    user: userSummarySchema,
+    pointsPerGame: z.number().nullable().describe('Null when `averagedGameCount` is 0.'),
+    averagedGameCount: z.int().describe('The games that count toward `pointsPerGame`.'),
+    isRanked: z.boolean().describe(`True when \`averagedGameCount\` is at least ${LIMITS.squad.minTopScorerGameCount}.`),
+  })
+  .meta({ id: 'SquadContributor' });
+
+export const squadStatsQuerySchema = z.object({ sport: sportSchema.optional() });
+
+export const squadStatsSchema = z
+  .object({
+    sports: z.array(sportSchema).describe('Every sport with a final game, most played first. Ignores the filter.'),
+    gameCount: z.int(),
+    totalPoints: z.int().describe('The sum of the scores of both teams.'),
+    maxWinCount: z.int().describe('The most wins of any current member.'),
+    contributors: z
+      .array(squadContributorSchema)
+      .describe('Current members with a game, by points per game. Ranked members come before the others.'),
+    topScorer: squadContributorSchema.nullable().describe('Null until a ranked contributor has scored.'),
+  })
+  .meta({ id: 'SquadStats' });
+
 export type Squad = z.infer<typeof squadSchema>;
 export type NewSquad = z.infer<typeof newSquadSchema>;
 export type SquadUpdate = z.infer<typeof squadUpdateSchema>;
 export type SquadMember = z.infer<typeof squadMemberSchema>;
+export type SquadContributor = z.infer<typeof squadContributorSchema>;
+export type SquadStats = z.infer<typeof squadStatsSchema>;

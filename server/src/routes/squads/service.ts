@@ -3,6 +3,7 @@ import { lockSquad, requireSquadAdmin } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { ApiError, createNotFoundError } from '../../lib/errors.ts';
 import { getImageUrl, requireOwnImage } from '../../lib/images.ts';
+import { refreshActiveSeason } from '../seasons/service.ts';
 import { publishSquadUpdate } from './events.ts';
 import { generateInviteCode } from './inviteCodes.ts';
 import { findMemberIds, insertMember, type SquadUserKey } from './memberQueries.ts';
@@ -74,6 +75,9 @@ export async function updateSquad(
     await requireSquadAdmin(transaction, squadId, userId);
     await validateSquadFields(transaction, userId, update);
     await updateSquadRow(transaction, squadId, update);
+    if (update.timeZone) {
+      await refreshActiveSeason(dependencies, transaction, squadId);
+    }
   });
   publishSquadUpdate(dependencies.eventPublisher, squadId);
   return getSquad(dependencies, actor);
