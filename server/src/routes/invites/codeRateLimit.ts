@@ -23,7 +23,10 @@ export async function createCodeAttemptRunner(app: App): Promise<CodeAttemptRunn
   return async (request, attempt) => {
     const limit = await countAttempt(request);
     if (!limit.isAllowed && limit.isExceeded) {
-      throw new ApiError('rate_limited', `${MAX_FAILED_ATTEMPT_COUNT} invite codes failed within ${WINDOW_MINUTES} minutes`);
+      throw new ApiError(
+        'rate_limited',
+        `${MAX_FAILED_ATTEMPT_COUNT} invite codes failed within ${WINDOW_MINUTES} minutes`,
+      );
     }
     const result = await attempt();
     await countAttempt(request, { refund: true });

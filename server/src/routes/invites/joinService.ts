@@ -22,7 +22,11 @@ export async function requireSquadCapacity(transaction: Transaction, squadId: st
   }
 }
 
-async function addMember({ clock, eventPublisher }: Dependencies, transaction: Transaction, member: SquadUserKey): Promise<void> {
+async function addMember(
+  { clock, eventPublisher }: Dependencies,
+  transaction: Transaction,
+  member: SquadUserKey,
+): Promise<void> {
   await requireSquadCapacity(transaction, member.squadId);
   await insertMember(transaction, { ...member, role: 'member' }, clock.getCurrentTime());
   await deleteInvite(transaction, member);

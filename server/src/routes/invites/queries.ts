@@ -67,7 +67,10 @@ export function getInvite(database: Queryable, { squadId, userId }: SquadUserKey
 }
 
 /** Returns undefined when no invite is pending. */
-export async function findInviterId(database: Queryable, { squadId, userId }: SquadUserKey): Promise<string | undefined> {
+export async function findInviterId(
+  database: Queryable,
+  { squadId, userId }: SquadUserKey,
+): Promise<string | undefined> {
   const invite = await database.queryOptionalRow<{ inviterId: string }>(
     sql`SELECT inviter_id AS "inviterId" FROM squad_invites WHERE squad_id = ${squadId} AND user_id = ${userId}`,
   );

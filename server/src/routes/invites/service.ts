@@ -33,7 +33,11 @@ function toSquadInvite(urlSigner: UrlSigner, row: InviteRow): SquadInvite {
 }
 
 /** `viewerId` is null for a visitor of the public page. */
-export async function getInvitePreview({ database, urlSigner }: Dependencies, viewerId: string | null, inviteCode: string): Promise<InvitePreview> {
+export async function getInvitePreview(
+  { database, urlSigner }: Dependencies,
+  viewerId: string | null,
+  inviteCode: string,
+): Promise<InvitePreview> {
   const row = await findSquadByInviteCode(database, inviteCode, viewerId);
   if (!row) {
     throw createInvalidCodeError();
@@ -41,13 +45,19 @@ export async function getInvitePreview({ database, urlSigner }: Dependencies, vi
   return { ...toSquadPreview(urlSigner, row), isMember: row.isMember };
 }
 
-export async function listSquadInvites({ database, urlSigner }: Dependencies, { squadId, userId }: SquadUserKey): Promise<SquadInvite[]> {
+export async function listSquadInvites(
+  { database, urlSigner }: Dependencies,
+  { squadId, userId }: SquadUserKey,
+): Promise<SquadInvite[]> {
   await requireSquadMember(database, squadId, userId);
   const rows = await findSquadInvites(database, squadId);
   return rows.map(row => toSquadInvite(urlSigner, row));
 }
 
-export async function listReceivedInvites({ database, urlSigner }: Dependencies, userId: string): Promise<ReceivedInvite[]> {
+export async function listReceivedInvites(
+  { database, urlSigner }: Dependencies,
+  userId: string,
+): Promise<ReceivedInvite[]> {
   const rows = await findReceivedInvites(database, userId);
   return rows.map(({ inviter, createdAt, ...squad }) => ({
     squad: toSquadPreview(urlSigner, squad),
@@ -77,7 +87,11 @@ async function requireInvitableUser(transaction: Transaction, inviter: SquadUser
 }
 
 /** While an invite for `handle` is pending, a request returns that invite and sends no notification. */
-export async function createInvite(dependencies: Dependencies, inviter: SquadUserKey, handle: string): Promise<SquadInvite> {
+export async function createInvite(
+  dependencies: Dependencies,
+  inviter: SquadUserKey,
+  handle: string,
+): Promise<SquadInvite> {
   const { database, clock, eventPublisher, urlSigner } = dependencies;
   const { squadId, userId: inviterId } = inviter;
   const createdAt = clock.getCurrentTime();
@@ -96,14 +110,20 @@ export async function createInvite(dependencies: Dependencies, inviter: SquadUse
 }
 
 /** Does nothing when no invite is pending. */
-export async function discardInvite({ database, eventPublisher }: Dependencies, { squadId, userId }: SquadUserKey): Promise<void> {
+export async function discardInvite(
+  { database, eventPublisher }: Dependencies,
+  { squadId, userId }: SquadUserKey,
+): Promise<void> {
   if (await deleteInvite(database, { squadId, userId })) {
     publishSquadUpdate(eventPublisher, squadId, { squadId, userIds: [userId] });
   }
 }
 
 /** A member can revoke an invite that they sent. An admin can revoke any invite. */
-export async function revokeInvite(dependencies: Dependencies, { actorId, ...invitee }: SquadUserAction): Promise<void> {
+export async function revokeInvite(
+  dependencies: Dependencies,
+  { actorId, ...invitee }: SquadUserAction,
+): Promise<void> {
   const { database } = dependencies;
   await requireSquadMember(database, invitee.squadId, actorId);
   const inviterId = await findInviterId(database, invitee);

@@ -21,5 +21,9 @@ export function computeSeasonProgress({ startsOn, endsOn, today }: SeasonDates):
     return { phase: 'upcoming', remainingDayCount, elapsedFraction: 0 };
   }
   const totalDayCount = countDaysBetween(startsOn, endsOn) + 1;
-  return { phase: 'in_progress', remainingDayCount, elapsedFraction: countDaysBetween(startsOn, today) / totalDayCount };
+  return {
+    phase: 'in_progress',
+    remainingDayCount,
+    elapsedFraction: countDaysBetween(startsOn, today) / totalDayCount,
+  };
 }

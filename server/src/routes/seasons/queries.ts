@@ -38,17 +38,29 @@ function buildSeasonQuery({ viewerId, now }: ReadOptions): Sql {
     FROM ${buildVisibleSeasonsJoin(viewerId)}`;
 }
 
-export function findSeason(database: Queryable, seasonId: string, options: ReadOptions): Promise<SeasonRow | undefined> {
+export function findSeason(
+  database: Queryable,
+  seasonId: string,
+  options: ReadOptions,
+): Promise<SeasonRow | undefined> {
   return database.queryOptionalRow(sql`${buildSeasonQuery(options)} WHERE seasons.id = ${seasonId}`);
 }
 
-export function findActiveSeason(database: Queryable, squadId: string, options: ReadOptions): Promise<SeasonRow | undefined> {
+export function findActiveSeason(
+  database: Queryable,
+  squadId: string,
+  options: ReadOptions,
+): Promise<SeasonRow | undefined> {
   return database.queryOptionalRow(
     sql`${buildSeasonQuery(options)} WHERE seasons.squad_id = ${squadId} AND seasons.status = 'active'`,
   );
 }
 
-export function findSquadSeasons(database: Queryable, squadId: string, { viewerId, now }: ReadOptions): Promise<SeasonSummaryRow[]> {
+export function findSquadSeasons(
+  database: Queryable,
+  squadId: string,
+  { viewerId, now }: ReadOptions,
+): Promise<SeasonSummaryRow[]> {
   return database.queryRows(sql`
     SELECT ${buildSummaryColumns(now)}
     FROM ${buildVisibleSeasonsJoin(viewerId)}

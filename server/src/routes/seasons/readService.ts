@@ -28,7 +28,11 @@ function toSeason(urlSigner: UrlSigner, row: SeasonRow): Season {
   };
 }
 
-export async function getSeason({ database, clock, urlSigner }: Dependencies, viewerId: string, seasonId: string): Promise<Season> {
+export async function getSeason(
+  { database, clock, urlSigner }: Dependencies,
+  viewerId: string,
+  seasonId: string,
+): Promise<Season> {
   const row = await findSeason(database, seasonId, { viewerId, now: clock.getCurrentTime() });
   if (!row) {
     throw createNotFoundError('season', seasonId);
@@ -36,7 +40,11 @@ export async function getSeason({ database, clock, urlSigner }: Dependencies, vi
   return toSeason(urlSigner, row);
 }
 
-export async function getActiveSeason({ database, clock, urlSigner }: Dependencies, viewerId: string, squadId: string): Promise<Season | null> {
+export async function getActiveSeason(
+  { database, clock, urlSigner }: Dependencies,
+  viewerId: string,
+  squadId: string,
+): Promise<Season | null> {
   const row = await findActiveSeason(database, squadId, { viewerId, now: clock.getCurrentTime() });
   if (!row) {
     await requireSquadMember(database, squadId, viewerId);
@@ -45,7 +53,11 @@ export async function getActiveSeason({ database, clock, urlSigner }: Dependenci
   return toSeason(urlSigner, row);
 }
 
-export async function listSeasons({ database, clock, urlSigner }: Dependencies, viewerId: string, squadId: string): Promise<SeasonSummary[]> {
+export async function listSeasons(
+  { database, clock, urlSigner }: Dependencies,
+  viewerId: string,
+  squadId: string,
+): Promise<SeasonSummary[]> {
   const rows = await findSquadSeasons(database, squadId, { viewerId, now: clock.getCurrentTime() });
   if (rows.length === 0) {
     await requireSquadMember(database, squadId, viewerId);

@@ -3,7 +3,13 @@ import type { Dependencies } from '../../dependencies.ts';
 import { createPageSchema } from '../../lib/pagination.ts';
 import { idParamsSchema } from '../../lib/schemas.ts';
 import { getActiveSeason, getSeason, listSeasons } from './readService.ts';
-import { activeSeasonResponseSchema, endSeasonBodySchema, newSeasonSchema, seasonSchema, seasonSummarySchema } from './schemas.ts';
+import {
+  activeSeasonResponseSchema,
+  endSeasonBodySchema,
+  newSeasonSchema,
+  seasonSchema,
+  seasonSummarySchema,
+} from './schemas.ts';
 import { endSeason, startSeason } from './service.ts';
 
 export function registerSeasonRoutes(app: App, dependencies: Dependencies): void {

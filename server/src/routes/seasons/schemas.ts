@@ -21,7 +21,9 @@ const standingSchema = winLossRecordSchema
 
 const seasonProgressSchema = z
   .object({
-    phase: z.enum(['upcoming', 'in_progress', 'overdue']).describe('`upcoming` before `startsOn`; `overdue` after `endsOn`.'),
+    phase: z
+      .enum(['upcoming', 'in_progress', 'overdue'])
+      .describe('`upcoming` before `startsOn`; `overdue` after `endsOn`.'),
     remainingDayCount: z.int().describe('The days from today to `endsOn`: 0 on the last day and after it.'),
     elapsedFraction: z.number().describe('The share of the days that are over, from 0 to 1.'),
   })

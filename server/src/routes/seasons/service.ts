@@ -5,7 +5,14 @@ import { ApiError, createFieldError } from '../../lib/errors.ts';
 import type { EventPublisher } from '../../realtime/publisher.ts';
 import { createNotifications } from '../notifications/service.ts';
 import { findMemberIds } from '../squads/memberQueries.ts';
-import { assignSeasonGames, findActiveSeasonId, findSeasonSquadId, insertSeason, markSeasonEnded, updateChampion } from './queries.ts';
+import {
+  assignSeasonGames,
+  findActiveSeasonId,
+  findSeasonSquadId,
+  insertSeason,
+  markSeasonEnded,
+  updateChampion,
+} from './queries.ts';
 import { getSeason } from './readService.ts';
 import type { NewSeason, Season } from './schemas.ts';
 import { storeStandings } from './standingQueries.ts';
@@ -20,7 +27,11 @@ function publishSeasonUpdate(eventPublisher: EventPublisher, squadId: string, se
 }
 
 /** Recomputes which games belong to the active season of `squadId`, if it has one. The caller holds the squad lock. */
-export async function refreshActiveSeason({ eventPublisher }: Dependencies, transaction: Transaction, squadId: string): Promise<void> {
+export async function refreshActiveSeason(
+  { eventPublisher }: Dependencies,
+  transaction: Transaction,
+  squadId: string,
+): Promise<void> {
   const seasonId = await findActiveSeasonId(transaction, squadId);
   if (seasonId) {
     await assignSeasonGames(transaction, seasonId);
@@ -77,7 +88,14 @@ export async function endSeason(dependencies: Dependencies, userId: string, resu
     await storeSeasonResult(transaction, result);
     if (championUserId) {
       const userIds = await findMemberIds(transaction, squadId);
-      await createNotifications(transaction, { kind: 'champion', squadId, seasonId, userIds, actorId: userId, createdAt: now });
+      await createNotifications(transaction, {
+        kind: 'champion',
+        squadId,
+        seasonId,
+        userIds,
+        actorId: userId,
+        createdAt: now,
+      });
     }
     transaction.runAfterCommit(() => publishSeasonUpdate(eventPublisher, squadId, seasonId));
   });

@@ -5,7 +5,8 @@ import { LIMITS } from '../../catalog/limits.ts';
 /** Omits the look-alike characters 0, O, 1, I and L. */
 const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
-export const inviteCodeSchema = z.string()
+export const inviteCodeSchema = z
+  .string()
   .toUpperCase()
   .overwrite(code => code.replace(/[^A-Z0-9]/g, ''))
   .describe('Case, spaces, hyphens and other punctuation are ignored.');

@@ -43,7 +43,11 @@ export function countMembers(
     WHERE squad_id = ${squadId}`);
 }
 
-export async function insertMember(database: Queryable, { squadId, userId, role }: Membership, now: Date): Promise<void> {
+export async function insertMember(
+  database: Queryable,
+  { squadId, userId, role }: Membership,
+  now: Date,
+): Promise<void> {
   await database.executeStatement(sql`
     INSERT INTO squad_members (squad_id, user_id, role, joined_at) VALUES (${squadId}, ${userId}, ${role}, ${now})`);
 }

@@ -45,7 +45,9 @@ const squadContributorSchema = winLossRecordSchema
     user: userSummarySchema,
     pointsPerGame: z.number().nullable().describe('Null when `averagedGameCount` is 0.'),
     averagedGameCount: z.int().describe('The games that count toward `pointsPerGame`.'),
-    isRanked: z.boolean().describe(`True when \`averagedGameCount\` is at least ${LIMITS.squad.minTopScorerGameCount}.`),
+    isRanked: z
+      .boolean()
+      .describe(`True when \`averagedGameCount\` is at least ${LIMITS.squad.minTopScorerGameCount}.`),
   })
   .meta({ id: 'SquadContributor' });
 

@@ -7,7 +7,7 @@ import { createFieldError } from '../../lib/errors.ts';
 const INVALID_PARAMETER_VALUE = '22023';
 
 /** Area/Location or a one-word alias such as Singapore. PostgreSQL reads an abbreviation such as CET as a fixed offset. */
-const TIME_ZONE_PATTERN = /^(UTC|GMT|[A-Z][a-z]{3,}|[A-Za-z]+(\/[\w+-]+){1,2})$/;
+const TIME_ZONE_PATTERN = /^(UTC|GMT|Etc\/GMT[+-]\d+|[A-Z][a-z]{3,}|[A-Za-z]+(\/[A-Za-z_-]+){1,2})$/;
 
 function isIanaTimeZone(timeZone: string): boolean {
   try {

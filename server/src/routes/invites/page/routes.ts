@@ -21,7 +21,11 @@ function sendPage(reply: FastifyReply, statusCode: number, html: string): Fastif
   return reply.code(statusCode).type('text/html; charset=utf-8').header('cache-control', 'no-store').send(html);
 }
 
-export function registerInvitePageRoutes(app: App, dependencies: Dependencies, runCodeAttempt: CodeAttemptRunner): void {
+export function registerInvitePageRoutes(
+  app: App,
+  dependencies: Dependencies,
+  runCodeAttempt: CodeAttemptRunner,
+): void {
   app.get(
     '/invite/:code',
     {

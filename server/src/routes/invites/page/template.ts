@@ -29,7 +29,9 @@ const COURT_PATH_BY_SPORT: Record<Sport, string> = {
   ultimate: 'M36 0v120 M164 0v120 M69 57l6 6m0-6l-6 6 M125 57l6 6m0-6l-6 6',
 };
 
-const renderTemplate = Handlebars.compile<PageContent & { appStoreUrl?: string; playStoreUrl?: string }>(`<!doctype html>
+const renderTemplate = Handlebars.compile<
+  PageContent & { appStoreUrl?: string; playStoreUrl?: string }
+>(`<!doctype html>
 <html lang="en">
 <head>
   <meta charset="utf-8">

@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+
+/** The default dates include START_TIME. */
+export function buildNewSeason(squad, fields = {}) {
+  return {
+    id: randomUUID(),
+    squadId: squad.id,
+    name: 'Winter 2027',
+    startsOn: '2026-12-01',
+    endsOn: '2027-02-28',
+    ...fields,
+  };
+}
+
+export async function startSeason(admin, squad, fields = {}) {
+  const { status, body } = await admin.post('/seasons', buildNewSeason(squad, fields));
+  assert.equal(status, 201, body.message);
+  return body;
+}
+
+export async function getSeason(viewer, season) {
+  return (await viewer.get(`/seasons/${season.id}`)).body;
+}
+
+export function endSeason(admin, season, champion = null) {
+  return admin.post(`/seasons/${season.id}/end`, { championUserId: champion?.id ?? null });
+}
