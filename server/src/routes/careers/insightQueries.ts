@@ -15,23 +15,17 @@ export interface InsightScope {
   sport?: Sport;
 }
 
-interface InsightRow {
-  /** Oldest first. */
-  results: GameResult[];
+interface TeammateRecords {
   bestTeammate: { user: UserSummaryRow; record: WinLossRecord } | null;
   headToHead: CareerInsights['headToHead'];
 }
 
-function buildResultsJson({ userId, sport }: InsightScope): Sql {
-  return sql`(
-    SELECT coalesce(json_agg(result), '[]')
-    FROM (
-      SELECT game_id AS "gameId", sport, started_at AS "startedAt", outcome, points, stat_counts AS "statCounts"
-      FROM game_results
-      WHERE user_id = ${userId} AND ${buildSportCondition(sport)}
-      ORDER BY started_at, game_id
-    ) result
-  )`;
+export function listGameResults(database: Queryable, { userId, sport }: InsightScope): Promise<GameResult[]> {
+  return database.queryRows(sql`
+    SELECT game_id AS "gameId", sport, started_at AS "startedAt", outcome, points, stat_counts AS "statCounts"
+    FROM game_results
+    WHERE user_id = ${userId} AND ${buildSportCondition(sport)}
+    ORDER BY started_at, game_id`);
 }
 
 /** Skips a teammate whom the user has blocked, and one who has blocked the viewer. */
@@ -69,11 +63,11 @@ function buildHeadToHeadJson({ userId, viewerId, sport }: InsightScope): Sql {
   )`;
 }
 
-export function findInsightRow(database: Queryable, scope: InsightScope): Promise<InsightRow | undefined> {
+/** Returns undefined when `scope.userId` does not exist. */
+export function findTeammateRecords(database: Queryable, scope: InsightScope): Promise<TeammateRecords | undefined> {
   const headToHeadJson = scope.userId === scope.viewerId ? sql`NULL` : buildHeadToHeadJson(scope);
   return database.queryOptionalRow(sql`
-    SELECT ${buildResultsJson(scope)} AS results, ${buildBestTeammateJson(scope)} AS "bestTeammate",
-      ${headToHeadJson} AS "headToHead"
+    SELECT ${buildBestTeammateJson(scope)} AS "bestTeammate", ${headToHeadJson} AS "headToHead"
     FROM users
     WHERE users.id = ${scope.userId}`);
 }

@@ -13,7 +13,6 @@ import {
 export interface GameResult {
   gameId: string;
   sport: Sport;
-  /** In PostgreSQL's JSON format, which ends in +00:00. */
   startedAt: string;
   outcome: Outcome;
   points: number;
@@ -24,10 +23,6 @@ type PersonalBestWithGame = PersonalBest & { gameId: string };
 
 /** A high count of these stats is not an achievement. */
 const NEGATIVE_STAT_KEYS = ['turnover', 'foul', 'own_goal', 'unforced_error', 'service_fault', 'drop', 'throwaway'];
-
-function normalizeStartedAt<Item extends { startedAt: string }>(item: Item): Item {
-  return { ...item, startedAt: new Date(item.startedAt).toISOString() };
-}
 
 function extendStreak(streak: Streak | null, outcome: Outcome): Streak {
   return { outcome, gameCount: streak?.outcome === outcome ? streak.gameCount + 1 : 1 };
@@ -53,7 +48,7 @@ function findPersonalBest(results: GameResult[], statKey: string): PersonalBestW
       best = { sport, statKey, value, startedAt, gameId };
     }
   }
-  return best && normalizeStartedAt(best);
+  return best;
 }
 
 /** Ordered like the sport catalog, with each sport's points first. A stat that never occurred is absent. */
@@ -85,5 +80,5 @@ export function computeWinPercentageHistory(results: GameResult[]): WinPercentag
       points.push({ startedAt, gameCount: index + 1, winPercentage });
     }
   }
-  return sampleItems(points, MAX_HISTORY_POINT_COUNT).map(normalizeStartedAt);
+  return sampleItems(points, MAX_HISTORY_POINT_COUNT);
 }

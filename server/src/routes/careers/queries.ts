@@ -5,8 +5,8 @@ import { POINTS_PER_GAME_COLUMNS, WIN_LOSS_RECORD_COLUMNS } from '../../lib/winL
 import { RECENT_OUTCOME_COUNT, type Career, type CareerSplit } from './schemas.ts';
 
 export interface CareerSplitRow extends Omit<CareerSplit, 'statsPerGame'> {
-  /** Event count by statKey over the averaged games. A stat that never occurred is absent. */
-  statTotals: Record<string, number>;
+  /** The event count by statKey of each averaged game. Summing them in SQL with jsonb_each is several times slower. */
+  statCountsByGame: Record<string, number>[];
 }
 
 const CAREER_RECORD_COLUMNS = sql`${WIN_LOSS_RECORD_COLUMNS},
@@ -26,21 +26,15 @@ export function findCareer(
   return database.queryOptionalRow(sql`
     WITH overall AS (
       SELECT ${CAREER_RECORD_COLUMNS} FROM game_results WHERE user_id = ${userId}
-    ), stat_totals AS (
-      SELECT sport, stat.key, sum(stat.value::int) AS total
-      FROM game_results, jsonb_each(stat_counts) AS stat
-      WHERE user_id = ${userId} AND counts_toward_averages
-      GROUP BY sport, stat.key
     ), splits AS (
-      SELECT sport, ${CAREER_RECORD_COLUMNS}, ${POINTS_PER_GAME_COLUMNS}, (
-        SELECT coalesce(json_object_agg(key, total), '{}') FROM stat_totals WHERE stat_totals.sport = game_results.sport
-      ) AS "statTotals"
+      SELECT sport, ${CAREER_RECORD_COLUMNS}, ${POINTS_PER_GAME_COLUMNS},
+        coalesce(json_agg(stat_counts) FILTER (WHERE counts_toward_averages), '[]') AS "statCountsByGame"
       FROM game_results
       WHERE user_id = ${userId}
       GROUP BY sport
     )
     SELECT to_json(overall) AS overall,
-      ARRAY(SELECT to_json(splits) FROM splits ORDER BY "gameCount" DESC, sport) AS splits
+      (SELECT coalesce(json_agg(splits ORDER BY "gameCount" DESC, sport), '[]') FROM splits) AS splits
     FROM users, overall
     WHERE users.id = ${userId}`);
 }

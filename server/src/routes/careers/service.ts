@@ -2,20 +2,22 @@ import { SPORT_CONFIGS } from '../../catalog/sports.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../lib/errors.ts';
 import { toUserSummary } from '../../lib/userSummary.ts';
-import { filterVisibleGameIds, findInsightRow, type InsightScope } from './insightQueries.ts';
+import { filterVisibleGameIds, findTeammateRecords, listGameResults, type InsightScope } from './insightQueries.ts';
 import { computePersonalBests, computeStreaks, computeWinPercentageHistory } from './insights.ts';
 import { findCareer, type CareerSplitRow } from './queries.ts';
 import type { Career, CareerInsights, CareerSplit } from './schemas.ts';
 
-function computeAverage(total: number, gameCount: number): number | null {
-  return gameCount === 0 ? null : Math.round((10 * total) / gameCount) / 10;
+function computeStatAverage({ statCountsByGame }: CareerSplitRow, statKey: string): number | null {
+  if (statCountsByGame.length === 0) {
+    return null;
+  }
+  const total = statCountsByGame.reduce((sum, statCounts) => sum + (statCounts[statKey] ?? 0), 0);
+  return Math.round((10 * total) / statCountsByGame.length) / 10;
 }
 
-function toCareerSplit({ statTotals, ...split }: CareerSplitRow): CareerSplit {
-  const averages = SPORT_CONFIGS[split.sport].statTypes.map(
-    ({ key }) => [key, computeAverage(statTotals[key] ?? 0, split.averagedGameCount)] as const,
-  );
-  return { ...split, statsPerGame: Object.fromEntries(averages) };
+function toCareerSplit(row: CareerSplitRow): CareerSplit {
+  const averages = SPORT_CONFIGS[row.sport].statTypes.map(({ key }) => [key, computeStatAverage(row, key)] as const);
+  return { ...row, statsPerGame: Object.fromEntries(averages) };
 }
 
 export async function getCareer({ database }: Dependencies, userId: string): Promise<Career> {
@@ -30,11 +32,14 @@ export async function getCareerInsights(
   { database, urlSigner }: Dependencies,
   scope: InsightScope,
 ): Promise<CareerInsights> {
-  const row = await findInsightRow(database, scope);
-  if (!row) {
+  const [results, teammateRecords] = await Promise.all([
+    listGameResults(database, scope),
+    findTeammateRecords(database, scope),
+  ]);
+  if (!teammateRecords) {
     throw createNotFoundError('user', scope.userId);
   }
-  const { results, bestTeammate, headToHead } = row;
+  const { bestTeammate, headToHead } = teammateRecords;
   const personalBests = computePersonalBests(results);
   const gameIds = personalBests.map(best => best.gameId);
   const visibleGameIds = await filterVisibleGameIds(database, gameIds, scope.viewerId);

@@ -27,14 +27,18 @@ export interface ExportedGame {
 /** Lists the final games that `userId` played or hosted, newest first. */
 export function listExportedGames(database: Queryable, userId: string, timeZone: string): Promise<ExportedGame[]> {
   return database.queryRows(sql`
+    WITH played AS (
+      SELECT game_id,
+        json_build_object('team', team, 'outcome', outcome, 'points', points, 'statCounts', stat_counts) AS result
+      FROM game_results
+      WHERE user_id = ${userId}
+    ), hosted AS (
+      SELECT id AS game_id FROM games WHERE host_id = ${userId} AND status = 'final'
+    )
     SELECT to_char(games.started_at AT TIME ZONE ${timeZone}::text, 'YYYY-MM-DD HH24:MI') AS "localStartTime",
-      games.sport, squads.name AS "squadName", games.host_id IS NOT DISTINCT FROM ${userId} AS "isHost",
+      games.sport, squads.name AS "squadName", hosted.game_id IS NOT NULL AS "isHost",
       json_build_object('A', games.score_a, 'B', games.score_b) AS scores, games.elapsed_sec AS "elapsedSec",
-      (
-        SELECT json_build_object('team', team, 'outcome', outcome, 'points', points, 'statCounts', stat_counts)
-        FROM game_results
-        WHERE game_id = games.id AND user_id = ${userId}
-      ) AS result,
+      played.result,
       (
         SELECT coalesce(json_agg(player ORDER BY player.name), '[]')
         FROM (
@@ -44,12 +48,9 @@ export function listExportedGames(database: Queryable, userId: string, timeZone:
           WHERE game_id = games.id AND user_id IS DISTINCT FROM ${userId}
         ) player
       ) AS "otherPlayers"
-    FROM games
+    FROM played
+    FULL JOIN hosted USING (game_id)
+    JOIN games ON games.id = game_id
     LEFT JOIN squads ON squads.id = games.squad_id AND ${buildMemberCondition(sql`squads.id`, userId)}
-    WHERE games.status = 'final' AND games.id IN (
-      SELECT game_id FROM game_results WHERE user_id = ${userId}
-      UNION
-      SELECT id FROM games WHERE host_id = ${userId}
-    )
     ORDER BY games.started_at DESC, games.id DESC`);
 }
