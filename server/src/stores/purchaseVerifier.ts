@@ -1,5 +1,6 @@
 import { createFieldError, type ApiError } from '../lib/errors.ts';
 
+export const PRO_PRODUCT_ID = 'app.runback.pro.monthly';
 export const STORES = ['app_store', 'google_play'] as const;
 
 export type Store = (typeof STORES)[number];
@@ -17,6 +18,8 @@ export interface VerifiedPurchase {
   issuedAt: Date;
   /** The `storePurchaseId` of the subscription that this one replaced at `purchasedAt`. */
   replacedStorePurchaseId?: string;
+  /** Present while the store waits for confirmation that the purchase was granted. */
+  acknowledgePurchase?: () => Promise<void>;
 }
 
 export interface PurchaseVerifier {
@@ -24,6 +27,7 @@ export interface PurchaseVerifier {
   verifyProof(proof: string): Promise<VerifiedPurchase>;
 }
 
+/** A store that is not configured has no verifier. */
 export type PurchaseVerifiers = Record<Store, PurchaseVerifier | undefined>;
 
 export function createInvalidProofError(reason: string): ApiError {

@@ -128,3 +128,11 @@ test('rejects a proof that the verifier does not accept', async () => {
 
   assert.deepEqual([status, body.code], [400, 'invalid_purchase']);
 });
+
+test("rejects a user's 31st proof in a minute", async () => {
+  const user = await createSubscriber(...Array(30).fill(JANUARY));
+
+  const { status, body } = await subscribeToPro(user);
+
+  assert.deepEqual([status, body.code], [429, 'rate_limited']);
+});

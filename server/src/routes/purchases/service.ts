@@ -49,4 +49,5 @@ export async function recordPurchase(
     await endReplacedPurchase(transaction, store, purchase);
     await updateProRange(transaction, userId);
   });
+  await purchase.acknowledgePurchase?.();
 }

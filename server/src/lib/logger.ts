@@ -1,0 +1,23 @@
+import { pino, stdSerializers, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+
+const EMAIL_ADDRESS_PATTERN = /[\w.+'-]+@[\w-]+(\.[\w-]+)+/g;
+
+/** An SMTP server's rejection quotes the recipient. */
+function redactEmailAddresses(text: unknown): string {
+  return String(text).replace(EMAIL_ADDRESS_PATTERN, '[email]');
+}
+
+/** Drops every other property: the `detail` of a PostgreSQL error, for example, holds the values of a row. */
+function serializeError(error: unknown): object {
+  if (!(error instanceof Error)) {
+    return { message: redactEmailAddresses(error) };
+  }
+  const { type, message, stack } = stdSerializers.err(error);
+  const { code } = error as NodeJS.ErrnoException;
+  return { type, code, message: redactEmailAddresses(message), stack: redactEmailAddresses(stack) };
+}
+
+/** Writes one JSON object per line, by default to standard output. */
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: serializeError, msg: redactEmailAddresses } }, destination);
+}
