@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, {
@@ -10,11 +11,17 @@ import Fastify, {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { LIMITS } from './catalog/limits.ts';
 import type { Dependencies } from './dependencies.ts';
+import { HOUR_MS, MINUTE_MS } from './lib/clock.ts';
 import { registerAuthentication } from './plugins/authentication.ts';
 import { registerErrorHandler, sendError } from './plugins/errorHandler.ts';
 import { registerOpenApi } from './plugins/openApi.ts';
+import { registerRequestIdHeader, RequestLogController, setRequestIdHeader } from './plugins/requestLog.ts';
 import { registerSchemaCompilers } from './plugins/schemaCompilers.ts';
 import { registerRoutes } from './routes/index.ts';
+
+const SOCKET_INACTIVITY_TIMEOUT_MS = MINUTE_MS;
+/** Long enough to receive a 100 MB clip at 30 KB/s. */
+const REQUEST_TIMEOUT_MS = HOUR_MS;
 
 export type App = FastifyInstance<
   RawServerDefault,
@@ -28,13 +35,21 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const app = Fastify({
     loggerInstance,
+    logController: new RequestLogController({ requestIdLogLabel: 'requestId' }),
+    genReqId: () => randomUUID(),
+    connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // During shutdown, a request that arrives on an open connection is served and closes that connection.
+    return503OnClosing: false,
     bodyLimit: LIMITS.request.maxBodyBytes,
     trustProxy: dependencies.config.TRUSTED_PROXIES,
-    frameworkErrors: sendError,
+    // A URL that the router cannot decode reaches no hook.
+    frameworkErrors: (error, request, reply) => sendError(error, request, setRequestIdHeader(reply)),
   }).withTypeProvider<ZodTypeProvider>();
 
   registerSchemaCompilers(app);
   registerErrorHandler(app);
+  registerRequestIdHeader(app);
   // Media URLs are signed, so any origin that holds one may load it.
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await app.register(multipart);

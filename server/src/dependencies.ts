@@ -1,15 +1,17 @@
 import path from 'node:path';
-import { pino, type Logger } from 'pino';
+import type { Logger } from 'pino';
 import { LIMITS } from './catalog/limits.ts';
 import type { Config } from './config.ts';
 import type { Clock } from './lib/clock.ts';
 import { createDatabase, type Database } from './lib/database.ts';
+import { createLogger } from './lib/logger.ts';
 import { createSmtpMailer, type Mailer } from './lib/mailer.ts';
 import { createMediaStore, type MediaStore } from './lib/mediaStore.ts';
 import { createUrlSigner, type UrlSigner } from './lib/urlSigner.ts';
 import { createEventPublisher, type EventPublisher } from './realtime/publisher.ts';
 import { createSocketPushSender, type PushSender } from './realtime/pushSender.ts';
 import type { PurchaseVerifiers } from './stores/purchaseVerifier.ts';
+import { createPurchaseVerifiers } from './stores/verifiers.ts';
 
 export interface SignInRateLimits {
   maxHourlyCodesPerEmail: number;
@@ -32,7 +34,7 @@ export interface Dependencies {
 
 /** Builds the production implementations. None of them connects before its first use. */
 export function createDependencies(config: Config, clock: Clock): Dependencies {
-  const logger = pino({ level: config.LOG_LEVEL });
+  const logger = createLogger(config.LOG_LEVEL);
   const database = createDatabase(config.DATABASE_URL, logger);
   const eventPublisher = createEventPublisher(database, logger);
   return {
@@ -45,7 +47,7 @@ export function createDependencies(config: Config, clock: Clock): Dependencies {
     urlSigner: createUrlSigner(config.PUBLIC_URL, config.URL_SIGNING_SECRET, clock),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     pushSender: createSocketPushSender(eventPublisher),
-    purchaseVerifiers: { app_store: undefined, google_play: undefined },
+    purchaseVerifiers: createPurchaseVerifiers(config, clock),
     signInRateLimits: LIMITS.signIn,
   };
 }

@@ -1,6 +1,14 @@
-import { pino } from 'pino';
-import { loadEnvironmentFile, parseConfig } from './config.ts';
+import { parseDatabaseUrl } from './config.ts';
+import { createDatabase } from './lib/database.ts';
+import { createLogger } from './lib/logger.ts';
 import { migrateDatabase } from './lib/migrations.ts';
+import { checkDatabaseConnection, runEntryPoint } from './startup.ts';
 
-loadEnvironmentFile();
-await migrateDatabase(parseConfig(process.env).DATABASE_URL, pino());
+await runEntryPoint(async () => {
+  const databaseUrl = parseDatabaseUrl(process.env);
+  const logger = createLogger('info');
+  const database = createDatabase(databaseUrl, logger);
+  await checkDatabaseConnection(database);
+  await database.close();
+  await migrateDatabase(databaseUrl, logger);
+});

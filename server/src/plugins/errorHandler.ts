@@ -2,10 +2,13 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 import type { App } from '../app.ts';
 import { LIMITS } from '../catalog/limits.ts';
+import { isConnectionError } from '../lib/connectionErrors.ts';
 import { ApiError } from '../lib/errors.ts';
+import { logFailedRequest } from './requestLog.ts';
 
 const MAX_FIELD_ERROR_COUNT = 20;
 const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK_DETECTED = '40P01';
 
 function createValidationError({ validation = [], validationContext = 'body' }: FastifyError): ApiError {
   const entries = validation.slice(0, MAX_FIELD_ERROR_COUNT).map(({ instancePath, message = 'invalid value' }) => {
@@ -32,18 +35,23 @@ function toApiError(error: FastifyError): ApiError {
   if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION) {
     return new ApiError('service_unavailable', 'a referenced row was deleted during the request; retry it');
   }
+  if (error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED) {
+    return new ApiError('service_unavailable', 'the request deadlocked with another request; retry it');
+  }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError('validation_failed', error.message);
+  }
+  if (isConnectionError(error)) {
+    return new ApiError('service_unavailable', 'the database is unreachable');
   }
   return new ApiError('internal_error', 'internal server error');
 }
 
-export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function sendError(error: FastifyError, _request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message, fieldErrors } = toApiError(error);
-  if (statusCode >= 500) {
-    request.log.error({ err: error }, 'request failed');
-  }
-  reply.code(statusCode).send({ code, message, fieldErrors });
+  reply.code(statusCode);
+  logFailedRequest(reply, code, error);
+  reply.send({ code, message, fieldErrors });
 }
 
 export function registerErrorHandler(app: App): void {

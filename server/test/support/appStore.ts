@@ -35,7 +35,10 @@ export function createCertificate({
     issuer: buildName(signer.name),
     subject: buildName(name),
     validity: new x509.Validity({ notBefore: new Date(validFrom), notAfter: new Date(validTo) }),
-    subjectPublicKeyInfo: AsnConvert.parse(publicKey.export({ type: 'spki', format: 'der' }), x509.SubjectPublicKeyInfo),
+    subjectPublicKeyInfo: AsnConvert.parse(
+      publicKey.export({ type: 'spki', format: 'der' }),
+      x509.SubjectPublicKeyInfo,
+    ),
     extensions: new x509.Extensions([
       buildExtension(x509.id_ce_basicConstraints, AsnConvert.serialize(new x509.BasicConstraints({ cA: isAuthority }))),
       ...markerOids.map(oid => buildExtension(oid, DER_NULL)),

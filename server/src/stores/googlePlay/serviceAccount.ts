@@ -16,7 +16,11 @@ const keyFileSchema = z.object({ client_email: z.string(), private_key: z.string
 /** `content` is the JSON key file that the Google Cloud console creates. */
 export function parseServiceAccount(content: Buffer): ServiceAccount {
   const keyFile = keyFileSchema.parse(JSON.parse(content.toString()));
-  return { email: keyFile.client_email, privateKey: createPrivateKey(keyFile.private_key), tokenUrl: keyFile.token_uri };
+  return {
+    email: keyFile.client_email,
+    privateKey: createPrivateKey(keyFile.private_key),
+    tokenUrl: keyFile.token_uri,
+  };
 }
 
 /** The form that `tokenUrl` exchanges for an access token (RFC 7523). */
