@@ -31,9 +31,11 @@ export interface MemberRun extends RunState {
   canManage: boolean;
 }
 
+export const IS_IN_HEADCOUNT = sql`(rsvps.answer = 'going' AND NOT rsvps.is_waitlisted)`;
+
 /** The headcount of the `runs` row in scope. */
 export const HEADCOUNT = sql`(runs.guest_count + (
-  SELECT count(*) FROM rsvps WHERE rsvps.run_id = runs.id AND rsvps.answer = 'going' AND NOT rsvps.is_waitlisted
+  SELECT count(*) FROM rsvps WHERE rsvps.run_id = runs.id AND ${IS_IN_HEADCOUNT}
 ))`;
 
 /** True when the `squad_members` row in scope may manage the `runs` row in scope. */
@@ -105,4 +107,10 @@ export async function updateRunStatus(transaction: Transaction, runId: string, s
     sql`UPDATE runs SET status = ${status}, revision = revision + 1 WHERE id = ${runId} AND status = 'scheduled'`,
   );
   return rowCount > 0;
+}
+
+export async function moveGameToRun(transaction: Transaction, gameId: string, run: RunReference): Promise<void> {
+  await transaction.executeStatement(
+    sql`UPDATE games SET squad_id = ${run.squadId}, run_id = ${run.id} WHERE id = ${gameId}`,
+  );
 }

@@ -2,7 +2,7 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
 import { ASCENDING_START_CURSOR, DESCENDING_START_CURSOR } from '../../lib/pagination.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
-import { CAN_MANAGE, HEADCOUNT } from './queries.ts';
+import { CAN_MANAGE, HEADCOUNT, IS_IN_HEADCOUNT } from './queries.ts';
 import type { RsvpAnswer, Run, RunFilter, RunListQuery, RunSummary } from './schemas.ts';
 import { getUpcomingCutoff } from './timing.ts';
 
@@ -24,13 +24,12 @@ interface Viewer {
 const ASCENDING_ORDER = { direction: sql`ASC`, cursorOperator: sql`>`, startCursor: ASCENDING_START_CURSOR };
 const DESCENDING_ORDER = { direction: sql`DESC`, cursorOperator: sql`<`, startCursor: DESCENDING_START_CURSOR };
 
-/** The RSVPs of the `runs` row in scope, each with its `waitlist_position`. */
-const RANKED_RSVPS = sql`(
-  SELECT user_id, answer, sequence_number,
-    CASE WHEN is_waitlisted THEN rank() OVER (PARTITION BY is_waitlisted ORDER BY sequence_number) END AS waitlist_position
+/** The waitlist of the `runs` row in scope. */
+const WAITLIST = sql`(
+  SELECT user_id, row_number() OVER (ORDER BY sequence_number) AS position
   FROM rsvps
-  WHERE rsvps.run_id = runs.id
-) ranked_rsvps`;
+  WHERE rsvps.run_id = runs.id AND rsvps.is_waitlisted
+) waitlist`;
 
 function buildSummaryColumns({ viewerId, now }: Viewer): Sql {
   return sql`
@@ -40,11 +39,11 @@ function buildSummaryColumns({ viewerId, now }: Viewer): Sql {
     (SELECT name FROM squads WHERE squads.id = runs.squad_id) AS "squadName",
     (SELECT ${buildUserSummaryJson('users')} FROM users WHERE users.id = runs.host_id) AS host,
     (SELECT answer FROM rsvps WHERE run_id = runs.id AND user_id = ${viewerId}) AS "viewerAnswer",
-    (SELECT waitlist_position FROM ${RANKED_RSVPS} WHERE user_id = ${viewerId}) AS "viewerWaitlistPosition",
+    (SELECT position FROM ${WAITLIST} WHERE user_id = ${viewerId}) AS "viewerWaitlistPosition",
     to_json(ARRAY(
       SELECT ${buildUserSummaryJson('users')}
       FROM rsvps JOIN users ON users.id = rsvps.user_id
-      WHERE rsvps.run_id = runs.id AND rsvps.answer = 'going' AND NOT rsvps.is_waitlisted
+      WHERE rsvps.run_id = runs.id AND ${IS_IN_HEADCOUNT}
       ORDER BY rsvps.sequence_number
       LIMIT 3
     )) AS "firstGoingUsers"`;
@@ -100,9 +99,10 @@ export function findRunRow(database: Queryable, viewer: Viewer, runId: string): 
       (SELECT count(*) FROM games WHERE run_id = runs.id) AS "gameCount",
       to_json(ARRAY(
         SELECT json_build_object(
-          'user', ${buildUserSummaryJson('users')}, 'answer', answer, 'waitlistPosition', waitlist_position
+          'user', ${buildUserSummaryJson('users')}, 'answer', answer, 'waitlistPosition', waitlist.position
         )
-        FROM ${RANKED_RSVPS} JOIN users ON users.id = ranked_rsvps.user_id
+        FROM rsvps LEFT JOIN ${WAITLIST} USING (user_id) JOIN users ON users.id = rsvps.user_id
+        WHERE rsvps.run_id = runs.id
         ORDER BY sequence_number
       )) AS rsvps,
       to_json(ARRAY(

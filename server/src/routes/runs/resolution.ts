@@ -1,25 +1,48 @@
 import type { Dependencies } from '../../dependencies.ts';
+import type { Transaction } from '../../lib/database.ts';
 import { ApiError, createFieldError, createNotFoundError } from '../../lib/errors.ts';
-import { lockManagedRun, requireRunStatus } from './access.ts';
-import { lockLinkableGame, updateGameRun } from './gameQueries.ts';
+import { propagateGameChanges } from '../games/changes.ts';
+import { requireOpenEditWindow } from '../games/guards.ts';
+import { lockGame } from '../games/locks.ts';
+import type { GameRequest, GameState } from '../games/queries.ts';
+import { getMemberRun, lockManagedRun, requireRunStatus } from './access.ts';
 import { publishRunUpdate } from './notifications.ts';
-import { updateRunStatus, type RunState } from './queries.ts';
+import { moveGameToRun, updateRunStatus, type RunState } from './queries.ts';
 import type { RunResolution } from './schemas.ts';
 import { hasStarted } from './timing.ts';
 import { withWriteContext, type WriteContext } from './writeContext.ts';
 
-async function linkGame({ transaction, actorId }: WriteContext, run: RunState, gameId: string): Promise<void> {
-  const game = await lockLinkableGame(transaction, { gameId, squadId: run.squadId, hostId: actorId });
-  if (!game) {
+/** Throws not_found unless `userId` hosts the game or the game belongs to the run's squad. */
+async function lockLinkableGame(
+  transaction: Transaction,
+  runId: string,
+  { gameId, userId }: GameRequest,
+): Promise<GameState> {
+  const { squadId } = await getMemberRun(transaction, runId, userId);
+  const game = await lockGame(transaction, gameId, { squadId, runId });
+  if (!game || (game.hostId !== userId && game.squadId !== squadId)) {
     throw createNotFoundError('game', gameId);
   }
+  return game;
+}
+
+async function linkGame(
+  { transaction, eventPublisher, now }: WriteContext,
+  run: RunState,
+  game: GameState,
+): Promise<void> {
   if (game.status !== 'final') {
-    throw createFieldError('gameId', `game ${gameId} has status ${game.status}`, 'conflict');
+    throw createFieldError('gameId', `game ${game.id} has status ${game.status}`, 'conflict');
   }
   if (game.runId !== null && game.runId !== run.id) {
-    throw createFieldError('gameId', `game ${gameId} belongs to another run`, 'conflict');
+    throw createFieldError('gameId', `game ${game.id} belongs to another run`, 'conflict');
   }
-  await updateGameRun(transaction, gameId, run.id);
+  // The move takes the game out of the other squad's stats and standings, so it counts as an edit.
+  if (game.squadId !== null && game.squadId !== run.squadId) {
+    requireOpenEditWindow(game, now);
+  }
+  await moveGameToRun(transaction, game.id, run);
+  await propagateGameChanges(transaction, eventPublisher, [game]);
 }
 
 /** Accepts the status that the run already has, so that a retry succeeds and a played run can link further games. */
@@ -29,17 +52,21 @@ export function resolveRun(
   runId: string,
   resolution: RunResolution,
 ): Promise<void> {
+  const gameId = resolution.status === 'played' ? resolution.gameId : undefined;
   return withWriteContext(dependencies, userId, async context => {
-    const run = await lockManagedRun(context.transaction, runId, userId);
+    const { transaction, now } = context;
+    // The game comes first, because lockGame locks its squad and the run's squad in a fixed order.
+    const game = gameId ? await lockLinkableGame(transaction, runId, { gameId, userId }) : undefined;
+    const run = await lockManagedRun(transaction, runId, userId);
     requireRunStatus(run, ['scheduled', resolution.status]);
-    if (!hasStarted(run, context.now)) {
+    if (!hasStarted(run, now)) {
       throw new ApiError('conflict', `run ${runId} has startsAt ${run.startsAt}, which is in the future`);
     }
 
-    if (resolution.status === 'played' && resolution.gameId) {
-      await linkGame(context, run, resolution.gameId);
+    await updateRunStatus(transaction, runId, resolution.status);
+    if (game) {
+      await linkGame(context, run, game);
     }
-    await updateRunStatus(context.transaction, runId, resolution.status);
     publishRunUpdate(context, run);
   });
 }

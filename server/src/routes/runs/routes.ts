@@ -7,6 +7,7 @@ import { getMemberRun } from './access.ts';
 import { formatRunCalendar } from './calendar.ts';
 import { cancelRun } from './cancellation.ts';
 import { getRun, listRuns } from './reads.ts';
+import { getRunRecap } from './recap.ts';
 import { resolveRun } from './resolution.ts';
 import { setRsvp } from './rsvps.ts';
 import {
@@ -14,6 +15,7 @@ import {
   rsvpUpdateSchema,
   runCancellationSchema,
   runListQuerySchema,
+  runRecapSchema,
   runResolutionSchema,
   runSchema,
   runSummarySchema,
@@ -38,6 +40,18 @@ function registerReadRoutes(app: App, dependencies: Dependencies): void {
     '/runs/:id',
     { schema: { summary: 'Get a run with its RSVPs', params: idParamsSchema, response: { 200: runSchema } } },
     ({ params, userId }) => getRun(dependencies, userId, params.id),
+  );
+
+  app.get(
+    '/runs/:id/recap',
+    {
+      schema: {
+        summary: "Get a run's final games, each player's record and points, and the top scorers",
+        params: idParamsSchema,
+        response: { 200: runRecapSchema },
+      },
+    },
+    ({ params, userId }) => getRunRecap(dependencies, userId, params.id),
   );
 
   app.get(

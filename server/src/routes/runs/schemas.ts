@@ -10,6 +10,8 @@ import {
   timestampSchema,
 } from '../../lib/schemas.ts';
 import { userSummarySchema } from '../../lib/userSummary.ts';
+import { winLossRecordSchema } from '../../lib/winLossRecord.ts';
+import { gameListItemSchema } from '../games/schemas.ts';
 
 const runStatusSchema = z.enum(['scheduled', 'played', 'cancelled', 'didnt_happen']).meta({ id: 'RunStatus' });
 const rsvpAnswerSchema = z.enum(['going', 'maybe', 'out']).meta({ id: 'RsvpAnswer' });
@@ -52,6 +54,23 @@ export const runSchema = runSummarySchema
     canManage: z.boolean().describe('True for the host and for squad admins, who may edit, cancel and resolve.'),
   })
   .meta({ id: 'Run' });
+
+const runRecapPlayerSchema = winLossRecordSchema
+  .extend({
+    user: userSummarySchema.nullable().describe('Null for a guest.'),
+    guestId: responseIdSchema.nullable(),
+    guestName: z.string().nullable().describe('Null for a user and for an unnamed guest.'),
+    points: z.int(),
+  })
+  .meta({ id: 'RunRecapPlayer' });
+
+export const runRecapSchema = z
+  .object({
+    games: z.array(gameListItemSchema).describe(`The last ${LIMITS.page.maxSize} final games, in order of play.`),
+    players: z.array(runRecapPlayerSchema).describe('Ordered by wins, then fewer losses, then points.'),
+    topScorers: z.array(runRecapPlayerSchema).describe('Several after a tie on points. Empty when no player scored.'),
+  })
+  .meta({ id: 'RunRecap' });
 
 const runFilterSchema = z.enum(['upcoming', 'mine', 'overdue', 'past']).meta({
   id: 'RunFilter',
@@ -112,7 +131,9 @@ export const runCancellationSchema = z.object({ scope: runScopeSchema.default('s
 export const runResolutionSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('played'),
-    gameId: idSchema.optional().describe("A final game without a run, hosted by the caller or of the run's squad."),
+    gameId: idSchema
+      .optional()
+      .describe("A final game without a run, of the run's squad or hosted by the caller. It joins the run's squad."),
   }),
   z.object({ status: z.literal('didnt_happen') }),
 ]);
@@ -123,6 +144,8 @@ export type RunStatus = z.infer<typeof runStatusSchema>;
 export type RsvpAnswer = z.infer<typeof rsvpAnswerSchema>;
 export type RunSummary = z.infer<typeof runSummarySchema>;
 export type Run = z.infer<typeof runSchema>;
+export type RunRecapPlayer = z.infer<typeof runRecapPlayerSchema>;
+export type RunRecap = z.infer<typeof runRecapSchema>;
 export type RunFilter = z.infer<typeof runFilterSchema>;
 export type RunListQuery = z.infer<typeof runListQuerySchema>;
 export type RunFields = Partial<z.infer<typeof runFieldsSchema>>;

@@ -16,6 +16,7 @@ export const rows = [
   },
   { route: 'POST /runs', expected: expectMembersOnly(201), prepareRequest: ({ squad }) => ({ body: buildRun(squad) }) },
   { route: 'GET /runs/{id}', expected: expectMembersOnly(200), prepareRequest: prepareRunRequest('') },
+  { route: 'GET /runs/{id}/recap', expected: expectMembersOnly(200), prepareRequest: prepareRunRequest('/recap') },
   {
     route: 'GET /runs/{id}/calendar.ics',
     expected: expectMembersOnly(200),
