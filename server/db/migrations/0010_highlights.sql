@@ -27,7 +27,24 @@ CREATE TABLE reel_entries (
   recorded_at timestamptz(3) NOT NULL,
   -- Null unless the user pinned the highlight. A later pin has a higher value.
   pin_order integer,
+  -- The pin stays hidden until users.pro_expires_at is later than this time, which a renewal causes.
+  pin_hidden_at timestamptz(3),
   PRIMARY KEY (highlight_id, user_id)
 );
 CREATE INDEX ON reel_entries (user_id, recorded_at, highlight_id);
 CREATE UNIQUE INDEX ON reel_entries (user_id, pin_order) WHERE pin_order IS NOT NULL;
+
+-- A user who is no longer a player may not see the game, and so could not remove their own tag.
+CREATE FUNCTION delete_stale_tags() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM reel_entries USING highlights
+  WHERE highlights.id = reel_entries.highlight_id AND highlights.game_id = OLD.game_id
+    AND reel_entries.user_id = OLD.user_id AND highlights.uploader_id <> OLD.user_id
+    AND NOT EXISTS (SELECT FROM game_players WHERE game_id = OLD.game_id AND user_id = OLD.user_id);
+  RETURN NULL;
+END
+$$;
+
+-- Deferred, because a roster change may delete a user's row and insert another in one transaction.
+CREATE CONSTRAINT TRIGGER delete_stale_tags AFTER DELETE OR UPDATE OF user_id ON game_players
+INITIALLY DEFERRED FOR EACH ROW WHEN (OLD.user_id IS NOT NULL) EXECUTE FUNCTION delete_stale_tags();

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../lib/database.ts';
 import { buildProColumns } from '../../lib/pro.ts';
+import { buildVisiblePinIds } from '../highlights/pinQueries.ts';
 import type { CurrentUser, ProfileUpdate } from './schemas.ts';
 
 type CurrentUserRow = Omit<CurrentUser, 'avatarUrl'> & { avatarImageId: string | null };
@@ -8,7 +9,8 @@ type CurrentUserRow = Omit<CurrentUser, 'avatarUrl'> & { avatarImageId: string |
 export function findCurrentUser(database: Queryable, userId: string, now: Date): Promise<CurrentUserRow | undefined> {
   return database.queryOptionalRow(sql`
     SELECT id, email, handle, display_name AS "displayName", avatar_image_id AS "avatarImageId", sports,
-      ${buildProColumns(now)}, pro_expires_at AS "proExpiresAt", created_at AS "createdAt"
+      ${buildProColumns(now)}, pro_expires_at AS "proExpiresAt", created_at AS "createdAt",
+      ${buildVisiblePinIds(userId, now)} AS "pinnedHighlightIds"
     FROM users
     WHERE id = ${userId}`);
 }

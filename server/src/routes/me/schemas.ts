@@ -24,6 +24,7 @@ export const currentUserSchema = z
     isPro: z.boolean(),
     proExpiresAt: responseTimestampSchema.nullable(),
     bannerColor: bannerColorSchema.nullable().describe('Null while `isPro` is false.'),
+    pinnedHighlightIds: z.array(responseIdSchema).describe('Oldest pin first, without the pins that Pro expiry hides.'),
     createdAt: responseTimestampSchema,
   })
   .meta({ id: 'CurrentUser' });

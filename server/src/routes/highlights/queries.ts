@@ -1,0 +1,80 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { buildGameVisibilityCondition } from '../../lib/access.ts';
+import type { Queryable } from '../../lib/database.ts';
+import { ASCENDING_START_CURSOR, DESCENDING_START_CURSOR, type PageQuery } from '../../lib/pagination.ts';
+import { buildHighlightColumns, type HighlightRow, type Viewer } from './highlightRow.ts';
+import { buildVisiblePinIds, type ReelEntryKey } from './pinQueries.ts';
+import { buildListedCondition, buildReelCondition, buildVisibilityCondition, REEL_TABLES } from './visibility.ts';
+
+interface ReelRow extends HighlightRow {
+  isPinnedByOwner: boolean;
+}
+
+export function findHighlight(database: Queryable, viewer: Viewer, highlightId: string): Promise<HighlightRow | undefined> {
+  return database.queryOptionalRow(sql`
+    SELECT ${buildHighlightColumns(viewer)}
+    FROM highlights JOIN games ON games.id = highlights.game_id
+    WHERE highlights.id = ${highlightId} AND ${buildVisibilityCondition(viewer.viewerId)}`);
+}
+
+export function listGameHighlightRows(
+  database: Queryable,
+  viewer: Viewer,
+  gameId: string,
+  { limit, cursor = ASCENDING_START_CURSOR }: PageQuery,
+): Promise<HighlightRow[]> {
+  return database.queryRows(sql`
+    SELECT ${buildHighlightColumns(viewer)}
+    FROM games JOIN highlights ON highlights.game_id = games.id
+    WHERE games.id = ${gameId} AND ${buildGameVisibilityCondition(viewer.viewerId)}
+      AND ${buildListedCondition(viewer.viewerId)}
+      AND (highlights.recorded_at, highlights.id) > (${cursor.timestamp}, ${cursor.id})
+    ORDER BY highlights.recorded_at, highlights.id
+    LIMIT ${limit + 1}`);
+}
+
+/** Selects the `highlight_id` of `limit + 1` reel entries that match `condition`, newest first. */
+export function buildReelPageStatement(condition: Sql, { limit, cursor = DESCENDING_START_CURSOR }: PageQuery): Sql {
+  return sql`
+    SELECT reel_entries.highlight_id FROM ${REEL_TABLES}
+    WHERE ${condition} AND (reel_entries.recorded_at, reel_entries.highlight_id) < (${cursor.timestamp}, ${cursor.id})
+    ORDER BY reel_entries.recorded_at DESC, reel_entries.highlight_id DESC
+    LIMIT ${limit + 1}`;
+}
+
+/** Returns the visible pins, on the first page only, followed by up to `limit + 1` other rows. */
+export function listReelRows(database: Queryable, viewer: Viewer, ownerId: string, page: PageQuery): Promise<ReelRow[]> {
+  const isVisibleEntry = sql`${buildReelCondition(ownerId)} AND ${buildVisibilityCondition(viewer.viewerId)}`;
+  const pinPosition = sql`array_position((SELECT ids FROM pins), highlights.id)`;
+  return database.queryRows(sql`
+    WITH pins AS (
+      SELECT ${buildVisiblePinIds(ownerId, viewer.now)} AS ids
+    ), page AS (
+      SELECT reel_entries.highlight_id FROM ${REEL_TABLES}
+      WHERE ${page.cursor === undefined} AND ${isVisibleEntry} AND highlights.id IN (SELECT unnest(ids) FROM pins)
+      UNION ALL (${buildReelPageStatement(sql`${isVisibleEntry} AND ${pinPosition} IS NULL`, page)})
+    )
+    SELECT ${buildHighlightColumns(viewer)}, ${pinPosition} IS NOT NULL AS "isPinnedByOwner"
+    FROM page JOIN highlights ON highlights.id = page.highlight_id JOIN games ON games.id = highlights.game_id
+    ORDER BY ${pinPosition} NULLS LAST, highlights.recorded_at DESC, highlights.id DESC`);
+}
+
+export async function hasProfile(database: Queryable, userId: string): Promise<boolean> {
+  return (await database.executeStatement(sql`SELECT FROM users WHERE id = ${userId} AND handle IS NOT NULL`)) > 0;
+}
+
+export function deleteHighlightRow(database: Queryable, highlightId: string): Promise<{ gameId: string } | undefined> {
+  return database.queryOptionalRow(sql`DELETE FROM highlights WHERE id = ${highlightId} RETURNING game_id AS "gameId"`);
+}
+
+export async function clearTag(database: Queryable, { userId, highlightId }: ReelEntryKey): Promise<void> {
+  await database.executeStatement(
+    sql`UPDATE reel_entries SET is_tagged = false WHERE highlight_id = ${highlightId} AND user_id = ${userId}`,
+  );
+}
+
+export async function deleteReelEntry(database: Queryable, { userId, highlightId }: ReelEntryKey): Promise<void> {
+  await database.executeStatement(
+    sql`DELETE FROM reel_entries WHERE highlight_id = ${highlightId} AND user_id = ${userId}`,
+  );
+}
