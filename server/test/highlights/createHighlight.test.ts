@@ -96,7 +96,10 @@ test('drops duplicate tags, and the tags of users who are not players', async ()
 
   const highlight = await createPendingHighlight(host, game, { taggedUsers });
 
-  assert.deepEqual(highlight.taggedUsers.map(user => user.handle), ['player']);
+  assert.deepEqual(
+    highlight.taggedUsers.map(user => user.handle),
+    ['player'],
+  );
 });
 
 test('drops the tag of a player who blocked the uploader', async () => {

@@ -82,7 +82,11 @@ for (const { plan, user, maxCount, maxDurationSec, maxBytes } of [
 
 test('rejects a file of 30 s whose header declares less than a second', async () => {
   const clip = await createClip(30);
-  for (const [boxType, durationOffset] of [['mvhd', 20], ['tkhd', 24], ['mdhd', 20]]) {
+  for (const [boxType, durationOffset] of [
+    ['mvhd', 20],
+    ['tkhd', 24],
+    ['mdhd', 20],
+  ]) {
     clip.writeUInt32BE(1, clip.indexOf(boxType) + durationOffset);
   }
 

@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { blockUser } from '../support/friends.ts';
 import { startGame } from '../support/games.ts';
-import { createHighlight, createPendingHighlight, createReel, getHighlight, listPinnedIds, pinHighlights } from '../support/highlights.ts';
+import {
+  createHighlight,
+  createPendingHighlight,
+  createReel,
+  getHighlight,
+  listPinnedIds,
+  pinHighlights,
+} from '../support/highlights.ts';
 import { subscribeToPro } from '../support/purchases.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -98,7 +105,9 @@ test('accepts 3 of 6 concurrent pins from a free user', async () => {
 test("does not count a pin on a blocked user's highlight", async () => {
   const { user, ids } = await createUserWithPins({ highlightCount: 3, pinCount: 2 });
   const uploader = await server.createUser();
-  const highlight = await createHighlight(uploader, await startGame(uploader, { teamB: [user] }), { taggedUsers: [user] });
+  const highlight = await createHighlight(uploader, await startGame(uploader, { teamB: [user] }), {
+    taggedUsers: [user],
+  });
   await pinHighlights(user, [highlight.id]);
   await blockUser(user, uploader);
 
@@ -121,7 +130,10 @@ test('keeps the highlights of hidden pins in the reel as unpinned', async () => 
 
   const { body } = await user.get(`/users/${user.id}/highlights`);
 
-  assert.deepEqual(body.items.map(item => item.isPinnedByOwner), [true, true, true, false, false]);
+  assert.deepEqual(
+    body.items.map(item => item.isPinnedByOwner),
+    [true, true, true, false, false],
+  );
 });
 
 test('shows the hidden pins again after a renewal', async () => {

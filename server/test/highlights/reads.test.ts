@@ -48,7 +48,10 @@ test('includes the uploader, and the tagged users in name order', async () => {
   const { uploader, taggedUsers } = await getHighlight(player, highlight);
 
   assert.equal(uploader.displayName, 'Maya Chen');
-  assert.deepEqual(taggedUsers.map(user => user.displayName), ['Ana Bell', 'Maya Chen']);
+  assert.deepEqual(
+    taggedUsers.map(user => user.displayName),
+    ['Ana Bell', 'Maya Chen'],
+  );
 });
 
 test('hides a pending highlight from other players', async () => {
@@ -123,7 +126,10 @@ test('pages a reel with the pins first and no highlight twice', async () => {
 
   const pages = await listIdsByPage(owner, `/users/${owner.id}/highlights?limit=3`);
 
-  assert.deepEqual(pages, [[second, fourth, fifth], [third, first]]);
+  assert.deepEqual(pages, [
+    [second, fourth, fifth],
+    [third, first],
+  ]);
 });
 
 test('puts every pin on the first page of a reel when limit is smaller than their count', async () => {

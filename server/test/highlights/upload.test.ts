@@ -4,7 +4,13 @@ import sharp from 'sharp';
 import { DAY_MS } from '../../src/lib/clock.ts';
 import { createClip, readClipFixture } from '../support/clips.ts';
 import { startGame } from '../support/games.ts';
-import { buildUploadForm, createPendingHighlight, getHighlight, uploadFiles, VALID_PARTS } from '../support/highlights.ts';
+import {
+  buildUploadForm,
+  createPendingHighlight,
+  getHighlight,
+  uploadFiles,
+  VALID_PARTS,
+} from '../support/highlights.ts';
 import { createSolidImage } from '../support/images.ts';
 import { listMediaFiles } from '../support/mediaFiles.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -109,7 +115,10 @@ for (const [description, body, expectedFieldName] of [
 test('accepts the thumbnail before the clip', async () => {
   const { uploadUrl } = await createUpload();
 
-  const response = await user.post(uploadUrl, buildUploadForm({ thumbnail: VALID_PARTS.thumbnail, clip: VALID_PARTS.clip }));
+  const response = await user.post(
+    uploadUrl,
+    buildUploadForm({ thumbnail: VALID_PARTS.thumbnail, clip: VALID_PARTS.clip }),
+  );
 
   assert.equal(response.status, 204);
 });

@@ -22,7 +22,10 @@ async function encodeBody(clip) {
 }
 
 function openRequest({ uploadUrl }, headers) {
-  return http.request(uploadUrl.replace('https://api.runback.test', server.app.listeningOrigin), { method: 'POST', headers });
+  return http.request(uploadUrl.replace('https://api.runback.test', server.app.listeningOrigin), {
+    method: 'POST',
+    headers,
+  });
 }
 
 /** Sends more than the socket buffers hold, so that the server is writing the clip when the connection closes. */

@@ -41,7 +41,11 @@ export function listFilmRoomRows(database: Queryable, viewer: Viewer, query: Fil
     ORDER BY highlights.recorded_at DESC, highlights.id DESC`);
 }
 
-export function listFilmRoomGameRows(database: Queryable, userId: string, query: FilmRoomQuery): Promise<FilmRoomGame[]> {
+export function listFilmRoomGameRows(
+  database: Queryable,
+  userId: string,
+  query: FilmRoomQuery,
+): Promise<FilmRoomGame[]> {
   const { limit, cursor = DESCENDING_START_CURSOR } = query;
   return database.queryRows(sql`
     SELECT games.id, ${HIGHLIGHT_GAME_COLUMNS}, count(*) AS "highlightCount"

@@ -37,7 +37,11 @@ export function buildVisiblePinIds(userId: string, now: Date): Sql {
   )`;
 }
 
-export function getPinState(transaction: Transaction, { userId, highlightId }: ReelEntryKey, now: Date): Promise<PinState> {
+export function getPinState(
+  transaction: Transaction,
+  { userId, highlightId }: ReelEntryKey,
+  now: Date,
+): Promise<PinState> {
   return transaction.queryRow(sql`
     SELECT ${buildVisiblePinIds(userId, now)} AS "visiblePinIds", ${buildMaxPinCount(userId, now)} AS "maxPinCount",
       EXISTS (

@@ -10,7 +10,11 @@ interface ReelRow extends HighlightRow {
   isPinnedByOwner: boolean;
 }
 
-export function findHighlight(database: Queryable, viewer: Viewer, highlightId: string): Promise<HighlightRow | undefined> {
+export function findHighlight(
+  database: Queryable,
+  viewer: Viewer,
+  highlightId: string,
+): Promise<HighlightRow | undefined> {
   return database.queryOptionalRow(sql`
     SELECT ${buildHighlightColumns(viewer)}
     FROM highlights JOIN games ON games.id = highlights.game_id
@@ -43,7 +47,12 @@ export function buildReelPageStatement(condition: Sql, { limit, cursor = DESCEND
 }
 
 /** Returns the visible pins, on the first page only, followed by up to `limit + 1` other rows. */
-export function listReelRows(database: Queryable, viewer: Viewer, ownerId: string, page: PageQuery): Promise<ReelRow[]> {
+export function listReelRows(
+  database: Queryable,
+  viewer: Viewer,
+  ownerId: string,
+  page: PageQuery,
+): Promise<ReelRow[]> {
   const isVisibleEntry = sql`${buildReelCondition(ownerId)} AND ${buildVisibilityCondition(viewer.viewerId)}`;
   const pinPosition = sql`array_position((SELECT ids FROM pins), highlights.id)`;
   return database.queryRows(sql`

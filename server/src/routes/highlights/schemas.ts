@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { LIMITS } from '../../catalog/limits.ts';
 import { pageQuerySchema } from '../../lib/pagination.ts';
-import { idSchema, responseIdSchema, responseTimestampSchema, sportSchema, timestampSchema } from '../../lib/schemas.ts';
+import {
+  idSchema,
+  responseIdSchema,
+  responseTimestampSchema,
+  sportSchema,
+  timestampSchema,
+} from '../../lib/schemas.ts';
 import { userSummarySchema } from '../../lib/userSummary.ts';
 import { gameSchema } from '../games/schemas.ts';
 

@@ -58,7 +58,10 @@ export async function listReel(
   return createHighlightPage(highlights, Math.max(page.limit, pinCount + 1));
 }
 
-export async function publishHighlightUpdates({ database, eventPublisher }: Dependencies, gameIds: string[]): Promise<void> {
+export async function publishHighlightUpdates(
+  { database, eventPublisher }: Dependencies,
+  gameIds: string[],
+): Promise<void> {
   for (const { id, squadId, participantIds } of await listGameStates(database, gameIds)) {
     eventPublisher.publishEvent({
       audience: { squadId, userIds: participantIds },
@@ -76,7 +79,11 @@ export async function deleteHighlight(dependencies: Dependencies, highlightId: s
   return deletedRow !== undefined;
 }
 
-export async function deleteOwnHighlight(dependencies: Dependencies, userId: string, highlightId: string): Promise<void> {
+export async function deleteOwnHighlight(
+  dependencies: Dependencies,
+  userId: string,
+  highlightId: string,
+): Promise<void> {
   const { uploader } = await getHighlight(dependencies, userId, highlightId);
   if (uploader.id !== userId) {
     throw new ApiError('forbidden', `highlight ${highlightId} was uploaded by user ${uploader.id}`);

@@ -87,7 +87,11 @@ export async function insertReelEntries(
 }
 
 /** Returns false when the highlight was deleted. */
-export async function markUploaded(transaction: Transaction, highlightId: string, durationSec: number): Promise<boolean> {
+export async function markUploaded(
+  transaction: Transaction,
+  highlightId: string,
+  durationSec: number,
+): Promise<boolean> {
   const rowCount = await transaction.executeStatement(sql`
     UPDATE highlights SET upload_state = 'uploaded', duration_sec = ${Math.max(Math.round(durationSec), 1)}
     WHERE id = ${highlightId}`);

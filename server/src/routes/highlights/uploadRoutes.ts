@@ -40,7 +40,8 @@ export function registerUploadRoutes(app: App, dependencies: Dependencies): void
       config: { access: 'public' },
       schema: {
         summary: 'Upload the multipart file parts `clip` (MP4 or QuickTime) and `thumbnail` to a signed upload URL',
-        description: 'Rejections: invalid_clip, invalid_image, clip_too_long, payload_too_large, highlight_limit_reached.',
+        description:
+          'Rejections: invalid_clip, invalid_image, clip_too_long, payload_too_large, highlight_limit_reached.',
         params: idParamsSchema,
         querystring: signatureQuerySchema,
         response: { 204: noContentSchema },

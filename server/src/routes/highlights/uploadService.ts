@@ -33,7 +33,11 @@ interface ValidatedFiles {
 
 const THUMBNAIL_SIZE: ResizeOptions = { width: 720, height: 720, fit: 'inside', withoutEnlargement: true };
 
-async function requireHostOrPlayer(transaction: Transaction, game: GameState | undefined, request: GameRequest): Promise<void> {
+async function requireHostOrPlayer(
+  transaction: Transaction,
+  game: GameState | undefined,
+  request: GameRequest,
+): Promise<void> {
   const { gameId, userId } = request;
   if (game?.participantIds.includes(userId)) {
     return;
@@ -60,7 +64,11 @@ function requireDurationWithinLimit(fieldName: string, durationSec: number, limi
 }
 
 /** A repeated request keeps the stored fields and tags, and makes a failed highlight pending again. */
-export function createHighlight({ database, clock }: Dependencies, uploaderId: string, highlight: NewHighlight): Promise<void> {
+export function createHighlight(
+  { database, clock }: Dependencies,
+  uploaderId: string,
+  highlight: NewHighlight,
+): Promise<void> {
   const { id, gameId, durationSec } = highlight;
   const scope = { gameId, uploaderId };
   const now = clock.getCurrentTime();

@@ -1,5 +1,10 @@
 import { startGame } from '../../support/games.ts';
-import { buildNewHighlight, buildUploadForm, createHighlight, createPendingHighlight } from '../../support/highlights.ts';
+import {
+  buildNewHighlight,
+  buildUploadForm,
+  createHighlight,
+  createPendingHighlight,
+} from '../../support/highlights.ts';
 import { subscribeToPro } from '../../support/purchases.ts';
 import { expectAdminOnly, expectMembersOnly, expectPublic, expectSignedIn } from '../table.ts';
 
