@@ -9,10 +9,24 @@ export const changeFrameSchemas = [
   z.object({ type: z.literal('season.updated'), seasonId: responseIdSchema, squadId: responseIdSchema }),
   z.object({ type: z.literal('squad.updated'), squadId: responseIdSchema }),
   z.object({ type: z.literal('friends.updated') }),
+  z.object({ type: z.literal('channel.updated'), channelId: responseIdSchema }),
   z.object({ type: z.literal('notification.new'), notificationId: responseIdSchema }),
+  z.object({ type: z.literal('notifications.updated') }),
 ] as const;
 
 export type ChangeFrame = z.infer<(typeof changeFrameSchemas)[number]>;
+
+/** Names a stored message. The delivering instance loads it and sends it in a frame of the same type. */
+export interface MessageChange {
+  type: 'message.new' | 'message.deleted';
+  channelId: string;
+  sequenceNumber: number;
+}
+
+/** Closes each socket of the audience whose auth token no longer exists. */
+interface TokenRevocation {
+  type: 'token.revoked';
+}
 
 /** The recipients are `userIds` plus the members that `squadId` has at delivery time. */
 export interface Audience {
@@ -23,5 +37,5 @@ export interface Audience {
 
 export interface RealtimeEvent {
   audience: Audience;
-  change: ChangeFrame;
+  change: ChangeFrame | MessageChange | TokenRevocation;
 }

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import sql from 'sql-template-tag';
 import type { Database } from '../lib/database.ts';
+import { createBatchQueue } from './batchQueue.ts';
 import type { RealtimeEvent } from './events.ts';
 
 export const REALTIME_CHANNEL = 'runback_events';
@@ -14,28 +15,15 @@ export interface EventPublisher {
 
 /** Events that are published while a statement is in flight are sent together in the next one. */
 export function createEventPublisher(database: Database, logger: Logger): EventPublisher {
-  let pendingPayloads: string[] = [];
-  let lastBatch = Promise.resolve();
-
-  async function sendPendingPayloads(): Promise<void> {
-    const payloads = pendingPayloads;
-    pendingPayloads = [];
-    try {
-      await database.executeStatement(
+  const queue = createBatchQueue<string>(
+    payloads =>
+      database.executeStatement(
         sql`SELECT pg_notify(${REALTIME_CHANNEL}, payload) FROM unnest(${payloads}::text[]) AS payload`,
-      );
-    } catch (error) {
-      logger.error({ err: error }, `failed to publish ${payloads.length} realtime events`);
-    }
-  }
-
+      ),
+    error => logger.error({ err: error }, 'failed to publish realtime events'),
+  );
   return {
-    publishEvent(event) {
-      pendingPayloads.push(JSON.stringify(event));
-      if (pendingPayloads.length === 1) {
-        lastBatch = lastBatch.then(sendPendingPayloads);
-      }
-    },
-    flushEvents: () => lastBatch,
+    publishEvent: event => queue.addItem(JSON.stringify(event)),
+    flushEvents: () => queue.flushItems(),
   };
 }

@@ -36,6 +36,10 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
     { config: { access: 'token' }, schema: { summary: 'Revoke the bearer token', response: { 204: noContentSchema } } },
     async (request, reply) => {
       await deleteToken(dependencies.database, request.authTokenId);
+      dependencies.eventPublisher.publishEvent({
+        audience: { userIds: [request.userId] },
+        change: { type: 'token.revoked' },
+      });
       return reply.code(204).send();
     },
   );
