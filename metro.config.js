@@ -1,3 +1,13 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const EXCLUDED_DIRECTORIES = ['server', 'android', 'ios', 'vendor', 'screenshots', 'test-results'];
+
+function createDirectoryPattern(directoryName) {
+  const escapedPath = path.join(__dirname, directoryName).replace(/\W/g, '\\$&');
+  return new RegExp(`^${escapedPath}([\\\\/]|$)`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: EXCLUDED_DIRECTORIES.map(createDirectoryPattern) },
+});
