@@ -1,0 +1,24 @@
+import { connectFakeApi, createErrorResponse } from '@testing/fakeApi';
+import { createFakeDeviceServices } from '@testing/fakeDeviceServices';
+import { createAuthStore } from './authStore';
+
+let authStore;
+
+afterEach(() => authStore.store.getState().session?.stop());
+
+test("keeps the current user signed in when an earlier user's token is rejected late", async () => {
+  const device = createFakeDeviceServices();
+  connectFakeApi(device, {
+    'POST /auth/verify': ({ body }) => ({ userId: body.email, token: `token-of-${body.email}` }),
+    'GET /me': createErrorResponse(401, 'unauthenticated'),
+  });
+  authStore = createAuthStore({ device, reportError: jest.fn(), notificationFormatter: {} });
+  await authStore.verifyCode('ana', '123456');
+  const earlierSession = authStore.store.getState().session;
+  await authStore.signOut();
+  await authStore.verifyCode('ben', '123456');
+
+  await Promise.allSettled([earlierSession.api.GET('/me')]);
+
+  expect(authStore.store.getState().session.userId).toBe('ben');
+});
