@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { mdiChevronRight } from '../generated/icons';
+import { sizes, spacing, type ColorName } from '../theme';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Replaces the title and subtitle for screen readers. Set it when `trailing` carries information. */
+  accessibilityLabel?: string;
+  titleColor?: ColorName;
+  leading?: ReactNode;
+  /** Drawn inside the pressable area. */
+  trailing?: ReactNode;
+  /** Controls, drawn beside the pressable area so that screen readers reach them. */
+  actions?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  accessibilityLabel,
+  titleColor,
+  leading,
+  trailing,
+  actions,
+  hasChevron,
+  onPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <Column fill>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing}
+      {hasChevron && <Icon path={mdiChevronRight} size={22} color="textSecondary" />}
+    </>
+  );
+  const label = accessibilityLabel ?? [title, subtitle].filter(Boolean).join(', ');
+  return (
+    <Row gap="sm" style={styles.row}>
+      {onPress ? (
+        <Touchable role="button" label={label} onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
+});

@@ -1,0 +1,137 @@
+import { createContext, useContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, radius, spacing, ThemeContext, useTheme } from '../theme';
+import { Text } from './Text';
+
+const ANIMATION_CONFIG = { duration: 220 };
+
+export const IsInsideSheetContext = createContext(false);
+
+interface SheetProps {
+  /** The accessible name, and the heading unless `isTitleHidden` is set. */
+  title: string;
+  isTitleHidden?: boolean;
+  onClose: () => void;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t('common.dismiss')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} />;
+}
+
+/** A bottom sheet that is open for as long as it is mounted: `{isOpen && <Sheet … />}`. */
+export function Sheet({ title, isTitleHidden, onClose, children }: PropsWithChildren<SheetProps>): ReactNode {
+  const theme = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const navigation = useContext(NavigationContext);
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  // The modal also reports a dismissal when its closing animation ends after unmount, when another sheet may be open.
+  function handleDismiss(): void {
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION_CONFIG}
+      topInset={insets.top}
+      maxDynamicContentSize={height - insets.top - spacing.xl}
+      keyboardBlurBehavior="restore"
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      backgroundStyle={styles.background}
+      handleComponent={null}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            { marginLeft: insets.left, marginRight: insets.right, paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          <View style={styles.handle} />
+          {/* The modal draws its content at the root of the app, outside the screen's contexts. */}
+          <ThemeContext value={theme}>
+            <NavigationContext value={navigation}>
+              {!isTitleHidden && (
+                <Text role="heading" variant="cardTitle">
+                  {title}
+                </Text>
+              )}
+              <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+            </NavigationContext>
+          </ThemeContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radius.bar,
+    backgroundColor: colors.textSecondary,
+  },
+}));

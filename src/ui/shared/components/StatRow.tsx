@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface StatRowProps {
+  stats: { label: string; value: string | number }[];
+  variant?: 'stat' | 'statLarge';
+}
+
+export function StatRow({ stats, variant = 'statLarge' }: StatRowProps): ReactNode {
+  return (
+    <Row wrap gap="md" justify="space-around">
+      {stats.map(({ label, value }) => (
+        <Column key={label} accessible align="center">
+          <Text variant={variant}>{value}</Text>
+          <Text variant="label" color="textSecondary">
+            {label}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}

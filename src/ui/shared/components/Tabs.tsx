@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { createThemedStyles, radius, sizes, spacing } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface TabsProps<Key extends string> {
+  tabs: { key: Key; label: string }[];
+  selectedKey: Key;
+  onSelect: (key: Key) => void;
+  /** Extends the bar through the screen gutter of its parent. */
+  isInsideGutter?: boolean;
+}
+
+export function Tabs<Key extends string>({ tabs, selectedKey, onSelect, isInsideGutter }: TabsProps<Key>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, isInsideGutter && styles.insideGutter]}>
+      <ScrollView
+        role="tablist"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs.map(({ key, label }) => (
+          <Touchable
+            key={key}
+            role="tab"
+            label={label}
+            aria-selected={key === selectedKey}
+            onPress={() => onSelect(key)}
+            style={styles.tab}
+          >
+            <Text variant="bodyStrong" align="center" color={key === selectedKey ? 'primary' : 'textSecondary'}>
+              {label}
+            </Text>
+            {key === selectedKey && <View style={styles.underline} />}
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { borderBottomWidth: sizes.border, borderColor: colors.border },
+  insideGutter: { marginHorizontal: -spacing.gutter },
+  tabs: { flexGrow: 1, paddingHorizontal: spacing.md },
+  tab: { flexGrow: 1, paddingHorizontal: spacing.xs + spacing.xxs },
+  underline: {
+    position: 'absolute',
+    left: spacing.xs,
+    right: spacing.xs,
+    bottom: 0,
+    height: 3,
+    borderRadius: radius.bar,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import type { UserSummary } from '@domain/generated/api';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { Avatar } from './Avatar';
+import { ListRow, type ListRowProps } from './ListRow';
+
+/** A row that opens the profile of `user`. */
+export function UserRow({ user, ...props }: { user: UserSummary } & Partial<ListRowProps>): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      title={user.displayName}
+      subtitle={`@${user.handle}`}
+      leading={<Avatar name={user.displayName} url={user.avatarUrl} />}
+      onPress={() => navigation.push('PlayerProfile', { userId: user.id })}
+      {...props}
+    />
+  );
+}

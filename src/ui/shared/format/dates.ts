@@ -1,0 +1,36 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { t } from 'i18next';
+
+const RELATIVE_DAY_KEYS = new Map<number, 'common.yesterday' | 'common.today' | 'common.tomorrow'>([
+  [-1, 'common.yesterday'],
+  [0, 'common.today'],
+  [1, 'common.tomorrow'],
+]);
+
+/** "Jan 3", with the year when it is not the current one. */
+export function formatDate(date: Date | string): string {
+  return format(date, new Date(date).getFullYear() === new Date().getFullYear() ? 'MMM d' : 'MMM d, yyyy');
+}
+
+/** "Tue, Jan 12". */
+export function formatWeekdayDate(date: Date | string): string {
+  return `${format(date, 'EEE')}, ${formatDate(date)}`;
+}
+
+/** "Yesterday", "Today" or "Tomorrow", and `formatOtherDay` for every other day. */
+export function formatRelativeDay(date: Date | string, formatOtherDay = formatDate): string {
+  const key = RELATIVE_DAY_KEYS.get(differenceInCalendarDays(date, new Date()));
+  return key ? t(key) : formatOtherDay(date);
+}
+
+/** "6:30 PM". */
+export function formatTime(date: Date | string): string {
+  return format(date, 'h:mm a');
+}
+
+/** "8:42". Minutes do not roll over into hours. */
+export function formatDuration(durationSec: number): string {
+  const wholeSeconds = Math.floor(durationSec);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}

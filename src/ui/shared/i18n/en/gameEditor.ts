@@ -1,0 +1,1 @@
+export const gameEditor = {} as const;

@@ -1,0 +1,30 @@
+export const profileEditor = {
+  setupTitle: "Who's playing?",
+  setupMessage: 'This is how you show up on scoreboards and in squads.',
+  finishSetup: "Let's play",
+  switchAccount: 'Use another email',
+  editTitle: 'Edit profile',
+  saved: 'Profile saved.',
+  displayName: { label: 'Display name', placeholder: 'What teammates call you', missing: 'Enter your name.' },
+  handle: {
+    label: 'Handle',
+    placeholder: 'handle',
+    hint: 'Friends find you by your handle.',
+    invalidLength: 'Use {{minLength}} to {{maxLength}} characters.',
+    invalidCharacters: 'Use only letters a–z, numbers, dots and underscores.',
+  },
+  sports: 'Favourite sports',
+  bannerColor: {
+    label: 'Banner colour',
+    proHint: 'Choosing a colour comes with Runback Pro.',
+    names: {
+      default: 'Green',
+      indigo: 'Indigo',
+      blue: 'Blue',
+      teal: 'Teal',
+      orange: 'Orange',
+      rose: 'Rose',
+      purple: 'Purple',
+    },
+  },
+} as const;

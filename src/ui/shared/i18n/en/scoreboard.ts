@@ -1,0 +1,1 @@
+export const scoreboard = {} as const;

@@ -1,0 +1,36 @@
+export const settings = {
+  title: 'Settings',
+  theme: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+  account: 'Account',
+  pro: { title: 'Runback Pro', active: 'Active until {{date}}', inactive: 'Longer clips, more pins and the Film Room' },
+  notifications: 'Notifications',
+  blockedUsers: 'Blocked players',
+  data: 'Your data',
+  export: { title: 'Export my games', description: 'A spreadsheet (CSV) of every game' },
+  privacyPolicy: 'Privacy policy',
+  termsOfUse: 'Terms of use',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: "You'll need a new emailed code to sign back in.",
+    unsentTitle: "Some things haven't been sent",
+    unsentMessage:
+      'Only this phone has them. They send the next time you sign in here, and are lost if you delete the app first.',
+    unsentConfirm: 'Sign out anyway',
+    games_one: '{{count}} unsent game',
+    games_other: '{{count}} unsent games',
+    chat_one: '{{count}} unsent message',
+    chat_other: '{{count}} unsent messages',
+    clips_one: '{{count}} unsent highlight',
+    clips_other: '{{count}} unsent highlights',
+  },
+  deleteAccount: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'Your profile, career, friends, RSVPs, messages and highlights are deleted for good, and runs you host are cancelled. Other players keep their games, where you show as "Former player".',
+    subscriptionWarning: "This doesn't cancel Runback Pro. Cancel it in your store account.",
+    confirm: 'Delete my account',
+    deleted: 'Your account was deleted.',
+  },
+} as const;
