@@ -1,0 +1,25 @@
+import { AppRegistry } from 'react-native';
+import { createAuthStore, type AuthStore } from '@data/session/authStore';
+import type { DeviceServices } from '@device/deviceServices';
+import { notificationFormatter } from '@ui/features/notifications/notificationFormatter';
+import { initializeI18n } from '@ui/shared/i18n';
+import { showErrorToast } from '@ui/shared/toast/toastStore';
+import { name as appName } from '../../../app.json';
+import { App } from './App';
+
+/** Starts the parts of the app that have no screen. Android runs the background task without mounting any. */
+export function startAppServices(device: DeviceServices): AuthStore {
+  initializeI18n();
+  const authStore = createAuthStore({ device, reportError: showErrorToast, notificationFormatter });
+  device.pushRegistrar.registerBackgroundTask(async () => {
+    await authStore.restoration;
+    await authStore.store.getState().session?.synchronize();
+  });
+  return authStore;
+}
+
+/** Each entry point calls this once, with its own `deviceServices`. */
+export function registerApp(deviceServices: DeviceServices): void {
+  const authStore = startAppServices(deviceServices);
+  AppRegistry.registerComponent(appName, () => () => <App deviceServices={deviceServices} authStore={authStore} />);
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { setLeagueInterest } from '@data/leagues/mutations';
+import { useLeagueInterest } from '@data/leagues/queries';
+import { useSession } from '@data/session/contexts';
+import {
+  CardList,
+  Column,
+  HeroCard,
+  Icon,
+  ListRow,
+  QueryContent,
+  Screen,
+  ScrollContent,
+  Skeleton,
+  SwitchRow,
+  TabHeader,
+  Text,
+} from '@ui/shared/components';
+import {
+  mdiBellRingOutline,
+  mdiFormatListNumbered,
+  mdiShieldHalfFull,
+  mdiTournament,
+} from '@ui/shared/generated/icons';
+import { useAction } from '@ui/shared/hooks/useAction';
+import { BracketArtwork } from '../components/BracketArtwork';
+
+const FEATURES = [
+  { key: 'fixtures', icon: mdiShieldHalfFull },
+  { key: 'tables', icon: mdiFormatListNumbered },
+  { key: 'playoffs', icon: mdiTournament },
+] as const;
+
+export function LeaguesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const interestQuery = useLeagueInterest();
+  const saveInterest = useAction((isInterested: boolean) => setLeagueInterest(session, isInterested));
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Leagues')} />}>
+      <ScrollContent queries={[interestQuery]}>
+        <HeroCard courtPlacement="none">
+          <Column gap="xl">
+            <Column gap="xs">
+              <Text variant="label" color="onArtwork">
+                {t('leagues.comingSoon')}
+              </Text>
+              <Text variant="cardTitle" color="onArtwork">
+                {t('leagues.headline')}
+              </Text>
+            </Column>
+            <BracketArtwork />
+          </Column>
+        </HeroCard>
+        <CardList>
+          {FEATURES.map(({ key, icon }) => (
+            <ListRow
+              key={key}
+              title={t(`leagues.features.${key}.title`)}
+              subtitle={t(`leagues.features.${key}.description`)}
+              leading={<Icon path={icon} color="primary" />}
+            />
+          ))}
+        </CardList>
+        <QueryContent query={interestQuery} skeleton={<Skeleton rowCount={1} />} isCompact>
+          {({ isInterested }) => (
+            <CardList>
+              <SwitchRow
+                title={t('leagues.notify.title')}
+                subtitle={t(isInterested ? 'leagues.notify.on' : 'leagues.notify.off')}
+                leading={<Icon path={mdiBellRingOutline} color="warning" />}
+                value={isInterested}
+                onChange={saveInterest.run}
+              />
+            </CardList>
+          )}
+        </QueryContent>
+      </ScrollContent>
+    </Screen>
+  );
+}

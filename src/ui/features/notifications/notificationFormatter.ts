@@ -1,0 +1,3 @@
+import type { NotificationFormatter } from '@data/notifications/notificationSync';
+
+export const notificationFormatter: NotificationFormatter = {};

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '@data/currentUser/queries';
+import { Button, DiscardGuard, Screen, ScreenHeader, ScrollContent } from '@ui/shared/components';
+import type { ScreenProps } from '@ui/shared/navigation/types';
+import { showSuccessToast } from '@ui/shared/toast/toastStore';
+import { BannerColorField } from '../components/BannerColorField';
+import { ProfileFields } from '../components/ProfileFields';
+import { useProfileForm } from '../hooks/useProfileForm';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { control, isDirty, submit } = useProfileForm(user, () => {
+    showSuccessToast(t('profileEditor.saved'));
+    navigation.goBack();
+  });
+  return (
+    <Screen
+      header={<ScreenHeader title={t('profileEditor.editTitle')} />}
+      footer={<Button label={t('common.save')} onPress={submit.run} isPending={submit.isPending} />}
+      offlineMessage={t('common.states.offlineForm')}
+    >
+      <ScrollContent gap="xl">
+        <ProfileFields control={control} avatarUrl={user.avatarUrl} />
+        <BannerColorField control={control} isPro={user.isPro} />
+      </ScrollContent>
+      <DiscardGuard hasUnsavedChanges={isDirty && !submit.isPending} />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAuth } from '@data/session/contexts';
+import type { CurrentUser } from '@domain/generated/api';
+import { Button, Column, Screen, ScrollContent, TabHeader, Text, TextButton, Wordmark } from '@ui/shared/components';
+import { useAction } from '@ui/shared/hooks/useAction';
+import { ProfileFields } from '../components/ProfileFields';
+import { useProfileForm } from '../hooks/useProfileForm';
+
+export function ProfileSetupScreen({ user }: { user: CurrentUser }): ReactNode {
+  const { t } = useTranslation();
+  const signOut = useAction(useAuth().signOut);
+  const { control, submit } = useProfileForm(user);
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={<Wordmark />}
+          actions={<TextButton label={t('profileEditor.switchAccount')} color="textSecondary" onPress={signOut.run} />}
+        />
+      }
+      footer={<Button label={t('profileEditor.finishSetup')} onPress={submit.run} isPending={submit.isPending} />}
+      offlineMessage={t('common.states.offlineForm')}
+    >
+      <ScrollContent gap="xl">
+        <Column gap="xs">
+          <Text role="heading" variant="screenTitle">
+            {t('profileEditor.setupTitle')}
+          </Text>
+          <Text color="textSecondary">{t('profileEditor.setupMessage')}</Text>
+        </Column>
+        <ProfileFields control={control} avatarUrl={user.avatarUrl} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,135 @@
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { exportGames } from '@data/currentUser/mutations';
+import { useCurrentUser } from '@data/currentUser/queries';
+import { useDevice, useSession } from '@data/session/contexts';
+import {
+  Avatar,
+  CardList,
+  Icon,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  SectionHeader,
+} from '@ui/shared/components';
+import { formatDate } from '@ui/shared/format/dates';
+import {
+  mdiAccountCancelOutline,
+  mdiBellOutline,
+  mdiCrown,
+  mdiFileDocumentOutline,
+  mdiLogout,
+  mdiShieldLockOutline,
+  mdiTrashCanOutline,
+  mdiTrayArrowDown,
+} from '@ui/shared/generated/icons';
+import { useAction } from '@ui/shared/hooks/useAction';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { useTheme } from '@ui/shared/theme';
+import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
+import { SignOutSheet } from '../components/SignOutSheet';
+import { ThemeChips } from '../components/ThemeChips';
+
+function AccountRows(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { displayName, email, avatarUrl, isPro, proExpiresAt } = useCurrentUser();
+  return (
+    <CardList>
+      <ListRow
+        title={displayName}
+        subtitle={email}
+        leading={<Avatar name={displayName} url={avatarUrl} />}
+        hasChevron
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+      <ListRow
+        title={t('settings.pro.title')}
+        subtitle={
+          isPro && proExpiresAt
+            ? t('settings.pro.active', { date: formatDate(proExpiresAt) })
+            : t('settings.pro.inactive')
+        }
+        leading={<Icon path={mdiCrown} color="warning" />}
+        hasChevron
+        onPress={() => navigation.navigate('Paywall')}
+      />
+      <ListRow
+        title={t('settings.notifications')}
+        leading={<Icon path={mdiBellOutline} color="textSecondary" />}
+        hasChevron
+        onPress={() => navigation.navigate('NotificationSettings')}
+      />
+      <ListRow
+        title={t('settings.blockedUsers')}
+        leading={<Icon path={mdiAccountCancelOutline} color="textSecondary" />}
+        hasChevron
+        onPress={() => navigation.navigate('BlockedUsers')}
+      />
+    </CardList>
+  );
+}
+
+function DataRows(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const session = useSession();
+  const { config, links } = useDevice();
+  const exportAction = useAction(() => exportGames(session));
+  const openUrl = useAction((url: string) => links.openUrl(url));
+  return (
+    <CardList>
+      <ListRow
+        title={t('settings.export.title')}
+        subtitle={t('settings.export.description')}
+        leading={<Icon path={mdiTrayArrowDown} color="textSecondary" />}
+        trailing={exportAction.isPending && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
+        onPress={exportAction.run}
+      />
+      <ListRow
+        title={t('settings.privacyPolicy')}
+        leading={<Icon path={mdiShieldLockOutline} color="textSecondary" />}
+        onPress={() => openUrl.run(config.privacyPolicyUrl)}
+      />
+      <ListRow
+        title={t('settings.termsOfUse')}
+        leading={<Icon path={mdiFileDocumentOutline} color="textSecondary" />}
+        onPress={() => openUrl.run(config.termsOfUseUrl)}
+      />
+    </CardList>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteAccount' | null>(null);
+  return (
+    <Screen header={<ScreenHeader title={t('settings.title')} />}>
+      <ScrollContent>
+        <AccountRows />
+        <SectionHeader title={t('settings.theme.title')} />
+        <ThemeChips />
+        <SectionHeader title={t('settings.data')} />
+        <DataRows />
+        <SectionHeader title={t('settings.account')} />
+        <CardList>
+          <ListRow
+            title={t('settings.signOut.action')}
+            leading={<Icon path={mdiLogout} color="textSecondary" />}
+            onPress={() => setOpenSheet('signOut')}
+          />
+          <ListRow
+            title={t('settings.deleteAccount.action')}
+            titleColor="danger"
+            leading={<Icon path={mdiTrashCanOutline} color="danger" />}
+            onPress={() => setOpenSheet('deleteAccount')}
+          />
+        </CardList>
+      </ScrollContent>
+      {openSheet === 'signOut' && <SignOutSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'deleteAccount' && <DeleteAccountSheet onClose={() => setOpenSheet(null)} />}
+    </Screen>
+  );
+}
