@@ -13,7 +13,8 @@ configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction(notify => act(notify));
 
 /** The bottom sheet library logs these in Jest, which has no native views or animation frames. */
-const BOTTOM_SHEET_LOG_PATTERN = /Dependencies should only be used on the web|scrollable node handle|BottomSheetBackdrop/;
+const BOTTOM_SHEET_LOG_PATTERN =
+  /Dependencies should only be used on the web|scrollable node handle|BottomSheetBackdrop/;
 
 for (const level of ['warn', 'error']) {
   const writeLog = console[level];

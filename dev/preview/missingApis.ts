@@ -1,0 +1,8 @@
+import { Appearance, BackHandler, TextInput } from 'react-native';
+
+/** Adds the React Native APIs that the app uses and that react-native-web lacks. */
+export function installMissingApis(): void {
+  Object.assign(Appearance, { setColorScheme: () => undefined });
+  Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+}

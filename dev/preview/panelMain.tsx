@@ -1,0 +1,4 @@
+import { createRoot } from 'react-dom/client';
+import { ControlPanel } from './panel/ControlPanel';
+
+createRoot(document.getElementById('panel') as HTMLElement).render(<ControlPanel />);

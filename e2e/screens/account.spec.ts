@@ -1,0 +1,71 @@
+import { createUser, generateHandle, signIn } from '../support/api';
+import { checkScreen } from '../support/checkScreen';
+import { test } from '../support/fixtures';
+import { openTab, pressButton, setOnline } from '../support/phone';
+import { completeProfileSetup, requestCode } from '../support/signIn';
+
+test('sign-in', async ({ openApp }) => {
+  const page = await openApp();
+  await page.getByLabel('Email', { exact: true }).waitFor();
+  await checkScreen(page, 'sign-in');
+
+  await pressButton(page, 'Email me a code');
+  await checkScreen(page, 'sign-in-invalid');
+
+  await page.getByLabel('Email', { exact: true }).fill('ana@example.com');
+  await setOnline(page, false);
+  await pressButton(page, 'Email me a code');
+  await checkScreen(page, 'sign-in-offline');
+});
+
+test('code entry', async ({ openApp }) => {
+  const page = await openApp();
+  const code = await requestCode(page, 'ana.bell@example.com');
+  await page.getByRole('textbox', { name: 'Code' }).fill('481');
+  await checkScreen(page, 'code-entry');
+
+  await page.getByRole('textbox', { name: 'Code' }).fill(String(999_999 - Number(code)).padStart(6, '0'));
+  await page.getByRole('alert').waitFor();
+  await checkScreen(page, 'code-entry-invalid');
+});
+
+test('profile setup', async ({ openApp }) => {
+  const page = await openApp(await signIn(`${generateHandle()}@example.com`));
+  await page.getByRole('checkbox', { name: 'Pickleball' }).click();
+  await checkScreen(page, 'profile-setup');
+
+  await completeProfileSetup(page, { displayName: '', handle: 'ana bell' });
+  await checkScreen(page, 'profile-setup-invalid');
+});
+
+test('leagues', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await openTab(page, 'Leagues');
+  await page.getByRole('switch', { name: 'Notify me' }).click();
+  await checkScreen(page, 'leagues');
+});
+
+test('settings', async ({ openApp }) => {
+  const page = await openApp(await signIn('maya@example.com'));
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Settings');
+  await checkScreen(page, 'settings');
+
+  await pressButton(page, 'Sign out');
+  await checkScreen(page, 'settings-sign-out');
+
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Delete account');
+  await checkScreen(page, 'settings-delete-account');
+});
+
+test('edit profile', async ({ openApp }) => {
+  const page = await openApp(await signIn('sam@example.com'));
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Edit profile');
+  await checkScreen(page, 'edit-profile');
+
+  await page.getByLabel('Display name').fill('Sammy');
+  await pressButton(page, 'Back');
+  await checkScreen(page, 'edit-profile-discard');
+});

@@ -1,0 +1,91 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const { SCREENSHOT_DIRECTORY, SCREENSHOT_PHONES = 'regular,small,large-text' } = process.env;
+
+const PHONES = [
+  { name: 'regular', viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, textScale: 1 },
+  { name: 'small', viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 }, textScale: 1 },
+  // The last phone's insets stay in effect, so they equal the first phone's.
+  { name: 'large-text', viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, textScale: 2 },
+].filter(({ name }) => SCREENSHOT_PHONES.split(',').includes(name));
+
+/** These rules concern keyboard use of a web page and its video captions, and have no equivalent on a phone. */
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus', 'video-caption'];
+
+/** Layout events and sheet animations need several frames to follow a change. */
+async function waitForStableLayout(page) {
+  await page.evaluate(async () => {
+    let previousHtml;
+    let stableFrameCount = 0;
+    for (let frameCount = 0; stableFrameCount < 4 && frameCount < 40; frameCount += 1) {
+      await new Promise(requestAnimationFrame);
+      stableFrameCount = document.body.innerHTML === previousHtml ? stableFrameCount + 1 : 0;
+      previousHtml = document.body.innerHTML;
+    }
+  });
+}
+
+/** A browser has no system text size, so this applies `textScale` within the limits of `getMaxFontScale`. */
+function applyTextScale(textScale) {
+  for (const element of document.querySelectorAll('[data-text-scaled]')) {
+    Object.assign(element.style, JSON.parse(element.dataset.textScaled));
+    delete element.dataset.textScaled;
+  }
+  for (const element of textScale === 1
+    ? []
+    : document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')) {
+    if (element.closest('[aria-hidden=true], a[role=tab]')) {
+      continue;
+    }
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const size = parseFloat(fontSize);
+    const scale = size >= 48 ? 1 : Math.min(textScale, size >= 24 ? 1.4 : 2);
+    element.dataset.textScaled = JSON.stringify({
+      fontSize: element.style.fontSize,
+      lineHeight: element.style.lineHeight,
+    });
+    Object.assign(element.style, { fontSize: `${size * scale}px`, lineHeight: `${parseFloat(lineHeight) * scale}px` });
+  }
+}
+
+async function saveScreenshots(page, fileName) {
+  const devTools = await page.context().newCDPSession(page);
+  const originalViewport = page.viewportSize();
+  const isLandscape = originalViewport.width > originalViewport.height;
+  for (const { name, viewport, insets, textScale } of PHONES) {
+    await page.setViewportSize(isLandscape ? { width: viewport.height, height: viewport.width } : viewport);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: isLandscape ? { left: insets.top, right: insets.top } : insets,
+    });
+    await page.evaluate(applyTextScale, textScale);
+    await waitForStableLayout(page);
+    await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}/${fileName}` });
+  }
+  await page.evaluate(applyTextScale, 1);
+  await page.setViewportSize(originalViewport);
+}
+
+async function findAccessibilityViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .disableRules(BROWSER_ONLY_RULES)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.failureSummary} ${node.html.slice(-200)}`),
+  );
+}
+
+/** Runs axe on the current screen in both themes. With SCREENSHOT_DIRECTORY set, it also saves pictures of it. */
+export async function checkScreen(page, screenName) {
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({ colorScheme });
+    await waitForStableLayout(page);
+    expect.soft(await findAccessibilityViolations(page), `${screenName} in the ${colorScheme} theme`).toEqual([]);
+    if (SCREENSHOT_DIRECTORY) {
+      await saveScreenshots(page, `${screenName}.${colorScheme}.png`);
+    }
+  }
+}
