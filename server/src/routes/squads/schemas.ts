@@ -41,6 +41,7 @@ export const squadUserParamsSchema = z.object({ id: idSchema, userId: idSchema }
 export const memberUpdateSchema = z.object({ role: squadRoleSchema });
 
 const squadContributorSchema = winLossRecordSchema
+  .pick({ gameCount: true, winCount: true })
   .extend({
     user: userSummarySchema,
     pointsPerGame: z.number().nullable().describe('Null when `averagedGameCount` is 0.'),

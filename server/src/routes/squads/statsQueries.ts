@@ -14,7 +14,8 @@ type SquadStatsRow = Pick<SquadStats, 'sports' | 'gameCount' | 'totalPoints'> & 
 
 function buildContributorsQuery(squadId: string, sportCondition: Sql): Sql {
   return sql`
-    SELECT ${buildUserSummaryJson('users')} AS "user", totals.*,
+    SELECT ${buildUserSummaryJson('users')} AS "user", user_id, "gameCount", "winCount",
+      "pointsPerGame", unrounded_average, "averagedGameCount",
       "averagedGameCount" >= ${LIMITS.squad.minTopScorerGameCount} AS "isRanked"
     FROM (
       SELECT user_id, ${WIN_LOSS_RECORD_COLUMNS}, ${POINTS_PER_GAME_COLUMNS},
