@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { buildTeamEvent, playGame, sendEvents } from '../support/games.ts';
+import { buildGuest, buildTeamEvent, playGame, sendEvents } from '../support/games.ts';
 import { endSeason, getSeason, startSeason } from '../support/seasons.ts';
 import { createSquadWithMember } from '../support/squads.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -145,6 +146,23 @@ test('does not change an ended season when its game is deleted', async () => {
   await admin.delete(`/games/${game.id}`);
 
   assert.deepEqual(await getSeason(admin, season), endedSeason);
+});
+
+test('does not change an ended season when its guest is linked to a user', async () => {
+  const { admin, member, squad } = await createSquadWithMember(server);
+  const guest = buildGuest();
+  await playGame(admin, { squadId: squad.id, teamB: [guest], scoreB: 11 });
+  const { body: endedSeason } = await endSeason(admin, await startSeason(admin, squad), admin);
+  const { body: link } = await admin.post('/guest-links', {
+    id: randomUUID(),
+    guestId: guest.guestId,
+    userId: member.id,
+  });
+
+  const response = await member.post(`/guest-links/${link.id}/accept`);
+
+  assert.equal(response.status, 200);
+  assert.deepEqual(await getSeason(admin, endedSeason), endedSeason);
 });
 
 test("keeps a deleted user's stored standing without the user", async () => {
