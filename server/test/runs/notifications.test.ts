@@ -129,6 +129,16 @@ test('does not email a member who was removed before the mail was sent', async (
   assert.deepEqual(listMails(ana), []);
 });
 
+test('does not email a member who disabled that kind of notification', async () => {
+  const { run, host, ana } = await createAnsweredRunFixture();
+  await ana.put('/me/notification-settings', { disabledKinds: ['run_changed'] });
+
+  await host.patch(`/runs/${run.id}`, { locationText: 'Pier 40' });
+  await server.runPendingJobs();
+
+  assert.deepEqual(listMails(ana), []);
+});
+
 test('publishes run.updated for a new run', async context => {
   const { squad, host } = await createSquadFixture(server);
   const listEvents = recordRunEvents(context);

@@ -2,6 +2,7 @@ import { SPORT_CONFIGS } from '../../catalog/sports.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Mail } from '../../lib/mailer.ts';
 import { findCurrentUser } from '../me/queries.ts';
+import { getNotificationSettings } from '../notifications/readQueries.ts';
 import { findMemberRun, type MemberRun } from './queries.ts';
 
 export type RunMailKind = 'run_changed' | 'run_cancelled';
@@ -48,5 +49,8 @@ export async function sendRunMail(
   if (!run || !recipient || (kind === 'run_changed' && run.status === 'cancelled')) {
     return;
   }
-  await mailer.sendMail(composeMail(kind, run, recipient.email));
+  const { disabledKinds } = await getNotificationSettings(database, userId);
+  if (!disabledKinds.includes(kind)) {
+    await mailer.sendMail(composeMail(kind, run, recipient.email));
+  }
 }
