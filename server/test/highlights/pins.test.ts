@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { blockUser } from '../support/friends.ts';
+import { blockUser, createUserPair } from '../support/friends.ts';
 import { startGame } from '../support/games.ts';
 import {
   createHighlight,
@@ -45,7 +45,7 @@ test('lists pinnedHighlightIds in the order of pinning', async () => {
 });
 
 test('lets a tagged player pin a highlight', async () => {
-  const [host, player] = [await server.createUser(), await server.createUser()];
+  const [host, player] = await createUserPair(server);
   const highlight = await createHighlight(host, await startGame(host, { teamB: [player] }), { taggedUsers: [player] });
 
   await player.put(`/highlights/${highlight.id}/pin`);
