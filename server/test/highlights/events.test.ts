@@ -27,7 +27,10 @@ test("sends highlights.updated to the game's squad after an upload", async () =>
   assert.deepEqual(frames, [{ type: 'highlights.updated', gameId: game.id }]);
 });
 
-for (const [description, pathSuffix] of [['a deletion', ''], ['the removal of a tag', '/tag']]) {
+for (const [description, pathSuffix] of [
+  ['a deletion', ''],
+  ['the removal of a tag', '/tag'],
+]) {
   test(`sends highlights.updated to a player after ${description}`, async () => {
     const [host, player] = await createUserPair(server);
     const game = await startGame(host, { teamB: [player] });
