@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { blockUser } from '../support/friends.ts';
+import { listNotificationKinds } from '../support/notifications.ts';
 import { createSquadWithMember, getMemberUrl, inviteUser, joinSquad } from '../support/squads.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -78,11 +79,7 @@ test('notifies a user who is invited twice once', async () => {
 
   await inviteUser(admin, squad, invitee);
 
-  const { body } = await invitee.get('/notifications');
-  assert.deepEqual(
-    body.items.map(notification => notification.kind),
-    ['squad_invite'],
-  );
+  assert.deepEqual(await listNotificationKinds(invitee), ['squad_invite']);
 });
 
 test('makes an invitee who accepts a member', async () => {

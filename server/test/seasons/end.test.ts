@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { buildGuest, buildTeamEvent, playGame, sendEvents } from '../support/games.ts';
+import { listNotificationKinds } from '../support/notifications.ts';
 import { endSeason, getSeason, startSeason } from '../support/seasons.ts';
 import { createSquadWithMember } from '../support/squads.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -126,8 +127,8 @@ test('notifies a member of the champion once when the end is sent twice concurre
 
   await Promise.all([endSeason(admin, season, member), endSeason(admin, season, member)]);
 
-  const { body } = await member.get('/notifications');
-  assert.equal(body.items.filter(notification => notification.kind === 'champion').length, 1);
+  const kinds = await listNotificationKinds(member);
+  assert.equal(kinds.filter(kind => kind === 'champion').length, 1);
 });
 
 test('does not change an ended season when its game is edited', async () => {
