@@ -1,0 +1,81 @@
+import type { Game, GamePlayer, GameStatus } from '@domain/generated/api';
+import type { RequestErrorCode } from '../api/errors';
+
+/** The players of a game at one `revision`. */
+export type GameRevision = Pick<Game, 'revision' | 'players'>;
+
+/** A game that this phone is the source of truth for, and what the server has not acknowledged of it. */
+export interface GameRecord {
+  game: Game;
+  /** Null until the server has acknowledged the creation. */
+  serverStatus: GameStatus | null;
+  unsentRevisions: GameRevision[];
+  unsentEventIds: string[];
+  unsentDeletedEventIds: string[];
+  isDeleted: boolean;
+  /** Stops sending until the user retries or discards. */
+  rejectionCode: RequestErrorCode | null;
+}
+
+/** `game` is new, so all of it is unsent. */
+export function createUnsentRecord(game: Game): GameRecord {
+  return { ...createSyncedRecord(game), serverStatus: null, unsentEventIds: game.events.map(event => event.id) };
+}
+
+/** `game` is a response of the server. */
+export function createSyncedRecord(game: Game): GameRecord {
+  return {
+    game,
+    serverStatus: game.status,
+    unsentRevisions: [],
+    unsentEventIds: [],
+    unsentDeletedEventIds: [],
+    isDeleted: false,
+    rejectionCode: null,
+  };
+}
+
+/** A game whose deletion was rejected is shown again, so that the user can see the reason. */
+export function isRecordVisible(record: GameRecord): boolean {
+  return !record.isDeleted || record.rejectionCode !== null;
+}
+
+function hasSameIds(first: GamePlayer[], second: GamePlayer[]): boolean {
+  return first.length === second.length && first.every(player => second.some(({ id }) => id === player.id));
+}
+
+/**
+ * A revision replaces the last unsent one unless it adds or removes a player. The points of a removed player stay with
+ * their last team, so the server must receive a team change before the removal that follows it.
+ */
+function appendRevision(revisions: GameRevision[], { revision, players }: Game): GameRevision[] {
+  const lastRevision = revisions.at(-1);
+  const isLastReplaced = lastRevision !== undefined && hasSameIds(lastRevision.players, players);
+  return [...(isLastReplaced ? revisions.slice(0, -1) : revisions), { revision, players }];
+}
+
+function subtractIds(ids: string[], excludedIds: string[]): string[] {
+  const excludedIdSet = new Set(excludedIds);
+  return ids.filter(id => !excludedIdSet.has(id));
+}
+
+/** Replaces the game of `record`, and marks every difference between the two games as unsent. */
+export function applyGameEdit(record: GameRecord, game: Game): GameRecord {
+  const previousEventIds = record.game.events.map(event => event.id);
+  const eventIds = game.events.map(event => event.id);
+  const addedIds = subtractIds(eventIds, previousEventIds);
+  const deletedIds = subtractIds(previousEventIds, eventIds);
+  const hasNewRevision = game.revision !== record.game.revision;
+  return {
+    ...record,
+    game,
+    unsentRevisions: hasNewRevision ? appendRevision(record.unsentRevisions, game) : record.unsentRevisions,
+    unsentEventIds: [...subtractIds(record.unsentEventIds, deletedIds), ...addedIds],
+    // An unacknowledged event may be on the server, or still on its way there, so its deletion is always sent.
+    unsentDeletedEventIds: [...record.unsentDeletedEventIds, ...deletedIds],
+  };
+}
+
+export function markEventsSent(record: GameRecord, eventIds: string[]): GameRecord {
+  return { ...record, unsentEventIds: subtractIds(record.unsentEventIds, eventIds) };
+}

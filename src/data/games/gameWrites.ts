@@ -1,0 +1,108 @@
+import { v4 as createId } from 'uuid';
+import { addEvent, deleteEvent, reassignEvent, undoLastEvent } from '@domain/games/events';
+import type { EditContext, EventInput } from '@domain/games/events';
+import { createFinishedGame, createLiveGame, endGame, updateGame } from '@domain/games/lifecycle';
+import type { FinishedGameSetup, GameChanges, GameHost, GameSetup } from '@domain/games/lifecycle';
+import type { Score } from '@domain/games/score';
+import type { Game, GameTimer } from '@domain/generated/api';
+import { LIMITS } from '@domain/generated/catalog';
+import { RequestError } from '../api/errors';
+import type { UserWithProfile } from '../currentUser/queries';
+import { queryKeys } from '../query/queryKeys';
+import type { SessionContext } from '../session/sessionContext';
+import { applyGameEdit, createSyncedRecord, createUnsentRecord, type GameRecord } from './gameRecord';
+import { fetchGame } from './requests';
+
+/**
+ * A write to a game that has a record on this phone takes effect synchronously. A write to any other game fetches it
+ * first, and rejects without a connection. No write waits for the server's acknowledgement.
+ */
+export interface GameWrites {
+  /** Does nothing when `setup.id` already has a record. */
+  startGame: (setup: GameSetup) => void;
+  /** Does nothing when `setup.id` already has a record. */
+  logFinishedGame: (setup: FinishedGameSetup) => void;
+  addEvent: (gameId: string, input: EventInput) => Promise<void>;
+  undoLastEvent: (gameId: string) => Promise<void>;
+  deleteEvent: (gameId: string, eventId: string) => Promise<void>;
+  reassignEvent: (gameId: string, eventId: string, input: EventInput) => Promise<void>;
+  updateGame: (gameId: string, changes: GameChanges) => Promise<void>;
+  updateTimer: (gameId: string, changeTimer: (timer: GameTimer, now: Date) => GameTimer) => Promise<void>;
+  /** `finalScore` can raise the score of either team. */
+  endGame: (gameId: string, finalScore?: Score) => Promise<void>;
+  deleteGame: (gameId: string) => Promise<void>;
+}
+
+interface RecordAccess {
+  getRecord: (gameId: string) => GameRecord | undefined;
+  submitRecord: (record: GameRecord) => void;
+}
+
+function getHost({ userId, queryClient }: SessionContext): GameHost {
+  const user = queryClient.getQueryData<UserWithProfile>(queryKeys.currentUser);
+  return {
+    hostId: userId,
+    host: user ? { id: user.id, handle: user.handle, displayName: user.displayName, avatarUrl: user.avatarUrl } : null,
+  };
+}
+
+function requireEventLimit({ id, events }: Game): void {
+  if (events.length > LIMITS.game.maxEventCount) {
+    throw new RequestError('event_limit_reached', `game ${id} exceeds ${LIMITS.game.maxEventCount} events`, 409);
+  }
+}
+
+export function createGameWrites(context: SessionContext, { getRecord, submitRecord }: RecordAccess): GameWrites {
+  function insertGame(game: Game): void {
+    if (!getRecord(game.id)) {
+      submitRecord(createUnsentRecord(game));
+    }
+  }
+
+  async function editFetchedRecord(gameId: string, edit: (record: GameRecord) => GameRecord): Promise<void> {
+    const fetchedGame = await fetchGame(context.api, gameId);
+    // A concurrent write can have created the record during the request.
+    const record = edit(getRecord(gameId) ?? createSyncedRecord(fetchedGame));
+    if (record.game.status === 'live' && !record.isDeleted) {
+      throw new RequestError(
+        'forbidden',
+        `game ${gameId} is live on another phone: expected it to end or be deleted`,
+        403,
+      );
+    }
+    submitRecord(record);
+  }
+
+  async function editRecord(gameId: string, edit: (record: GameRecord) => GameRecord): Promise<void> {
+    const record = getRecord(gameId);
+    if (record) {
+      submitRecord(edit(record));
+    } else {
+      await editFetchedRecord(gameId, edit);
+    }
+  }
+
+  function editGame(gameId: string, edit: (game: Game, editContext: EditContext) => Game): Promise<void> {
+    return editRecord(gameId, record => {
+      const game = edit(record.game, { now: new Date(), createId });
+      requireEventLimit(game);
+      return applyGameEdit(record, game);
+    });
+  }
+
+  return {
+    startGame: setup => insertGame(createLiveGame(setup, getHost(context), new Date())),
+    logFinishedGame: setup => insertGame(createFinishedGame(setup, getHost(context), createId)),
+    addEvent: (gameId, input) => editGame(gameId, (game, editContext) => addEvent(game, input, editContext)),
+    undoLastEvent: gameId => editGame(gameId, undoLastEvent),
+    deleteEvent: (gameId, eventId) => editGame(gameId, game => deleteEvent(game, eventId)),
+    reassignEvent: (gameId, eventId, input) =>
+      editGame(gameId, (game, editContext) => reassignEvent(game, eventId, input, editContext)),
+    updateGame: (gameId, changes) => editGame(gameId, game => updateGame(game, changes)),
+    updateTimer: (gameId, changeTimer) =>
+      editGame(gameId, (game, { now }) => updateGame(game, { timer: changeTimer(game.timer, now) })),
+    endGame: (gameId, finalScore) =>
+      editGame(gameId, (game, editContext) => endGame(game, finalScore ?? game, editContext)),
+    deleteGame: gameId => editRecord(gameId, record => ({ ...record, isDeleted: true, rejectionCode: null })),
+  };
+}

@@ -1,0 +1,63 @@
+import type { Game, GameListItem, GamePlayer, GameStatus, GameSubject, Sport } from '../generated/api';
+import { calculateBoxScore } from './boxScore';
+import { findPlayerByUserId } from './players';
+import { getOutcome } from './score';
+
+export interface GameFilter {
+  /** Games that this user plays in. */
+  userId?: string;
+  squadId?: string;
+  seasonId?: string;
+  runId?: string;
+  sport?: Sport;
+  status?: GameStatus;
+}
+
+const FILTERED_FIELDS = ['squadId', 'seasonId', 'runId', 'sport', 'status'] as const;
+
+/** `game` is hosted by the viewer, so an empty `filter` matches it. */
+export function matchesGameFilter(game: Game, filter: GameFilter): boolean {
+  return (
+    FILTERED_FIELDS.every(field => filter[field] === undefined || filter[field] === game[field]) &&
+    (filter.userId === undefined || findPlayerByUserId(game, filter.userId) !== undefined)
+  );
+}
+
+function createSubject(game: Game, subjectUserId: string): GameSubject | null {
+  const row = calculateBoxScore(game).find(({ player }) => player.user?.id === subjectUserId);
+  if (!row) {
+    return null;
+  }
+  const { player, points, statCounts } = row;
+  return game.winner === null
+    ? { team: player.team, outcome: null, points: null, statCounts: {} }
+    : { team: player.team, outcome: getOutcome(game.winner, player.team), points, statCounts };
+}
+
+function getOtherPlayerName(game: Game, subject: GamePlayer | undefined): string | null {
+  const namedPlayers = game.players.filter(player => player !== subject && (player.user ?? player.guestName) !== null);
+  const otherPlayer = namedPlayers.find(player => player.team === subject?.team) ?? namedPlayers[0];
+  return otherPlayer?.user?.displayName ?? otherPlayer?.guestName ?? null;
+}
+
+/** Returns what the API lists for `game`, from the point of view of `subjectUserId`. */
+export function toGameListItem(game: Game, subjectUserId: string): GameListItem {
+  return {
+    id: game.id,
+    sport: game.sport,
+    status: game.status,
+    hostId: game.hostId,
+    squadId: game.squadId,
+    squadName: game.squadName,
+    runId: game.runId,
+    seasonId: game.seasonId,
+    scoreA: game.scoreA,
+    scoreB: game.scoreB,
+    winner: game.winner,
+    targetScore: game.targetScore,
+    winByTwo: game.winByTwo,
+    startedAt: game.startedAt,
+    subject: createSubject(game, subjectUserId),
+    otherPlayerName: getOtherPlayerName(game, findPlayerByUserId(game, subjectUserId)),
+  };
+}
