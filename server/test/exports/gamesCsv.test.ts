@@ -98,6 +98,14 @@ test('omits the name of a squad that the user is not a member of', async () => {
   assert.match((await exportGames(user)).rows[0], /"Basketball",,"No"/);
 });
 
+test('writes a deleted user as Former player', async () => {
+  const [user, opponent] = await createUserPair(server);
+  await playGame(user, { teamB: [opponent] });
+  await opponent.delete('/me');
+
+  assert.match((await exportGames(user)).rows[0], /,"Former player",/);
+});
+
 test('escapes a guest name that a spreadsheet would evaluate', async () => {
   assert.match(await exportRowWithGuest('=1+1'), /,"'=1\+1",/);
 });

@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { sendFriendRequest } from '../../support/friends.ts';
+import { createMessage } from '../../support/messages.ts';
+import { buildNewReport } from '../../support/reports.ts';
 import { expectSignedIn } from '../table.ts';
 
 /** Prepares a request about a user who is none of the callers. */
@@ -74,9 +75,9 @@ export const rows = [
   },
   {
     route: 'POST /reports',
-    expected: expectSignedIn(201),
-    prepareRequest: targetOtherUser(subjectId => ({
-      body: { id: randomUUID(), subjectType: 'user', subjectId, reason: 'spam' },
-    })),
+    expected: { signedOut: 401, nonMember: 404, member: 201, admin: 400 },
+    prepareRequest: async ({ admin, squad }) => ({
+      body: buildNewReport('message', await createMessage(admin, squad.chatChannelId)),
+    }),
   },
 ];
