@@ -4,6 +4,7 @@
  */
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
 import { START_TIME } from './testServer.ts';
 
 function requireBody(response, expectedStatus) {
@@ -79,4 +80,31 @@ export function updateGame(host, game, changes = {}) {
   const update = { ...game, revision: game.revision + 1, ...changes };
   const players = update.players.map(player => ({ userId: player.user?.id, ...player }));
   return host.put(`/games/${game.id}`, { ...update, players });
+}
+
+export function deleteEvent(host, game, event) {
+  return host.delete(`/games/${game.id}/events/${event.id}`);
+}
+
+export function withdrawFromGame(user, game) {
+  return user.delete(`/games/${game.id}/players/me`);
+}
+
+export async function getScore(viewer, game) {
+  const { scoreA, scoreB } = await getGame(viewer, game);
+  return [scoreA, scoreB];
+}
+
+export async function listGames(viewer, query = '') {
+  return requireBody(await viewer.get(`/games?${query}`), 200).items;
+}
+
+/** The stored result rows of `game`, in draft order. */
+export function listResultRows(server, game) {
+  return server.dependencies.database.queryRows(sql`
+    SELECT outcome, points, stat_counts AS "statCounts", counts_toward_averages AS "countsTowardAverages"
+    FROM game_results
+    JOIN game_players ON game_players.game_id = game_results.game_id AND game_players.id = player_id
+    WHERE game_results.game_id = ${game.id}
+    ORDER BY draft_index`);
 }

@@ -53,7 +53,7 @@ function buildScans(viewerId: string, query: GameListQuery): Sql[] {
     return buildPlayerScans(query.userId, viewerId, query);
   }
   if (query.squadId ?? query.seasonId ?? query.runId) {
-    return [buildGamesScan(sql`true`, query)];
+    return [buildGamesScan(buildGameVisibilityCondition(viewerId), query)];
   }
   const ownScans = [
     buildGamesScan(sql`games.host_id = ${viewerId}`, query),
@@ -63,10 +63,7 @@ function buildScans(viewerId: string, query: GameListQuery): Sql[] {
   return query.status === 'live' ? [...ownScans, buildGamesScan(isSquadGame, query)] : ownScans;
 }
 
-/**
- * Selects the `id` of each game of a page, by merging index scans that each stop after one page.
- * For a query that names a squad, a season or a run, the caller checks that the viewer is a member of that squad.
- */
+/** Selects the `id` of each game of a page, by merging index scans that each stop after one page. */
 export function buildPageIdsQuery(viewerId: string, query: GameListQuery): Sql {
   return sql`
     SELECT id FROM (${join(buildScans(viewerId, query), ' UNION ')}) scans
