@@ -54,6 +54,7 @@ CREATE TABLE game_players (
   CHECK (user_id IS NULL OR guest_id IS NULL)
 );
 CREATE INDEX ON game_players (guest_id) WHERE guest_id IS NOT NULL;
+CREATE INDEX game_players_named_guests ON game_players (game_id) INCLUDE (guest_id, guest_name) WHERE guest_name IS NOT NULL;
 CREATE INDEX game_players_live_by_user ON game_players (user_id) WHERE is_live;
 
 -- Users who removed themselves from a game. Its host cannot draft them into it again.
@@ -103,6 +104,7 @@ CREATE TABLE game_results (
   FOREIGN KEY (game_id, player_id) REFERENCES game_players ON DELETE CASCADE
 );
 CREATE INDEX ON game_results (user_id, started_at, game_id) WHERE user_id IS NOT NULL;
-CREATE INDEX ON game_results (guest_id) WHERE guest_id IS NOT NULL;
+CREATE INDEX ON game_results (user_id, sport, outcome) WHERE user_id IS NOT NULL;
+CREATE INDEX ON game_results (guest_id, game_id) WHERE guest_id IS NOT NULL;
 CREATE INDEX ON game_results (squad_id) WHERE squad_id IS NOT NULL;
 CREATE INDEX ON game_results (season_id) WHERE season_id IS NOT NULL;

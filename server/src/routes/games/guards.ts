@@ -2,8 +2,8 @@ import { LIMITS } from '../../catalog/limits.ts';
 import { HOUR_MS } from '../../lib/clock.ts';
 import type { Transaction } from '../../lib/database.ts';
 import { ApiError, createNotFoundError } from '../../lib/errors.ts';
-import { lockGame } from './locks.ts';
-import { hasGameTombstone, isGameVisible, type GameParents, type GameRequest, type GameState } from './queries.ts';
+import { lockGame, type GameReferences } from './locks.ts';
+import { hasGameTombstone, isGameVisible, type GameRequest, type GameState } from './queries.ts';
 
 export const EDIT_WINDOW_MS = LIMITS.game.editWindowHours * HOUR_MS;
 
@@ -35,9 +35,9 @@ export function requireOpenEditWindow({ id, editableUntil }: GameState, now: Dat
 export async function lockHostedGame(
   transaction: Transaction,
   request: GameRequest,
-  newParents?: GameParents,
+  newReferences?: GameReferences,
 ): Promise<GameState> {
-  const game = await lockGame(transaction, request.gameId, newParents);
+  const game = await lockGame(transaction, request.gameId, newReferences);
   if (!game) {
     await requireNoTombstone(transaction, request);
     throw createNotFoundError('game', request.gameId);

@@ -1,7 +1,28 @@
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../lib/database.ts';
 import { ApiError } from '../../lib/errors.ts';
+import { PARTICIPANT_IDS } from './expressions.ts';
 import { listGameStates, NO_PARENTS, type GameParents, type GameState } from './queries.ts';
+
+/** The rows that a request makes a game refer to. */
+export interface GameReferences extends GameParents {
+  userIds: string[];
+}
+
+/**
+ * Account deletion locks a user before their squads and games. A foreign key check would lock them in the opposite
+ * order and deadlock, so its lock is taken here, before `lockGames`.
+ */
+export async function lockParticipants(
+  transaction: Transaction,
+  gameIds: string[],
+  newUserIds: string[] = [],
+): Promise<void> {
+  await transaction.executeStatement(sql`
+    SELECT FROM users
+    WHERE id = ANY(ARRAY(SELECT unnest(${PARTICIPANT_IDS}) FROM games WHERE id = ANY(${gameIds})) || ${newUserIds}::uuid[])
+    ORDER BY id FOR KEY SHARE`);
+}
 
 function isLocked(lockedRows: { id: string }[], id: string | null): boolean {
   return id === null || lockedRows.some(row => row.id === id);
@@ -35,9 +56,10 @@ export async function lockGames(
 export async function lockGame(
   transaction: Transaction,
   gameId: string,
-  newParents?: GameParents,
+  newReferences?: GameReferences,
 ): Promise<GameState | undefined> {
   await transaction.executeStatement(sql`SELECT pg_advisory_xact_lock(hashtextextended(${`game:${gameId}`}, 0))`);
-  const [game] = await lockGames(transaction, [gameId], newParents);
+  await lockParticipants(transaction, [gameId], newReferences?.userIds);
+  const [game] = await lockGames(transaction, [gameId], newReferences);
   return game;
 }

@@ -14,7 +14,11 @@ import {
   updateGameSettings,
   type GameRequest,
 } from './queries.ts';
-import type { GameEnd, GameUpdate, NewGame } from './requestSchemas.ts';
+import type { GameEnd, GameSettings, GameUpdate, NewGame } from './requestSchemas.ts';
+
+function getParticipantIds(hostId: string, { players }: GameSettings): string[] {
+  return [hostId, ...players.flatMap(player => player.userId ?? [])];
+}
 
 export function createGame(
   { database, clock, eventPublisher }: Dependencies,
@@ -24,7 +28,7 @@ export function createGame(
   const now = clock.getCurrentTime();
   return database.runTransaction(async transaction => {
     const parents = await resolveParents(transaction, hostId, game);
-    const existingGame = await lockGame(transaction, game.id, parents);
+    const existingGame = await lockGame(transaction, game.id, { ...parents, userIds: getParticipantIds(hostId, game) });
     if (existingGame?.hostId === hostId) {
       return;
     }
@@ -47,7 +51,8 @@ export function updateGame(
   const now = clock.getCurrentTime();
   return database.runTransaction(async transaction => {
     const parents = await resolveParents(transaction, request.userId, update);
-    const game = await lockHostedGame(transaction, request, parents);
+    const userIds = getParticipantIds(request.userId, update);
+    const game = await lockHostedGame(transaction, request, { ...parents, userIds });
     if (update.revision <= game.revision) {
       return;
     }

@@ -63,10 +63,6 @@ export async function replacePendingGuestLink(
   return insertedCount > 0;
 }
 
-export async function lockGuestLink(transaction: Transaction, linkId: string): Promise<void> {
-  await transaction.executeStatement(sql`SELECT FROM guest_links WHERE id = ${linkId} FOR NO KEY UPDATE`);
-}
-
 export async function markGuestLinkAccepted(
   transaction: Transaction,
   linkId: string,

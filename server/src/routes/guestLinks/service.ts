@@ -7,14 +7,13 @@ import { toUserSummary } from '../../lib/userSummary.ts';
 import { runPairTransaction } from '../friends/pairTransaction.ts';
 import { getPairState } from '../friends/queries.ts';
 import { propagateGameChanges } from '../games/changes.ts';
-import { lockGames } from '../games/locks.ts';
+import { lockGames, lockParticipants } from '../games/locks.ts';
 import { createNotifications } from '../notifications/service.ts';
 import { findHostedGuestName, listLinkableGameIds, replaceGuestWithUser } from './guestQueries.ts';
 import {
   findGuestLink,
   isFriendOrSquadMember,
   listPendingGuestLinks,
-  lockGuestLink,
   markGuestLinkAccepted,
   markGuestLinkCancelled,
   replacePendingGuestLink,
@@ -81,7 +80,7 @@ export function createGuestLink(dependencies: Dependencies, hostId: string, link
   });
 }
 
-/** Calls `callback` with the link as it is once both its users and its row are locked. */
+/** Calls `callback` with the link as it is once its users are locked. Every change to a link locks its host. */
 async function runLinkTransaction(
   dependencies: Dependencies,
   linkId: string,
@@ -90,7 +89,6 @@ async function runLinkTransaction(
 ): Promise<void> {
   const { host, user } = await requireGuestLink(dependencies.database, linkId, viewerId);
   await runPairTransaction(dependencies, { userId: host.id, otherUserId: user.id }, async transaction => {
-    await lockGuestLink(transaction, linkId);
     await callback(transaction, await requireGuestLink(transaction, linkId, viewerId));
   });
 }
@@ -108,6 +106,7 @@ export function acceptGuestLink(dependencies: Dependencies, linkId: string, user
     }
 
     const gameIds = await listLinkableGameIds(transaction, linkId);
+    await lockParticipants(transaction, gameIds);
     const games = await lockGames(transaction, gameIds);
     const gameCount = await replaceGuestWithUser(transaction, linkId, gameIds);
     await markGuestLinkAccepted(transaction, linkId, gameCount);

@@ -34,9 +34,14 @@ function buildRecentGamesQuery(viewerId: string): Sql {
 function buildRecordsJson(condition: Sql): Sql {
   return sql`(
     SELECT coalesce(json_agg(json_build_object('sport', sport, 'winCount', "winCount", 'lossCount', "lossCount")), '[]')
-    FROM (SELECT sport, ${WIN_LOSS_RECORD_COLUMNS} FROM game_results WHERE ${condition} GROUP BY sport ORDER BY sport) records
+    FROM (
+      SELECT sport, ${WIN_LOSS_RECORD_COLUMNS} FROM game_results WHERE ${condition} GROUP BY sport ORDER BY sport
+    ) records
   )`;
 }
+
+const RECENCY_COLUMNS = sql`
+  max(started_at) AS last_played_at, max(started_at) FILTER (WHERE has_viewer) AS last_shared_at`;
 
 function buildUserCandidatesQuery(viewerId: string): Sql {
   return sql`
@@ -56,18 +61,15 @@ function buildUserCandidatesQuery(viewerId: string): Sql {
     WHERE NOT ${buildBlockCondition(viewerId, sql`users.id`)} AND NOT ${buildBlockCondition(sql`users.id`, viewerId)}`;
 }
 
-const RECENCY_COLUMNS = sql`max(started_at) AS last_played_at, max(started_at) FILTER (WHERE has_viewer) AS last_shared_at`;
-
 const GUEST_CANDIDATES_QUERY = sql`
-  SELECT NULL, guest_id, (array_agg(guest_name ORDER BY started_at DESC))[1],
-    coalesce(array_agg(DISTINCT squad_id) FILTER (WHERE squad_id IN (SELECT id FROM viewer_squads)), '{}'),
-    array_agg(id), ${RECENCY_COLUMNS}
+  SELECT NULL AS user_id, guest_id, (array_agg(guest_name ORDER BY started_at DESC))[1] AS name,
+    coalesce(array_agg(DISTINCT squad_id) FILTER (WHERE squad_id IN (SELECT id FROM viewer_squads)), '{}') AS squad_ids,
+    array_agg(id) AS game_ids, ${RECENCY_COLUMNS}
   FROM recent_players
   WHERE supplies_guests AND guest_name IS NOT NULL
   GROUP BY guest_id`;
 
 export function listRosterRows(database: Queryable, viewerId: string): Promise<RosterRow[]> {
-  const order = sql`user_id IS DISTINCT FROM ${viewerId}, last_shared_at DESC NULLS LAST, lower(name), user_id, guest_id`;
   return database.queryRows(sql`
     WITH viewer_squads AS (
       SELECT squad_id AS id FROM squad_members WHERE user_id = ${viewerId}
@@ -84,6 +86,6 @@ export function listRosterRows(database: Queryable, viewerId: string): Promise<R
         ELSE ${buildRecordsJson(sql`guest_id = entries.guest_id AND game_id = ANY(entries.game_ids)`)}
       END AS records
     FROM (${buildUserCandidatesQuery(viewerId)} UNION ALL ${GUEST_CANDIDATES_QUERY}) entries
-    ORDER BY ${order}
+    ORDER BY user_id IS DISTINCT FROM ${viewerId}, last_shared_at DESC NULLS LAST, lower(name), user_id, guest_id
     LIMIT ${MAX_ROSTER_SIZE}`);
 }
