@@ -6,7 +6,7 @@ import { listGameStates, NO_PARENTS, type GameParents, type GameState } from './
 
 /** The rows that a request makes a game refer to. */
 export interface GameReferences extends GameParents {
-  userIds: string[];
+  userIds?: string[];
 }
 
 /**
