@@ -54,7 +54,8 @@ CREATE TABLE game_players (
   CHECK (user_id IS NULL OR guest_id IS NULL)
 );
 CREATE INDEX ON game_players (guest_id) WHERE guest_id IS NOT NULL;
-CREATE INDEX game_players_named_guests ON game_players (game_id) INCLUDE (guest_id, guest_name) WHERE guest_name IS NOT NULL;
+CREATE INDEX game_players_named_guests ON game_players (game_id) INCLUDE (guest_id, guest_name)
+WHERE guest_name IS NOT NULL;
 CREATE INDEX game_players_live_by_user ON game_players (user_id) WHERE is_live;
 
 -- Users who removed themselves from a game. Its host cannot draft them into it again.

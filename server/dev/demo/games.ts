@@ -30,7 +30,7 @@ function listPastGames(schedule: GameSchedule, now: Date): DemoGame[] {
 function listCurrentGames(now: Date): DemoGame[] {
   const { basketball, soccer } = GAME_SCHEDULES;
   return [
-    { schedule: basketball, score: [21, 17], seed: 100, startedAt: addMilliseconds(now, -130 * MINUTE_MS) },
+    { schedule: basketball, score: [21, 17], seed: 573, startedAt: addMilliseconds(now, -130 * MINUTE_MS) },
     { schedule: soccer, score: [3, 2], seed: 100, startedAt: addMilliseconds(now, -30 * MINUTE_MS), isLive: true },
   ];
 }

@@ -1,6 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildNewGame, buildPlayerEvent, buildTeamEvent, deleteEvent, finalizeGame, getGame, getScore, listGames, listResultRows, playGame, sendEvents, startGame, updateGame } from '../support/games.ts';
+import {
+  buildNewGame,
+  buildPlayerEvent,
+  buildTeamEvent,
+  deleteEvent,
+  finalizeGame,
+  getGame,
+  getScore,
+  listGames,
+  listResultRows,
+  playGame,
+  sendEvents,
+  startGame,
+  updateGame,
+} from '../support/games.ts';
 import { createRun } from '../support/runs.ts';
 import { getSeason, startSeason } from '../support/seasons.ts';
 import { createSquad } from '../support/squads.ts';
@@ -45,7 +59,11 @@ test('fifty games that share players equal a recount after they are ended and ed
   const games = await runConcurrently(50, async index => {
     const host = users[index % 5];
     const game = await startGame(host, { ...getParents(index), teamB: users.toSpliced(index % 5, 1) });
-    await sendEvents(host, game, game.players.map(player => buildPlayerEvent(player, 'one_pointer')));
+    await sendEvents(
+      host,
+      game,
+      game.players.map(player => buildPlayerEvent(player, 'one_pointer')),
+    );
     return getGame(host, game);
   });
 
@@ -61,7 +79,10 @@ test('fifty games that share players equal a recount after they are ended and ed
 
   for (const [index, { id }] of games.entries()) {
     const game = await getGame(admin, { id });
-    assert.deepEqual(responses[index].map(response => response.status), [200, 200, 204, 204]);
+    assert.deepEqual(
+      responses[index].map(response => response.status),
+      [200, 200, 204, 204],
+    );
     assert.deepEqual([game.scoreA + game.scoreB, game.seasonId], [7, seasons[(index + 1) % 2].id]);
     assert.deepEqual(await listResultRows(server, game), recountResultRows(game));
   }
@@ -97,7 +118,10 @@ test('accepts every one of several simultaneous creations of one game', async ()
 
   const responses = await runConcurrently(3, () => host.post('/games', newGame));
 
-  assert.deepEqual(responses.map(response => response.status), [201, 201, 201]);
+  assert.deepEqual(
+    responses.map(response => response.status),
+    [201, 201, 201],
+  );
 });
 
 test('leaves no game when its creation races with its deletion', async () => {
@@ -116,7 +140,10 @@ test('loses no game when results race with the start of a season', async () => {
   const squad = await createSquad(host);
   const games = await runConcurrently(8, () => startGame(host, { squadId: squad.id }));
 
-  const [, season] = await Promise.all([runConcurrently(8, index => finalizeGame(host, games[index])), startSeason(host, squad)]);
+  const [, season] = await Promise.all([
+    runConcurrently(8, index => finalizeGame(host, games[index])),
+    startSeason(host, squad),
+  ]);
 
   assert.equal((await getSeason(host, season)).standings[0].gameCount, 8);
 });

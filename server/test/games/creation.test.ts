@@ -20,15 +20,39 @@ test('starts a live game whose timer runs since its start', async () => {
 
   assert.equal(response.status, 201);
   assert.deepEqual(response.body, {
-    id: newGame.id, sport: 'basketball', status: 'live', hostId: host.id, host: hostSummary, squadId: null, squadName: null,
-    runId: null, seasonId: null, scoreA: 0, scoreB: 0, winner: null, targetScore: 21, winByTwo: true, startedAt: START_TIME,
-    endedAt: null, elapsedSec: 0, editableUntil: null, revision: 0,
+    id: newGame.id,
+    sport: 'basketball',
+    status: 'live',
+    hostId: host.id,
+    host: hostSummary,
+    squadId: null,
+    squadName: null,
+    runId: null,
+    seasonId: null,
+    scoreA: 0,
+    scoreB: 0,
+    winner: null,
+    targetScore: 21,
+    winByTwo: true,
+    startedAt: START_TIME,
+    endedAt: null,
+    elapsedSec: 0,
+    editableUntil: null,
+    revision: 0,
     timer: { accumulatedSec: 0, runningSince: START_TIME },
     players: [
       { id: hostPlayer.id, team: 'A', user: hostSummary, guestId: null, guestName: null, isDeletedUser: false },
-      { id: guestPlayer.id, team: 'B', user: null, guestId: guestPlayer.guestId, guestName: 'Big Mike', isDeletedUser: false },
+      {
+        id: guestPlayer.id,
+        team: 'B',
+        user: null,
+        guestId: guestPlayer.guestId,
+        guestName: 'Big Mike',
+        isDeletedUser: false,
+      },
     ],
-    events: [], canRemoveSelf: false,
+    events: [],
+    canRemoveSelf: false,
   });
 });
 
@@ -38,7 +62,10 @@ test('keeps the players in draft order', async () => {
 
   const game = await startGame(host, { players });
 
-  assert.deepEqual(game.players.map(player => player.guestName), ['Zed', 'Mia', 'Abe']);
+  assert.deepEqual(
+    game.players.map(player => player.guestName),
+    ['Zed', 'Mia', 'Abe'],
+  );
 });
 
 test('uses the player id as the guestId of a guest who has only a name', async () => {

@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../src/lib/clock.ts';
-import { buildNewGame, buildTeamEvent, deleteEvent, getGame, getScore, playGame, sendEvents, startGame, updateGame } from '../support/games.ts';
+import {
+  buildNewGame,
+  buildTeamEvent,
+  deleteEvent,
+  getGame,
+  getScore,
+  playGame,
+  sendEvents,
+  startGame,
+  updateGame,
+} from '../support/games.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { buildPlayerEvent, buildTeamEvent, deleteEvent, getGame, getScore, sendEvents, startGame } from '../support/games.ts';
+import {
+  buildPlayerEvent,
+  buildTeamEvent,
+  deleteEvent,
+  getGame,
+  getScore,
+  sendEvents,
+  startGame,
+} from '../support/games.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -90,7 +98,10 @@ test('orders events by sequenceNumber and then id, whatever their atSec', async 
     buildTeamEvent('A', 1, { id: highId, sequenceNumber: 1, atSec: 300 }),
   ]);
 
-  assert.deepEqual((await getGame(host, game)).events.map(event => event.id), [highId, lowId, middleId]);
+  assert.deepEqual(
+    (await getGame(host, game)).events.map(event => event.id),
+    [highId, lowId, middleId],
+  );
 });
 
 test('removes a deleted event and its points', async () => {

@@ -21,8 +21,20 @@ test('describes a final game from the side of the viewer', async () => {
 
   assert.deepEqual(items, [
     {
-      id: game.id, sport: 'basketball', status: 'final', hostId: host.id, squadId: squad.id, squadName: 'Tuesday Hoops',
-      runId: null, seasonId: null, scoreA: 5, scoreB: 4, winner: 'A', targetScore: null, winByTwo: false, startedAt: START_TIME,
+      id: game.id,
+      sport: 'basketball',
+      status: 'final',
+      hostId: host.id,
+      squadId: squad.id,
+      squadName: 'Tuesday Hoops',
+      runId: null,
+      seasonId: null,
+      scoreA: 5,
+      scoreB: 4,
+      winner: 'A',
+      targetScore: null,
+      winByTwo: false,
+      startedAt: START_TIME,
       subject: { team: 'B', outcome: 'loss', points: 4, statCounts: { two_pointer: 2 } },
       otherPlayerName: 'Ben',
     },
@@ -92,7 +104,13 @@ test('pages through live and final games with equal start times', async () => {
 
   const { body: secondPage } = await host.get(`/games?limit=2&cursor=${firstPage.nextCursor}`);
 
-  assert.deepEqual([...firstPage.items, ...secondPage.items].map(game => game.id), games.map(game => game.id).sort().reverse());
+  assert.deepEqual(
+    [...firstPage.items, ...secondPage.items].map(game => game.id),
+    games
+      .map(game => game.id)
+      .sort()
+      .reverse(),
+  );
   assert.equal(secondPage.nextCursor, null);
 });
 
@@ -104,7 +122,10 @@ test('lists the games that a friend played in, with that friend as the subject',
 
   const items = await listGames(ben, `userId=${ana.id}`);
 
-  assert.deepEqual(items.map(game => game.subject.outcome), ['win']);
+  assert.deepEqual(
+    items.map(game => game.subject.outcome),
+    ['win'],
+  );
 });
 
 test("lists only those of a user's games that the viewer may see", async () => {

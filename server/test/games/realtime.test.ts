@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sql from 'sql-template-tag';
-import { buildPlayer, buildTeamEvent, finalizeGame, playGame, sendEvents, startGame, updateGame } from '../support/games.ts';
+import {
+  buildPlayer,
+  buildTeamEvent,
+  finalizeGame,
+  playGame,
+  sendEvents,
+  startGame,
+  updateGame,
+} from '../support/games.ts';
 import { createRunFixture, createSquadFixture } from '../support/runs.ts';
 import { startSeason } from '../support/seasons.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -82,7 +90,9 @@ test('publishes the run of a final game', async context => {
 
   await playGame(host, { runId: run.id });
 
-  assert.deepEqual(listEvents(), [{ audience: { squadId: squad.id }, change: { type: 'run.updated', runId: run.id, squadId: squad.id } }]);
+  assert.deepEqual(listEvents(), [
+    { audience: { squadId: squad.id }, change: { type: 'run.updated', runId: run.id, squadId: squad.id } },
+  ]);
 });
 
 test('publishes the season of an edited game once', async context => {
@@ -93,7 +103,10 @@ test('publishes the season of an edited game once', async context => {
 
   await sendEvents(admin, game, [buildTeamEvent('A', 1)]);
 
-  assert.deepEqual(listEvents().map(event => event.change.seasonId), [season.id]);
+  assert.deepEqual(
+    listEvents().map(event => event.change.seasonId),
+    [season.id],
+  );
 });
 
 test('notifies each drafted user once, and not the host', async () => {

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getCareer } from '../support/careers.ts';
-import { buildTeamEvent, deleteEvent, getGame, listResultRows, playGame, sendEvents, startGame } from '../support/games.ts';
+import {
+  buildTeamEvent,
+  deleteEvent,
+  getGame,
+  listResultRows,
+  playGame,
+  sendEvents,
+  startGame,
+} from '../support/games.ts';
 import { getSeason, startSeason } from '../support/seasons.ts';
 import { createSquad } from '../support/squads.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -26,13 +34,22 @@ test('ends a game without events as a tie for every player', async () => {
   const game = await playGame(host);
 
   assert.equal(game.winner, 'tie');
-  assert.deepEqual((await listResultRows(server, game)).map(row => row.outcome), ['tie', 'tie']);
+  assert.deepEqual(
+    (await listResultRows(server, game)).map(row => row.outcome),
+    ['tie', 'tie'],
+  );
 });
 
 test('writes one result row per player', async () => {
   const host = await server.createUser();
 
-  const game = await playGame(host, { stats: [[host, 'two_pointer', 2], [host, 'rebound']], scoreB: 1 });
+  const game = await playGame(host, {
+    stats: [
+      [host, 'two_pointer', 2],
+      [host, 'rebound'],
+    ],
+    scoreB: 1,
+  });
 
   assert.deepEqual(await listResultRows(server, game), [
     { outcome: 'win', points: 4, statCounts: { two_pointer: 2, rebound: 1 }, countsTowardAverages: true },

@@ -3,7 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR_MS } from '../../src/lib/clock.ts';
 import { blockUser } from '../support/friends.ts';
-import { buildPlayer, buildTeamEvent, getGame, playGame, sendEvents, startGame, updateGame, withdrawFromGame } from '../support/games.ts';
+import {
+  buildPlayer,
+  buildTeamEvent,
+  getGame,
+  playGame,
+  sendEvents,
+  startGame,
+  updateGame,
+  withdrawFromGame,
+} from '../support/games.ts';
 import { acceptGuestLink, createGuestFixture, createGuestLink } from '../support/guestLinks.ts';
 import { createRunFixture } from '../support/runs.ts';
 import { createSquad } from '../support/squads.ts';
@@ -149,7 +158,10 @@ test("clamps an event's negative, fractional or huge atSec", async () => {
 
   await sendEvents(host, game, events);
 
-  assert.deepEqual((await getGame(host, game)).events.map(event => event.atSec), [0, 12, 2_147_483_647]);
+  assert.deepEqual(
+    (await getGame(host, game)).events.map(event => event.atSec),
+    [0, 12, 2_147_483_647],
+  );
 });
 
 test("ends a game at its start when the phone's clock jumped back an hour", async () => {

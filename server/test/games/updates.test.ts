@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getCareer } from '../support/careers.ts';
-import { buildPlayer, deleteEvent, findPlayer, getGame, getScore, playGame, sendEvents, startGame, updateGame } from '../support/games.ts';
+import {
+  buildPlayer,
+  deleteEvent,
+  findPlayer,
+  getGame,
+  getScore,
+  playGame,
+  sendEvents,
+  startGame,
+  updateGame,
+} from '../support/games.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -17,7 +27,12 @@ function summarizeEvents(game) {
 
 async function playSoccerGameWithMike() {
   const host = await server.createUser();
-  const stats = [['Mike', 'goal', 2], ['Mike', 'own_goal'], ['Mike', 'save'], [host, 'goal']];
+  const stats = [
+    ['Mike', 'goal', 2],
+    ['Mike', 'own_goal'],
+    ['Mike', 'save'],
+    [host, 'goal'],
+  ];
   return { host, game: await playGame(host, { sport: 'soccer', teamA: [host, 'Mike'], stats }) };
 }
 
@@ -94,7 +109,13 @@ test('moves the events of a player who changes team', async () => {
   const { body } = await updateGame(host, game, { players: changePlayer(game, 'Mike', { team: 'B' }) });
 
   assert.deepEqual([body.scoreA, body.scoreB], [2, 2]);
-  assert.deepEqual(summarizeEvents(body), [['goal', 'B', 1], ['goal', 'B', 1], ['own_goal', 'A', 1], ['save', 'B', 0], ['goal', 'A', 1]]);
+  assert.deepEqual(summarizeEvents(body), [
+    ['goal', 'B', 1],
+    ['goal', 'B', 1],
+    ['own_goal', 'A', 1],
+    ['save', 'B', 0],
+    ['goal', 'A', 1],
+  ]);
 });
 
 test("turns a removed player's scoring events into team events and deletes the others", async () => {
@@ -103,7 +124,12 @@ test("turns a removed player's scoring events into team events and deletes the o
   const { body } = await updateGame(host, game, { players: game.players.toSpliced(1, 1) });
 
   assert.deepEqual([body.scoreA, body.scoreB], [3, 1]);
-  assert.deepEqual(summarizeEvents(body), [['team_points', 'A', 1], ['team_points', 'A', 1], ['team_points', 'B', 1], ['goal', 'A', 1]]);
+  assert.deepEqual(summarizeEvents(body), [
+    ['team_points', 'A', 1],
+    ['team_points', 'A', 1],
+    ['team_points', 'B', 1],
+    ['goal', 'A', 1],
+  ]);
 });
 
 test("ignores a delayed retry of a removed player's events", async () => {

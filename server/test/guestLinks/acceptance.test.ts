@@ -71,7 +71,10 @@ test("moves another host's game only when it belongs to a squad of the sender", 
 
   await linkGuest(host, guest, friend);
 
-  assert.deepEqual((await listGames(friend)).map(item => item.id), [game.id, squadGame.id]);
+  assert.deepEqual(
+    (await listGames(friend)).map(item => item.id),
+    [game.id, squadGame.id],
+  );
 });
 
 test('leaves another guest of the same name unchanged', async () => {

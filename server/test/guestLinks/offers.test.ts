@@ -24,7 +24,9 @@ test('lists a hosted guest under their latest name, with their game count and pe
 
   const { body } = await host.get('/guests');
 
-  assert.deepEqual(body.items, [{ guestId: guest.guestId, guestName: 'Big Mike', gameCount: 2, lastPlayedAt: START_TIME, pendingLinkId: link.id }]);
+  assert.deepEqual(body.items, [
+    { guestId: guest.guestId, guestName: 'Big Mike', gameCount: 2, lastPlayedAt: START_TIME, pendingLinkId: link.id },
+  ]);
 });
 
 test('pages through guests, most recent first', async () => {
@@ -34,7 +36,10 @@ test('pages through guests, most recent first', async () => {
 
   const { body } = await host.get(`/guests?limit=1&cursor=${firstPage.nextCursor}`);
 
-  assert.deepEqual([firstPage.items[0].guestName, body.items[0].guestName, body.nextCursor], ['Big Mike', 'Nico', null]);
+  assert.deepEqual(
+    [firstPage.items[0].guestName, body.items[0].guestName, body.nextCursor],
+    ['Big Mike', 'Nico', null],
+  );
 });
 
 test('does not list an unnamed guest', async () => {
@@ -51,7 +56,10 @@ test('creates a pending offer with its game count', async () => {
 
   const link = await createGuestLink(host, guest, friend);
 
-  assert.deepEqual([link.status, link.host.id, link.user.id, link.guestName, link.gameCount], ['pending', host.id, friend.id, 'Big Mike', 1]);
+  assert.deepEqual(
+    [link.status, link.host.id, link.user.id, link.guestName, link.gameCount],
+    ['pending', host.id, friend.id, 'Big Mike', 1],
+  );
 });
 
 test('lists an offer as outgoing for the host and as incoming for the recipient', async () => {

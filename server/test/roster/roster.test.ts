@@ -78,7 +78,10 @@ test("counts a user's wins and losses per sport over all their games", async () 
 
   const [, entry] = await getRoster(maya);
 
-  assert.deepEqual(entry.records, [{ sport: 'basketball', winCount: 2, lossCount: 1 }, { sport: 'soccer', winCount: 0, lossCount: 1 }]);
+  assert.deepEqual(entry.records, [
+    { sport: 'basketball', winCount: 2, lossCount: 1 },
+    { sport: 'soccer', winCount: 0, lossCount: 1 },
+  ]);
 });
 
 test('names only the squads that a user shares with the viewer', async () => {
@@ -102,7 +105,11 @@ test("describes a guest from the viewer's and their squads' games only", async (
   const [, entry] = await getRoster(maya);
 
   assert.deepEqual(entry, {
-    user: null, guestId: guest.guestId, guestName: 'Big Mike', squadIds: [squad.id], lastPlayedAt: START_TIME,
+    user: null,
+    guestId: guest.guestId,
+    guestName: 'Big Mike',
+    squadIds: [squad.id],
+    lastPlayedAt: START_TIME,
     records: [{ sport: 'basketball', winCount: 1, lossCount: 1 }],
   });
 });

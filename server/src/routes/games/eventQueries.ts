@@ -27,7 +27,7 @@ const STAT_TYPES = SPORTS.flatMap(sport =>
   SPORT_CONFIGS[sport].statTypes.map(({ key, points, creditsOpponent }) => ({ sport, key, points, creditsOpponent })),
 );
 
-/** Selects the `events` that `locked_game` lacks. `team` is null for an unknown player, `points` for an unknown stat. */
+/** Selects the `events` that `locked_game` lacks. An unknown player gives a null team, an unknown stat null points. */
 function buildNewEventsQuery(events: NewEvent[]): Sql {
   const rows = events.map((event, index) => ({ ...event, index }));
   const statTypes = STAT_TYPES.filter(statType => events.some(event => event.statKey === statType.key));
@@ -92,7 +92,8 @@ export function insertEvents(
       FROM added
       WHERE games.id = ${gameId} AND added.event_count > 0
     )
-    SELECT validation.*, added.event_count AS "insertedCount", squad_id AS "squadId", participant_ids AS "participantIds"
+    SELECT validation.*, added.event_count AS "insertedCount",
+      squad_id AS "squadId", participant_ids AS "participantIds"
     FROM locked_game, validation, added`);
 }
 

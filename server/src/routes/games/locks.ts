@@ -20,7 +20,9 @@ export async function lockParticipants(
 ): Promise<void> {
   await transaction.executeStatement(sql`
     SELECT FROM users
-    WHERE id = ANY(ARRAY(SELECT unnest(${PARTICIPANT_IDS}) FROM games WHERE id = ANY(${gameIds})) || ${newUserIds}::uuid[])
+    WHERE id = ANY(
+      ARRAY(SELECT unnest(${PARTICIPANT_IDS}) FROM games WHERE id = ANY(${gameIds})) || ${newUserIds}::uuid[]
+    )
     ORDER BY id FOR KEY SHARE`);
 }
 

@@ -63,7 +63,8 @@ async function markRunsPlayed(transaction: Transaction, gameIds: string[]): Prom
   await transaction.executeStatement(sql`
     UPDATE runs SET status = 'played'
     FROM games
-    WHERE games.id = ANY(${gameIds}) AND games.status = 'final' AND runs.id = games.run_id AND runs.status = 'scheduled'`);
+    WHERE games.id = ANY(${gameIds}) AND games.status = 'final'
+      AND runs.id = games.run_id AND runs.status = 'scheduled'`);
 }
 
 /**

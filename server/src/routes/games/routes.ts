@@ -59,8 +59,8 @@ export function registerGameRoutes(app: App, dependencies: Dependencies): void {
       schema: {
         summary: "Replace a game's players, timer and settings",
         description:
-          'The events of a player who changes team follow that player. The scoring events of an omitted player become ' +
-          'team events with the same ids, and their other events are deleted. `sport` is immutable.',
+          'The events of a player who changes team follow that player. The scoring events of an omitted player ' +
+          'become team events with the same ids, and their other events are deleted. `sport` is immutable.',
         params: idParamsSchema,
         body: gameUpdateSchema,
         response: { 200: gameSchema },

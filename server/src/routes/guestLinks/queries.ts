@@ -42,7 +42,8 @@ export function listPendingGuestLinks(
 export async function isFriendOrSquadMember(database: Queryable, hostId: string, userId: string): Promise<boolean> {
   const match = await database.queryOptionalRow(sql`
     SELECT WHERE ${buildFriendCondition(hostId, userId)} OR EXISTS (
-      SELECT FROM squad_members WHERE user_id = ${hostId} AND ${buildMemberCondition(sql`squad_members.squad_id`, userId)}
+      SELECT FROM squad_members
+      WHERE user_id = ${hostId} AND ${buildMemberCondition(sql`squad_members.squad_id`, userId)}
     )`);
   return match !== undefined;
 }
@@ -55,7 +56,8 @@ export async function replacePendingGuestLink(
 ): Promise<boolean> {
   const { id, hostId, userId, guestId, guestName } = link;
   await transaction.executeStatement(sql`
-    UPDATE guest_links SET status = 'cancelled' WHERE host_id = ${hostId} AND guest_id = ${guestId} AND status = 'pending'`);
+    UPDATE guest_links SET status = 'cancelled'
+    WHERE host_id = ${hostId} AND guest_id = ${guestId} AND status = 'pending'`);
   const insertedCount = await transaction.executeStatement(sql`
     INSERT INTO guest_links (id, host_id, user_id, guest_id, guest_name, created_at)
     VALUES (${id}, ${hostId}, ${userId}, ${guestId}, ${guestName}, ${now})

@@ -24,8 +24,9 @@ function buildRecentGamesQuery(viewerId: string): Sql {
       (SELECT game_id, squad_id, started_at, 'played' FROM game_results WHERE user_id = ${viewerId} ${newestFirst})
       UNION ALL
       SELECT squad_games.*, 'squad'
-      FROM viewer_squads,
-        LATERAL (SELECT id, squad_id, started_at FROM games WHERE squad_id = viewer_squads.id ${newestFirst}) squad_games
+      FROM viewer_squads, LATERAL (
+        SELECT id, squad_id, started_at FROM games WHERE squad_id = viewer_squads.id ${newestFirst}
+      ) squad_games
     ) sources
     GROUP BY id, squad_id, started_at`;
 }

@@ -13,8 +13,8 @@ export function registerRosterRoutes(app: App, { database, urlSigner }: Dependen
         summary: 'List the players that the signed-in user can draft',
         description:
           `The viewer, friends, squad members, and the named guests of the last ${RECENT_GAME_COUNT} games of each ` +
-          'squad and of the viewer as host. The viewer comes first, then those who shared a game with the viewer most ' +
-          `recently. It does not page, and holds at most ${MAX_ROSTER_SIZE} entries.`,
+          'squad and of the viewer as host. The viewer comes first, then those who shared a game with the viewer ' +
+          `most recently. It does not page, and holds at most ${MAX_ROSTER_SIZE} entries.`,
         response: { 200: createPageSchema(rosterEntrySchema) },
       },
     },

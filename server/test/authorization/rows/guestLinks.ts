@@ -16,7 +16,11 @@ async function createLinkUrl(fixture) {
 
 export const rows = [
   { route: 'GET /guests', expected: expectSignedIn(200) },
-  { route: 'GET /guest-links', expected: expectSignedIn(200), prepareRequest: () => ({ url: '/guest-links?direction=incoming' }) },
+  {
+    route: 'GET /guest-links',
+    expected: expectSignedIn(200),
+    prepareRequest: () => ({ url: '/guest-links?direction=incoming' }),
+  },
   {
     route: 'POST /guest-links',
     expected: { signedOut: 401, nonMember: 404, member: 404, admin: 201 },
@@ -32,5 +36,9 @@ export const rows = [
     expected: { signedOut: 401, nonMember: 404, member: 200, admin: 403 },
     prepareRequest: async fixture => ({ url: `${await createLinkUrl(fixture)}/accept` }),
   },
-  { route: 'DELETE /guest-links/{id}', expected: expectMembersOnly(204), prepareRequest: async fixture => ({ url: await createLinkUrl(fixture) }) },
+  {
+    route: 'DELETE /guest-links/{id}',
+    expected: expectMembersOnly(204),
+    prepareRequest: async fixture => ({ url: await createLinkUrl(fixture) }),
+  },
 ];
