@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import type { Squad } from '@domain/generated/api';
+import { Column, IconButton, Row, Text } from '@ui/shared/components';
+import { mdiAccountPlusOutline, mdiChevronLeft } from '@ui/shared/generated/icons';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { SquadAvatar } from '@ui/shared/squads/SquadAvatar';
+import { sizes, spacing } from '@ui/shared/theme';
+
+export function SquadHeader({ squad }: { squad: Squad }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Row style={styles.header}>
+      <IconButton icon={mdiChevronLeft} iconSize={32} label={t('common.back')} onPress={() => navigation.goBack()} />
+      <Row fill gap="md">
+        <SquadAvatar squad={squad} />
+        <Column fill>
+          <Text role="heading" variant="sectionTitle" numberOfLines={1}>
+            {squad.name}
+          </Text>
+          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            {t('squads.memberCount', { count: squad.memberCount })}
+          </Text>
+        </Column>
+      </Row>
+      <IconButton
+        icon={mdiAccountPlusOutline}
+        label={t('squads.invite.title')}
+        onPress={() => navigation.navigate('SquadInvite', { squadId: squad.id })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ header: { minHeight: sizes.button, paddingHorizontal: spacing.xs } });
