@@ -1,1 +1,3 @@
-export const profile = {} as const;
+export const profile = {
+  recentForm: 'Recent form, oldest first: {{outcomes}}',
+} as const;
