@@ -1,0 +1,32 @@
+import { addHours } from 'date-fns/addHours';
+import type { RunSummary } from '../generated/api';
+import { LIMITS } from '../generated/catalog';
+
+export function hasStarted(run: RunSummary, now: Date): boolean {
+  return new Date(run.startsAt) <= now;
+}
+
+/** A run stays upcoming for `overdueAfterHours` after its start, whatever its status. */
+export function isUpcoming(run: RunSummary, now: Date): boolean {
+  return addHours(run.startsAt, LIMITS.run.overdueAfterHours) >= now;
+}
+
+export function isOverdue(run: RunSummary, now: Date): boolean {
+  return run.status === 'scheduled' && (run.isOverdue || !isUpcoming(run, now));
+}
+
+export function isRsvpOpen(run: RunSummary, now: Date): boolean {
+  return run.status === 'scheduled' && !hasStarted(run, now);
+}
+
+/** False for a run that was cancelled or did not happen. A `played` run can still be under way. */
+export function isActive(run: RunSummary): boolean {
+  return run.status === 'scheduled' || run.status === 'played';
+}
+
+/** Returns the first upcoming run that the viewer answered `going` or `maybe`. `runs` is ordered earliest first. */
+export function findNextRun(runs: RunSummary[], now: Date): RunSummary | undefined {
+  return runs.find(
+    run => isActive(run) && isUpcoming(run, now) && (run.viewerAnswer === 'going' || run.viewerAnswer === 'maybe'),
+  );
+}
