@@ -20,6 +20,22 @@ function handleUnhandledRejection(reason: unknown, logger: Logger): void {
   logger.error({ err: reason }, 'a background statement failed because the database is unreachable');
 }
 
+/** Runs `closeResources` and ends the process after a signal or an uncaught error. */
+function registerShutdownHandler(logger: Logger, closeResources: () => Promise<void>): void {
+  const shutdown = closeWithGrace(
+    { delay: SHUTDOWN_TIMEOUT_MS, logger, skip: ['SIGINT', 'SIGTERM', 'unhandledRejection'] },
+    async ({ err }) => {
+      logger[err ? 'fatal' : 'info']({ err }, 'server stopping');
+      await closeResources();
+      logger.info('server stopped');
+    },
+  );
+  // Under npm, a signal to the process group arrives twice, and close-with-grace would exit at the second.
+  const firstSignal = new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  void firstSignal.then(() => shutdown.close());
+  process.on('unhandledRejection', reason => handleUnhandledRejection(reason, logger));
+}
+
 /** Node closes the connections that are idle at the start, but keeps alive one whose request completes later. */
 async function closeApp(app: App): Promise<void> {
   const interval = setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS);
@@ -36,13 +52,10 @@ export async function startServer(app: App, dependencies: Dependencies, onClose?
   });
   const worker = await startWorker(dependencies);
 
-  process.on('unhandledRejection', reason => handleUnhandledRejection(reason, logger));
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger, skip: ['unhandledRejection'] }, async ({ err, signal }) => {
-    logger[err ? 'fatal' : 'info']({ err, signal }, 'server stopping');
+  registerShutdownHandler(logger, async () => {
     await Promise.all([closeApp(app), worker.stop()]);
     await closeDependencies(dependencies);
     await onClose?.();
-    logger.info('server stopped');
   });
   logger.info({ address }, 'server started');
 }

@@ -96,7 +96,7 @@ test('does not log the signature of a media URL', async () => {
   assert.deepEqual(await listLogLinesWithWord(searchParams.get('signature')), []);
 });
 
-describe('after SIGTERM during a request', () => {
+describe('after a repeated SIGTERM during a request', () => {
   let response;
 
   before(async () => {
@@ -108,6 +108,7 @@ describe('after SIGTERM during a request', () => {
     await once(pendingRequest, 'continue');
     server.sendSignal('SIGTERM');
     await server.waitForLogEntry(entry => entry.msg === 'server stopping');
+    server.sendSignal('SIGTERM');
     pendingRequest.end(JSON.stringify({ email: 'late@example.com' }));
     [response] = await once(pendingRequest, 'response');
   });
