@@ -11,7 +11,7 @@ import { createSequenceTracker } from './sequenceTracker.ts';
 /** Covers a token that was deleted without a `token.revoked` event, as when a process ends just after its commit. */
 const TOKEN_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
 
-export interface EventSubscriber {
+interface EventSubscriber {
   startDelivery(): void;
   /** Sends `ready`, then every event for the user. The socket is closed when an event may have been missed. */
   subscribeConnection(connection: Connection): Promise<void>;

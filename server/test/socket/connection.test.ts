@@ -174,3 +174,13 @@ test("keeps the socket of the user's other phone at sign-out", async () => {
   await socket.readCloseCode();
   await assertSocketAnswersPing(otherSocket);
 });
+
+test('closes the socket of an account that is deleted from another phone', async () => {
+  const user = await server.createUser();
+  const socket = await server.openSocket(await server.createUserWithoutProfile(user.email));
+  await assertSocketAnswersPing(socket);
+
+  await user.delete('/me');
+
+  assert.equal(await socket.readCloseCode(), 4401);
+});

@@ -47,7 +47,10 @@ export function listMessages(
     ORDER BY sequence_number`);
 }
 
-/** Locks the channel until commit, so messages commit in sequence order. Returns undefined when the channel is gone. */
+/**
+ * Locks the channel until commit, so messages commit in sequence order. The sender is locked before it, as in an
+ * account deletion. Returns undefined when the channel or the sender was deleted.
+ */
 export function insertMessage(
   transaction: Transaction,
   message: NewMessage,
@@ -57,7 +60,7 @@ export function insertMessage(
   return transaction.queryOptionalRow(sql`
     WITH channel AS (
       UPDATE channels SET last_sequence_number = last_sequence_number + 1
-      WHERE id = ${channelId}
+      WHERE id = ${channelId} AND EXISTS (SELECT FROM users WHERE id = ${senderId} FOR KEY SHARE)
       RETURNING id, last_sequence_number
     )
     INSERT INTO messages (id, channel_id, sequence_number, sender_id, text, image_id, created_at)

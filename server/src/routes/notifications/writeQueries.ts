@@ -30,6 +30,7 @@ export async function releaseDeduplicationKey(
 /**
  * Skips each user for whom a setting, a block or a unique index rules the notification out, and returns the new ids.
  * Rows are written in user order, so that concurrent transactions cannot deadlock on those indexes.
+ * The lock skips a user whose account a concurrent transaction deletes.
  */
 export async function insertNotifications(
   transaction: Transaction,
@@ -45,6 +46,7 @@ export async function insertNotifications(
       AND NOT EXISTS (SELECT FROM notification_settings WHERE user_id = users.id AND ${kind} = ANY(disabled_kinds))
       AND NOT ${buildBlockedActorCondition(sql`${kind}`, sql`users.id`, sql`${actorId}`)}
     ORDER BY id
+    FOR KEY SHARE
     ON CONFLICT DO NOTHING
     RETURNING id`);
   return rows.map(row => row.id);
