@@ -13,6 +13,16 @@ export async function getMemberIdsBySquadId(database: Queryable, squadIds: strin
   return new Map(rows.map(row => [row.squadId, row.userIds]));
 }
 
+export function listChannelPositions(
+  database: Queryable,
+  userId: string,
+): Promise<{ id: string; lastSequenceNumber: number }[]> {
+  return database.queryRows(sql`
+    SELECT channels.id, channels.last_sequence_number AS "lastSequenceNumber"
+    FROM squad_members JOIN channels ON channels.squad_id = squad_members.squad_id
+    WHERE squad_members.user_id = ${userId}`);
+}
+
 export async function findExistingTokenIds(database: Queryable, authTokenIds: string[]): Promise<Set<string>> {
   const rows = await database.queryRows<{ id: string }>(
     sql`SELECT id FROM auth_tokens WHERE id = ANY(${authTokenIds})`,

@@ -4,6 +4,8 @@ import type { SequenceRange } from '../routes/messages/queries.ts';
 const MAX_RANGE_LENGTH = 50;
 
 export interface SequenceTracker {
+  /** Orders the messages that follow `lastSequenceNumber`. It has no effect on a channel that is already tracked. */
+  trackChannel(channelId: string, lastSequenceNumber: number): void;
   /**
    * Returns the messages to deliver for the event that names `sequenceNumber`: that message and the undelivered ones
    * before it. Returns undefined when an earlier range included it.
@@ -16,9 +18,19 @@ export interface SequenceTracker {
 export function createSequenceTracker(): SequenceTracker {
   const claimedRangesByChannelId = new Map<string, SequenceRange>();
 
+  function trackChannel(channelId: string, lastSequenceNumber: number): SequenceRange {
+    const claimed = claimedRangesByChannelId.get(channelId) ?? {
+      first: lastSequenceNumber + 1,
+      last: lastSequenceNumber,
+    };
+    claimedRangesByChannelId.set(channelId, claimed);
+    return claimed;
+  }
+
   return {
+    trackChannel,
     claimRange(channelId, sequenceNumber) {
-      const claimed = claimedRangesByChannelId.get(channelId) ?? { first: sequenceNumber, last: sequenceNumber - 1 };
+      const claimed = trackChannel(channelId, sequenceNumber - 1);
       if (sequenceNumber < claimed.first) {
         return { first: sequenceNumber, last: sequenceNumber };
       }

@@ -6,6 +6,7 @@ import { createConnectionRegistry } from './connectionRegistry.ts';
 import { closeRevokedConnections, deliverEvents } from './delivery.ts';
 import type { RealtimeEvent } from './events.ts';
 import { createEventListener } from './listener.ts';
+import { listChannelPositions } from './queries.ts';
 import { createSequenceTracker } from './sequenceTracker.ts';
 
 /** Covers a token that was deleted without a `token.revoked` event, as when a process ends just after its commit. */
@@ -57,12 +58,16 @@ export function createEventSubscriber(dependencies: Dependencies): EventSubscrib
 
   async function subscribeConnection(connection: Connection): Promise<void> {
     await listener.ensureListening();
+    const channels = await listChannelPositions(database, connection.userId);
     if (!isConnectionOpen(connection)) {
       return;
     }
     if (registry.isEmpty()) {
       // Events were skipped while there was no socket, so the tracked ranges are stale.
       sequenceTracker.clearRanges();
+    }
+    for (const { id, lastSequenceNumber } of channels) {
+      sequenceTracker.trackChannel(id, lastSequenceNumber);
     }
     registry.addConnection(connection);
     sendFrame([connection], { type: 'ready' });

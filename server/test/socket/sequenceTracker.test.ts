@@ -8,7 +8,7 @@ function createTrackerAfter(...sequenceNumbers) {
   return tracker;
 }
 
-test("claims only the named message for a channel's first event", () => {
+test("claims only the named message for an untracked channel's first event", () => {
   assert.deepEqual(createTrackerAfter().claimRange('channel', 7), { first: 7, last: 7 });
 });
 
