@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import type { Participant } from '@domain/draft/participants';
+import { isSamePlayDay } from '@domain/draft/playDay';
+import type { SessionContext } from '../session/sessionContext';
+import { openRecordStore } from '../sync/recordStore';
+
+const RECORD_ID = 'current';
+const EMPTY_QUEUE: Participant[] = [];
+
+const recordSchema = z.object({ savedAt: z.string(), participants: z.array(z.custom<Participant>()) });
+
+/** The participants who wait for the next game. The queue exists only on this phone, and expires with its play day. */
+export interface PlayerQueueStore {
+  getQueue: () => Participant[];
+  /** `getQueue` returns `participants` at once. Resolves after the storage write. */
+  saveQueue: (participants: Participant[]) => Promise<void>;
+  subscribe: (listener: () => void) => () => void;
+}
+
+export async function openPlayerQueueStore(context: SessionContext): Promise<PlayerQueueStore> {
+  const { store, saveRecord } = await openRecordStore(context, {
+    keyPrefix: 'playerQueue:',
+    version: 1,
+    parseRecord: value => recordSchema.parse(value),
+  });
+  return {
+    getQueue() {
+      const record = store.getState()[RECORD_ID];
+      return record && isSamePlayDay(record.savedAt, new Date()) ? record.participants : EMPTY_QUEUE;
+    },
+    saveQueue: participants => saveRecord(RECORD_ID, { savedAt: new Date().toISOString(), participants }),
+    subscribe: store.subscribe,
+  };
+}

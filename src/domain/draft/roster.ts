@@ -1,0 +1,87 @@
+import { getOutcome } from '../games/score';
+import type { Game, RosterEntry, RosterRecord, Sport, Team } from '../generated/api';
+import { foldText, normalizeIdentifier } from '../text';
+import { EMPTY_RECORD, type RecordsByParticipant, type WinLossCounts } from './balance';
+import {
+  createGuestParticipant,
+  createUserParticipant,
+  excludeParticipants,
+  toParticipant,
+  type Participant,
+} from './participants';
+
+export type RosterMember = Participant & Pick<RosterEntry, 'squadIds' | 'lastPlayedAt' | 'records'>;
+
+interface RosterSources {
+  host: Participant;
+  /** The roster of the server. */
+  entries: RosterEntry[];
+  /** The games that `entries` does not cover yet, oldest first. */
+  newerGames: Game[];
+  playerQueue: Participant[];
+}
+
+export function createRosterMember(participant: Participant): RosterMember {
+  return { ...participant, squadIds: [], lastPlayedAt: null, records: [] };
+}
+
+function parseEntry({ user, guestId, guestName, ...history }: RosterEntry): RosterMember[] {
+  if (user) {
+    return [{ ...createUserParticipant(user), ...history }];
+  }
+  return guestId === null ? [] : [{ ...createGuestParticipant(guestId, guestName), ...history }];
+}
+
+function getRecord(member: RosterMember, sport: Sport): WinLossCounts {
+  return member.records.find(record => record.sport === sport) ?? EMPTY_RECORD;
+}
+
+function addResult(member: RosterMember, { sport, winner }: Game, team: Team): RosterRecord[] {
+  const outcome = winner && getOutcome(winner, team);
+  const { winCount, lossCount } = getRecord(member, sport);
+  return [
+    ...member.records.filter(record => record.sport !== sport),
+    { sport, winCount: winCount + (outcome === 'win' ? 1 : 0), lossCount: lossCount + (outcome === 'loss' ? 1 : 0) },
+  ];
+}
+
+function findOrCreateMember(members: RosterMember[], participant: Participant): RosterMember {
+  return members.find(({ id }) => id === participant.id) ?? createRosterMember(participant);
+}
+
+function moveToFront(members: RosterMember[], firstMembers: RosterMember[]): RosterMember[] {
+  return [...firstMembers, ...excludeParticipants(members, firstMembers)];
+}
+
+function addGame(members: RosterMember[], game: Game): RosterMember[] {
+  const players = game.players.map(player => {
+    const member = findOrCreateMember(members, toParticipant(player));
+    return { ...member, lastPlayedAt: game.startedAt, records: addResult(member, game, player.team) };
+  });
+  return moveToFront(members, players);
+}
+
+/** Returns everyone with a name in `sources`: the host first, then the most recent teammates. */
+export function createRoster({ host, entries, newerGames, playerQueue }: RosterSources): RosterMember[] {
+  const players = newerGames.reduce(addGame, entries.flatMap(parseEntry));
+  const members = [...players, ...excludeParticipants(playerQueue, players).map(createRosterMember)];
+  return moveToFront(members, [findOrCreateMember(members, host)]).filter(member => member.user ?? member.guestName);
+}
+
+export function getSportRecords(members: RosterMember[], sport: Sport): RecordsByParticipant {
+  return new Map(members.map(member => [member.id, getRecord(member, sport)]));
+}
+
+/** Returns the folded name, and the handle of a user. */
+export function listSearchKeys({ user, guestName }: Participant): string[] {
+  return user ? [foldText(user.displayName), user.handle] : [foldText(guestName ?? '')];
+}
+
+/** Matches any part of a name or a handle, without regard to case, accents or a leading `@`. */
+export function filterRoster(members: RosterMember[], searchText: string): RosterMember[] {
+  const foldedText = foldText(normalizeIdentifier(searchText));
+  if (foldedText === '') {
+    return members;
+  }
+  return members.filter(member => listSearchKeys(member).some(key => key.includes(foldedText)));
+}
