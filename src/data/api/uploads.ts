@@ -15,11 +15,11 @@ export async function sendUpload<Body>(files: Files, request: UploadRequest): Pr
   const { status, body } = await files.uploadFiles(request).catch((error: unknown) => {
     throw new RequestError('network', `upload failed: ${String(error)}`);
   });
-  const isApiSuccess = status >= 200 && status < 300 && body.startsWith('{');
+  const isApiSuccess = status === 204 || (status === 201 && body.startsWith('{'));
   if (!isApiSuccess) {
     throw createResponseError(status, body);
   }
-  return JSON.parse(body) as Body;
+  return JSON.parse(body || 'null') as Body;
 }
 
 export function uploadImage({ device, token }: SessionContext, { id, uri, kind }: ImageUpload): Promise<Image> {

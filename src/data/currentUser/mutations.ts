@@ -24,7 +24,8 @@ export async function updateProfile(
 }
 
 export async function exportGames({ api, device }: SessionContext): Promise<void> {
-  const content = await readBody(api.GET('/me/games.csv', { parseAs: 'text' }));
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const content = await readBody(api.GET('/me/games.csv', { params: { query: { timeZone } }, parseAs: 'text' }));
   await device.sharing.shareTextFile({
     fileName: 'runback-games.csv',
     mimeType: 'text/csv',
