@@ -12,7 +12,7 @@ import { createDemoMessages } from './messages.ts';
 import { createDemoRuns } from './runs.ts';
 import { createDemoSeasons } from './seasons.ts';
 import { createDemoSquads } from './squads.ts';
-import { createDemoSubscriptions } from './subscriptions.ts';
+import { createDemoSubscriptions, renewDemoSubscription } from './subscriptions.ts';
 import { createDemoUsers } from './users.ts';
 
 const DEMO_STEPS = [
@@ -43,5 +43,6 @@ export async function loadDemoDataOnce(config: Config): Promise<void> {
     }
     await app.close();
   }
+  await renewDemoSubscription(dependencies);
   await closeDependencies(dependencies);
 }

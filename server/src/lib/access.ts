@@ -66,7 +66,12 @@ export async function requireSquadAdmin(database: Queryable, squadId: string, us
   }
 }
 
-/** Serializes the rules that count a squad's rows. The lock order is squad, run, game. */
+/** Serializes the changes to one user's subscription and pins, and orders them against the account's deletion. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<void> {
+  await transaction.executeStatement(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+}
+
+/** Serializes the rules that count a squad's rows. The lock order is user, squad, run, game. */
 export async function lockSquad(transaction: Transaction, squadId: string): Promise<void> {
   await transaction.executeStatement(sql`SELECT FROM squads WHERE id = ${squadId} FOR NO KEY UPDATE`);
 }

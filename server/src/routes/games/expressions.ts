@@ -28,6 +28,10 @@ export const PARTICIPANT_IDS = sql`ARRAY(
   UNION SELECT games.host_id WHERE games.host_id IS NOT NULL
 )`;
 
+/** True when the `games` row has the sport of the `seasons` row and, in the zone of the `squads` row, one of its dates. */
+export const SEASON_MATCH_CONDITION = sql`(seasons.sport IS NULL OR seasons.sport = games.sport)
+  AND (games.started_at AT TIME ZONE squads.time_zone)::date BETWEEN seasons.starts_on AND seasons.ends_on`;
+
 export function buildOpposingTeam(team: Sql): Sql {
   return sql`CASE ${team} WHEN 'A' THEN 'B' WHEN 'B' THEN 'A' END`;
 }

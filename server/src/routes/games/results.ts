@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../lib/database.ts';
-import { EVENT_TOTAL_COLUMNS, GAME_WINNER } from './expressions.ts';
+import { EVENT_TOTAL_COLUMNS, GAME_WINNER, SEASON_MATCH_CONDITION } from './expressions.ts';
 
 /** The season of the `games` row in scope. An ended season keeps a game of its squad and accepts no new one. */
 const SEASON_ID = sql`coalesce(
@@ -11,8 +11,7 @@ const SEASON_ID = sql`coalesce(
   (
     SELECT seasons.id FROM seasons JOIN squads ON squads.id = seasons.squad_id
     WHERE seasons.squad_id = games.squad_id AND seasons.status = 'active' AND games.status = 'final'
-      AND (seasons.sport IS NULL OR seasons.sport = games.sport)
-      AND (games.started_at AT TIME ZONE squads.time_zone)::date BETWEEN seasons.starts_on AND seasons.ends_on
+      AND ${SEASON_MATCH_CONDITION}
   )
 )`;
 

@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../dependencies.ts';
+import { lockUser } from '../../lib/access.ts';
 import { ApiError } from '../../lib/errors.ts';
-import { lockSubscriber } from '../purchases/queries.ts';
 import { appendPin, clearPin, getPinState, markHiddenPins, type ReelEntryKey } from './pinQueries.ts';
 import { getHighlight } from './service.ts';
 
@@ -10,7 +10,7 @@ export async function pinHighlight(dependencies: Dependencies, key: ReelEntryKey
   await getHighlight(dependencies, userId, highlightId);
 
   await database.runTransaction(async transaction => {
-    await lockSubscriber(transaction, userId);
+    await lockUser(transaction, userId);
     const { visiblePinIds, maxPinCount, isInReel } = await getPinState(transaction, key, clock.getCurrentTime());
     if (!isInReel) {
       throw new ApiError('forbidden', `highlight ${highlightId} is not in the reel of user ${userId}`);
@@ -31,7 +31,7 @@ export async function unpinHighlight(dependencies: Dependencies, key: ReelEntryK
   await getHighlight(dependencies, key.userId, key.highlightId);
 
   await database.runTransaction(async transaction => {
-    await lockSubscriber(transaction, key.userId);
+    await lockUser(transaction, key.userId);
     await markHiddenPins(transaction, key.userId, clock.getCurrentTime());
     await clearPin(transaction, key);
   });

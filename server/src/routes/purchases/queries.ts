@@ -2,11 +2,6 @@ import sql from 'sql-template-tag';
 import type { Transaction } from '../../lib/database.ts';
 import type { Store, VerifiedPurchase } from '../../stores/purchaseVerifier.ts';
 
-/** Serializes the changes to one user's subscription, and orders them against the account's deletion. */
-export async function lockSubscriber(transaction: Transaction, userId: string): Promise<void> {
-  await transaction.executeStatement(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
-}
-
 /** Returns the `purchases.id`, or undefined while another existing account bought or holds the purchase. */
 export async function claimPurchase(
   transaction: Transaction,

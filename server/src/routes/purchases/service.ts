@@ -1,14 +1,9 @@
 import type { Dependencies } from '../../dependencies.ts';
+import { lockUser } from '../../lib/access.ts';
 import type { Transaction } from '../../lib/database.ts';
 import { ApiError, createFieldError } from '../../lib/errors.ts';
 import type { Store, VerifiedPurchase } from '../../stores/purchaseVerifier.ts';
-import {
-  claimPurchase,
-  lockSubscriber,
-  markPurchaseReplaced,
-  updateProRange,
-  upsertPurchasePeriod,
-} from './queries.ts';
+import { claimPurchase, markPurchaseReplaced, updateProRange, upsertPurchasePeriod } from './queries.ts';
 import type { PurchaseProof } from './schemas.ts';
 
 /** Without this, one payment would keep two accounts Pro: the holders of the old purchase and of the new one. */
@@ -23,7 +18,7 @@ async function endReplacedPurchase(transaction: Transaction, store: Store, purch
     purchase.purchasedAt,
   );
   if (holderId !== null) {
-    await lockSubscriber(transaction, holderId);
+    await lockUser(transaction, holderId);
     await updateProRange(transaction, holderId);
   }
 }
@@ -40,7 +35,7 @@ export async function recordPurchase(
   const purchase = await verifier.verifyProof(proof);
 
   await database.runTransaction(async transaction => {
-    await lockSubscriber(transaction, userId);
+    await lockUser(transaction, userId);
     const purchaseId = await claimPurchase(transaction, userId, store, purchase);
     if (purchaseId === undefined) {
       throw new ApiError('purchase_in_use', `the ${store} purchase belongs to an account other than user ${userId}`);

@@ -1,6 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { buildMemberCondition } from '../../lib/access.ts';
 import type { Queryable, Transaction } from '../../lib/database.ts';
+import { SEASON_MATCH_CONDITION } from '../games/expressions.ts';
 import type { NewSeason, SeasonSummary } from './schemas.ts';
 import { CHAMPION_EXPRESSION, STANDINGS_EXPRESSION, type StandingRow } from './standingQueries.ts';
 
@@ -94,10 +95,7 @@ export async function insertSeason(database: Queryable, season: NewSeason, now: 
 
 /** Adds the matching final games that have no season to `seasonId`, and detaches its games that no longer match. */
 export async function assignSeasonGames(transaction: Transaction, seasonId: string): Promise<void> {
-  const matchingSeasonId = sql`CASE
-    WHEN (games.started_at AT TIME ZONE squads.time_zone)::date BETWEEN seasons.starts_on AND seasons.ends_on
-      AND (seasons.sport IS NULL OR seasons.sport = games.sport)
-    THEN seasons.id END`;
+  const matchingSeasonId = sql`CASE WHEN ${SEASON_MATCH_CONDITION} THEN seasons.id END`;
   const changedGames = await transaction.queryRows<{ id: string }>(sql`
     UPDATE games SET season_id = ${matchingSeasonId}
     FROM seasons
