@@ -1,1 +1,4 @@
-export const highlights = {} as const;
+export const highlights = {
+  button: 'Highlight',
+  reel: { title: 'Highlight reel' },
+};
