@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { DraftDestination, DraftGroup } from '@domain/draft/draft';
+import { Button, CardList, Chip, ChipRow, Sheet, SwitchRow, TextField } from '../components';
+import { mdiAccountPlusOutline } from '../generated/icons';
+import { formatParticipantNames } from './participantNames';
+import type { AddParticipantsProps } from './RosterList';
+import { useGuestsForm, type GuestsForm } from './useGuestsForm';
+
+function GuestsFields({ form, groups }: { form: GuestsForm; groups: readonly DraftGroup[] }): ReactNode {
+  const { t } = useTranslation();
+  const { control, participants, rosterMatches, submit } = form;
+  const destinationField = useController({ control, name: 'destination' }).field;
+  const matchField = useController({ control, name: 'matchesRoster' }).field;
+  const destinations: DraftDestination[] = ['smallerTeam', ...groups];
+  return (
+    <>
+      <TextField
+        control={control}
+        name="text"
+        label={t('startGame.guests.label')}
+        placeholder={t('startGame.guests.placeholder')}
+        multiline
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        style={styles.input}
+      />
+      <ChipRow>
+        {destinations.map(destination => (
+          <Chip
+            key={destination}
+            label={t(`startGame.destinations.${destination}`)}
+            isSelected={destination === destinationField.value}
+            onPress={() => destinationField.onChange(destination)}
+          />
+        ))}
+      </ChipRow>
+      {rosterMatches.length > 0 && (
+        <CardList>
+          <SwitchRow
+            title={t('startGame.guests.matchRoster')}
+            subtitle={formatParticipantNames(rosterMatches)}
+            value={matchField.value}
+            onChange={matchField.onChange}
+          />
+        </CardList>
+      )}
+      <Button label={t('startGame.guests.submit', { count: participants.length })} onPress={submit.run} />
+    </>
+  );
+}
+
+/** Opens a sheet that takes one name or a pasted list. The text stays when the sheet closes without a submit. */
+export function AddGuestChip(props: AddParticipantsProps): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function closeSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(false);
+  }
+
+  const form = useGuestsForm(props, closeSheet);
+  return (
+    <>
+      <Chip
+        role="button"
+        icon={mdiAccountPlusOutline}
+        label={t('startGame.guests.action')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('startGame.guests.title')} isTitleHidden onClose={closeSheet}>
+          <GuestsFields form={form} groups={props.groups} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+// A long list scrolls inside the input, so that the button stays above the keyboard.
+const styles = StyleSheet.create({ input: { maxHeight: 96 } });

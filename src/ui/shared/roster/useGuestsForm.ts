@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { v4 as createId } from 'uuid';
+import { z } from 'zod';
+import { useRoster } from '@data/roster/queries';
+import { getRemainingCapacity, listParticipants, type DraftDestination } from '@domain/draft/draft';
+import { parseGuestNames, resolveNames } from '@domain/draft/guestNames';
+import { excludeParticipants, type Participant } from '@domain/draft/participants';
+import { LIMITS } from '@domain/generated/catalog';
+import { useAction, type Action } from '../hooks/useAction';
+import type { AddParticipantsProps } from './RosterList';
+
+const guestsSchema = z.object({
+  text: z
+    .string()
+    .refine(text => parseGuestNames(text).length > 0, { error: () => t('startGame.guests.missing') })
+    .refine(text => parseGuestNames(text).every(name => name.length <= LIMITS.name.maxLength), {
+      error: () => t('startGame.guests.tooLong', LIMITS.name),
+    }),
+  destination: z.custom<DraftDestination>(),
+  matchesRoster: z.boolean(),
+});
+
+type GuestsValues = z.infer<typeof guestsSchema>;
+
+const DEFAULT_VALUES: GuestsValues = { text: '', destination: 'smallerTeam', matchesRoster: true };
+
+export interface GuestsForm {
+  control: Control<GuestsValues>;
+  /** Who a submit adds. */
+  participants: Participant[];
+  /** The roster members whose names were entered. */
+  rosterMatches: Participant[];
+  submit: Action;
+}
+
+export function useGuestsForm({ draft, onAdd }: AddParticipantsProps, onSubmitted: () => void): GuestsForm {
+  const roster = useRoster();
+  const { control, handleSubmit, setError, reset } = useForm({
+    resolver: zodResolver(guestsSchema),
+    defaultValues: DEFAULT_VALUES,
+  });
+  const [text, matchesRoster] = useWatch({ control, name: ['text', 'matchesRoster'] });
+
+  const names = parseGuestNames(text);
+  const drafted = listParticipants(draft);
+  // The name of a drafted guest adds a second guest of that name. The name of a drafted user adds nobody.
+  const draftedGuests = drafted.filter(({ user }) => user === null);
+  const matched = resolveNames(names, excludeParticipants(roster, draftedGuests), createId);
+  const participants = matchesRoster ? excludeParticipants(matched, drafted) : resolveNames(names, [], createId);
+
+  const submit = useAction(
+    handleSubmit(({ destination }) => {
+      if (participants.length === 0) {
+        setError('text', { message: t('startGame.guests.alreadyDrafted') });
+      } else if (participants.length > getRemainingCapacity(draft)) {
+        setError('text', { message: t('startGame.playerLimit', LIMITS.game) });
+      } else {
+        onAdd(participants, destination);
+        reset();
+        onSubmitted();
+      }
+    }),
+  );
+
+  const rosterMatches = roster.filter(member => matched.includes(member));
+  return { control, participants, rosterMatches, submit };
+}
