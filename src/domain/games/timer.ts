@@ -26,8 +26,7 @@ export function resetTimer(): GameTimer {
 }
 
 /** Counts down from the sport's default length, or up when the game has a `targetScore`. */
-export function readTimer(game: Pick<Game, 'sport' | 'targetScore' | 'timer'>, now: Date): TimerReading {
-  const elapsedSec = Math.floor(getElapsedSec(game.timer, now));
+export function readTimer(game: Pick<Game, 'sport' | 'targetScore'>, elapsedSec: number): TimerReading {
   if (game.targetScore !== null) {
     return { displayedSec: elapsedSec, isOvertime: false };
   }

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { findStatType, listScoringStatTypes } from '@domain/games/statTypes';
+import type { Game } from '@domain/generated/api';
+import { Badge, Text, Touchable } from '@ui/shared/components';
+import { formatPlay } from '@ui/shared/games/plays';
+import { TEAM_COLORS } from '@ui/shared/games/teamColors';
+import { sizes, spacing } from '@ui/shared/theme';
+import { formatClock } from '../formatClock';
+import type { ScoreboardControls } from '../hooks/useScoreboard';
+
+/** With `controls`, team points that one stat could have scored are a button that credits them to a player. */
+export function LastPlay({ game, controls }: { game: Game; controls?: ScoreboardControls }): ReactNode {
+  const { t } = useTranslation();
+  const event = game.events.at(-1);
+
+  if (!event) {
+    return (
+      <View style={styles.row}>
+        <Text variant="secondary" color="textSecondary" align="center">
+          {t(controls ? 'scoreboard.firstPlayHint' : 'scoreboard.noPlays')}
+        </Text>
+      </View>
+    );
+  }
+
+  const { playerRef, statKey, team, points, atSec } = event;
+  const sentence = formatPlay(event, game.players);
+  const badgeLabel = points > 0 ? t('games.addedPoints', { points }) : findStatType(game.sport, statKey)?.abbreviation;
+  const isCreditable = playerRef === null && listScoringStatTypes(game.sport, points).length > 0;
+  const content = (
+    <>
+      {badgeLabel ? <Badge label={badgeLabel} color={TEAM_COLORS[team]} /> : null}
+      <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.sentence}>
+        {`${sentence} · ${formatClock(atSec)}`}
+      </Text>
+    </>
+  );
+
+  if (!controls || !isCreditable) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      role="button"
+      label={`${sentence}. ${t('scoreboard.credit.action')}`}
+      onPress={() => controls.openSheet({ name: 'credit', event })}
+      style={styles.row}
+    >
+      {content}
+      <Text variant="secondaryStrong" color="primary">
+        {t('scoreboard.credit.action')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.gutter,
+  },
+  sentence: { flexShrink: 1 },
+});

@@ -1,0 +1,79 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getTeamScore, TEAMS, type Score } from '@domain/games/score';
+import type { Team } from '@domain/generated/api';
+import { Column, Row, Text } from '@ui/shared/components';
+import { TEAM_COLORS } from '@ui/shared/games/teamColors';
+import { scaleTextStyle, spacing, typography } from '@ui/shared/theme';
+import { useChangeEffect } from '../hooks/useChangeEffect';
+
+/** The width of a tabular digit of the display font, as a share of its font size. */
+const DIGIT_WIDTH_RATIO = 0.52;
+const PULSE_SCALE = 1.12;
+
+type ScoreVariant = 'liveScore' | 'landscapeScore';
+
+interface TeamScoreProps {
+  team: Team;
+  score: number;
+  variant: ScoreVariant;
+  textScale: number;
+}
+
+const TeamScore = memo(function TeamScore({ team, score, variant, textScale }: TeamScoreProps): ReactNode {
+  const { t } = useTranslation();
+  const teamName = t(`common.teams.${team}`);
+  const scale = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  useChangeEffect(score, () =>
+    scale.set(withSequence(withTiming(PULSE_SCALE, { duration: 80 }), withTiming(1, { duration: 160 }))),
+  );
+
+  return (
+    <Column
+      fill
+      align="center"
+      accessible
+      role="heading"
+      aria-label={t('scoreboard.teamScore', { team: teamName, score })}
+    >
+      <Text variant="label" color={TEAM_COLORS[team]}>
+        {teamName}
+      </Text>
+      <Animated.View style={pulseStyle}>
+        <Text variant={variant} color={TEAM_COLORS[team]} style={scaleTextStyle(variant, textScale)}>
+          {score}
+        </Text>
+      </Animated.View>
+    </Column>
+  );
+});
+
+interface ScorePanelProps {
+  score: Score;
+  variant: ScoreVariant;
+  maxTextHeight: number;
+}
+
+/** Both scores have the same size: the largest at which the longer one fits its half of the screen. */
+export function ScorePanel({ score, variant, maxTextHeight }: ScorePanelProps): ReactNode {
+  const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { fontSize, lineHeight } = typography[variant];
+  const maxTextWidth = (width - insets.left - insets.right) / 2 - 2 * spacing.gutter;
+  const digitCount = String(Math.max(score.scoreA, score.scoreB)).length;
+  const textScale = Math.min(1, maxTextHeight / lineHeight, maxTextWidth / (digitCount * DIGIT_WIDTH_RATIO * fontSize));
+  return (
+    <Row gap="md" style={styles.panel}>
+      {TEAMS.map(team => (
+        <TeamScore key={team} team={team} score={getTeamScore(score, team)} variant={variant} textScale={textScale} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { paddingHorizontal: spacing.gutter } });

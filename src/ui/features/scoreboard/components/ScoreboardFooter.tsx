@@ -1,0 +1,44 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Button, Row } from '@ui/shared/components';
+import { mdiUndoVariant } from '@ui/shared/generated/icons';
+import { HighlightButton } from '@ui/shared/highlights/HighlightButton';
+import { spacing } from '@ui/shared/theme';
+import { useIsNarrow } from '../hooks/useIsNarrow';
+import type { ScoreboardControls } from '../hooks/useScoreboard';
+
+interface ScoreboardFooterProps {
+  gameId: string;
+  canUndo: boolean;
+  controls: ScoreboardControls;
+}
+
+export const ScoreboardFooter = memo(function ScoreboardFooter({
+  gameId,
+  canUndo,
+  controls,
+}: ScoreboardFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  return (
+    <Row wrap gap="sm">
+      <Button
+        label={t('scoreboard.undo')}
+        variant="secondary"
+        icon={isNarrow ? undefined : mdiUndoVariant}
+        isDisabled={!canUndo}
+        onPress={controls.undoLastEvent}
+        style={styles.button}
+      />
+      <HighlightButton gameId={gameId} style={styles.button} />
+      <Button
+        label={t('scoreboard.end.action')}
+        onPress={() => controls.openSheet({ name: 'endGame' })}
+        style={styles.button}
+      />
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.xs } });

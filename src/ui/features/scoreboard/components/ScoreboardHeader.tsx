@@ -1,0 +1,36 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import type { Game } from '@domain/generated/api';
+import { getSportConfig } from '@domain/sports';
+import { Badge, Row, ScreenHeader, Text } from '@ui/shared/components';
+
+interface ScoreboardHeaderProps extends Pick<Game, 'sport' | 'targetScore' | 'winByTwo'> {
+  actions: ReactNode;
+}
+
+export const ScoreboardHeader = memo(function ScoreboardHeader({
+  sport,
+  targetScore,
+  winByTwo,
+  actions,
+}: ScoreboardHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const rulesKey = winByTwo ? 'scoreboard.firstToByTwo' : 'scoreboard.firstTo';
+  return (
+    <ScreenHeader
+      backButton="minimize"
+      title={
+        <Row gap="sm">
+          <Badge label={t('scoreboard.live')} color="primary" isSolid />
+          <Text role="heading" variant="sectionTitle" numberOfLines={1} style={styles.title}>
+            {targetScore === null ? getSportConfig(sport).label : t(rulesKey, { targetScore })}
+          </Text>
+        </Row>
+      }
+      actions={actions}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });

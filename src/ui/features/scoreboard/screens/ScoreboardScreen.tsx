@@ -1,0 +1,42 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Game } from '@domain/generated/api';
+import { IconButton } from '@ui/shared/components';
+import { RejectedGameNotice } from '@ui/shared/games/RejectedGameNotice';
+import { mdiDotsHorizontal } from '@ui/shared/generated/icons';
+import { ScoreboardFooter } from '../components/ScoreboardFooter';
+import { ScoreboardLayout } from '../components/ScoreboardLayout';
+import { ScoreboardSheets } from '../components/ScoreboardSheets';
+import { SyncIndicator } from '../components/SyncIndicator';
+import { useScoreboard } from '../hooks/useScoreboard';
+
+/** A live game on the phone that scores it. */
+export function ScoreboardScreen({ game }: { game: Game }): ReactNode {
+  const { t } = useTranslation();
+  const { sheet, controls } = useScoreboard(game.id);
+  const headerActions = useMemo(
+    () => (
+      <>
+        <SyncIndicator gameId={game.id} />
+        <IconButton
+          icon={mdiDotsHorizontal}
+          label={t('common.moreOptions')}
+          onPress={() => controls.openSheet({ name: 'menu' })}
+        />
+      </>
+    ),
+    [game.id, controls, t],
+  );
+  return (
+    <>
+      <ScoreboardLayout
+        game={game}
+        controls={controls}
+        headerActions={headerActions}
+        notice={<RejectedGameNotice gameId={game.id} />}
+        footer={<ScoreboardFooter gameId={game.id} canUndo={game.events.length > 0} controls={controls} />}
+      />
+      {sheet && <ScoreboardSheets sheet={sheet} game={game} controls={controls} />}
+    </>
+  );
+}
