@@ -40,7 +40,9 @@ export function invalidateGameDependents(queryClient: QueryClient): void {
 
 /** Also writes the cached lists, which would otherwise show an older state of `game` until they are refetched. */
 export function cacheHostedGame({ queryClient, userId }: SessionContext, game: Game): void {
-  queryClient.setQueryData(queryKeys.games.detail(game.id), game);
+  const queryKey = queryKeys.games.detail(game.id);
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, game);
   replaceListItem(queryClient, game.id, filter =>
     matchesGameFilter(game, filter) ? [toGameListItem(game, filter.userId ?? userId)] : [],
   );

@@ -30,13 +30,14 @@ export async function startGameSync(context: SessionContext): Promise<GameSync> 
   const { records, listedRecords, getRecord } = store;
   const workers = new Map<string, QueueWorker>();
   const submitTimeouts = new Map<string, ReturnType<typeof setTimeout>>();
+  let isStopped = false;
 
   function listGameIds(): string[] {
     return Object.keys(records.getState());
   }
 
   function getWorker(gameId: string): QueueWorker {
-    const worker = workers.get(gameId) ?? createGameWorker(context, store, gameId);
+    const worker = workers.get(gameId) ?? createGameWorker(context, store, gameId, () => isStopped);
     workers.set(gameId, worker);
     return worker;
   }
@@ -82,6 +83,7 @@ export async function startGameSync(context: SessionContext): Promise<GameSync> 
       await Promise.all([store.persistRecords(), ...listGameIds().map(gameId => getWorker(gameId).flushQueue())]);
     },
     stop() {
+      isStopped = true;
       submitTimeouts.forEach(timeout => clearTimeout(timeout));
       workers.forEach(worker => worker.stop());
       store.close();

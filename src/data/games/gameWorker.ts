@@ -7,8 +7,7 @@ import { acknowledgeOperation, getNextOperation, type GameOperation } from './op
 import { fetchGame, sendOperation } from './requests';
 
 /** Sends the operations of one game, and moves the game to the query cache once it is final on the server. */
-export function createGameWorker(context: SessionContext, store: GameStore, gameId: string): QueueWorker {
-  let isStopped = false;
+export function createGameWorker(context: SessionContext, store: GameStore, gameId: string, isStopped: () => boolean): QueueWorker {
   /** True until the worker has checked whether another phone of the host ended or deleted the game. */
   let isStatusCheckDue = false;
 
@@ -24,7 +23,7 @@ export function createGameWorker(context: SessionContext, store: GameStore, game
     // After a crash, the server must not hold a change that the phone has lost.
     await store.persistRecords();
     await sendOperation(context.api, operation);
-    if (isStopped) {
+    if (isStopped()) {
       return;
     }
     if (operation.type === 'deleteGame') {
@@ -39,7 +38,7 @@ export function createGameWorker(context: SessionContext, store: GameStore, game
     isStatusCheckDue = false;
     const game = await fetchGame(context.api, gameId);
     const isUnchanged = store.getRecord(gameId) === record;
-    if (!isStopped && isUnchanged && game.status === 'final') {
+    if (!isStopped() && isUnchanged && game.status === 'final') {
       cacheHostedGame(context, game);
       await store.deleteRecord(gameId);
     }
@@ -52,25 +51,24 @@ export function createGameWorker(context: SessionContext, store: GameStore, game
   const worker = createQueueWorker<GameRecord>({
     getNextItem() {
       const record = store.getRecord(gameId);
-      return record?.rejectionCode === null && hasWork(record) ? record : undefined;
+      return !isStopped() && record?.rejectionCode === null && hasWork(record) ? record : undefined;
     },
     sendItem(record) {
       const operation = getNextOperation(record);
       return operation ? performOperation(operation) : releaseIfFinal(record);
     },
-    onRejection: (_record, error) => void updateRecord(record => ({ ...record, rejectionCode: error.code })),
+    onRejection(sentRecord, { code }) {
+      // A deletion during the request makes the rejected operation obsolete.
+      void updateRecord(record => (record.isDeleted === sentRecord.isDeleted ? { ...record, rejectionCode: code } : record));
+    },
     reportError: context.reportError,
   });
 
   return {
-    requestFlush: worker.requestFlush,
+    ...worker,
     flushQueue() {
       isStatusCheckDue = true;
       return worker.flushQueue();
-    },
-    stop() {
-      isStopped = true;
-      worker.stop();
     },
   };
 }

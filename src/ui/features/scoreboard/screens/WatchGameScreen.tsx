@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
 import { findPlayerByUserId } from '@domain/games/players';
 import type { Game } from '@domain/generated/api';
-import { Banner, Button, IconButton, MenuSheet, Row } from '@ui/shared/components';
+import { Banner, Button, IconButton, MenuSheet, Row, Text } from '@ui/shared/components';
 import { RemoveSelfSheet } from '@ui/shared/games/RemoveSelfSheet';
 import { mdiAccountRemoveOutline, mdiCellphone, mdiDotsHorizontal, mdiTrashCanOutline } from '@ui/shared/generated/icons';
 import { HighlightButton } from '@ui/shared/highlights/HighlightButton';
