@@ -71,3 +71,7 @@ export async function endGame(page) {
   await pressButton(page, 'End Game');
   await pressButton(page, 'Confirm final score');
 }
+
+export function getGameLink(game) {
+  return `runback://games/${game.id}`;
+}

@@ -1,57 +1,8 @@
 import { pauseTimer, resumeTimer } from '@domain/games/timer';
-import {
-  buildEvent,
-  buildFinalGame,
-  buildGame,
-  buildGameListItem,
-  buildGameSetup,
-  buildGuestPlayer,
-  buildPlayer,
-  GAME_ID,
-} from '@testing/builders/games';
-import { connectFakeApi, createErrorResponse } from '@testing/fakeApi';
-import { createTestSessionContext } from '@testing/sessionContext';
+import { buildEvent, buildFinalGame, buildGame, buildGameListItem, buildGuestPlayer, buildPlayer, GAME_ID } from '@testing/builders/games';
+import { createErrorResponse } from '@testing/fakeApi';
+import { ADD_EVENTS, buildRoutes, CREATE_GAME, DELETE_GAME, END_GAME, GET_GAME, listBatchSizes, startLiveGame, startSync, TWO_POINTS, UPDATE_GAME } from '@testing/gameSync';
 import { queryKeys } from '../query/queryKeys';
-import { startGameSync } from './gameSync';
-
-const CREATE_GAME = 'POST /games';
-const GET_GAME = `GET /games/${GAME_ID}`;
-const UPDATE_GAME = `PUT /games/${GAME_ID}`;
-const DELETE_GAME = `DELETE /games/${GAME_ID}`;
-const ADD_EVENTS = `POST /games/${GAME_ID}/events`;
-const END_GAME = `POST /games/${GAME_ID}/final`;
-const TWO_POINTS = { team: 'A', points: 2 };
-
-function buildRoutes(overrides = {}) {
-  return {
-    [CREATE_GAME]: buildGame(),
-    [GET_GAME]: buildGame(),
-    [UPDATE_GAME]: buildGame(),
-    [DELETE_GAME]: undefined,
-    [ADD_EVENTS]: undefined,
-    [END_GAME]: buildFinalGame(),
-    ...overrides,
-  };
-}
-
-/** Without `routes`, the phone is offline. */
-async function startSync({ routes = {}, ...contextOptions } = {}) {
-  const context = createTestSessionContext(contextOptions);
-  const api = connectFakeApi(context.device, routes);
-  const games = await startGameSync(context);
-  return { ...context, api, games, getRecord: () => games.records.getState()[GAME_ID] };
-}
-
-async function startLiveGame({ eventCount = 0, ...options } = {}) {
-  const phone = await startSync(options);
-  phone.games.startGame(buildGameSetup());
-  await Promise.all(Array.from({ length: eventCount }, () => phone.games.addEvent(GAME_ID, TWO_POINTS)));
-  return phone;
-}
-
-function listBatchSizes(api) {
-  return api.listRequests(ADD_EVENTS).map(({ body }) => body.events.length);
-}
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 afterEach(() => jest.clearAllTimers());
@@ -198,93 +149,6 @@ describe('a game with 3,000 unsent events', () => {
     const { games } = await startLiveGame({ eventCount: 3000 });
 
     await expect(games.addEvent(GAME_ID, TWO_POINTS)).rejects.toMatchObject({ code: 'event_limit_reached' });
-  });
-});
-
-describe('a failed request', () => {
-  test('is retried after a server error, which is reported once', async () => {
-    const serverError = createErrorResponse(500, 'internal_error');
-    const addEvents = jest.fn().mockReturnValueOnce(serverError).mockReturnValueOnce(serverError);
-    const { games, reportError } = await startLiveGame({ routes: buildRoutes({ [ADD_EVENTS]: addEvents }), eventCount: 1 });
-
-    await jest.advanceTimersByTimeAsync(10_000);
-
-    expect(games.countUnsentItems()).toBe(0);
-    expect(reportError).toHaveBeenCalledTimes(1);
-  });
-
-  test('does not block another game', async () => {
-    const createGame = ({ body }) => (body.id === GAME_ID ? new Promise(() => {}) : buildGame());
-    const { games } = await startLiveGame({ routes: { [CREATE_GAME]: createGame } });
-    games.startGame(buildGameSetup({ id: 'second-game' }));
-
-    await jest.advanceTimersByTimeAsync(100);
-
-    expect(games.isGameOnServer('second-game')).toBe(true);
-  });
-});
-
-describe('after a 401', () => {
-  async function signOutWithUnsentEvents() {
-    const routes = buildRoutes({ [ADD_EVENTS]: createErrorResponse(401, 'unauthenticated') });
-    const { games, device } = await startLiveGame({ routes, eventCount: 3 });
-    await games.synchronize();
-    games.stop();
-    return device;
-  }
-
-  test('another user sees and sends none of the game', async () => {
-    const device = await signOutWithUnsentEvents();
-    const { api, games } = await startSync({ device, routes: buildRoutes(), userId: 'other-user' });
-
-    await games.synchronize();
-
-    expect(games.records.getState()).toEqual({});
-    expect(listBatchSizes(api)).toEqual([]);
-  });
-
-  test("the events are sent with the host's next token", async () => {
-    const device = await signOutWithUnsentEvents();
-    const { api, games } = await startSync({ device, routes: buildRoutes(), token: 'new-token' });
-
-    await games.synchronize();
-
-    expect(api.listRequests(ADD_EVENTS)).toMatchObject([{ token: 'new-token', body: { events: [{}, {}, {}] } }]);
-  });
-});
-
-describe('a rejected game', () => {
-  async function startRejectedGame() {
-    const addEvents = jest.fn().mockReturnValueOnce(createErrorResponse(409, 'edit_window_expired'));
-    const phone = await startLiveGame({ routes: buildRoutes({ [ADD_EVENTS]: addEvents }), eventCount: 1 });
-    await phone.games.synchronize();
-    return phone;
-  }
-
-  test('stays on the phone with the reason, and is not sent again', async () => {
-    const { api, games, getRecord } = await startRejectedGame();
-
-    await games.synchronize();
-
-    expect(getRecord()).toMatchObject({ rejectionCode: 'edit_window_expired', game: { scoreA: 2 } });
-    expect(listBatchSizes(api)).toEqual([1]);
-  });
-
-  test('is sent when the user retries', async () => {
-    const { games } = await startRejectedGame();
-
-    await games.retryRejectedGame(GAME_ID);
-
-    expect(games.countUnsentItems()).toBe(0);
-  });
-
-  test('leaves the phone, and not the server, when the user discards it', async () => {
-    const { api, games, storage } = await startRejectedGame();
-
-    await games.discardRejectedGame(GAME_ID);
-
-    expect(await storage.getAllKeys()).toEqual([]);
-    expect(api.listRequests(DELETE_GAME)).toEqual([]);
   });
 });
 
