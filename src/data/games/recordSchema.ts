@@ -15,7 +15,7 @@ const userSchema = z.object({
   avatarUrl: nullableStringSchema,
 });
 
-const playerSchema = z.object({
+export const playerSchema = z.object({
   id: z.string(),
   team: teamSchema,
   user: userSchema.nullable(),
