@@ -41,4 +41,3 @@ export async function startLiveGame({ eventCount = 0, ...options } = {}) {
 export function listBatchSizes(api) {
   return api.listRequests(ADD_EVENTS).map(({ body }) => body.events.length);
 }
-

@@ -33,13 +33,16 @@ const ACTIONS = {
   addTeamPoints: ({ games, localGame }, choice) =>
     games.addEvent(localGame.id, { team: pickItem(TEAMS, choice), points: pickItem([1, 2, 3], choice) }),
   undoLastEvent: ({ games, localGame }) => games.undoLastEvent(localGame.id),
-  deleteEvent: ({ games, localGame }, choice) => games.deleteEvent(localGame.id, pickItem(localGame.events, choice)?.id),
+  deleteEvent: ({ games, localGame }, choice) =>
+    games.deleteEvent(localGame.id, pickItem(localGame.events, choice)?.id),
   reassignEvent: ({ games, localGame }, choice) =>
     games.reassignEvent(localGame.id, pickItem(localGame.events, choice)?.id, pickStat(localGame, choice)),
   addPlayer: (phone, choice) => changePlayer(phone, choice, player => [player, createGuest(player.team)]),
-  movePlayer: (phone, choice) => changePlayer(phone, choice, player => [{ ...player, team: getOpposingTeam(player.team) }]),
+  movePlayer: (phone, choice) =>
+    changePlayer(phone, choice, player => [{ ...player, team: getOpposingTeam(player.team) }]),
   removePlayer: (phone, choice) => changePlayer(phone, choice, () => []),
-  changeRules: ({ games, localGame }, choice) => games.updateGame(localGame.id, { targetScore: pickItem([null, 11, 21], choice) }),
+  changeRules: ({ games, localGame }, choice) =>
+    games.updateGame(localGame.id, { targetScore: pickItem([null, 11, 21], choice) }),
   changeTimer: ({ games, localGame }, choice) =>
     games.updateTimer(localGame.id, pickItem([pauseTimer, resumeTimer, resetTimer], choice)),
   endGame: ({ games, localGame }, choice) =>

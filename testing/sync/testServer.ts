@@ -22,7 +22,10 @@ export async function startTestServer() {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const output = createInterface(serverProcess.stdout);
-  const device = { config: { apiUrl: `http://127.0.0.1:${port}` }, network: { sendRequest: request => fetch(request) } };
+  const device = {
+    config: { apiUrl: `http://127.0.0.1:${port}` },
+    network: { sendRequest: request => fetch(request) },
+  };
 
   async function waitForOutput(pattern) {
     for await (const [line] of on(output, 'line', { close: ['close'] })) {

@@ -85,11 +85,18 @@ test("a game syncs without a negative duration after the phone's clock jumps bac
   jest.useRealTimers();
   await phone.finishSync();
 
-  expect(await fetchGame(host.api, gameId)).toMatchObject({ endedAt: startedAt, elapsedSec: 0, events: [{ atSec: 0 }] });
+  expect(await fetchGame(host.api, gameId)).toMatchObject({
+    endedAt: startedAt,
+    elapsedSec: 0,
+    events: [{ atSec: 0 }],
+  });
 });
 
 const actionArbitrary = fc.record({
-  name: fc.oneof({ arbitrary: fc.constant('addStat'), weight: 1 }, { arbitrary: fc.constantFrom(...ACTION_NAMES), weight: 2 }),
+  name: fc.oneof(
+    { arbitrary: fc.constant('addStat'), weight: 1 },
+    { arbitrary: fc.constantFrom(...ACTION_NAMES), weight: 2 },
+  ),
   choice: fc.nat(1000),
 });
 

@@ -1,7 +1,27 @@
 import { pauseTimer, resumeTimer } from '@domain/games/timer';
-import { buildEvent, buildFinalGame, buildGame, buildGameListItem, buildGuestPlayer, buildPlayer, GAME_ID } from '@testing/builders/games';
+import {
+  buildEvent,
+  buildFinalGame,
+  buildGame,
+  buildGameListItem,
+  buildGuestPlayer,
+  buildPlayer,
+  GAME_ID,
+} from '@testing/builders/games';
 import { createErrorResponse } from '@testing/fakeApi';
-import { ADD_EVENTS, buildRoutes, CREATE_GAME, DELETE_GAME, END_GAME, GET_GAME, listBatchSizes, startLiveGame, startSync, TWO_POINTS, UPDATE_GAME } from '@testing/gameSync';
+import {
+  ADD_EVENTS,
+  buildRoutes,
+  CREATE_GAME,
+  DELETE_GAME,
+  END_GAME,
+  GET_GAME,
+  listBatchSizes,
+  startLiveGame,
+  startSync,
+  TWO_POINTS,
+  UPDATE_GAME,
+} from '@testing/gameSync';
 import { queryKeys } from '../query/queryKeys';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));

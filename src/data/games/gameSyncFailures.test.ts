@@ -1,6 +1,14 @@
 import { buildGame, buildGameSetup, GAME_ID } from '@testing/builders/games';
 import { createErrorResponse } from '@testing/fakeApi';
-import { ADD_EVENTS, buildRoutes, CREATE_GAME, DELETE_GAME, listBatchSizes, startLiveGame, startSync } from '@testing/gameSync';
+import {
+  ADD_EVENTS,
+  buildRoutes,
+  CREATE_GAME,
+  DELETE_GAME,
+  listBatchSizes,
+  startLiveGame,
+  startSync,
+} from '@testing/gameSync';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 afterEach(() => jest.clearAllTimers());
@@ -9,7 +17,10 @@ describe('a failed request', () => {
   test('is retried after a server error, which is reported once', async () => {
     const serverError = createErrorResponse(500, 'internal_error');
     const addEvents = jest.fn().mockReturnValueOnce(serverError).mockReturnValueOnce(serverError);
-    const { games, reportError } = await startLiveGame({ routes: buildRoutes({ [ADD_EVENTS]: addEvents }), eventCount: 1 });
+    const { games, reportError } = await startLiveGame({
+      routes: buildRoutes({ [ADD_EVENTS]: addEvents }),
+      eventCount: 1,
+    });
 
     await jest.advanceTimersByTimeAsync(10_000);
 
@@ -91,4 +102,3 @@ describe('a rejected game', () => {
     expect(api.listRequests(DELETE_GAME)).toEqual([]);
   });
 });
-

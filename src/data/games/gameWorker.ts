@@ -7,7 +7,12 @@ import { acknowledgeOperation, getNextOperation, type GameOperation } from './op
 import { fetchGame, sendOperation } from './requests';
 
 /** Sends the operations of one game, and moves the game to the query cache once it is final on the server. */
-export function createGameWorker(context: SessionContext, store: GameStore, gameId: string, isStopped: () => boolean): QueueWorker {
+export function createGameWorker(
+  context: SessionContext,
+  store: GameStore,
+  gameId: string,
+  isStopped: () => boolean,
+): QueueWorker {
   /** True until the worker has checked whether another phone of the host ended or deleted the game. */
   let isStatusCheckDue = false;
 
@@ -59,7 +64,9 @@ export function createGameWorker(context: SessionContext, store: GameStore, game
     },
     onRejection(sentRecord, { code }) {
       // A deletion during the request makes the rejected operation obsolete.
-      void updateRecord(record => (record.isDeleted === sentRecord.isDeleted ? { ...record, rejectionCode: code } : record));
+      void updateRecord(record =>
+        record.isDeleted === sentRecord.isDeleted ? { ...record, rejectionCode: code } : record,
+      );
     },
     reportError: context.reportError,
   });

@@ -30,9 +30,12 @@ test.each([
   [11, 11, false, null],
   [11, 10, true, null],
   [12, 14, true, 'B'],
-])('at %i–%i in a game to 11 with winByTwo %s, the team at the target is %s', (scoreA, scoreB, winByTwo, expectedTeam) => {
-  expect(getTeamAtTarget({ scoreA, scoreB, targetScore: 11, winByTwo })).toBe(expectedTeam);
-});
+])(
+  'at %i–%i in a game to 11 with winByTwo %s, the team at the target is %s',
+  (scoreA, scoreB, winByTwo, expectedTeam) => {
+    expect(getTeamAtTarget({ scoreA, scoreB, targetScore: 11, winByTwo })).toBe(expectedTeam);
+  },
+);
 
 test('no team reaches the target of a game without one', () => {
   expect(getTeamAtTarget({ scoreA: 99, scoreB: 0, targetScore: null, winByTwo: false })).toBeNull();

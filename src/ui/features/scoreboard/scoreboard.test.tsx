@@ -1,5 +1,5 @@
 import { AccessibilityInfo, Text } from 'react-native';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildEvent, buildFinalGame, buildGame, buildGameSetup, GAME_ID } from '@testing/builders/games';
 import { buildUserSummary } from '@testing/builders/users';
 import { createErrorResponse } from '@testing/fakeApi';
@@ -75,7 +75,7 @@ describe('scoring', () => {
     await pressButton('Add 3 to Team B');
 
     await pressButton('Team B scored 3. Who scored?');
-    await pressButton('Ben');
+    fireEvent.press(await screen.findByLabelText('Ben'));
 
     expect(getGame().events).toMatchObject([{ playerRef: 'ben', statKey: 'three_pointer' }]);
   });
@@ -85,7 +85,7 @@ describe('scoring', () => {
     await pressButton('Add 1 to Team B');
 
     await pressButton('Team B scored. Who scored?');
-    await pressButton('Ben');
+    fireEvent.press(await screen.findByLabelText('Ben'));
     await pressButton('Ace');
 
     expect(getGame().events).toMatchObject([{ playerRef: 'ben', statKey: 'ace' }]);

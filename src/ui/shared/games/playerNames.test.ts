@@ -22,10 +22,22 @@ test('names an unnamed guest "Guest"', () => {
 });
 
 test.each([
-  [['Maya Chen', 'Dev Patel'], ['Maya', 'Dev']],
-  [['Maya Chen', 'Maya Patel'], ['Maya C.', 'Maya P.']],
-  [['Maya Chen', 'Maya Cruz'], ['Maya Chen', 'Maya Cruz']],
-  [['Maya Chen', 'maya'], ['Maya C.', 'maya']],
+  [
+    ['Maya Chen', 'Dev Patel'],
+    ['Maya', 'Dev'],
+  ],
+  [
+    ['Maya Chen', 'Maya Patel'],
+    ['Maya C.', 'Maya P.'],
+  ],
+  [
+    ['Maya Chen', 'Maya Cruz'],
+    ['Maya Chen', 'Maya Cruz'],
+  ],
+  [
+    ['Maya Chen', 'maya'],
+    ['Maya C.', 'maya'],
+  ],
 ])('shortens the users %j to %j', (displayNames, expectedNames) => {
   expect(listShortNames(displayNames.map(buildUserPlayer))).toEqual(expectedNames);
 });

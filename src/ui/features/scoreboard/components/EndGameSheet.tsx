@@ -88,7 +88,9 @@ export function EndGameSheet({
           ))}
         </Row>
         <Text variant="sectionTitle" align="center">
-          {winner === 'tie' ? t('scoreboard.end.tie') : t('scoreboard.end.winner', { team: t(`common.teams.${winner}`) })}
+          {winner === 'tie'
+            ? t('scoreboard.end.tie')
+            : t('scoreboard.end.winner', { team: t(`common.teams.${winner}`) })}
         </Text>
       </Card>
     </ConfirmationSheet>

@@ -22,7 +22,7 @@ export function TargetPrompt({ game, controls }: { game: Game; controls: Scorebo
     }
   });
 
-  if (!team) {
+  if (!team || game.targetScore === null) {
     return null;
   }
   const message = t('scoreboard.targetReached', { team: t(`common.teams.${team}`), targetScore: game.targetScore });

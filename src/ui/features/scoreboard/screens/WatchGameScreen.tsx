@@ -6,7 +6,12 @@ import { findPlayerByUserId } from '@domain/games/players';
 import type { Game } from '@domain/generated/api';
 import { Banner, Button, IconButton, MenuSheet, Row, Text } from '@ui/shared/components';
 import { RemoveSelfSheet } from '@ui/shared/games/RemoveSelfSheet';
-import { mdiAccountRemoveOutline, mdiCellphone, mdiDotsHorizontal, mdiTrashCanOutline } from '@ui/shared/generated/icons';
+import {
+  mdiAccountRemoveOutline,
+  mdiCellphone,
+  mdiDotsHorizontal,
+  mdiTrashCanOutline,
+} from '@ui/shared/generated/icons';
 import { HighlightButton } from '@ui/shared/highlights/HighlightButton';
 import { DiscardGameSheet } from '../components/DiscardGameSheet';
 import { EndGameSheet } from '../components/EndGameSheet';
@@ -49,7 +54,11 @@ export function WatchGameScreen({ game }: { game: Game }): ReactNode {
             <Row wrap gap="sm">
               <HighlightButton gameId={game.id} style={styles.button} />
               {isHost && (
-                <Button label={t('scoreboard.end.action')} onPress={() => setSheetName('endGame')} style={styles.button} />
+                <Button
+                  label={t('scoreboard.end.action')}
+                  onPress={() => setSheetName('endGame')}
+                  style={styles.button}
+                />
               )}
             </Row>
           )
