@@ -52,6 +52,10 @@ export const queryKeys = {
     list: (filter: object) => ['runs', 'list', filter],
     detail: (runId: string) => ['runs', 'detail', runId],
   },
+  messages: {
+    all: ['messages'],
+    history: (channelId: string) => ['messages', 'history', channelId],
+  },
   notifications: {
     all: ['notifications'],
     list: ['notifications', 'list'],

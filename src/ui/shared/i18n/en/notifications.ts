@@ -1,1 +1,4 @@
-export const notifications = {} as const;
+export const notifications = {
+  title: 'Notifications',
+  titleWithUnreadCount: 'Notifications, {{countText}} unread',
+} as const;
