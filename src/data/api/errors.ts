@@ -7,11 +7,13 @@ export class RequestError extends Error {
   readonly code: RequestErrorCode;
   /** Undefined when no API response arrived. */
   readonly status?: number;
+  readonly fieldErrors: ErrorResponse['fieldErrors'];
 
-  constructor(code: RequestErrorCode, message: string, status?: number) {
+  constructor(code: RequestErrorCode, message: string, status?: number, fieldErrors?: ErrorResponse['fieldErrors']) {
     super(message);
     this.code = code;
     this.status = status;
+    this.fieldErrors = fieldErrors;
   }
 }
 
@@ -27,7 +29,7 @@ function parseErrorResponse(body: string): Partial<ErrorResponse> | null {
 export function createResponseError(status: number, body: string): RequestError {
   const response = parseErrorResponse(body);
   if (typeof response?.code === 'string' && typeof response.message === 'string') {
-    return new RequestError(response.code, response.message, status);
+    return new RequestError(response.code, response.message, status, response.fieldErrors);
   }
   const message = `response with status ${status} is not from the API`;
   return status >= 500

@@ -13,6 +13,7 @@ export const queryKeys = {
     all: ['games'],
     lists: ['games', 'list'],
     list: (filter: object) => ['games', 'list', filter],
+    details: ['games', 'detail'],
     detail: (gameId: string) => ['games', 'detail', gameId],
   },
   stats: {
@@ -66,6 +67,7 @@ export const queryKeys = {
     all: ['highlights'],
     lists: ['highlights', 'list'],
     list: (source: object) => ['highlights', 'list', source],
+    filmRoomGames: (sport: Sport | null) => ['highlights', 'filmRoomGames', sport],
     filmRoomFilters: ['highlights', 'filmRoomFilters'],
   },
 };

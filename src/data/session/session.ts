@@ -4,6 +4,7 @@ import type { Credentials } from '@domain/generated/api';
 import { createApiClient } from '../api/client';
 import { startEntitlementSync } from '../billing/entitlementSync';
 import { startChatSync, type ChatSync } from '../chat/chatSync';
+import { openPlayerQueueStore, type PlayerQueueStore } from '../draft/playerQueueStore';
 import { startGameSync, type GameSync } from '../games/gameSync';
 import { startClipSync, type ClipSync } from '../highlights/clipSync';
 import { startNotificationSync, type NotificationFormatter } from '../notifications/notificationSync';
@@ -24,6 +25,7 @@ export interface Session extends SessionContext, SessionService {
   games: GameSync;
   chat: ChatSync;
   clips: ClipSync;
+  playerQueue: PlayerQueueStore;
   deleteCache(): Promise<void>;
 }
 
@@ -39,6 +41,7 @@ export async function startSession(
   const context: SessionContext = { userId, token, device, api, queryClient, storage, reportError };
 
   const cache = await openPersistedCache(queryClient, storage);
+  const playerQueue = await openPlayerQueueStore(context);
   const realtime = startRealtime(context);
   const games = await startGameSync(context);
   const chat = await startChatSync(context, realtime);
@@ -68,5 +71,15 @@ export async function startSession(
     queryClient.clear();
   }
 
-  return { ...context, realtime, games, chat, clips, synchronize, stop, deleteCache: () => cache.deleteCache() };
+  return {
+    ...context,
+    realtime,
+    games,
+    chat,
+    clips,
+    playerQueue,
+    synchronize,
+    stop,
+    deleteCache: () => cache.deleteCache(),
+  };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CurrentUserProvider, hasProfile, useCurrentUserQuery } from '@data/currentUser/queries';
+import { DraftDataLoader } from '@data/draft/DraftDataLoader';
 import { useAuth } from '@data/session/contexts';
 import { ProfileSetupScreen } from '@ui/features/profileEditor/screens/ProfileSetupScreen';
 import { QueryFallback, Screen, ScrollContent, Skeleton, TabHeader, TextButton, Wordmark } from '@ui/shared/components';
@@ -31,6 +32,7 @@ export function SignedInApp(props: PendingDestinationProps): ReactNode {
   }
   return (
     <CurrentUserProvider value={user}>
+      <DraftDataLoader />
       <SignedInNavigator {...props} />
     </CurrentUserProvider>
   );

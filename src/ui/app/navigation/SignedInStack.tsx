@@ -9,6 +9,7 @@ import { GameEditorScreen } from '@ui/features/gameEditor/screens/GameEditorScre
 import { GameLogScreen } from '@ui/features/gameLog/screens/GameLogScreen';
 import { FilmRoomScreen } from '@ui/features/highlights/screens/FilmRoomScreen';
 import { HighlightCaptureScreen } from '@ui/features/highlights/screens/HighlightCaptureScreen';
+import { HighlightListScreen } from '@ui/features/highlights/screens/HighlightListScreen';
 import { HighlightPlayerScreen } from '@ui/features/highlights/screens/HighlightPlayerScreen';
 import { NotificationSettingsScreen } from '@ui/features/notifications/screens/NotificationSettingsScreen';
 import { NotificationsScreen } from '@ui/features/notifications/screens/NotificationsScreen';
@@ -34,7 +35,11 @@ import { TabNavigator } from './TabNavigator';
 
 // A native modal presentation would cover sheets and toasts, so these differ only in their animation.
 const MODAL_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
-const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = { animation: 'fade', orientation: 'default' };
+const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'fade',
+  orientation: 'default',
+  fullScreenGestureEnabled: false,
+};
 
 /** With Metro's inline requires, `getComponent` loads a screen's module when the screen first opens. */
 export const SignedInStack = memo(function SignedInStack(): ReactNode {
@@ -64,6 +69,7 @@ export const SignedInStack = memo(function SignedInStack(): ReactNode {
       <Stack.Screen name="RunRecap" getComponent={() => RunRecapScreen} />
       <Stack.Screen name="HighlightCapture" getComponent={() => HighlightCaptureScreen} options={FULL_SCREEN_OPTIONS} />
       <Stack.Screen name="HighlightPlayer" getComponent={() => HighlightPlayerScreen} options={FULL_SCREEN_OPTIONS} />
+      <Stack.Screen name="HighlightList" getComponent={() => HighlightListScreen} />
       <Stack.Screen name="FilmRoom" getComponent={() => FilmRoomScreen} />
       <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} options={MODAL_OPTIONS} />
       <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />

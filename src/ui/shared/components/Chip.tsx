@@ -7,6 +7,8 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** Replaces `label` for screen readers. Set it when `trailing` carries information. */
+  accessibilityLabel?: string;
   onPress: () => void;
   /** 'radio' picks one of several, 'checkbox' toggles, and 'button' performs an action. */
   role?: 'radio' | 'checkbox' | 'button';
@@ -15,13 +17,21 @@ interface ChipProps {
   trailing?: ReactNode;
 }
 
-export function Chip({ label, onPress, role = 'radio', isSelected = false, icon, trailing }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  accessibilityLabel = label,
+  onPress,
+  role = 'radio',
+  isSelected = false,
+  icon,
+  trailing,
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
       role={role}
-      label={label}
+      label={accessibilityLabel}
       onPress={onPress}
       aria-checked={role === 'button' ? undefined : isSelected}
       style={styles.target}

@@ -3,8 +3,15 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from './ConfirmationSheet';
 
+interface DiscardGuardProps {
+  hasUnsavedChanges: boolean;
+  title?: string;
+  message?: string;
+  cancelLabel?: string;
+}
+
 /** Asks before the screen closes while `hasUnsavedChanges` is true. Pass false while a save is in progress. */
-export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactNode {
+export function DiscardGuard({ hasUnsavedChanges, title, message, cancelLabel }: DiscardGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -14,10 +21,10 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   return (
     blockedAction && (
       <ConfirmationSheet
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
+        title={title ?? t('common.discard.title')}
+        message={message ?? t('common.discard.message')}
         confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
+        cancelLabel={cancelLabel ?? t('common.discard.cancel')}
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useIsOnline } from '@data/query/useIsOnline';
-import { useTheme } from '../theme';
+import { useTheme, type ColorName } from '../theme';
 import { useAction } from './useAction';
 
 export interface Refetchable {
@@ -9,7 +9,10 @@ export interface Refetchable {
 }
 
 /** Returns the pull-to-refresh control that refetches `queries`. */
-export function useRefreshControl(queries: Refetchable[]): ReactElement<RefreshControlProps> | undefined {
+export function useRefreshControl(
+  queries: Refetchable[],
+  tintColor: ColorName = 'textSecondary',
+): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const refresh = useAction(() => Promise.all(isOnline ? queries.map(query => query.refetch()) : []));
@@ -20,7 +23,7 @@ export function useRefreshControl(queries: Refetchable[]): ReactElement<RefreshC
     <RefreshControl
       refreshing={refresh.isPending && isOnline}
       onRefresh={refresh.run}
-      tintColor={colors.textSecondary}
+      tintColor={colors[tintColor]}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surfaceRaised}
     />

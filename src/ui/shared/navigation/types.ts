@@ -23,6 +23,7 @@ export type StackParams = {
   NextGame: { gameId: string };
   Game: { gameId: string };
   GameEditor: { gameId: string };
+  AddPlayers: { gameId: string };
   /** Without a filter, the log holds the games that the user hosted or played. */
   GameLog: { userId?: string; squadId?: string; seasonId?: string } | undefined;
 
@@ -46,6 +47,7 @@ export type StackParams = {
   RunRecap: { runId: string };
 
   HighlightCapture: { gameId: string };
+  HighlightList: { source: HighlightSource };
   HighlightPlayer: { source: HighlightSource; highlightId: string };
   FilmRoom: undefined;
   Paywall: { reason: PaywallReason } | undefined;

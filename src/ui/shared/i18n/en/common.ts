@@ -16,6 +16,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   seeAll: 'See all',
+  shareImage: 'Share image',
   you: 'You',
   today: 'Today',
   tomorrow: 'Tomorrow',

@@ -1,1 +1,24 @@
-export const home = {} as const;
+export const home = {
+  findFriends: 'Find friends',
+  startGame: 'Start Game',
+  recentGames: 'Recent games',
+  empty: {
+    title: 'Log your first game',
+    message: 'Pick a sport, draft two teams and keep score. It works without signal.',
+  },
+  record: { record: 'Record', winRate: 'Win rate', recentForm: 'Last {{count}}' },
+  liveGame: {
+    live: 'LIVE',
+    resume: 'Resume',
+    watch: 'Watch',
+    label: '{{action}}: {{title}}, {{scoreA}} to {{scoreB}}',
+  },
+  gameRow: { titleWithPlayer: '{{sport}} with {{name}}', score: '{{first}} to {{second}}' },
+  gameLog: {
+    title: 'Game log',
+    emptyTitle: 'No games yet',
+    emptyMessage: 'Finished games land here, newest first.',
+    emptyVisibleMessage: "You'll see games here once they involve you, your friends or your squads.",
+    emptySportMessage: 'No {{sport}} games here so far.',
+  },
+} as const;
