@@ -24,18 +24,19 @@ function replaceListItem(
   }
 }
 
-/** Invalidates every query whose data derives from games. */
+/** The queries whose data derives from games. */
+export const GAME_DEPENDENT_KEYS = [
+  queryKeys.games.lists,
+  queryKeys.stats.all,
+  queryKeys.seasons.all,
+  queryKeys.runs.all,
+  queryKeys.people.all,
+  queryKeys.highlights.all,
+  queryKeys.roster,
+];
+
 export function invalidateGameDependents(queryClient: QueryClient): void {
-  invalidateQueries(
-    queryClient,
-    queryKeys.games.lists,
-    queryKeys.stats.all,
-    queryKeys.seasons.all,
-    queryKeys.runs.all,
-    queryKeys.people.all,
-    queryKeys.highlights.all,
-    queryKeys.roster,
-  );
+  invalidateQueries(queryClient, ...GAME_DEPENDENT_KEYS);
 }
 
 /** Also writes the cached lists, which would otherwise show an older state of `game` until they are refetched. */

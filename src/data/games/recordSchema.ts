@@ -8,7 +8,9 @@ const teamSchema = z.enum(['A', 'B']);
 const statusSchema = z.enum(['live', 'final']);
 const nullableStringSchema = z.string().nullable();
 
-const userSchema = z.object({
+export const rejectionCodeSchema = z.custom<RequestErrorCode>(value => typeof value === 'string').nullable();
+
+export const userSchema = z.object({
   id: z.string(),
   handle: z.string(),
   displayName: z.string(),
@@ -67,5 +69,5 @@ export const gameRecordSchema: z.ZodType<GameRecord> = z.object({
   unsentEventIds: z.array(z.string()),
   unsentDeletedEventIds: z.array(z.string()),
   isDeleted: z.boolean(),
-  rejectionCode: z.custom<RequestErrorCode>(value => typeof value === 'string').nullable(),
+  rejectionCode: rejectionCodeSchema,
 });
