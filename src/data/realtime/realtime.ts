@@ -1,7 +1,90 @@
+import { onlineManager, type Query } from '@tanstack/react-query';
+import type { ClientFrame, ServerFrame } from '@domain/generated/api';
+import { RequestError } from '../api/errors';
 import type { SessionContext, SessionService } from '../session/sessionContext';
+import { listChangedQueryKeys } from './changedQueries';
+import { createConnection, type Disconnection } from './connection';
+import { createFrameEmitter, type FrameEmitter } from './frameEmitter';
+import { createInvalidationQueue, type InvalidationQueue } from './invalidationQueue';
 
-export type Realtime = SessionService;
+const TOKEN_REVOKED_CLOSE_CODE = 4401;
 
-export function startRealtime(_context: SessionContext): Realtime {
-  return { synchronize: async () => {}, stop() {} };
+/** A response that arrives this soon before the session's first `ready` frame belongs to the same cold start. */
+const COLD_START_WINDOW_MS = 1000;
+
+export interface Realtime
+  extends SessionService, Pick<FrameEmitter, 'subscribeToFrames'>, Pick<InvalidationQueue, 'enqueueInvalidation'> {
+  /** Rejects with a RequestError when the current connection attempt fails. */
+  waitUntilReady: () => Promise<void>;
+  /** Sends `frame` and resolves with the first frame that satisfies `isReply`. Rejects with a RequestError without one. */
+  sendRequest: (frame: ClientFrame, isReply: (frame: ServerFrame) => boolean) => Promise<ServerFrame>;
+}
+
+function createStoppedError(): RequestError {
+  return new RequestError('network', 'the session has stopped');
+}
+
+function predatesColdStart({ state }: Query): boolean {
+  return state.fetchStatus === 'idle' && Date.now() - state.dataUpdatedAt > COLD_START_WINDOW_MS;
+}
+
+/** Owns the session's socket, and invalidates the queries that its frames make stale. */
+export function startRealtime(context: SessionContext): Realtime {
+  const emitter = createFrameEmitter();
+  const invalidationQueue = createInvalidationQueue(context.queryClient);
+  const connection = createConnection(context, { onFrame: handleFrame, onDisconnect: handleDisconnect });
+  const { enqueueInvalidation } = invalidationQueue;
+  let isColdStart = true;
+  let isStopped = false;
+
+  function handleFrame(frame: ServerFrame): void {
+    if (frame.type === 'ready') {
+      enqueueInvalidation(isColdStart ? { predicate: predatesColdStart } : {});
+      isColdStart = false;
+    } else {
+      listChangedQueryKeys(frame).forEach(queryKey => enqueueInvalidation({ queryKey }));
+    }
+    emitter.emitFrame(frame);
+  }
+
+  function handleDisconnect({ code, wasReady }: Disconnection): void {
+    isColdStart = false;
+    emitter.rejectWaits(new RequestError('network', `the socket closed with code ${code}`));
+    // A handshake that got a 401 looks like any other failure. On a 401 to this request, the client ends the session.
+    if (code === TOKEN_REVOKED_CLOSE_CODE || (!wasReady && onlineManager.isOnline())) {
+      void Promise.allSettled([context.api.GET('/me')]);
+    }
+  }
+
+  async function waitUntilReady(): Promise<void> {
+    if (isStopped) {
+      throw createStoppedError();
+    }
+    if (!connection.isReady()) {
+      await emitter.waitForFrame(frame => frame.type === 'ready');
+    }
+  }
+
+  return {
+    subscribeToFrames: emitter.subscribeToFrames,
+    enqueueInvalidation,
+    waitUntilReady,
+    async sendRequest(frame, isReply) {
+      await waitUntilReady();
+      connection.sendFrame(frame);
+      return emitter.waitForFrame(isReply);
+    },
+    async synchronize() {
+      if (!isStopped) {
+        connection.ensureConnection();
+        await waitUntilReady();
+      }
+    },
+    stop() {
+      isStopped = true;
+      connection.closeConnection();
+      invalidationQueue.stop();
+      emitter.rejectWaits(createStoppedError());
+    },
+  };
 }
