@@ -1,12 +1,44 @@
+import type { LocalNotification } from '@device/notifications';
+import type { Notification, RunSummary } from '@domain/generated/api';
 import type { Realtime } from '../realtime/realtime';
 import type { SessionContext, SessionService } from '../session/sessionContext';
+import { startDeliveryWorker } from './deliveryWorker';
+import { createSessionNotifications } from './sessionNotifications';
 
-export type NotificationFormatter = object;
+export type NotificationContent = Omit<LocalNotification, 'id'>;
 
+/** The UI layer supplies the user's words and the deep links. */
+export interface NotificationFormatter {
+  formatNotification: (notification: Notification) => NotificationContent;
+  formatReminder: (run: RunSummary) => NotificationContent;
+}
+
+/** Displays the server's notifications and schedules run reminders. Stopping it clears both. */
 export function startNotificationSync(
-  _context: SessionContext,
-  _realtime: Realtime,
-  _formatter: NotificationFormatter,
+  context: SessionContext,
+  realtime: Realtime,
+  formatter: NotificationFormatter,
 ): SessionService {
-  return { synchronize: async () => {}, stop() {} };
+  const { device, reportError } = context;
+  const notifications = createSessionNotifications(device.notifications);
+  const deliveryWorker = startDeliveryWorker(context, realtime, displayNotification);
+
+  async function displayNotification(notification: Notification): Promise<void> {
+    const chatSquadId = notification.kind === 'chat' ? notification.squad?.id : undefined;
+    if (await device.permissions.hasPermission('notifications')) {
+      // A squad's chat notification replaces its earlier one.
+      const id = chatSquadId ? `chat:${chatSquadId}` : notification.id;
+      await notifications.displayNotification({ id, ...formatter.formatNotification(notification) });
+    }
+  }
+
+  return {
+    async synchronize() {
+      await deliveryWorker.synchronize();
+    },
+    stop() {
+      deliveryWorker.stop();
+      notifications.closeNotifications().catch(reportError);
+    },
+  };
 }

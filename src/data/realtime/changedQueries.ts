@@ -10,7 +10,16 @@ export function listChangedQueryKeys(frame: ServerFrame): QueryKey[] {
     case 'game.updated':
       return frame.status === 'live'
         ? [games.detail(frame.gameId), games.lists]
-        : [games.detail(frame.gameId), games.lists, stats.all, seasons.all, runs.all, people.all, highlights.all, roster];
+        : [
+            games.detail(frame.gameId),
+            games.lists,
+            stats.all,
+            seasons.all,
+            runs.all,
+            people.all,
+            highlights.all,
+            roster,
+          ];
     case 'highlights.updated':
       return [highlights.all];
     case 'run.updated':
@@ -21,7 +30,17 @@ export function listChangedQueryKeys(frame: ServerFrame): QueryKey[] {
       // Membership decides which runs, seasons, games and notifications are visible.
       return [squads.all, channels, roster, runs.all, seasons.all, stats.all, games.lists, notifications.all];
     case 'friends.updated':
-      return [people.all, roster, stats.all, games.lists, highlights.all, channels, messages.all, squads.receivedInvites, notifications.all];
+      return [
+        people.all,
+        roster,
+        stats.all,
+        games.lists,
+        highlights.all,
+        channels,
+        messages.all,
+        squads.receivedInvites,
+        notifications.all,
+      ];
     case 'message.new':
     case 'message.deleted':
       return [channels];

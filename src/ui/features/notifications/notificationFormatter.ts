@@ -1,3 +1,76 @@
-import type { NotificationFormatter } from '@data/notifications/notificationSync';
+import { t } from 'i18next';
+import type { NotificationContent, NotificationFormatter } from '@data/notifications/notificationSync';
+import type { Notification, RunSummary } from '@domain/generated/api';
+import { getSportConfig } from '@domain/sports';
+import { formatTime, formatWeekdayDate } from '@ui/shared/format/dates';
 
-export const notificationFormatter: NotificationFormatter = {};
+type RunFields = Pick<RunSummary, 'sport' | 'startsAt' | 'locationText'>;
+
+function createLink(...segments: (string | undefined)[]): string {
+  return `runback://${segments.join('/')}`;
+}
+
+/** The date is never relative, because a displayed notification keeps its text overnight. */
+function formatRunValues(run: RunFields): Record<'sport' | 'date' | 'time' | 'location', string> {
+  return {
+    sport: getSportConfig(run.sport).label,
+    date: formatWeekdayDate(run.startsAt),
+    time: formatTime(run.startsAt),
+    location: run.locationText,
+  };
+}
+
+function formatText({ kind, actor, squad, run, season }: Notification): Omit<NotificationContent, 'url'> {
+  const unknownPlayer = t('notifications.content.unknownPlayer');
+  const values = {
+    name: actor?.displayName ?? unknownPlayer,
+    squadName: squad?.name ?? '',
+    seasonName: season?.name ?? '',
+    championName: season?.champion?.displayName ?? unknownPlayer,
+  };
+  switch (kind) {
+    case 'run_created':
+    case 'run_changed':
+    case 'run_cancelled':
+    case 'waitlist_promoted':
+      return {
+        title: t(`notifications.content.runTitles.${kind}`, values),
+        body: run ? t('notifications.content.runBody', formatRunValues(run)) : '',
+      };
+    default:
+      // A newer server can send a kind that this version of the app does not know.
+      return {
+        title: t([`notifications.content.${kind}.title`, 'notifications.content.unknown.title'], values),
+        body: t([`notifications.content.${kind}.body`, 'notifications.content.unknown.body'], values),
+      };
+  }
+}
+
+function getNotificationLink({ kind, squad, run, game, season }: Notification): string {
+  switch (kind) {
+    case 'friend_request':
+      return createLink('friends');
+    case 'guest_link':
+      return createLink('guests');
+    case 'drafted':
+      return createLink('games', game?.id);
+    case 'champion':
+      return createLink('seasons', season?.id);
+    case 'chat':
+      return createLink('squads', squad?.id, 'chat');
+    default:
+      return run ? createLink('runs', run.id) : createLink('squads');
+  }
+}
+
+export const notificationFormatter: NotificationFormatter = {
+  formatNotification: notification => ({ ...formatText(notification), url: getNotificationLink(notification) }),
+  formatReminder(run) {
+    const values = { ...formatRunValues(run), squadName: run.squadName };
+    return {
+      title: t('notifications.content.reminder.title', values),
+      body: t('notifications.content.reminder.body', values),
+      url: createLink('runs', run.id),
+    };
+  },
+};
