@@ -2,6 +2,9 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactEleme
 import { View } from 'react-native';
 import type { CameraViewProps, RecordedClip } from '@device/media';
 
+/** A recording that stops at once holds no frame, and the server rejects it. */
+const MIN_DURATION_SEC = 1;
+
 const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
 
 async function captureThumbnail(video: HTMLVideoElement): Promise<string> {
@@ -10,18 +13,28 @@ async function captureThumbnail(video: HTMLVideoElement): Promise<string> {
   return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg' }));
 }
 
-function recordVideo(recorder: MediaRecorder, maxDurationSec: number): Promise<Omit<RecordedClip, 'thumbnailUri'>> {
-  return new Promise((resolve, reject) => {
-    const startTimeMs = performance.now();
-    const timeoutId = setTimeout(() => recorder.stop(), maxDurationSec * 1000);
-    recorder.ondataavailable = event => {
-      clearTimeout(timeoutId);
-      const durationSec = Math.min((performance.now() - startTimeMs) / 1000, maxDurationSec);
-      resolve({ videoUri: URL.createObjectURL(event.data), durationSec });
-    };
-    recorder.onerror = () => reject(new Error('MediaRecorder failed'));
+function waitForDuration(durationSec: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, durationSec * 1000));
+}
+
+async function recordVideo(
+  stream: MediaStream,
+  maxDurationSec: number,
+  stopRequest: Promise<void>,
+): Promise<Omit<RecordedClip, 'thumbnailUri'>> {
+  const recorder = new MediaRecorder(stream, { mimeType: 'video/mp4' });
+  const dataEvent = new Promise<BlobEvent>(resolve => recorder.addEventListener('dataavailable', resolve));
+  await new Promise((resolve, reject) => {
+    recorder.onstart = resolve;
+    recorder.onerror = () => reject(new Error('MediaRecorder failed to start'));
     recorder.start();
   });
+
+  const startTimeMs = performance.now();
+  await Promise.race([waitForDuration(maxDurationSec), Promise.all([stopRequest, waitForDuration(MIN_DURATION_SEC)])]);
+  recorder.stop();
+  const durationSec = Math.min((performance.now() - startTimeMs) / 1000, maxDurationSec);
+  return { videoUri: URL.createObjectURL((await dataEvent).data), durationSec };
 }
 
 function stopStream(stream: MediaStream | undefined): void {
@@ -30,7 +43,7 @@ function stopStream(stream: MediaStream | undefined): void {
 
 export function CameraView({ ref, facing, style, onReady, onError }: CameraViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
-  const recorderRef = useRef<MediaRecorder>(null);
+  const requestStopRef = useRef<() => void>(null);
 
   const startStream = useEffectEvent(async (facingMode: string) => {
     try {
@@ -56,14 +69,16 @@ export function CameraView({ ref, facing, style, onReady, onError }: CameraViewP
       if (!(video?.srcObject instanceof MediaStream)) {
         throw new Error('recordClip was called before onReady');
       }
-      recorderRef.current = new MediaRecorder(video.srcObject, { mimeType: 'video/mp4' });
+      const stopRequest = new Promise<void>(resolve => {
+        requestStopRef.current = resolve;
+      });
       const [recording, thumbnailUri] = await Promise.all([
-        recordVideo(recorderRef.current, maxDurationSec),
+        recordVideo(video.srcObject, maxDurationSec, stopRequest),
         captureThumbnail(video),
       ]);
       return { ...recording, thumbnailUri };
     },
-    stopRecording: () => Promise.resolve(recorderRef.current?.stop()),
+    stopRecording: () => Promise.resolve(requestStopRef.current?.()),
   }));
 
   return (
