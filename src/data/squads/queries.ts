@@ -1,5 +1,5 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Sport, Squad, SquadMember, SquadStats } from '@domain/generated/api';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { InvitePreview, ReceivedInvite, Sport, Squad, SquadInvite, SquadMember, SquadStats } from '@domain/generated/api';
 import { readBody } from '../api/client';
 import { queryKeys } from '../query/queryKeys';
 import { useSession } from '../session/contexts';
@@ -40,5 +40,33 @@ export function useSquadStats(squadId: string, sport: Sport | null): UseQueryRes
   return useQuery({
     queryKey: queryKeys.stats.squad(squadId, sport),
     queryFn: () => readBody(api.GET('/squads/{id}/stats', { params })),
+  });
+}
+
+export function useReceivedInvites(): UseQueryResult<ReceivedInvite[]> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: queryKeys.squads.receivedInvites,
+    queryFn: async () => (await readBody(api.GET('/me/invites'))).items,
+  });
+}
+
+/** The pending invites that any member of the squad has sent. */
+export function useSentInvites(squadId: string): UseQueryResult<SquadInvite[]> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: queryKeys.squads.sentInvites(squadId),
+    queryFn: async () => (await readBody(api.GET('/squads/{id}/invites', { params: { path: { id: squadId } } }))).items,
+  });
+}
+
+/** The query is idle while `code` is null. */
+export function useInvitePreview(code: string | null): UseQueryResult<InvitePreview> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: queryKeys.invitePreview(code ?? ''),
+    queryFn: code === null ? skipToken : () => readBody(api.GET('/invite-codes/{code}', { params: { path: { code } } })),
+    // A cached `isMember` would be wrong after the user joins or leaves.
+    gcTime: 0,
   });
 }

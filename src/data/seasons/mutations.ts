@@ -1,0 +1,25 @@
+import type { Season, SeasonSummary } from '@domain/generated/api';
+import { readBody } from '../api/client';
+import { invalidateQueries } from '../query/cacheUpdates';
+import { queryKeys } from '../query/queryKeys';
+import type { SessionContext } from '../session/sessionContext';
+
+type NewSeason = Pick<Season, 'id' | 'squadId' | 'name' | 'sport' | 'startsOn' | 'endsOn'>;
+
+export async function startSeason({ api, queryClient }: SessionContext, body: NewSeason): Promise<void> {
+  const season = await readBody(api.POST('/seasons', { body }));
+  queryClient.setQueryData(queryKeys.seasons.active(season.squadId), season);
+  invalidateQueries(queryClient, queryKeys.seasons.all, queryKeys.games.all);
+}
+
+export async function endSeason({ api, queryClient }: SessionContext, { id, championUserId }: Pick<Season, 'id' | 'championUserId'>): Promise<void> {
+  const season = await readBody(api.POST('/seasons/{id}/end', { params: { path: { id } }, body: { championUserId } }));
+  queryClient.setQueryData(queryKeys.seasons.detail(id), season);
+  queryClient.setQueryData(queryKeys.seasons.active(season.squadId), null);
+  queryClient.setQueryData<SeasonSummary[]>(
+    queryKeys.seasons.list(season.squadId),
+    seasons => seasons && [season, ...seasons.filter(other => other.id !== id)],
+  );
+  // The champion's profile lists their titles.
+  invalidateQueries(queryClient, queryKeys.seasons.all, queryKeys.people.all, queryKeys.stats.all);
+}

@@ -1,0 +1,58 @@
+import type { Squad, SquadMember, SquadRole } from '@domain/generated/api';
+import { readBody } from '../api/client';
+import { uploadAvatarChange, type AvatarChange } from '../api/uploads';
+import { invalidateQueries } from '../query/cacheUpdates';
+import { queryKeys } from '../query/queryKeys';
+import type { SessionContext } from '../session/sessionContext';
+import { evictSquad, storeSquad } from './squadCache';
+
+interface SquadFields {
+  id: string;
+  name: string;
+  photoChange?: AvatarChange;
+}
+
+export interface SquadUserKey {
+  squadId: string;
+  userId: string;
+}
+
+/** The squad takes the phone's time zone. */
+export async function createSquad(session: SessionContext, { id, name, photoChange }: SquadFields): Promise<void> {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const photoImageId = await uploadAvatarChange(session, photoChange);
+  const squad = await readBody(session.api.POST('/squads', { body: { id, name, timeZone, photoImageId } }));
+  storeSquad(session.queryClient, squad);
+}
+
+export async function updateSquad(session: SessionContext, { id, name, photoChange }: SquadFields): Promise<void> {
+  const photoImageId = await uploadAvatarChange(session, photoChange);
+  const squad = await readBody(session.api.PATCH('/squads/{id}', { params: { path: { id } }, body: { name, photoImageId } }));
+  storeSquad(session.queryClient, squad);
+}
+
+export async function deleteSquad({ api, queryClient }: SessionContext, squadId: string): Promise<void> {
+  await api.DELETE('/squads/{id}', { params: { path: { id: squadId } } });
+  evictSquad(queryClient, squadId);
+}
+
+export async function leaveSquad({ api, queryClient, userId }: SessionContext, squadId: string): Promise<void> {
+  await api.DELETE('/squads/{id}/members/{userId}', { params: { path: { id: squadId, userId } } });
+  evictSquad(queryClient, squadId);
+}
+
+export async function setMemberRole({ api, queryClient }: SessionContext, { squadId, userId }: SquadUserKey, role: SquadRole): Promise<void> {
+  await api.PATCH('/squads/{id}/members/{userId}', { params: { path: { id: squadId, userId } }, body: { role } });
+  queryClient.setQueryData<SquadMember[]>(queryKeys.squads.members(squadId), members =>
+    members?.map(member => (member.user.id === userId ? { ...member, role } : member)),
+  );
+  invalidateQueries(queryClient, queryKeys.squads.all);
+}
+
+export async function removeMember({ api, queryClient }: SessionContext, { squadId, userId }: SquadUserKey): Promise<void> {
+  await api.DELETE('/squads/{id}/members/{userId}', { params: { path: { id: squadId, userId } } });
+  queryClient.setQueryData<SquadMember[]>(queryKeys.squads.members(squadId), members =>
+    members?.filter(member => member.user.id !== userId),
+  );
+  invalidateQueries(queryClient, queryKeys.squads.all, queryKeys.roster, queryKeys.runs.all, queryKeys.stats.all);
+}

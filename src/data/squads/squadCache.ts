@@ -1,0 +1,36 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Squad } from '@domain/generated/api';
+import { invalidateQueries } from '../query/cacheUpdates';
+import { queryKeys } from '../query/queryKeys';
+
+/** These responses contain a squad's name, or depend on the user's membership. */
+const DEPENDENT_KEYS = [
+  queryKeys.squads.all,
+  queryKeys.channels,
+  queryKeys.roster,
+  queryKeys.runs.all,
+  queryKeys.games.all,
+  queryKeys.seasons.all,
+  queryKeys.stats.all,
+];
+
+function omitSquad(squads: Squad[], squadId: string): Squad[] {
+  return squads.filter(squad => squad.id !== squadId);
+}
+
+/** Stores a squad that the user has created, joined or changed. */
+export function storeSquad(queryClient: QueryClient, squad: Squad): void {
+  queryClient.setQueryData(queryKeys.squads.detail(squad.id), squad);
+  queryClient.setQueryData<Squad[]>(
+    queryKeys.squads.list,
+    squads => squads && [...omitSquad(squads, squad.id), squad].sort((first, second) => first.name.localeCompare(second.name)),
+  );
+  invalidateQueries(queryClient, ...DEPENDENT_KEYS);
+}
+
+/** Removes a squad that the user has left or deleted. */
+export function evictSquad(queryClient: QueryClient, squadId: string): void {
+  queryClient.setQueryData<Squad[]>(queryKeys.squads.list, squads => squads && omitSquad(squads, squadId));
+  queryClient.removeQueries({ queryKey: queryKeys.squads.detail(squadId) });
+  invalidateQueries(queryClient, ...DEPENDENT_KEYS);
+}

@@ -1,0 +1,37 @@
+import type { SquadInvite, SquadMember, UserSummary } from '../generated/api';
+import { foldText, normalizeIdentifier } from '../text';
+
+export interface InviteCandidate {
+  user: UserSummary;
+  status: 'invitable' | 'invited' | 'member';
+}
+
+interface CandidateSources {
+  searchText: string;
+  friends: UserSummary[];
+  searchResults: UserSummary[];
+  members: SquadMember[];
+  invites: SquadInvite[];
+}
+
+export function isLastAdmin(members: SquadMember[], userId: string): boolean {
+  const admins = members.filter(member => member.role === 'admin');
+  return admins.length === 1 && admins[0]?.user.id === userId;
+}
+
+/** Lists the friends that match `searchText`, then the other search results. Members appear only during a search. */
+export function listInviteCandidates({ searchText, friends, searchResults, members, invites }: CandidateSources): InviteCandidate[] {
+  const filterText = foldText(normalizeIdentifier(searchText));
+  const matchingFriends = friends.filter(
+    friend => friend.handle.includes(filterText) || foldText(friend.displayName).includes(filterText),
+  );
+  const usersById = new Map([...matchingFriends, ...searchResults].map(user => [user.id, user]));
+
+  const statusByUserId = new Map<string, InviteCandidate['status']>();
+  invites.forEach(invite => statusByUserId.set(invite.user.id, 'invited'));
+  members.forEach(member => statusByUserId.set(member.user.id, 'member'));
+
+  return Array.from(usersById.values())
+    .map(user => ({ user, status: statusByUserId.get(user.id) ?? 'invitable' }))
+    .filter(({ status }) => status !== 'member' || filterText !== '');
+}
