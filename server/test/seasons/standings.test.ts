@@ -89,6 +89,16 @@ test("counts the squad's live games", async () => {
   assert.equal(liveGameCount, 1);
 });
 
+test("omits a live game outside the season's dates from liveGameCount", async () => {
+  const { admin, squad } = await createSquadWithMember(server);
+  const season = await startSeason(admin, squad, { endsOn: '2026-12-02' });
+  await startGame(admin, { squadId: squad.id });
+
+  const { liveGameCount } = await getSeason(admin, season);
+
+  assert.equal(liveGameCount, 0);
+});
+
 test('returns the active standings by squad id', async () => {
   const { admin, member, squad } = await createSquadWithMember(server);
   await startSeason(admin, squad);

@@ -35,7 +35,10 @@ function buildVisibleSeasonsJoin(viewerId: string): Sql {
 function buildSeasonQuery({ viewerId, now }: ReadOptions): Sql {
   return sql`
     SELECT ${buildSummaryColumns(now)}, ${STANDINGS_EXPRESSION} AS standings,
-      (SELECT count(*) FROM games WHERE games.squad_id = squads.id AND games.status = 'live') AS "liveGameCount"
+      (
+        SELECT count(*) FROM games
+        WHERE games.squad_id = squads.id AND games.status = 'live' AND ${SEASON_MATCH_CONDITION}
+      ) AS "liveGameCount"
     FROM ${buildVisibleSeasonsJoin(viewerId)}`;
 }
 

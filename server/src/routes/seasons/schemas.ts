@@ -52,7 +52,7 @@ export const seasonSchema = seasonSummarySchema
     standings: z
       .array(standingSchema)
       .describe('Every user who played in the season, by wins, then win percentage, then fewer games.'),
-    liveGameCount: z.int().describe("The squad's live games, which ending the season now would leave out."),
+    liveGameCount: z.int().describe('The live games that fit the season, which ending it now would leave out.'),
   })
   .meta({ id: 'Season' });
 

@@ -1,5 +1,76 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useActiveSeason, useEndedSeasons } from '@data/seasons/queries';
+import { useSquad } from '@data/squads/queries';
+import { Button, getVisibleData, QueryFallback, ScrollContent, Skeleton, StateView } from '@ui/shared/components';
+import { mdiCrown, mdiFlagCheckered, mdiTrophyOutline } from '@ui/shared/generated/icons';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { PastSeasons } from '../components/PastSeasons';
+import { StandingsList } from '../components/StandingsList';
+import { formatCalendarDate } from '../seasonText';
 
-export function SquadSeasonsTab(_props: { squadId: string }): ReactNode {
-  return null;
+export function SquadSeasonsTab({ squadId }: { squadId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const role = useSquad(squadId).data?.role ?? 'member';
+  const activeQuery = useActiveSeason(squadId);
+  const endedQuery = useEndedSeasons(squadId);
+  const season = getVisibleData(activeQuery);
+  const isAdmin = role === 'admin';
+
+  if (season === undefined) {
+    return (
+      <ScrollContent>
+        <QueryFallback query={activeQuery} skeleton={<Skeleton cardHeights={[102]} rowCount={5} />} />
+      </ScrollContent>
+    );
+  }
+
+  if (season === null) {
+    const startAction = { label: t('seasons.start.action'), onPress: () => navigation.navigate('StartSeason', { squadId }) };
+    return (
+      <ScrollContent queries={[activeQuery, endedQuery]}>
+        <StateView
+          icon={mdiTrophyOutline}
+          title={t('seasons.noSeason.title')}
+          message={t(`seasons.noSeason.${role}`)}
+          action={isAdmin ? { ...startAction, variant: 'primary' } : undefined}
+          isCompact={endedQuery.data?.length !== 0}
+        />
+        <PastSeasons query={endedQuery} />
+      </ScrollContent>
+    );
+  }
+
+  const isOverdue = season.progress?.phase === 'overdue';
+  const endAction = {
+    label: t('seasons.end.action'),
+    icon: mdiCrown,
+    onPress: () => navigation.navigate('EndSeason', { seasonId: season.id }),
+  };
+  return (
+    <StandingsList
+      season={season}
+      query={activeQuery}
+      otherQueries={[endedQuery]}
+      notice={
+        isOverdue && (
+          <StateView
+            isCompact
+            icon={mdiFlagCheckered}
+            iconColor="warning"
+            title={t(`seasons.overdue.${role}Title`)}
+            message={t(`seasons.overdue.${role}Message`, { date: formatCalendarDate(season.endsOn) })}
+            action={isAdmin ? { ...endAction, variant: 'pro' } : undefined}
+          />
+        )
+      }
+      footer={
+        <>
+          {isAdmin && !isOverdue && <Button variant="secondary" iconColor="warning" {...endAction} />}
+          <PastSeasons query={endedQuery} />
+        </>
+      }
+    />
+  );
 }

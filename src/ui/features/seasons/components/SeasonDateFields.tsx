@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { calculateEndDate, parseCalendarDate, toCalendarDate } from '@domain/seasons';
+import { Chip, ChipRow, Column, DateTimeField } from '@ui/shared/components';
+import type { SeasonControl } from '../hooks/useSeasonForm';
+
+const PRESET_WEEK_COUNTS = [4, 8, 12, 26];
+
+export function SeasonDateFields({ control }: { control: SeasonControl }): ReactNode {
+  const { t } = useTranslation();
+  const { field: startsOn } = useController({ control, name: 'startsOn', rules: { deps: 'endsOn' } });
+  const { field: endsOn, fieldState: endsOnState } = useController({ control, name: 'endsOn' });
+  return (
+    <>
+      <DateTimeField
+        mode="date"
+        label={t('seasons.start.startsOn.label')}
+        hint={t('seasons.start.startsOn.hint')}
+        value={parseCalendarDate(startsOn.value)}
+        onChange={date => startsOn.onChange(toCalendarDate(date))}
+      />
+      <Column gap="xs">
+        <DateTimeField
+          mode="date"
+          label={t('seasons.start.endsOn.label')}
+          error={endsOnState.error?.message}
+          value={parseCalendarDate(endsOn.value)}
+          onChange={date => endsOn.onChange(toCalendarDate(date))}
+        />
+        <ChipRow>
+          {PRESET_WEEK_COUNTS.map(weekCount => {
+            const endDate = calculateEndDate(startsOn.value, weekCount);
+            return (
+              <Chip
+                key={weekCount}
+                label={t('seasons.start.weekCount', { count: weekCount })}
+                isSelected={endsOn.value === endDate}
+                onPress={() => endsOn.onChange(endDate)}
+              />
+            );
+          })}
+        </ChipRow>
+      </Column>
+    </>
+  );
+}
