@@ -1,6 +1,8 @@
 import type { SquadInvite, SquadMember, UserSummary } from '../generated/api';
 import { foldText, normalizeIdentifier } from '../text';
 
+export type MemberChange = 'promote' | 'demote' | 'demoteSelf' | 'remove';
+
 export interface InviteCandidate {
   user: UserSummary;
   status: 'invitable' | 'invited' | 'member';
@@ -17,6 +19,14 @@ interface CandidateSources {
 export function isLastAdmin(members: SquadMember[], userId: string): boolean {
   const admins = members.filter(member => member.role === 'admin');
   return admins.length === 1 && admins[0]?.user.id === userId;
+}
+
+/** Lists what the admin `actorId` can do to `member`. */
+export function listMemberChanges(member: SquadMember, actorId: string): MemberChange[] {
+  if (member.user.id === actorId) {
+    return ['demoteSelf'];
+  }
+  return [member.role === 'admin' ? 'demote' : 'promote', 'remove'];
 }
 
 /** Lists the friends that match `searchText`, then the other search results. Members appear only during a search. */

@@ -7,6 +7,7 @@ import { mdiAccountPlusOutline, mdiChevronLeft } from '@ui/shared/generated/icon
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { SquadAvatar } from '@ui/shared/squads/SquadAvatar';
 import { sizes, spacing } from '@ui/shared/theme';
+import { SquadMenu } from './SquadMenu';
 
 export function SquadHeader({ squad }: { squad: Squad }): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function SquadHeader({ squad }: { squad: Squad }): ReactNode {
         label={t('squads.invite.title')}
         onPress={() => navigation.navigate('SquadInvite', { squadId: squad.id })}
       />
+      <SquadMenu squad={squad} />
     </Row>
   );
 }

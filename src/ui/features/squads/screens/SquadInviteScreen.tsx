@@ -1,6 +1,56 @@
-import type { ReactNode } from 'react';
-import { Screen, ScreenHeader } from '@ui/shared/components';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '@data/session/contexts';
+import { useSentInvites } from '@data/squads/queries';
+import type { Squad } from '@domain/generated/api';
+import { formatInviteCode } from '@domain/squads/inviteCodes';
+import { Button, Screen, ScreenHeader, Tabs } from '@ui/shared/components';
+import { mdiExportVariant } from '@ui/shared/generated/icons';
+import { useAction } from '@ui/shared/hooks/useAction';
+import type { ScreenProps } from '@ui/shared/navigation/types';
+import { InviteCodeTab } from '../components/InviteCodeTab';
+import { InvitePlayersTab } from '../components/InvitePlayersTab';
+import { PendingInvitesTab } from '../components/PendingInvitesTab';
+import { SquadBoundary } from '../components/SquadBoundary';
 
-export function SquadInviteScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="SquadInvite" />} />;
+type InviteTab = 'code' | 'players' | 'pending';
+
+function ShareInviteButton({ squad: { name, inviteUrl, inviteCode } }: { squad: Squad }): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useDevice();
+  const share = useAction(() => sharing.shareText(t('squads.invite.message', { name, url: inviteUrl, code: formatInviteCode(inviteCode) })));
+  return <Button icon={mdiExportVariant} label={t('squads.invite.share')} onPress={share.run} />;
+}
+
+export function SquadInviteScreen({ route }: ScreenProps<'SquadInvite'>): ReactNode {
+  const { t } = useTranslation();
+  const { squadId } = route.params;
+  const [selectedTab, setSelectedTab] = useState<InviteTab>('code');
+  const pendingCount = useSentInvites(squadId).data?.length ?? 0;
+  const pendingLabel = t('squads.invite.tabs.pending');
+  const tabs: { key: InviteTab; label: string }[] = [
+    { key: 'code', label: t('squads.invite.tabs.code') },
+    { key: 'players', label: t('squads.invite.tabs.players') },
+    { key: 'pending', label: pendingCount > 0 ? `${pendingLabel} ${pendingCount}` : pendingLabel },
+  ];
+
+  return (
+    <SquadBoundary squadId={squadId}>
+      {squad => (
+        <Screen
+          header={
+            <>
+              <ScreenHeader title={t('squads.invite.title')} />
+              <Tabs tabs={tabs} selectedKey={selectedTab} onSelect={setSelectedTab} />
+            </>
+          }
+          footer={selectedTab === 'code' && <ShareInviteButton squad={squad} />}
+        >
+          {selectedTab === 'code' && <InviteCodeTab squad={squad} />}
+          {selectedTab === 'players' && <InvitePlayersTab squadId={squadId} />}
+          {selectedTab === 'pending' && <PendingInvitesTab squad={squad} onFindPlayers={() => setSelectedTab('players')} />}
+        </Screen>
+      )}
+    </SquadBoundary>
+  );
 }

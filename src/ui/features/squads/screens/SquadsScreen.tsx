@@ -1,6 +1,87 @@
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@ui/shared/components';
+import { useTranslation } from 'react-i18next';
+import { useChannels } from '@data/chat/queries';
+import { useReceivedInvites, useSquads } from '@data/squads/queries';
+import { sortSquadsByActivity } from '@domain/squads/activity';
+import { Button, QueryList, Row, Screen, SectionHeader, StateView, TabHeader } from '@ui/shared/components';
+import { mdiAccountGroup, mdiPlus } from '@ui/shared/generated/icons';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { ReceivedInviteCard } from '../components/ReceivedInviteCard';
+import { SquadRow } from '../components/SquadRow';
+
+function CreateButton({ isCompact }: { isCompact?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      icon={mdiPlus}
+      label={t(isCompact ? 'squads.list.createShort' : 'squads.list.create')}
+      accessibilityLabel={t(isCompact ? 'squads.editor.createTitle' : 'squads.list.create')}
+      isCompact={isCompact}
+      onPress={() => navigation.navigate('SquadEditor')}
+    />
+  );
+}
+
+function JoinButton({ isCompact }: { isCompact?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      variant="secondary"
+      label={t(isCompact ? 'squads.list.joinShort' : 'squads.list.join')}
+      accessibilityLabel={t('squads.list.join')}
+      isCompact={isCompact}
+      onPress={() => navigation.navigate('JoinSquad')}
+    />
+  );
+}
 
 export function SquadsScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Squads" />} />;
+  const { t } = useTranslation();
+  const squadsQuery = useSquads();
+  const channelsQuery = useChannels();
+  const invitesQuery = useReceivedInvites();
+  const activities = squadsQuery.data && sortSquadsByActivity(squadsQuery.data, channelsQuery.data ?? []);
+  const invites = invitesQuery.data ?? [];
+  const hasInvites = invites.length > 0;
+  const isEmpty = activities?.length === 0;
+
+  const headerActions = (
+    <Row gap="sm">
+      <JoinButton isCompact />
+      <CreateButton isCompact />
+    </Row>
+  );
+  const footerActions = (
+    <>
+      <CreateButton />
+      <JoinButton />
+    </>
+  );
+
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Squads')} actions={!isEmpty && headerActions} />} footer={isEmpty && footerActions}>
+      <QueryList
+        query={{ ...squadsQuery, data: activities }}
+        otherQueries={[channelsQuery, invitesQuery]}
+        getKey={({ squad }) => squad.id}
+        renderItem={activity => <SquadRow {...activity} />}
+        header={
+          hasInvites && (
+            <>
+              <SectionHeader title={t('squads.receivedInvites.title')} />
+              {invites.map(invite => (
+                <ReceivedInviteCard key={invite.squad.id} invite={invite} />
+              ))}
+              <SectionHeader title={t('squads.list.title')} />
+            </>
+          )
+        }
+        emptyState={
+          <StateView icon={mdiAccountGroup} title={t('squads.list.emptyTitle')} message={t('squads.list.emptyMessage')} isCompact={hasInvites} />
+        }
+      />
+    </Screen>
+  );
 }

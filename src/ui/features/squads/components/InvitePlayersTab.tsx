@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { isSearchable, useFriends, useUserSearch } from '@data/people/queries';
+import { useSentInvites, useSquadMembers } from '@data/squads/queries';
+import { listInviteCandidates } from '@domain/squads/members';
+import { QueryList, SearchBox, SectionHeader, StateView } from '@ui/shared/components';
+import { mdiAccountSearchOutline } from '@ui/shared/generated/icons';
+import { spacing } from '@ui/shared/theme';
+import { InviteCandidateRow } from './InviteCandidateRow';
+
+export function InvitePlayersTab({ squadId }: { squadId: string }): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const friendsQuery = useFriends();
+  const searchQuery = useUserSearch(searchText);
+  const membersQuery = useSquadMembers(squadId);
+  const invitesQuery = useSentInvites(squadId);
+
+  const isSearching = isSearchable(searchText);
+  const usersQuery = isSearching ? searchQuery : friendsQuery;
+  // Without the members, the list would offer to invite users who are already in the squad.
+  const requiredQuery = membersQuery.data ? usersQuery : membersQuery;
+  const candidates = listInviteCandidates({
+    searchText,
+    friends: friendsQuery.data ?? [],
+    searchResults: searchQuery.data ?? [],
+    members: membersQuery.data ?? [],
+    invites: invitesQuery.data ?? [],
+  });
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchBox label={t('squads.invite.search')} value={searchText} onChangeText={setSearchText} />
+      </View>
+      <QueryList
+        query={{ ...requiredQuery, data: requiredQuery.data && candidates }}
+        otherQueries={[invitesQuery]}
+        getKey={({ user }) => user.id}
+        // The key keeps a recycled row from showing another user's pending state.
+        renderItem={candidate => <InviteCandidateRow key={candidate.user.id} squadId={squadId} {...candidate} />}
+        header={!isSearching && candidates.length > 0 && <SectionHeader title={t('squads.invite.friends')} />}
+        emptyState={
+          <StateView
+            icon={mdiAccountSearchOutline}
+            title={t(isSearching ? 'squads.invite.noResultsTitle' : 'squads.invite.noFriendsTitle')}
+            message={t(isSearching ? 'squads.invite.noResultsMessage' : 'squads.invite.noFriendsMessage')}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md } });

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '@data/session/contexts';
+import { acceptInvite, declineInvite } from '@data/squads/inviteMutations';
+import type { ReceivedInvite } from '@domain/generated/api';
+import { Button, Card, Column, Row, Text } from '@ui/shared/components';
+import { useAction } from '@ui/shared/hooks/useAction';
+import { SquadAvatar } from '@ui/shared/squads/SquadAvatar';
+import { spacing } from '@ui/shared/theme';
+import { showSuccessToast } from '@ui/shared/toast/toastStore';
+
+export function ReceivedInviteCard({ invite: { squad, inviter } }: { invite: ReceivedInvite }): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { name } = squad;
+  const inviterText = t('squads.receivedInvites.inviter', { name: inviter.displayName });
+  const decline = useAction(() => declineInvite(session, squad.id));
+  const accept = useAction(async () => {
+    await acceptInvite(session, squad.id);
+    showSuccessToast(t('squads.joined', { name }));
+  });
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="md">
+        <SquadAvatar squad={squad} size={56} />
+        <Column fill gap="xxs">
+          <Text variant="sectionTitle">{name}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {inviterText} · {t('squads.memberCount', { count: squad.memberCount })}
+          </Text>
+        </Column>
+      </Row>
+      <Row gap="sm">
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('squads.receivedInvites.decline')}
+          accessibilityLabel={t('squads.receivedInvites.declineLabel', { name })}
+          onPress={decline.run}
+          isPending={decline.isPending}
+          isDisabled={accept.isPending}
+          style={styles.button}
+        />
+        <Button
+          isCompact
+          label={t('squads.receivedInvites.accept')}
+          accessibilityLabel={t('squads.receivedInvites.acceptLabel', { name })}
+          onPress={accept.run}
+          isPending={accept.isPending}
+          isDisabled={decline.isPending}
+          style={styles.button}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: spacing.md + spacing.xxs }, button: { flex: 1 } });

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
+import { useForm, type Control } from 'react-hook-form';
+import { v4 as generateUuid } from 'uuid';
+import { z } from 'zod';
+import { useSession } from '@data/session/contexts';
+import { createSquad, updateSquad } from '@data/squads/mutations';
+import type { Squad } from '@domain/generated/api';
+import { LIMITS } from '@domain/generated/catalog';
+import { createTextSchema } from '@ui/shared/forms/schemas';
+import { useAction, type Action } from '@ui/shared/hooks/useAction';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { showSuccessToast } from '@ui/shared/toast/toastStore';
+
+const { minNameLength, maxNameLength } = LIMITS.squad;
+
+const squadSchema = z.object({
+  name: createTextSchema(maxNameLength).min(minNameLength, {
+    error: () => t('squads.editor.name.tooShort', { minLength: minNameLength }),
+  }),
+  photoChange: z.string().nullish(),
+});
+
+type SquadValues = z.infer<typeof squadSchema>;
+
+interface SquadFormState {
+  control: Control<SquadValues>;
+  isDirty: boolean;
+  submit: Action;
+}
+
+/** Edits `squad`, or creates a squad when it is undefined. */
+export function useSquadForm(squad: Squad | undefined): SquadFormState {
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const [id] = useState(() => squad?.id ?? generateUuid());
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(squadSchema),
+    defaultValues: { name: squad?.name ?? '', photoChange: undefined },
+  });
+
+  async function saveNewSquad(values: SquadValues): Promise<void> {
+    await createSquad(session, { id, ...values });
+    navigation.replace('SquadDetail', { squadId: id, tab: 'members' });
+  }
+
+  async function saveChanges(values: SquadValues): Promise<void> {
+    await updateSquad(session, { id, ...values });
+    showSuccessToast(t('squads.editor.saved'));
+    navigation.goBack();
+  }
+
+  const submit = useAction(handleSubmit(squad ? saveChanges : saveNewSquad));
+  return { control, isDirty: formState.isDirty, submit };
+}
