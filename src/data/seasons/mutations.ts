@@ -12,7 +12,10 @@ export async function startSeason({ api, queryClient }: SessionContext, body: Ne
   invalidateQueries(queryClient, queryKeys.seasons.all, queryKeys.games.all);
 }
 
-export async function endSeason({ api, queryClient }: SessionContext, { id, championUserId }: Pick<Season, 'id' | 'championUserId'>): Promise<void> {
+export async function endSeason(
+  { api, queryClient }: SessionContext,
+  { id, championUserId }: Pick<Season, 'id' | 'championUserId'>,
+): Promise<void> {
   const season = await readBody(api.POST('/seasons/{id}/end', { params: { path: { id } }, body: { championUserId } }));
   queryClient.setQueryData(queryKeys.seasons.detail(id), season);
   queryClient.setQueryData(queryKeys.seasons.active(season.squadId), null);

@@ -9,7 +9,8 @@ export function useActiveSeason(squadId: string): UseQueryResult<Season | null> 
   const { api } = useSession();
   return useQuery({
     queryKey: queryKeys.seasons.active(squadId),
-    queryFn: async () => (await readBody(api.GET('/squads/{id}/active-season', { params: { path: { id: squadId } } }))).season,
+    queryFn: async () =>
+      (await readBody(api.GET('/squads/{id}/active-season', { params: { path: { id: squadId } } }))).season,
   });
 }
 

@@ -11,7 +11,11 @@ function omitInvitee(invites: SquadInvite[], userId: string): SquadInvite[] {
   return invites.filter(invite => invite.user.id !== userId);
 }
 
-function updateSentInvites(queryClient: QueryClient, squadId: string, updateInvites: (invites: SquadInvite[]) => SquadInvite[]): void {
+function updateSentInvites(
+  queryClient: QueryClient,
+  squadId: string,
+  updateInvites: (invites: SquadInvite[]) => SquadInvite[],
+): void {
   const queryKey = queryKeys.squads.sentInvites(squadId);
   queryClient.setQueryData<SquadInvite[]>(queryKey, invites => invites && updateInvites(invites));
   invalidateQueries(queryClient, queryKey);
@@ -19,7 +23,9 @@ function updateSentInvites(queryClient: QueryClient, squadId: string, updateInvi
 
 function evictReceivedInvite(queryClient: QueryClient, squadId: string): void {
   const queryKey = queryKeys.squads.receivedInvites;
-  queryClient.setQueryData<ReceivedInvite[]>(queryKey, invites => invites?.filter(invite => invite.squad.id !== squadId));
+  queryClient.setQueryData<ReceivedInvite[]>(queryKey, invites =>
+    invites?.filter(invite => invite.squad.id !== squadId),
+  );
   invalidateQueries(queryClient, queryKey);
 }
 
@@ -34,12 +40,20 @@ export async function resetInviteCode({ api, queryClient }: SessionContext, squa
   storeSquad(queryClient, squad);
 }
 
-export async function sendInvite({ api, queryClient }: SessionContext, { squadId, handle }: { squadId: string; handle: string }): Promise<void> {
-  const invite = await readBody(api.POST('/squads/{id}/invites', { params: { path: { id: squadId } }, body: { handle } }));
+export async function sendInvite(
+  { api, queryClient }: SessionContext,
+  { squadId, handle }: { squadId: string; handle: string },
+): Promise<void> {
+  const invite = await readBody(
+    api.POST('/squads/{id}/invites', { params: { path: { id: squadId } }, body: { handle } }),
+  );
   updateSentInvites(queryClient, squadId, invites => [invite, ...omitInvitee(invites, invite.user.id)]);
 }
 
-export async function revokeInvite({ api, queryClient }: SessionContext, { squadId, userId }: SquadUserKey): Promise<void> {
+export async function revokeInvite(
+  { api, queryClient }: SessionContext,
+  { squadId, userId }: SquadUserKey,
+): Promise<void> {
   await api.DELETE('/squads/{id}/invites/{userId}', { params: { path: { id: squadId, userId } } });
   updateSentInvites(queryClient, squadId, invites => omitInvitee(invites, userId));
 }

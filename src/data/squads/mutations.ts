@@ -27,7 +27,9 @@ export async function createSquad(session: SessionContext, { id, name, photoChan
 
 export async function updateSquad(session: SessionContext, { id, name, photoChange }: SquadFields): Promise<void> {
   const photoImageId = await uploadAvatarChange(session, photoChange);
-  const squad = await readBody(session.api.PATCH('/squads/{id}', { params: { path: { id } }, body: { name, photoImageId } }));
+  const squad = await readBody(
+    session.api.PATCH('/squads/{id}', { params: { path: { id } }, body: { name, photoImageId } }),
+  );
   storeSquad(session.queryClient, squad);
 }
 
@@ -41,7 +43,11 @@ export async function leaveSquad({ api, queryClient, userId }: SessionContext, s
   evictSquad(queryClient, squadId);
 }
 
-export async function setMemberRole({ api, queryClient }: SessionContext, { squadId, userId }: SquadUserKey, role: SquadRole): Promise<void> {
+export async function setMemberRole(
+  { api, queryClient }: SessionContext,
+  { squadId, userId }: SquadUserKey,
+  role: SquadRole,
+): Promise<void> {
   await api.PATCH('/squads/{id}/members/{userId}', { params: { path: { id: squadId, userId } }, body: { role } });
   queryClient.setQueryData<SquadMember[]>(queryKeys.squads.members(squadId), members =>
     members?.map(member => (member.user.id === userId ? { ...member, role } : member)),
@@ -49,7 +55,10 @@ export async function setMemberRole({ api, queryClient }: SessionContext, { squa
   invalidateQueries(queryClient, queryKeys.squads.all);
 }
 
-export async function removeMember({ api, queryClient }: SessionContext, { squadId, userId }: SquadUserKey): Promise<void> {
+export async function removeMember(
+  { api, queryClient }: SessionContext,
+  { squadId, userId }: SquadUserKey,
+): Promise<void> {
   await api.DELETE('/squads/{id}/members/{userId}', { params: { path: { id: squadId, userId } } });
   queryClient.setQueryData<SquadMember[]>(queryKeys.squads.members(squadId), members =>
     members?.filter(member => member.user.id !== userId),

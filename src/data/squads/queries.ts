@@ -1,5 +1,13 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { InvitePreview, ReceivedInvite, Sport, Squad, SquadInvite, SquadMember, SquadStats } from '@domain/generated/api';
+import type {
+  InvitePreview,
+  ReceivedInvite,
+  Sport,
+  Squad,
+  SquadInvite,
+  SquadMember,
+  SquadStats,
+} from '@domain/generated/api';
 import { readBody } from '../api/client';
 import { queryKeys } from '../query/queryKeys';
 import { useSession } from '../session/contexts';
@@ -65,7 +73,8 @@ export function useInvitePreview(code: string | null): UseQueryResult<InvitePrev
   const { api } = useSession();
   return useQuery({
     queryKey: queryKeys.invitePreview(code ?? ''),
-    queryFn: code === null ? skipToken : () => readBody(api.GET('/invite-codes/{code}', { params: { path: { code } } })),
+    queryFn:
+      code === null ? skipToken : () => readBody(api.GET('/invite-codes/{code}', { params: { path: { code } } })),
     // A cached `isMember` would be wrong after the user joins or leaves.
     gcTime: 0,
   });

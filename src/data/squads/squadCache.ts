@@ -23,7 +23,8 @@ export function storeSquad(queryClient: QueryClient, squad: Squad): void {
   queryClient.setQueryData(queryKeys.squads.detail(squad.id), squad);
   queryClient.setQueryData<Squad[]>(
     queryKeys.squads.list,
-    squads => squads && [...omitSquad(squads, squad.id), squad].sort((first, second) => first.name.localeCompare(second.name)),
+    squads =>
+      squads && [...omitSquad(squads, squad.id), squad].sort((first, second) => first.name.localeCompare(second.name)),
   );
   invalidateQueries(queryClient, ...DEPENDENT_KEYS);
 }

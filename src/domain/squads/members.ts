@@ -30,7 +30,13 @@ export function listMemberChanges(member: SquadMember, actorId: string): MemberC
 }
 
 /** Lists the friends that match `searchText`, then the other search results. Members appear only during a search. */
-export function listInviteCandidates({ searchText, friends, searchResults, members, invites }: CandidateSources): InviteCandidate[] {
+export function listInviteCandidates({
+  searchText,
+  friends,
+  searchResults,
+  members,
+  invites,
+}: CandidateSources): InviteCandidate[] {
   const filterText = foldText(normalizeIdentifier(searchText));
   const matchingFriends = friends.filter(
     friend => friend.handle.includes(filterText) || foldText(friend.displayName).includes(filterText),

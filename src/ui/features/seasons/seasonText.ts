@@ -23,7 +23,9 @@ export function formatProgress({ phase, remainingDayCount }: SeasonProgress, sta
     case 'overdue':
       return t('seasons.progress.overdue');
     case 'in_progress':
-      return remainingDayCount === 0 ? t('seasons.progress.lastDay') : t('seasons.progress.remaining', { count: remainingDayCount });
+      return remainingDayCount === 0
+        ? t('seasons.progress.lastDay')
+        : t('seasons.progress.remaining', { count: remainingDayCount });
   }
 }
 

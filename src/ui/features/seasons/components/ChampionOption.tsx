@@ -37,7 +37,11 @@ export function ChampionOption({ standing, isSelected, onSelect }: ChampionOptio
           {formatStandingRecord(standing)}
         </Text>
       </Column>
-      <Icon path={isSelected ? mdiCrownCircle : mdiRadioboxBlank} size={28} color={isSelected ? 'warning' : 'textSecondary'} />
+      <Icon
+        path={isSelected ? mdiCrownCircle : mdiRadioboxBlank}
+        size={28}
+        color={isSelected ? 'warning' : 'textSecondary'}
+      />
     </Touchable>
   );
 }

@@ -42,7 +42,12 @@ export function ChampionPicker({ season, query, selectedUserId, onSelect }: Cham
         <ChampionOption standing={standing} isSelected={userId === selectedUserId} onSelect={() => onSelect(userId)} />
       )}
       emptyState={
-        <StateView icon={mdiCrownOutline} iconColor="warning" title={t('seasons.end.noStandingsTitle')} message={t('seasons.end.noStandingsMessage')} />
+        <StateView
+          icon={mdiCrownOutline}
+          iconColor="warning"
+          title={t('seasons.end.noStandingsTitle')}
+          message={t('seasons.end.noStandingsMessage')}
+        />
       }
     />
   );

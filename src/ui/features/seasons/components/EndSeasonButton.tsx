@@ -21,14 +21,23 @@ export function EndSeasonButton({ season, champion }: { season: Season; champion
   return (
     <>
       {champion ? (
-        <Button label={t('seasons.end.withChampion', { name: champion.displayName })} variant="pro" icon={mdiCrown} onPress={() => setIsConfirming(true)} />
+        <Button
+          label={t('seasons.end.withChampion', { name: champion.displayName })}
+          variant="pro"
+          icon={mdiCrown}
+          onPress={() => setIsConfirming(true)}
+        />
       ) : (
         <Button label={t('seasons.end.withoutChampion')} variant="secondary" onPress={() => setIsConfirming(true)} />
       )}
       {isConfirming && (
         <ConfirmationSheet
           title={t('seasons.end.confirmTitle', { name: season.name })}
-          message={champion ? t('seasons.end.confirmWithChampion', { name: champion.displayName }) : t('seasons.end.confirmWithoutChampion')}
+          message={
+            champion
+              ? t('seasons.end.confirmWithChampion', { name: champion.displayName })
+              : t('seasons.end.confirmWithoutChampion')
+          }
           confirmLabel={t('seasons.end.confirm')}
           variant="primary"
           onConfirm={confirmEnd}

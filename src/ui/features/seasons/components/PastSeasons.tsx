@@ -2,7 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { SeasonSummary } from '@domain/generated/api';
-import { Badge, CardList, Icon, ListRow, QueryContent, SectionHeader, Skeleton, type QueryState } from '@ui/shared/components';
+import {
+  Badge,
+  CardList,
+  Icon,
+  ListRow,
+  QueryContent,
+  SectionHeader,
+  Skeleton,
+  type QueryState,
+} from '@ui/shared/components';
 import { formatRecord } from '@ui/shared/format/stats';
 import { mdiCrown, mdiTrophyOutline } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';

@@ -5,7 +5,13 @@ import { HeroCard, ProgressBar, Row, Text } from '@ui/shared/components';
 import { spacing } from '@ui/shared/theme';
 import { formatProgress, formatSeasonDetails } from '../seasonText';
 
-export function SeasonProgressCard({ season, progress }: { season: SeasonSummary; progress: SeasonProgress }): ReactNode {
+export function SeasonProgressCard({
+  season,
+  progress,
+}: {
+  season: SeasonSummary;
+  progress: SeasonProgress;
+}): ReactNode {
   return (
     <HeroCard sport={season.sport} courtPlacement={season.sport ? 'corner' : 'none'} style={styles.card}>
       <Row wrap justify="space-between" style={styles.titleRow}>

@@ -27,7 +27,10 @@ export function StandingsList({ season, query, otherQueries, notice, footer }: S
   // The standing of a deleted user has no id.
   const rows = season.standings.map((standing, index) => ({ standing, key: standing.user?.id ?? String(index) }));
   const rowCountWithHeader = rows.length + 1;
-  const gameLogAction = { label: t('seasons.gameLog'), onPress: () => navigation.push('GameLog', { seasonId: season.id }) };
+  const gameLogAction = {
+    label: t('seasons.gameLog'),
+    onPress: () => navigation.push('GameLog', { seasonId: season.id }),
+  };
 
   return (
     <QueryList
@@ -37,7 +40,11 @@ export function StandingsList({ season, query, otherQueries, notice, footer }: S
       getKey={row => row.key}
       header={
         <>
-          {season.progress ? <SeasonProgressCard season={season} progress={season.progress} /> : <SeasonResultCard season={season} />}
+          {season.progress ? (
+            <SeasonProgressCard season={season} progress={season.progress} />
+          ) : (
+            <SeasonResultCard season={season} />
+          )}
           {notice}
           <SectionHeader
             title={t(season.status === 'ended' ? 'seasons.finalStandings' : 'seasons.standings')}

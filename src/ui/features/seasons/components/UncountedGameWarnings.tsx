@@ -17,8 +17,12 @@ export function UncountedGameWarnings({ season }: { season: Season }): ReactNode
   );
   return (
     <>
-      {season.liveGameCount > 0 && <Banner icon={mdiAlertOutline} message={t('seasons.end.liveGames', { count: season.liveGameCount })} />}
-      {unsentGames.length > 0 && <Banner icon={mdiCloudAlertOutline} message={t('seasons.end.unsentGames', { count: unsentGames.length })} />}
+      {season.liveGameCount > 0 && (
+        <Banner icon={mdiAlertOutline} message={t('seasons.end.liveGames', { count: season.liveGameCount })} />
+      )}
+      {unsentGames.length > 0 && (
+        <Banner icon={mdiCloudAlertOutline} message={t('seasons.end.unsentGames', { count: unsentGames.length })} />
+      )}
     </>
   );
 }

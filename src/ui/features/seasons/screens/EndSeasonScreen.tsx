@@ -33,7 +33,11 @@ export function EndSeasonScreen({ route, navigation }: ScreenProps<'EndSeason'>)
         <ChampionPicker season={season} query={query} selectedUserId={champion?.id} onSelect={setSelectedUserId} />
       ) : (
         <ScrollContent>
-          <QueryFallback query={query} goneTitle={t('seasons.goneTitle')} skeleton={<Skeleton cardHeights={[102]} rowCount={5} />} />
+          <QueryFallback
+            query={query}
+            goneTitle={t('seasons.goneTitle')}
+            skeleton={<Skeleton cardHeights={[102]} rowCount={5} />}
+          />
         </ScrollContent>
       )}
     </Screen>

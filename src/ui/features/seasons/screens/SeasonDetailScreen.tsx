@@ -15,7 +15,11 @@ export function SeasonDetailScreen({ route }: ScreenProps<'SeasonDetail'>): Reac
         <StandingsList season={season} query={query} />
       ) : (
         <ScrollContent>
-          <QueryFallback query={query} goneTitle={t('seasons.goneTitle')} skeleton={<Skeleton cardHeights={[296]} rowCount={5} />} />
+          <QueryFallback
+            query={query}
+            goneTitle={t('seasons.goneTitle')}
+            skeleton={<Skeleton cardHeights={[296]} rowCount={5} />}
+          />
         </ScrollContent>
       )}
     </Screen>

@@ -27,7 +27,10 @@ export function SquadSeasonsTab({ squadId }: { squadId: string }): ReactNode {
   }
 
   if (season === null) {
-    const startAction = { label: t('seasons.start.action'), onPress: () => navigation.navigate('StartSeason', { squadId }) };
+    const startAction = {
+      label: t('seasons.start.action'),
+      onPress: () => navigation.navigate('StartSeason', { squadId }),
+    };
     return (
       <ScrollContent queries={[activeQuery, endedQuery]}>
         <StateView

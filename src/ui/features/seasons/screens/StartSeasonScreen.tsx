@@ -2,7 +2,16 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS, SPORTS } from '@domain/generated/catalog';
-import { Button, DiscardGuard, Field, Screen, ScreenHeader, ScrollContent, SportChips, TextField } from '@ui/shared/components';
+import {
+  Button,
+  DiscardGuard,
+  Field,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  SportChips,
+  TextField,
+} from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { SeasonDateFields } from '../components/SeasonDateFields';
 import { useSeasonForm } from '../hooks/useSeasonForm';
@@ -31,8 +40,16 @@ export function StartSeasonScreen({ route, navigation }: ScreenProps<'StartSeaso
           control={control}
           name="sport"
           render={({ field }) => (
-            <Field label={t('seasons.start.sport.label')} hint={t(field.value ? 'seasons.start.sport.oneHint' : 'seasons.start.sport.allHint')}>
-              <SportChips sports={SPORTS} selectedSport={field.value} onSelect={field.onChange} onSelectAll={() => field.onChange(null)} />
+            <Field
+              label={t('seasons.start.sport.label')}
+              hint={t(field.value ? 'seasons.start.sport.oneHint' : 'seasons.start.sport.allHint')}
+            >
+              <SportChips
+                sports={SPORTS}
+                selectedSport={field.value}
+                onSelect={field.onChange}
+                onSelectAll={() => field.onChange(null)}
+              />
             </Field>
           )}
         />

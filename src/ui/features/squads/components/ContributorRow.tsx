@@ -20,11 +20,17 @@ export function ContributorRow({ contributor, maxPointsPerGame }: ContributorRow
   const { user, winCount, pointsPerGame, averagedGameCount, isRanked } = contributor;
   const value = formatDecimal(pointsPerGame);
   const winText = t('squads.stats.winCount', { count: winCount });
-  const unrankedText = t('squads.stats.missingGameCount', { count: LIMITS.squad.minTopScorerGameCount - averagedGameCount });
+  const unrankedText = t('squads.stats.missingGameCount', {
+    count: LIMITS.squad.minTopScorerGameCount - averagedGameCount,
+  });
   const labelParts = [user.displayName, winText, t('squads.stats.pointsPerGame', { value }), !isRanked && unrankedText];
 
   return (
-    <Touchable role="button" label={labelParts.filter(Boolean).join(', ')} onPress={() => navigation.push('PlayerProfile', { userId: user.id })}>
+    <Touchable
+      role="button"
+      label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.push('PlayerProfile', { userId: user.id })}
+    >
       <Row gap="md" style={styles.row}>
         <Avatar name={user.displayName} url={user.avatarUrl} size={36} />
         <Column fill gap="xxs">

@@ -37,7 +37,15 @@ export function InviteCandidateRow({ squadId, user, status }: InviteCandidate & 
   return (
     <UserRow
       user={user}
-      actions={<Button isCompact label={t('squads.invite.send')} accessibilityLabel={t('squads.invite.sendLabel', { name })} onPress={invite.run} isPending={invite.isPending} />}
+      actions={
+        <Button
+          isCompact
+          label={t('squads.invite.send')}
+          accessibilityLabel={t('squads.invite.sendLabel', { name })}
+          onPress={invite.run}
+          isPending={invite.isPending}
+        />
+      }
     />
   );
 }

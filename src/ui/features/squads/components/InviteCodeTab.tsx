@@ -5,7 +5,17 @@ import { useSession } from '@data/session/contexts';
 import { resetInviteCode } from '@data/squads/inviteMutations';
 import type { Squad } from '@domain/generated/api';
 import { formatInviteCode } from '@domain/squads/inviteCodes';
-import { Button, Card, Column, ConfirmationSheet, HeroCard, Row, ScrollContent, Text, TextButton } from '@ui/shared/components';
+import {
+  Button,
+  Card,
+  Column,
+  ConfirmationSheet,
+  HeroCard,
+  Row,
+  ScrollContent,
+  Text,
+  TextButton,
+} from '@ui/shared/components';
 import { mdiContentCopy } from '@ui/shared/generated/icons';
 import { spacing } from '@ui/shared/theme';
 import { showSuccessToast } from '@ui/shared/toast/toastStore';
@@ -48,10 +58,19 @@ export function InviteCodeTab({ squad }: { squad: Squad }): ReactNode {
               {code}
             </Text>
           </Column>
-          <Button isCompact variant="secondary" icon={mdiContentCopy} label={t('squads.invite.copy')} accessibilityLabel={t('squads.invite.copyLabel')} onPress={copyCode} />
+          <Button
+            isCompact
+            variant="secondary"
+            icon={mdiContentCopy}
+            label={t('squads.invite.copy')}
+            accessibilityLabel={t('squads.invite.copyLabel')}
+            onPress={copyCode}
+          />
         </Row>
       </Card>
-      {squad.role === 'admin' && <TextButton label={t('squads.invite.reset.action')} color="danger" onPress={() => setIsConfirmingReset(true)} />}
+      {squad.role === 'admin' && (
+        <TextButton label={t('squads.invite.reset.action')} color="danger" onPress={() => setIsConfirmingReset(true)} />
+      )}
       {isConfirmingReset && (
         <ConfirmationSheet
           title={t('squads.invite.reset.title')}

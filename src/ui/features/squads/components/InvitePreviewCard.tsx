@@ -27,5 +27,10 @@ export function InvitePreviewCard({ squad }: { squad: InvitePreview }): ReactNod
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { alignItems: 'center', paddingVertical: spacing.xxl },
-  avatarFrame: { marginBottom: spacing.lg, padding: spacing.xxs, borderRadius: radius.control, backgroundColor: colors.onArtwork },
+  avatarFrame: {
+    marginBottom: spacing.lg,
+    padding: spacing.xxs,
+    borderRadius: radius.control,
+    backgroundColor: colors.onArtwork,
+  },
 }));

@@ -24,7 +24,14 @@ export function LeaveSquadSheet({ squad, onClose }: { squad: Squad; onClose: () 
   }
 
   if (squad.memberCount === 1) {
-    return <DeleteSquadSheet squad={squad} title={t('squads.leave.soleMemberTitle')} message={t('squads.leave.soleMemberMessage')} onClose={onClose} />;
+    return (
+      <DeleteSquadSheet
+        squad={squad}
+        title={t('squads.leave.soleMemberTitle')}
+        message={t('squads.leave.soleMemberMessage')}
+        onClose={onClose}
+      />
+    );
   }
   if (isLastAdmin(members, session.userId)) {
     return (

@@ -16,7 +16,9 @@ function PendingInviteRow({ squad, invite: { user, inviter } }: { squad: Squad; 
   return (
     <UserRow
       user={user}
-      subtitle={isOwnInvite ? t('squads.invite.invitedByYou') : t('squads.invite.invitedBy', { name: inviter.displayName })}
+      subtitle={
+        isOwnInvite ? t('squads.invite.invitedByYou') : t('squads.invite.invitedBy', { name: inviter.displayName })
+      }
       actions={
         (isOwnInvite || squad.role === 'admin') && (
           <Button

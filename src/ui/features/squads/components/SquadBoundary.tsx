@@ -20,7 +20,11 @@ export function SquadBoundary({ squadId, children }: SquadBoundaryProps): ReactN
   return (
     <Screen header={<ScreenHeader />} offlineMessage={null}>
       <ScrollContent>
-        <QueryFallback query={query} goneTitle={t('squads.goneTitle')} skeleton={<Skeleton cardHeights={[44]} rowCount={6} />} />
+        <QueryFallback
+          query={query}
+          goneTitle={t('squads.goneTitle')}
+          skeleton={<Skeleton cardHeights={[44]} rowCount={6} />}
+        />
       </ScrollContent>
     </Screen>
   );

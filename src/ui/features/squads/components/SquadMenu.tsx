@@ -5,7 +5,15 @@ import { useChannels } from '@data/chat/queries';
 import { useSession } from '@data/session/contexts';
 import type { Squad } from '@domain/generated/api';
 import { IconButton, MenuSheet, type MenuItem } from '@ui/shared/components';
-import { mdiBellOffOutline, mdiBellOutline, mdiDotsHorizontal, mdiLogout, mdiPencilOutline, mdiPlayOutline, mdiTrashCanOutline } from '@ui/shared/generated/icons';
+import {
+  mdiBellOffOutline,
+  mdiBellOutline,
+  mdiDotsHorizontal,
+  mdiLogout,
+  mdiPencilOutline,
+  mdiPlayOutline,
+  mdiTrashCanOutline,
+} from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { showSuccessToast } from '@ui/shared/toast/toastStore';
@@ -24,7 +32,12 @@ function useMuteItem(channelId: string): MenuItem {
   if (channel?.isMuted) {
     return { icon: mdiBellOutline, label: t('squads.menu.unmute'), onPress: () => setMuted.run(false) };
   }
-  return { icon: mdiBellOffOutline, label: t('squads.menu.mute'), description: t('squads.menu.muteDescription'), onPress: () => setMuted.run(true) };
+  return {
+    icon: mdiBellOffOutline,
+    label: t('squads.menu.mute'),
+    description: t('squads.menu.muteDescription'),
+    onPress: () => setMuted.run(true),
+  };
 }
 
 export function SquadMenu({ squad }: { squad: Squad }): ReactNode {
@@ -39,11 +52,24 @@ export function SquadMenu({ squad }: { squad: Squad }): ReactNode {
   }
 
   const items = [
-    { icon: mdiPlayOutline, label: t('squads.menu.startGame'), onPress: () => navigation.navigate('StartGame', { squadId: squad.id }) },
-    isAdmin && { icon: mdiPencilOutline, label: t('squads.editor.editTitle'), onPress: () => navigation.navigate('SquadEditor', { squadId: squad.id }) },
+    {
+      icon: mdiPlayOutline,
+      label: t('squads.menu.startGame'),
+      onPress: () => navigation.navigate('StartGame', { squadId: squad.id }),
+    },
+    isAdmin && {
+      icon: mdiPencilOutline,
+      label: t('squads.editor.editTitle'),
+      onPress: () => navigation.navigate('SquadEditor', { squadId: squad.id }),
+    },
     muteItem,
     { icon: mdiLogout, label: t('squads.leave.action'), isDestructive: true, onPress: () => setOpenSheet('leave') },
-    isAdmin && { icon: mdiTrashCanOutline, label: t('squads.delete.action'), isDestructive: true, onPress: () => setOpenSheet('delete') },
+    isAdmin && {
+      icon: mdiTrashCanOutline,
+      label: t('squads.delete.action'),
+      isDestructive: true,
+      onPress: () => setOpenSheet('delete'),
+    },
   ];
 
   return (
@@ -52,7 +78,12 @@ export function SquadMenu({ squad }: { squad: Squad }): ReactNode {
       {openSheet === 'menu' && <MenuSheet title={squad.name} items={items} onClose={closeSheet} />}
       {openSheet === 'leave' && <LeaveSquadSheet squad={squad} onClose={closeSheet} />}
       {openSheet === 'delete' && (
-        <DeleteSquadSheet squad={squad} title={t('squads.delete.title', { name: squad.name })} message={t('squads.delete.message')} onClose={closeSheet} />
+        <DeleteSquadSheet
+          squad={squad}
+          title={t('squads.delete.title', { name: squad.name })}
+          message={t('squads.delete.message')}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

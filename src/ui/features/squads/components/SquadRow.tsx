@@ -29,7 +29,9 @@ export function SquadRow({ squad, channel }: SquadActivity): ReactNode {
   const { userId } = useSession();
   const { lastMessage = null, unreadCount = 0, isMuted = false } = channel ?? {};
   const hasUnread = unreadCount > 0;
-  const subtitle = lastMessage ? formatMessagePreview(lastMessage, userId) : t('squads.memberCount', { count: squad.memberCount });
+  const subtitle = lastMessage
+    ? formatMessagePreview(lastMessage, userId)
+    : t('squads.memberCount', { count: squad.memberCount });
   const timeText = lastMessage && formatMessageTime(lastMessage);
   const labelParts = [
     squad.name,
@@ -40,7 +42,11 @@ export function SquadRow({ squad, channel }: SquadActivity): ReactNode {
   ];
 
   return (
-    <Touchable role="button" label={labelParts.filter(Boolean).join(', ')} onPress={() => navigation.navigate('SquadDetail', { squadId: squad.id })}>
+    <Touchable
+      role="button"
+      label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('SquadDetail', { squadId: squad.id })}
+    >
       <Row gap="md" style={styles.row}>
         <SquadAvatar squad={squad} size={56} />
         <Column fill gap="xxs">
@@ -53,7 +59,12 @@ export function SquadRow({ squad, channel }: SquadActivity): ReactNode {
             </Text>
           </Row>
           <Row gap="sm">
-            <Text variant="secondary" color={hasUnread ? 'text' : 'textSecondary'} numberOfLines={2} style={styles.text}>
+            <Text
+              variant="secondary"
+              color={hasUnread ? 'text' : 'textSecondary'}
+              numberOfLines={2}
+              style={styles.text}
+            >
               {subtitle}
             </Text>
             {isMuted && <Icon path={mdiBellOffOutline} size={18} color="textSecondary" />}

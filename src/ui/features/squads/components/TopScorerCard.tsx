@@ -7,7 +7,13 @@ import { formatDecimal } from '@ui/shared/format/stats';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
 
-export function TopScorerCard({ topScorer, sport }: { topScorer: SquadContributor; sport: Sport | undefined }): ReactNode {
+export function TopScorerCard({
+  topScorer,
+  sport,
+}: {
+  topScorer: SquadContributor;
+  sport: Sport | undefined;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { user } = topScorer;

@@ -1,6 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, QueryContent, Screen, ScreenHeader, ScrollContent, SearchBox, Skeleton, StateView } from '@ui/shared/components';
+import {
+  Button,
+  Field,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  SearchBox,
+  Skeleton,
+  StateView,
+} from '@ui/shared/components';
 import { mdiQrcodeScan, mdiTicketConfirmationOutline } from '@ui/shared/generated/icons';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { InvitePreviewCard } from '../components/InvitePreviewCard';
@@ -40,7 +50,12 @@ export function JoinSquadScreen({ route }: ScreenProps<'JoinSquad'>): ReactNode 
             {squad => <InvitePreviewCard squad={squad} />}
           </QueryContent>
         ) : (
-          <StateView isCompact icon={mdiQrcodeScan} title={t('squads.join.helpTitle')} message={t('squads.join.helpMessage')} />
+          <StateView
+            isCompact
+            icon={mdiQrcodeScan}
+            title={t('squads.join.helpTitle')}
+            message={t('squads.join.helpMessage')}
+          />
         )}
       </ScrollContent>
     </Screen>

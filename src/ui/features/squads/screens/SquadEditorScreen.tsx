@@ -3,7 +3,16 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Squad } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
-import { Button, DiscardGuard, PhotoField, Screen, ScreenHeader, ScrollContent, StateView, TextField } from '@ui/shared/components';
+import {
+  Button,
+  DiscardGuard,
+  PhotoField,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  StateView,
+  TextField,
+} from '@ui/shared/components';
 import { mdiShieldAccountOutline } from '@ui/shared/generated/icons';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { SquadBoundary } from '../components/SquadBoundary';
@@ -14,15 +23,30 @@ function SquadForm({ squad }: { squad?: Squad }): ReactNode {
   const { control, isDirty, submit } = useSquadForm(squad);
   return (
     <Screen
-      header={<ScreenHeader title={t(squad ? 'squads.editor.editTitle' : 'squads.editor.createTitle')} backButton="close" />}
-      footer={<Button label={t(squad ? 'common.save' : 'squads.editor.create')} onPress={submit.run} isPending={submit.isPending} />}
+      header={
+        <ScreenHeader title={t(squad ? 'squads.editor.editTitle' : 'squads.editor.createTitle')} backButton="close" />
+      }
+      footer={
+        <Button
+          label={t(squad ? 'common.save' : 'squads.editor.create')}
+          onPress={submit.run}
+          isPending={submit.isPending}
+        />
+      }
       offlineMessage={t('common.states.offlineForm')}
     >
       <ScrollContent gap="xl">
         <Controller
           control={control}
           name="photoChange"
-          render={({ field }) => <PhotoField shape="card" savedUrl={squad?.photoUrl ?? null} change={field.value} onChange={field.onChange} />}
+          render={({ field }) => (
+            <PhotoField
+              shape="card"
+              savedUrl={squad?.photoUrl ?? null}
+              change={field.value}
+              onChange={field.onChange}
+            />
+          )}
         />
         <TextField
           control={control}
@@ -33,7 +57,14 @@ function SquadForm({ squad }: { squad?: Squad }): ReactNode {
           autoCapitalize="words"
           returnKeyType="done"
         />
-        {!squad && <StateView isCompact icon={mdiShieldAccountOutline} title={t('squads.editor.adminTitle')} message={t('squads.editor.adminMessage')} />}
+        {!squad && (
+          <StateView
+            isCompact
+            icon={mdiShieldAccountOutline}
+            title={t('squads.editor.adminTitle')}
+            message={t('squads.editor.adminMessage')}
+          />
+        )}
       </ScrollContent>
       <DiscardGuard hasUnsavedChanges={isDirty && !submit.isPending} />
     </Screen>

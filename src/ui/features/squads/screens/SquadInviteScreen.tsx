@@ -18,7 +18,9 @@ type InviteTab = 'code' | 'players' | 'pending';
 function ShareInviteButton({ squad: { name, inviteUrl, inviteCode } }: { squad: Squad }): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useDevice();
-  const share = useAction(() => sharing.shareText(t('squads.invite.message', { name, url: inviteUrl, code: formatInviteCode(inviteCode) })));
+  const share = useAction(() =>
+    sharing.shareText(t('squads.invite.message', { name, url: inviteUrl, code: formatInviteCode(inviteCode) })),
+  );
   return <Button icon={mdiExportVariant} label={t('squads.invite.share')} onPress={share.run} />;
 }
 
@@ -48,7 +50,9 @@ export function SquadInviteScreen({ route }: ScreenProps<'SquadInvite'>): ReactN
         >
           {selectedTab === 'code' && <InviteCodeTab squad={squad} />}
           {selectedTab === 'players' && <InvitePlayersTab squadId={squadId} />}
-          {selectedTab === 'pending' && <PendingInvitesTab squad={squad} onFindPlayers={() => setSelectedTab('players')} />}
+          {selectedTab === 'pending' && (
+            <PendingInvitesTab squad={squad} onFindPlayers={() => setSelectedTab('players')} />
+          )}
         </Screen>
       )}
     </SquadBoundary>

@@ -11,7 +11,13 @@ import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
 import { MemberChangeSheet, MemberMenuSheet, type MemberChangeRequest } from '../components/MemberSheets';
 
-function MemberRow({ member: { user, role }, onOpenMenu }: { member: SquadMember; onOpenMenu?: () => void }): ReactNode {
+function MemberRow({
+  member: { user, role },
+  onOpenMenu,
+}: {
+  member: SquadMember;
+  onOpenMenu?: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const subtitle = user.id === userId ? `@${user.handle} · ${t('common.you')}` : `@${user.handle}`;
@@ -25,7 +31,12 @@ function MemberRow({ member: { user, role }, onOpenMenu }: { member: SquadMember
       actions={
         onOpenMenu && (
           <View style={styles.menuButton}>
-            <IconButton icon={mdiDotsHorizontal} color="textSecondary" label={t('squads.members.optionsLabel', { name: user.displayName })} onPress={onOpenMenu} />
+            <IconButton
+              icon={mdiDotsHorizontal}
+              color="textSecondary"
+              label={t('squads.members.optionsLabel', { name: user.displayName })}
+              onPress={onOpenMenu}
+            />
           </View>
         )
       }
@@ -62,8 +73,12 @@ export function SquadMembersTab({ squadId }: { squadId: string }): ReactNode {
         // The signed-in user is always a member.
         emptyState={null}
       />
-      {menuMember && <MemberMenuSheet member={menuMember} onSelect={setChangeRequest} onClose={() => setMenuMember(null)} />}
-      {changeRequest && <MemberChangeSheet squadId={squadId} {...changeRequest} onClose={() => setChangeRequest(null)} />}
+      {menuMember && (
+        <MemberMenuSheet member={menuMember} onSelect={setChangeRequest} onClose={() => setMenuMember(null)} />
+      )}
+      {changeRequest && (
+        <MemberChangeSheet squadId={squadId} {...changeRequest} onClose={() => setChangeRequest(null)} />
+      )}
     </>
   );
 }

@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useSquadStats } from '@data/squads/queries';
 import type { Sport, SquadStats } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
-import { Card, getVisibleData, QueryList, SectionHeader, Skeleton, SportChips, StateView, StatRow, Text } from '@ui/shared/components';
+import {
+  Card,
+  getVisibleData,
+  QueryList,
+  SectionHeader,
+  Skeleton,
+  SportChips,
+  StateView,
+  StatRow,
+  Text,
+} from '@ui/shared/components';
 import { mdiAccountGroupOutline, mdiChartBar, mdiFire, mdiPlay } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { ContributorRow } from '../components/ContributorRow';
@@ -11,7 +21,15 @@ import { TopScorerCard } from '../components/TopScorerCard';
 
 const { minTopScorerGameCount } = LIMITS.squad;
 
-function StatsSummary({ squadId, stats, sport }: { squadId: string; stats: SquadStats; sport: Sport | null }): ReactNode {
+function StatsSummary({
+  squadId,
+  stats,
+  sport,
+}: {
+  squadId: string;
+  stats: SquadStats;
+  sport: Sport | null;
+}): ReactNode {
   const { t, i18n } = useTranslation();
   const navigation = useAppNavigation();
   const [mostPlayedSport] = stats.sports;
@@ -20,7 +38,12 @@ function StatsSummary({ squadId, stats, sport }: { squadId: string; stats: Squad
       {stats.topScorer ? (
         <TopScorerCard topScorer={stats.topScorer} sport={sport ?? mostPlayedSport} />
       ) : (
-        <StateView isCompact icon={mdiFire} title={t('squads.stats.noTopScorerTitle')} message={t('squads.stats.noTopScorerMessage', { count: minTopScorerGameCount })} />
+        <StateView
+          isCompact
+          icon={mdiFire}
+          title={t('squads.stats.noTopScorerTitle')}
+          message={t('squads.stats.noTopScorerMessage', { count: minTopScorerGameCount })}
+        />
       )}
       <Card>
         <StatRow
@@ -43,14 +66,25 @@ function EmptyStats({ squadId, hasGames }: { squadId: string; hasGames: boolean 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   if (hasGames) {
-    return <StateView isCompact icon={mdiAccountGroupOutline} title={t('squads.stats.noContributorsTitle')} message={t('squads.stats.noContributorsMessage')} />;
+    return (
+      <StateView
+        isCompact
+        icon={mdiAccountGroupOutline}
+        title={t('squads.stats.noContributorsTitle')}
+        message={t('squads.stats.noContributorsMessage')}
+      />
+    );
   }
   return (
     <StateView
       icon={mdiChartBar}
       title={t('squads.stats.emptyTitle')}
       message={t('squads.stats.emptyMessage')}
-      action={{ label: t('squads.stats.startGame'), icon: mdiPlay, onPress: () => navigation.navigate('StartGame', { squadId }) }}
+      action={{
+        label: t('squads.stats.startGame'),
+        icon: mdiPlay,
+        onPress: () => navigation.navigate('StartGame', { squadId }),
+      }}
     />
   );
 }
@@ -71,11 +105,20 @@ export function SquadStatsTab({ squadId }: { squadId: string }): ReactNode {
       getKey={contributor => contributor.user.id}
       header={
         <>
-          {sports.length > 1 && <SportChips sports={sports} selectedSport={sport} onSelect={setSelectedSport} onSelectAll={() => setSelectedSport(null)} />}
+          {sports.length > 1 && (
+            <SportChips
+              sports={sports}
+              selectedSport={sport}
+              onSelect={setSelectedSport}
+              onSelectAll={() => setSelectedSport(null)}
+            />
+          )}
           {hasGames && <StatsSummary squadId={squadId} stats={stats} sport={sport} />}
         </>
       }
-      renderItem={contributor => <ContributorRow contributor={contributor} maxPointsPerGame={stats?.topScorer?.pointsPerGame ?? 0} />}
+      renderItem={contributor => (
+        <ContributorRow contributor={contributor} maxPointsPerGame={stats?.topScorer?.pointsPerGame ?? 0} />
+      )}
       footer={
         <Text variant="secondary" color="textSecondary" align="center">
           {t('squads.stats.footnote', { count: minTopScorerGameCount })}

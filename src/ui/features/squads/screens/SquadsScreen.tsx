@@ -61,7 +61,10 @@ export function SquadsScreen(): ReactNode {
   );
 
   return (
-    <Screen header={<TabHeader title={t('common.tabs.Squads')} actions={!isEmpty && headerActions} />} footer={isEmpty && footerActions}>
+    <Screen
+      header={<TabHeader title={t('common.tabs.Squads')} actions={!isEmpty && headerActions} />}
+      footer={isEmpty && footerActions}
+    >
       <QueryList
         query={{ ...squadsQuery, data: activities }}
         otherQueries={[channelsQuery, invitesQuery]}
@@ -79,7 +82,12 @@ export function SquadsScreen(): ReactNode {
           )
         }
         emptyState={
-          <StateView icon={mdiAccountGroup} title={t('squads.list.emptyTitle')} message={t('squads.list.emptyMessage')} isCompact={hasInvites} />
+          <StateView
+            icon={mdiAccountGroup}
+            title={t('squads.list.emptyTitle')}
+            message={t('squads.list.emptyMessage')}
+            isCompact={hasInvites}
+          />
         }
       />
     </Screen>

@@ -35,7 +35,10 @@ export const seasons = {
     title: 'New season',
     action: 'Start Season',
     name: { label: 'Season name', placeholder: 'Summer League', missing: 'Give the season a name.' },
-    startsOn: { label: 'First day', hint: "Squad games since this day count too, unless they're in an earlier season." },
+    startsOn: {
+      label: 'First day',
+      hint: "Squad games since this day count too, unless they're in an earlier season.",
+    },
     endsOn: { label: 'Last day', beforeStart: "The last day can't be before the first day." },
     weekCount: '{{count}} weeks',
     sport: { label: 'Sport', allHint: 'Games of every sport count.', oneHint: 'Only games of this sport count.' },

@@ -1,0 +1,139 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildGameSetup } from '@testing/builders/games';
+import { buildSeason, buildStanding, SEASON_ID } from '@testing/builders/seasons';
+import { buildSquad, SQUAD_ID } from '@testing/builders/squads';
+import { createErrorResponse } from '@testing/fakeApi';
+import { enterText, pressButton, pressControl, renderApp } from '@testing/renderApp';
+
+const END_ROUTE = `POST /seasons/${SEASON_ID}/end`;
+
+function openSeasonsTab(season, routes = {}) {
+  return renderApp({
+    link: `runback://squads/${SQUAD_ID}/seasons`,
+    routes: {
+      [`GET /squads/${SQUAD_ID}`]: buildSquad(),
+      [`GET /squads/${SQUAD_ID}/active-season`]: { season },
+      [`GET /squads/${SQUAD_ID}/seasons`]: { items: [], nextCursor: null },
+      [`GET /seasons/${SEASON_ID}`]: season,
+      ...routes,
+    },
+  });
+}
+
+async function openStartSeason(routes = {}) {
+  const app = await openSeasonsTab(null, { 'POST /seasons': buildSeason(), ...routes });
+  await screen.findByRole('heading', { name: 'No season under way' });
+  await pressButton('Start Season');
+  await enterText('Season name', 'Summer League');
+  return app;
+}
+
+async function openEndSeason(fields = {}) {
+  const app = await openSeasonsTab(buildSeason(fields));
+  await pressButton('End Season & Crown Champion');
+  return app;
+}
+
+async function pickDate(label, date) {
+  await pressButton(label);
+  await act(async () => fireEvent(screen.getByTestId('date-time-picker'), 'change', date));
+  await pressButton(label);
+}
+
+test.each([
+  [{ phase: 'upcoming' }, 'Starts Dec 1, 2020'],
+  [{ phase: 'in_progress', remainingDayCount: 1 }, '1 day left'],
+  [{ phase: 'in_progress', remainingDayCount: 0 }, 'Last day'],
+  [{ phase: 'overdue' }, 'Time to crown a champion'],
+])('describes the progress %j as "%s"', async (progress, expectedText) => {
+  await openSeasonsTab(buildSeason({ progress: { elapsedFraction: 0, ...progress } }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('sends the picked days as calendar dates', async () => {
+  const { api } = await openStartSeason();
+  await pickDate(/^First day/, new Date(2027, 5, 1, 0, 30));
+  await pickDate(/^Last day/, new Date(2027, 5, 30, 23, 30));
+
+  await pressButton('Start Season');
+
+  expect(api.listRequests('POST /seasons')[0].body).toMatchObject({ startsOn: '2027-06-01', endsOn: '2027-06-30' });
+});
+
+test('rejects a last day before the first day', async () => {
+  await openStartSeason();
+  await pickDate(/^Last day/, new Date(2020, 0, 1));
+
+  await pressButton('Start Season');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent("The last day can't be before the first day.");
+});
+
+test('clears the date error when the first day moves before the last day', async () => {
+  await openStartSeason();
+  await pickDate(/^Last day/, new Date(2020, 0, 2));
+  await pressButton('Start Season');
+
+  await pickDate(/^First day/, new Date(2020, 0, 1));
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('retries a failed start with the same id', async () => {
+  const { api } = await openStartSeason({ 'POST /seasons': createErrorResponse(500, 'internal_error') });
+  await pressButton('Start Season');
+
+  await pressButton('Retry');
+
+  const [firstRequest, secondRequest] = api.listRequests('POST /seasons');
+  expect(secondRequest.body.id).toBe(firstRequest.body.id);
+});
+
+test('sends the champion that the admin picked', async () => {
+  const { api } = await openEndSeason();
+  await pressControl('radio', /^Jo,/);
+
+  await pressButton('Crown Jo');
+  await pressButton('End Season');
+
+  expect(api.listRequests(END_ROUTE)[0].body).toEqual({ championUserId: 'jo' });
+});
+
+test('ends a season that has no games without a champion', async () => {
+  const { api } = await openEndSeason({ standings: [], gameCount: 0 });
+
+  await pressButton('End without a champion');
+  await pressButton('End Season');
+
+  expect(api.listRequests(END_ROUTE)[0].body).toEqual({ championUserId: null });
+});
+
+test('explains a tie for first', async () => {
+  await openEndSeason({ standings: [buildStanding('Sam', 1), buildStanding('Jo', 1)] });
+
+  expect(await screen.findByText(/^2 players are tied for first/)).toBeOnTheScreen();
+});
+
+test('warns of games that are live on the server', async () => {
+  await openEndSeason({ liveGameCount: 2 });
+
+  expect(await screen.findByText(/^2 games are still live/)).toBeOnTheScreen();
+});
+
+test('warns of a squad game that this phone has not sent', async () => {
+  const { session } = await openEndSeason();
+
+  await act(async () => session.games.startGame(buildGameSetup({ squadId: SQUAD_ID })));
+
+  expect(await screen.findByText(/^1 game on this phone hasn't synced/)).toBeOnTheScreen();
+});
+
+test('names a deleted champion as a former player', async () => {
+  const champion = { ...buildStanding('Sam', 1), user: null };
+  const season = buildSeason({ status: 'ended', progress: null, champion, standings: [champion] });
+
+  await renderApp({ link: `runback://seasons/${SEASON_ID}`, routes: { [`GET /seasons/${SEASON_ID}`]: season } });
+
+  expect(await screen.findByRole('button', { name: /^Champion: Former player/ })).toBeDisabled();
+});

@@ -1,0 +1,156 @@
+import { screen } from '@testing-library/react-native';
+import { buildSquad, buildSquadMember, CHANNEL_ID, SQUAD_ID } from '@testing/builders/squads';
+import { buildUserSummary } from '@testing/builders/users';
+import { createErrorResponse } from '@testing/fakeApi';
+import { enterText, pressButton, pressControl, renderApp } from '@testing/renderApp';
+
+const SQUAD_PATH = `/squads/${SQUAD_ID}`;
+const jo = buildUserSummary({ id: 'jo', handle: 'joreyes', displayName: 'Jo Reyes' });
+
+function buildPage(...items) {
+  return { items, nextCursor: null };
+}
+
+function buildStats(overrides = {}) {
+  return {
+    sports: ['basketball'],
+    gameCount: 52,
+    totalPoints: 1904,
+    maxWinCount: 31,
+    contributors: [],
+    topScorer: null,
+    ...overrides,
+  };
+}
+
+function openSquadList(routes = {}) {
+  return renderApp({ link: 'runback://squads', routes: { 'GET /squads': buildPage(), ...routes } });
+}
+
+function openSquad(tab, routes = {}) {
+  return renderApp({
+    link: `runback://squads/${SQUAD_ID}/${tab}`,
+    routes: {
+      [`GET ${SQUAD_PATH}`]: buildSquad(),
+      [`GET ${SQUAD_PATH}/members`]: buildPage(buildSquadMember()),
+      ...routes,
+    },
+  });
+}
+
+test('describes the last message, the unread count and the muted state of a squad', async () => {
+  const lastMessage = { sender: jo, text: '', createdAt: new Date(2020, 0, 5).toISOString() };
+  const channel = { id: CHANNEL_ID, squadId: SQUAD_ID, lastMessage, unreadCount: 3, isMuted: true };
+
+  await openSquadList({ 'GET /squads': buildPage(buildSquad()), 'GET /channels': buildPage(channel) });
+
+  const name = 'Tuesday Hoops, 3 unread messages, Muted, Jo Reyes: Photo, Jan 5, 2020';
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('rejects a squad name of one character', async () => {
+  await openSquadList();
+  await pressButton('Create a squad');
+  await enterText('Squad name', ' A ');
+
+  await pressButton('Create squad');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Use at least 2 characters.');
+});
+
+test('uploads the photo of a new squad', async () => {
+  const { api, device } = await openSquadList();
+  device.files.uploadFiles.mockResolvedValue({ status: 201, body: '{"id":"image-id"}' });
+  await pressButton('Create a squad');
+  await enterText('Squad name', 'Tuesday Hoops');
+  await pressButton('Add photo');
+
+  await pressButton('Create squad');
+
+  expect(api.listRequests('POST /squads')[0].body.photoImageId).toBe('image-id');
+});
+
+test('rejects text without an invite code', async () => {
+  await renderApp({ link: 'runback://invite/K7QM' });
+
+  await pressButton('Join squad');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('An invite code has 8 letters and numbers.');
+});
+
+test('shows under the field that a code matches no squad', async () => {
+  const routes = { 'GET /invite-codes/K7QM2XWD': createErrorResponse(404, 'invalid_invite_code') };
+
+  await renderApp({ link: 'runback://invite/K7QM2XWD', routes });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^That code doesn't match a squad/);
+});
+
+test('tells a removed member why the code does not work', async () => {
+  const routes = { 'POST /squads/join': createErrorResponse(403, 'removed_from_squad') };
+  await renderApp({ link: 'runback://invite/K7QM2XWD', routes });
+
+  await pressButton('Join squad');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^You were removed from this squad/);
+});
+
+test('copies the invite code', async () => {
+  const { device } = await openSquad('members');
+  await pressButton('Invite players');
+
+  await pressButton('Copy code');
+
+  expect(device.sharing.copyText).toHaveBeenCalledWith('K7QM-2XWD');
+});
+
+test('tells a member that only an admin can invite a removed user', async () => {
+  await openSquad('members', {
+    'GET /friends': buildPage(jo),
+    [`POST ${SQUAD_PATH}/invites`]: createErrorResponse(403, 'removed_from_squad'),
+  });
+  await pressButton('Invite players');
+  await pressControl('tab', 'Find players');
+
+  await pressButton('Invite Jo Reyes');
+
+  expect(await screen.findByText(/^Jo Reyes was removed from this squad/)).toBeOnTheScreen();
+});
+
+test('omits editing and deletion from the menu of a non-admin', async () => {
+  await openSquad('members', { [`GET ${SQUAD_PATH}`]: buildSquad({ role: 'member' }) });
+
+  await pressButton('Squad options');
+
+  await screen.findByRole('button', { name: 'Leave squad' });
+  expect(screen.queryByRole('button', { name: /^(Edit|Delete) squad/ })).toBeNull();
+});
+
+test('omits the member options for a non-admin', async () => {
+  await openSquad('members', {
+    [`GET ${SQUAD_PATH}`]: buildSquad({ role: 'member' }),
+    [`GET ${SQUAD_PATH}/members`]: buildPage(buildSquadMember({ user: jo, role: 'member' })),
+  });
+
+  await screen.findByText('Jo Reyes');
+  expect(screen.queryByRole('button', { name: 'Options for Jo Reyes' })).toBeNull();
+});
+
+test('omits the sport chips while the squad has played one sport', async () => {
+  await openSquad('stats', { [`GET ${SQUAD_PATH}/stats`]: buildStats() });
+
+  await screen.findByText('1,904');
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test('shows the stats of the selected sport', async () => {
+  const totalPointsBySport = { all: 1904, soccer: 77 };
+  await openSquad('stats', {
+    [`GET ${SQUAD_PATH}/stats`]: ({ query: { sport = 'all' } }) =>
+      buildStats({ sports: ['basketball', 'soccer'], totalPoints: totalPointsBySport[sport] }),
+  });
+
+  await pressControl('radio', 'Soccer');
+
+  expect(await screen.findByText('77')).toBeOnTheScreen();
+});
