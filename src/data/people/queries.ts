@@ -6,6 +6,7 @@ import { readBody } from '../api/client';
 import { queryKeys } from '../query/queryKeys';
 import { usePagedQuery, type PagedQuery } from '../query/usePagedQuery';
 import { useSession } from '../session/contexts';
+import type { SessionContext } from '../session/sessionContext';
 
 export type Direction = 'incoming' | 'outgoing';
 
@@ -68,4 +69,10 @@ export function useGuestLinks(direction: Direction): PagedQuery<GuestLink> {
   return usePagedQuery([...queryKeys.people.guestLinks, direction], cursor =>
     readBody(api.GET('/guest-links', { params: { query: { direction, cursor } } })),
   );
+}
+
+/** Refetches what a profile shows. Its sections own their queries, so the screen cannot list them. */
+export async function refetchProfileQueries({ queryClient }: SessionContext): Promise<void> {
+  const profileKeys = [queryKeys.currentUser, queryKeys.people.all, queryKeys.stats.all, queryKeys.highlights.lists];
+  await Promise.all(profileKeys.map(queryKey => queryClient.refetchQueries({ queryKey, type: 'active' })));
 }

@@ -44,7 +44,7 @@ export const profile = {
   trends: {
     title: 'Trends',
     currentStreak: 'Current streak',
-    longestStreak: 'Longest win streak',
+    longestStreak: 'Longest streak',
     streaks: {
       win_one: '{{count}} win',
       win_other: '{{count}} wins',
@@ -61,16 +61,23 @@ export const profile = {
     bestTeammate: 'Best teammate',
     together: '{{record}} together',
   },
-  headToHead: { title: 'Your record', asTeammates: 'With them', asOpponents: 'Against them', noGames: 'No games yet' },
-  titles: { title: 'Titles', privateSeason: 'Season champion', dates: '{{start}} – {{end}}' },
+  headToHead: {
+    asTeammates: 'You together',
+    asOpponents: 'You vs them',
+    summary_zero: 'No games yet',
+    summary_one: '{{percentage}} · {{count}} game',
+    summary_other: '{{percentage}} · {{count}} games',
+  },
+  titles: { title: 'Titles', champion: '{{seasonName}} champion', privateSeason: 'Season champion', dates: '{{start}} – {{end}}' },
   upgrade: { title: 'Upgrade to Pro', description: 'Longer clips, the Film Room, more pins and a banner colour' },
   people: {
     title: 'Your people',
-    requestCount_one: '{{count}} request',
-    requestCount_other: '{{count}} requests',
+    findFriends: 'Find players by their handle',
+    newRequest_one: 'New request',
+    newRequest_other: 'New requests',
     guestsDescription: 'Hand a guest their games when they sign up',
   },
-  guestOffer: { title: 'Did you play as {{guestName}}?', description: '{{hostName}} has games for your career' },
+  guestOffer: '{{hostName}} has games for your career',
   friendship: {
     add: 'Add friend',
     cancel: 'Cancel request',

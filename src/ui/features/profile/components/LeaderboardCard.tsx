@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { enUS } from 'date-fns/locale/en-US';
+import { t } from 'i18next';
+import { useSession } from '@data/session/contexts';
+import { useLeaderboard } from '@data/stats/queries';
+import type { LeaderboardEntry } from '@domain/generated/api';
+import { isRanked } from '@domain/leaderboard';
+import { AvatarStack, CardList, Icon, ListRow } from '@ui/shared/components';
+import { mdiPodium } from '@ui/shared/generated/icons';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+
+function formatStanding(entries: LeaderboardEntry[], userId: string): string {
+  const ownEntry = entries.find(entry => entry.user.id === userId);
+  if (!ownEntry) {
+    return t('profile.leaderboard.unknown');
+  }
+  if (entries.length === 1) {
+    return t('profile.leaderboard.noFriends');
+  }
+  if (!isRanked(ownEntry)) {
+    return t('profile.leaderboard.unranked', { count: ownEntry.missingGameCount });
+  }
+  return t('profile.leaderboard.ranked', {
+    // The ordinals of i18next need Intl.PluralRules, which Hermes lacks.
+    rank: enUS.localize.ordinalNumber(ownEntry.rank),
+    rankedCount: entries.filter(isRanked).length,
+  });
+}
+
+export function LeaderboardCard(): ReactNode {
+  const navigation = useAppNavigation();
+  const { userId } = useSession();
+  const { data: entries = [] } = useLeaderboard(null);
+  return (
+    <CardList>
+      <ListRow
+        title={t('profile.leaderboard.title')}
+        subtitle={formatStanding(entries, userId)}
+        leading={<Icon path={mdiPodium} size={28} color="warning" />}
+        trailing={<AvatarStack users={entries.filter(isRanked).map(entry => entry.user)} />}
+        hasChevron
+        onPress={() => navigation.navigate('Leaderboard')}
+      />
+    </CardList>
+  );
+}

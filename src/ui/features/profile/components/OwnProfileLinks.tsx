@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFriendRequests, useGuestLinks } from '@data/people/queries';
+import { Avatar, Badge, CardList, Icon, ListRow, SectionHeader } from '@ui/shared/components';
+import { mdiAccountMultipleOutline, mdiAccountSwitchOutline, mdiCrown } from '@ui/shared/generated/icons';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+
+/** The newest offer of a guest's games that waits for the user's answer. */
+export function GuestOfferNotice(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const link = useGuestLinks('incoming').data?.[0];
+  if (!link) {
+    return null;
+  }
+  return (
+    <CardList>
+      <ListRow
+        title={t('friends.guests.received.title', { guestName: link.guestName })}
+        subtitle={t('profile.guestOffer', { hostName: link.host.displayName })}
+        leading={<Avatar name={link.guestName} />}
+        hasChevron
+        onPress={() => navigation.navigate('Guests')}
+      />
+    </CardList>
+  );
+}
+
+export function UpgradeCard(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <CardList>
+      <ListRow
+        title={t('profile.upgrade.title')}
+        titleColor="warning"
+        subtitle={t('profile.upgrade.description')}
+        accessibilityLabel={t('profile.upgrade.title')}
+        leading={<Icon path={mdiCrown} size={28} color="warning" />}
+        hasChevron
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    </CardList>
+  );
+}
+
+export function PeopleSection({ friendCount }: { friendCount: number | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { data: requests = [] } = useFriendRequests('incoming');
+  const title = t('friends.title');
+  const subtitle = friendCount ? t('profile.friendCount', { count: friendCount }) : t('profile.people.findFriends');
+  const badgeLabel = requests.length > 0 ? t('profile.people.newRequest', { count: requests.length }) : undefined;
+  return (
+    <>
+      <SectionHeader title={t('profile.people.title')} />
+      <CardList>
+        <ListRow
+          title={title}
+          subtitle={subtitle}
+          accessibilityLabel={[title, subtitle, badgeLabel].filter(Boolean).join(', ')}
+          leading={<Icon path={mdiAccountMultipleOutline} size={28} color="textSecondary" />}
+          trailing={badgeLabel !== undefined && <Badge label={badgeLabel} color="primary" />}
+          hasChevron
+          onPress={() => navigation.navigate('Friends')}
+        />
+        <ListRow
+          title={t('friends.guests.title')}
+          subtitle={t('profile.people.guestsDescription')}
+          leading={<Icon path={mdiAccountSwitchOutline} size={28} color="textSecondary" />}
+          hasChevron
+          onPress={() => navigation.navigate('Guests')}
+        />
+      </CardList>
+    </>
+  );
+}

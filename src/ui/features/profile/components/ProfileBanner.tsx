@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import type { Sport, UserProfile } from '@domain/generated/api';
+import { getSportConfig } from '@domain/sports';
+import { CourtLines } from '@ui/shared/artwork/CourtLines';
+import { Gradient } from '@ui/shared/artwork/Gradient';
+import { SPORT_ICONS } from '@ui/shared/artwork/sportIcons';
+import { Avatar, Badge, Column, Icon, Row, Text } from '@ui/shared/components';
+import { createThemedStyles, getTint, radius, spacing, ThemeContext, THEMES, useTheme } from '@ui/shared/theme';
+
+/** How far the record card extends into the banner. */
+export const BANNER_OVERLAP = 48;
+const AVATAR_SIZE = 80;
+
+export type ProfileIdentity = Omit<UserProfile, 'friendCount' | 'relationship' | 'titles'> & { friendCount?: number };
+
+function FavoriteSports({ sports }: { sports: Sport[] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t('profile.favoriteSports', { sports: sports.map(sport => getSportConfig(sport).label).join(', ') });
+  return (
+    <Row accessible role="img" aria-label={label} gap="sm" style={styles.sports}>
+      {sports.map(sport => (
+        <Icon key={sport} path={SPORT_ICONS[sport]} size={18} color="onArtwork" />
+      ))}
+    </Row>
+  );
+}
+
+function Identity({ identity }: { identity: ProfileIdentity }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { displayName, handle, avatarUrl, isPro, friendCount, sports } = identity;
+  return (
+    <Row gap="lg">
+      <Avatar name={displayName} url={avatarUrl} size={AVATAR_SIZE} ringColor="onArtwork" />
+      <Column fill>
+        <Row gap="sm">
+          <Text role="heading" variant="screenTitle" color="onArtwork" numberOfLines={3} style={styles.name}>
+            {displayName}
+          </Text>
+          {isPro && (
+            <ThemeContext value={THEMES.dark}>
+              <Badge label={t('profile.proBadge')} color="gold" isSolid />
+            </ThemeContext>
+          )}
+        </Row>
+        <Text color="onArtwork">
+          @{handle}
+          {friendCount !== undefined && ` · ${t('profile.friendCount', { count: friendCount })}`}
+        </Text>
+        {sports.length > 0 && <FavoriteSports sports={sports} />}
+      </Column>
+    </Row>
+  );
+}
+
+function IdentitySkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap="lg">
+      <View style={[styles.skeleton, styles.skeletonAvatar]} />
+      <Column fill gap="md">
+        <View style={[styles.skeleton, styles.skeletonName]} />
+        <View style={[styles.skeleton, styles.skeletonHandle]} />
+      </Column>
+    </Row>
+  );
+}
+
+export function ProfileBanner({ identity, color }: { identity?: ProfileIdentity; color: string }): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  const styles = useStyles();
+  // The shade equals the dark theme's background, into which the banner then fades.
+  const shadeOpacity = colorScheme === 'dark' ? 1 : 0.4;
+  return (
+    <View style={[styles.banner, { backgroundColor: color }]}>
+      <CourtLines sport={identity?.sports[0] ?? 'basketball'} placement="corner" />
+      <Gradient color={color} direction="vertical" startOpacity={1} endOpacity={0} />
+      <Gradient color={colors.artworkShade} direction="vertical" startOpacity={0} endOpacity={shadeOpacity} />
+      {identity ? <Identity identity={identity} /> : <IdentitySkeleton />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: BANNER_OVERLAP + spacing.lg },
+  name: { flexShrink: 1 },
+  sports: { marginTop: spacing.xs },
+  skeleton: { borderRadius: radius.round, backgroundColor: getTint(colors.onArtwork) },
+  skeletonAvatar: { width: AVATAR_SIZE, height: AVATAR_SIZE },
+  skeletonName: { width: '65%', height: 24 },
+  skeletonHandle: { width: '45%', height: 14 },
+}));

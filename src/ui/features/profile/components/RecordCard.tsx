@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCareer } from '@data/stats/queries';
+import { Card, StatRow } from '@ui/shared/components';
+import { formatPercentage, formatRecord } from '@ui/shared/format/stats';
+
+/** It shows dashes until the career has loaded. CareerSection shows the state of that request. */
+export function RecordCard({ userId }: { userId: string }): ReactNode {
+  const { t } = useTranslation();
+  const record = useCareer(userId).data?.overall;
+  const noValue = t('common.noValue');
+  return (
+    <Card>
+      <StatRow
+        stats={[
+          { label: t('profile.record.games', { count: record?.gameCount ?? 0 }), value: record?.gameCount ?? noValue },
+          { label: t('profile.record.record'), value: record ? formatRecord(record) : noValue },
+          { label: t('profile.record.winRate'), value: formatPercentage(record?.winPercentage ?? null) },
+        ]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Icon, Row, Text } from '@ui/shared/components';
+import { spacing, type ColorName } from '@ui/shared/theme';
+
+interface StatTileProps {
+  label: string;
+  value: string;
+  caption?: string;
+  icon: string;
+  iconColor: ColorName;
+}
+
+/** One of the equally wide cards of a row. */
+export function StatTile({ label, value, caption, icon, iconColor }: StatTileProps): ReactNode {
+  return (
+    <Card accessible style={styles.tile}>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+      <Row gap="xs">
+        <Text variant="statLarge" style={styles.value}>
+          {value}
+        </Text>
+        <Icon path={icon} color={iconColor} />
+      </Row>
+      {caption ? (
+        <Text variant="secondary" color="textSecondary">
+          {caption}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: spacing.xxs, padding: spacing.md + spacing.xxs },
+  value: { flex: 1 },
+});
