@@ -1,6 +1,44 @@
-import type { ReactNode } from 'react';
-import { Screen, ScreenHeader } from '@ui/shared/components';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Screen, ScreenHeader, SearchBox, Tabs } from '@ui/shared/components';
+import { spacing } from '@ui/shared/theme';
+import { FriendList } from '../components/FriendList';
+import { FriendRequestList } from '../components/FriendRequestList';
+import { SearchResults } from '../components/SearchResults';
+
+const TAB_KEYS = ['friends', 'incoming', 'outgoing'] as const;
+
+function FriendTabs(): ReactNode {
+  const { t } = useTranslation();
+  const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>('friends');
+  return (
+    <>
+      <Tabs
+        tabs={TAB_KEYS.map(key => ({ key, label: t(`friends.tabs.${key}`) }))}
+        selectedKey={tabKey}
+        onSelect={setTabKey}
+      />
+      {tabKey === 'friends' ? (
+        <FriendList onShowAllRequests={() => setTabKey('incoming')} />
+      ) : (
+        <FriendRequestList key={tabKey} direction={tabKey} />
+      )}
+    </>
+  );
+}
 
 export function FriendsScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="Friends" />} />;
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  return (
+    <Screen header={<ScreenHeader title={t('friends.title')} />}>
+      <View style={styles.search}>
+        <SearchBox label={t('friends.search.label')} value={searchText} onChangeText={setSearchText} />
+      </View>
+      {searchText.trim() === '' ? <FriendTabs /> : <SearchResults searchText={searchText} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs } });

@@ -1,6 +1,22 @@
-import type { ReactNode } from 'react';
-import { Screen, ScreenHeader } from '@ui/shared/components';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, ScreenHeader, Tabs } from '@ui/shared/components';
+import { GuestList } from '../components/GuestList';
+import { GuestOfferList } from '../components/GuestOfferList';
+
+const TAB_KEYS = ['guests', 'incoming', 'outgoing'] as const;
 
 export function GuestsScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="Guests" />} />;
+  const { t } = useTranslation();
+  const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>('guests');
+  return (
+    <Screen header={<ScreenHeader title={t('friends.guests.title')} />}>
+      <Tabs
+        tabs={TAB_KEYS.map(key => ({ key, label: t(`friends.guests.tabs.${key}`) }))}
+        selectedKey={tabKey}
+        onSelect={setTabKey}
+      />
+      {tabKey === 'guests' ? <GuestList /> : <GuestOfferList key={tabKey} direction={tabKey} />}
+    </Screen>
+  );
 }

@@ -1,6 +1,70 @@
-import type { ReactNode } from 'react';
-import { Screen, ScreenHeader } from '@ui/shared/components';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useLeaderboard } from '@data/stats/queries';
+import type { LeaderboardEntry, Sport } from '@domain/generated/api';
+import { LIMITS, SPORTS } from '@domain/generated/catalog';
+import { isRanked } from '@domain/leaderboard';
+import { QueryList, Screen, ScreenHeader, Skeleton, SportChips, StateView, Text } from '@ui/shared/components';
+import { mdiPodium } from '@ui/shared/generated/icons';
+import type { ScreenProps } from '@ui/shared/navigation/types';
+import { spacing } from '@ui/shared/theme';
+import { RankedRow, UnrankedRow } from '../components/LeaderboardRow';
+import { Podium } from '../components/Podium';
 
-export function LeaderboardScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="Leaderboard" />} />;
+export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): ReactNode {
+  const { t } = useTranslation();
+  const [sport, setSport] = useState<Sport | null>(null);
+  const leaderboardQuery = useLeaderboard(sport);
+  const entries = leaderboardQuery.data ?? [];
+  const rankedEntries = entries.filter(isRanked);
+  const rankedCount = rankedEntries.length;
+
+  function renderEntry(entry: LeaderboardEntry, index: number): ReactElement {
+    return isRanked(entry) ? (
+      <RankedRow entry={entry} index={index} rowCount={rankedCount} />
+    ) : (
+      <UnrankedRow entry={entry} index={index - rankedCount} rowCount={entries.length - rankedCount} />
+    );
+  }
+
+  const footer = (
+    <>
+      <Text variant="secondary" color="textSecondary" align="center">
+        {t('friends.leaderboard.rule', LIMITS.friends)}
+      </Text>
+      {entries.length === 1 && (
+        <StateView
+          icon={mdiPodium}
+          iconColor="warning"
+          title={t('friends.leaderboard.aloneTitle')}
+          message={t('friends.leaderboard.aloneMessage')}
+          action={{ label: t('friends.leaderboard.findFriends'), onPress: () => navigation.navigate('Friends') }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('profile.leaderboard.title')} />}>
+      <View style={styles.chips}>
+        <SportChips sports={SPORTS} selectedSport={sport} onSelect={setSport} onSelectAll={() => setSport(null)} />
+      </View>
+      <QueryList
+        key={sport}
+        query={leaderboardQuery}
+        layout="plain"
+        getKey={entry => entry.user.id}
+        getItemType={entry => (isRanked(entry) ? 'ranked' : 'unranked')}
+        renderItem={renderEntry}
+        header={<Podium entries={rankedEntries} sport={sport} />}
+        footer={footer}
+        skeleton={<Skeleton cardHeights={[186]} rowCount={6} />}
+        // The list always holds the signed-in user.
+        emptyState={null}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ chips: { paddingHorizontal: spacing.gutter } });

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '@data/currentUser/queries';
+import { useFriendRequests, useFriends } from '@data/people/queries';
+import { useDevice } from '@data/session/contexts';
+import { CardList, QueryList, SectionHeader, StateView, UserRow } from '@ui/shared/components';
+import { mdiAccountMultipleOutline, mdiExportVariant } from '@ui/shared/generated/icons';
+import { useAction } from '@ui/shared/hooks/useAction';
+import { RelationshipRow } from './RelationshipRow';
+
+const PREVIEW_REQUEST_COUNT = 3;
+
+function EmptyFriendList(): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useDevice();
+  const { handle } = useCurrentUser();
+  const shareHandle = useAction(() => sharing.shareText(t('friends.list.shareText', { handle })));
+  return (
+    <StateView
+      icon={mdiAccountMultipleOutline}
+      title={t('friends.list.emptyTitle')}
+      message={t('friends.list.emptyMessage', { handle })}
+      action={{ label: t('friends.list.shareHandle'), icon: mdiExportVariant, onPress: shareHandle.run }}
+    />
+  );
+}
+
+/** Every friend, under the newest incoming requests. */
+export function FriendList({ onShowAllRequests }: { onShowAllRequests: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const friendsQuery = useFriends();
+  const requestsQuery = useFriendRequests('incoming');
+  const requests = requestsQuery.data ?? [];
+  const friendCount = friendsQuery.data?.length ?? 0;
+  const showAllAction = { label: t('common.seeAll'), onPress: onShowAllRequests };
+
+  const header = (
+    <>
+      {requests.length > 0 && (
+        <>
+          <SectionHeader
+            title={t('friends.list.requests')}
+            action={requests.length > PREVIEW_REQUEST_COUNT ? showAllAction : undefined}
+          />
+          <CardList>
+            {requests.slice(0, PREVIEW_REQUEST_COUNT).map(({ user }) => (
+              <RelationshipRow key={user.id} user={user} relationship="request_received" />
+            ))}
+          </CardList>
+        </>
+      )}
+      {friendCount > 0 && <SectionHeader title={t('profile.friendCount', { count: friendCount })} />}
+    </>
+  );
+
+  return (
+    <QueryList
+      query={friendsQuery}
+      otherQueries={[requestsQuery]}
+      header={header}
+      getKey={user => user.id}
+      renderItem={user => <UserRow user={user} hasChevron />}
+      emptyState={<EmptyFriendList />}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import type { Sport } from '@domain/generated/api';
+import type { RankedEntry } from '@domain/leaderboard';
+import { Avatar, HeroCard, Text, Touchable } from '@ui/shared/components';
+import { formatPercentage } from '@ui/shared/format/stats';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { applyOpacity, createThemedStyles, radius, spacing } from '@ui/shared/theme';
+
+const PODIUM_SIZE = 3;
+const STEP_HEIGHT_INCREMENT = 12;
+
+function PodiumStep({ entry: { user, rank, winPercentage } }: { entry: RankedEntry }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const percentage = formatPercentage(winPercentage);
+  const accentColor = rank === 1 ? 'gold' : 'onArtwork';
+  return (
+    <Touchable
+      role="button"
+      label={t('friends.leaderboard.podiumLabel', { rank, name: user.displayName, percentage })}
+      onPress={() => navigation.push('PlayerProfile', { userId: user.id })}
+      style={styles.player}
+    >
+      <Avatar name={user.displayName} url={user.avatarUrl} size={rank === 1 ? 60 : 48} ringColor={accentColor} />
+      <Text variant="secondaryStrong" color="onArtwork" align="center" numberOfLines={2} style={styles.name}>
+        {user.displayName}
+      </Text>
+      <View style={[styles.step, { paddingBottom: spacing.sm + (PODIUM_SIZE - rank) * STEP_HEIGHT_INCREMENT }]}>
+        <Text variant="stat" color={accentColor}>
+          {rank}
+        </Text>
+        <Text variant="secondaryStrong" color="onArtwork">
+          {percentage}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** The first three of `entries`, with the leader in the middle. It renders nothing for fewer. */
+export function Podium({ entries, sport }: { entries: RankedEntry[]; sport: Sport | null }): ReactNode {
+  const styles = useStyles();
+  const [first, second, third] = entries;
+  if (!first || !second || !third) {
+    return null;
+  }
+  return (
+    <HeroCard sport={sport} courtPlacement="center" style={styles.card}>
+      {[second, first, third].map(entry => (
+        <PodiumStep key={entry.user.id} entry={entry} />
+      ))}
+    </HeroCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingBottom: 0 },
+  player: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  name: { alignSelf: 'stretch' },
+  step: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    paddingTop: spacing.xs,
+    borderTopLeftRadius: radius.chip,
+    borderTopRightRadius: radius.chip,
+    backgroundColor: applyOpacity(colors.artworkShade, 0.4),
+  },
+}));

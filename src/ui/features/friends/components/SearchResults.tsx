@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isSearchable, useFriends, useUserSearch } from '@data/people/queries';
+import { LIMITS } from '@domain/generated/catalog';
+import { normalizeIdentifier } from '@domain/text';
+import { filterUsers } from '@domain/users';
+import { QueryList, StateView } from '@ui/shared/components';
+import { mdiAccountSearchOutline } from '@ui/shared/generated/icons';
+import { useRelationships } from '../hooks/useRelationships';
+import { RelationshipRow } from './RelationshipRow';
+
+/** Friends whose name or handle matches, followed by the other users whose handle starts with `searchText`. */
+export function SearchResults({ searchText }: { searchText: string }): ReactNode {
+  const { t } = useTranslation();
+  const relationships = useRelationships();
+  const search = useUserSearch(searchText);
+  const matchingFriends = filterUsers(useFriends().data ?? [], searchText);
+  const otherUsers = search.data?.filter(user => !matchingFriends.some(friend => friend.id === user.id)) ?? [];
+  const users = [...matchingFriends, ...otherUsers];
+
+  const isTooShort = !isSearchable(searchText);
+  const hasResult = users.length > 0 || isTooShort || (search.isSuccess && !search.isPlaceholderData);
+  return (
+    <QueryList
+      query={{ ...search, data: hasResult ? users : undefined }}
+      getKey={user => user.id}
+      renderItem={user => <RelationshipRow user={user} relationship={relationships.get(user.id) ?? 'none'} />}
+      emptyState={
+        <StateView
+          isCompact
+          icon={mdiAccountSearchOutline}
+          title={t(isTooShort ? 'friends.search.shortTitle' : 'friends.search.emptyTitle')}
+          message={
+            isTooShort
+              ? t('friends.search.shortMessage', LIMITS.search)
+              : t('friends.search.emptyMessage', { handle: normalizeIdentifier(searchText) })
+          }
+        />
+      }
+    />
+  );
+}
