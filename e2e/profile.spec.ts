@@ -1,0 +1,61 @@
+import { readFile } from 'node:fs/promises';
+import { createUser, generateHandle, signIn } from './support/api';
+import { expect, test } from './support/fixtures';
+import { createFinalGame } from './support/games';
+import { getStat } from './support/people';
+import { getVisibleText, openTab, pressButton } from './support/phone';
+import { completeProfileSetup, signInWithCode } from './support/signIn';
+
+const AVATAR_PATH = 'android/app/src/main/res/mipmap-xhdpi/ic_launcher.png';
+
+test('a new user signs in to an empty Home and a profile with 0 games', async ({ openApp }) => {
+  const handle = generateHandle();
+  const page = await openApp();
+
+  await signInWithCode(page, `${handle}@example.com`);
+  await completeProfileSetup(page, { displayName: 'Ana Bell', handle });
+
+  await expect(getVisibleText(page, 'Log your first game')).toBeVisible();
+  await openTab(page, 'Profile');
+  await expect(getStat(page, 0, 'Games')).toBeVisible();
+});
+
+test('an avatar picked during setup appears on the profile', async ({ openApp }) => {
+  const handle = generateHandle();
+  const user = await signIn(`${handle}@example.com`);
+  const page = await openApp(user);
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Add photo')]);
+  await fileChooser.setFiles(AVATAR_PATH);
+  await page.getByRole('button', { name: 'Change photo' }).waitFor();
+
+  await completeProfileSetup(page, { displayName: 'Ana Bell', handle });
+
+  await openTab(page, 'Profile');
+  const { avatarUrl } = await user.get('/me');
+  await expect(page.locator(`img[src="${avatarUrl}"]`)).not.toHaveJSProperty('naturalWidth', 0);
+});
+
+test('2 wins, a loss and a tie are 4 games at 66.7%', async ({ openApp }) => {
+  const ana = await createUser();
+  await createFinalGame(ana);
+  await createFinalGame(ana);
+  await createFinalGame(ana, { plays: [{ playerIndex: 1, statKey: 'two_pointer' }] });
+  await createFinalGame(ana, { plays: [{ playerIndex: 0, statKey: 'rebound' }] });
+  const page = await openApp(ana);
+
+  await openTab(page, 'Profile');
+
+  await expect(getStat(page, '66.7%', '2–1–1 · 4 games')).toBeVisible();
+});
+
+test('exported games keep a guest named =1+1 as text', async ({ openApp }) => {
+  const ana = await createUser();
+  await createFinalGame(ana, { teamB: ['=1+1'] });
+  const page = await openApp(ana);
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Settings');
+
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, /^Export my games/)]);
+
+  expect(await readFile(await download.path(), 'utf8')).toContain(",'=1+1,");
+});
