@@ -84,7 +84,9 @@ test("a stranger's profile with a long name and big numbers", async ({ openApp }
     pointsPerGame: 112.5,
     statsPerGame: { touchdown: 18.2, reception: 24.9, interception: 10.1 },
   };
-  await page.route(`**/users/${stranger.id}/career`, route => route.fulfill({ json: { overall: split, splits: [split] } }));
+  await page.route(`**/users/${stranger.id}/career`, route =>
+    route.fulfill({ json: { overall: split, splits: [split] } }),
+  );
   await page.getByRole('tab', { name: 'Home' }).waitFor();
   await openLink(page, getProfileLink(stranger));
   await getButton(page, 'Decline').waitFor();

@@ -59,7 +59,10 @@ describe('leaderboard', () => {
   }
 
   test('shows how many games an unranked player needs', async () => {
-    await openLeaderboard(buildLeaderboardEntry(), buildLeaderboardEntry({ user: SAM, rank: null, missingGameCount: 2 }));
+    await openLeaderboard(
+      buildLeaderboardEntry(),
+      buildLeaderboardEntry({ user: SAM, rank: null, missingGameCount: 2 }),
+    );
 
     expect(await screen.findByRole('button', { name: /^Sam Okafor, .*2 more games$/ })).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { createGuestLink } from '@data/people/mutations';
-import { useRoster } from '@data/roster/queries';
+import { useRosterQuery } from '@data/roster/queries';
 import { useSession } from '@data/session/contexts';
 import type { Guest, RosterEntry, UserSummary } from '@domain/generated/api';
 import { filterUsers } from '@domain/users';
@@ -64,7 +64,7 @@ function RecipientPicker({ roster, onSelect }: RecipientPickerProps): ReactNode 
 export function GuestOfferSheet({ guest, onClose }: { guest: Guest; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const rosterQuery = useRoster();
+  const rosterQuery = useRosterQuery();
   const [linkId] = useState(() => generateUuid());
   const [recipient, setRecipient] = useState<UserSummary>();
   const { guestId, guestName } = guest;

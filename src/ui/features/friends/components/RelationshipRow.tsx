@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { acceptFriendRequest, cancelFriendRequest, declineFriendRequest, sendFriendRequest } from '@data/people/mutations';
+import {
+  acceptFriendRequest,
+  cancelFriendRequest,
+  declineFriendRequest,
+  sendFriendRequest,
+} from '@data/people/mutations';
 import { useSession } from '@data/session/contexts';
 import type { Relationship, UserSummary } from '@domain/generated/api';
 import { Badge, Button, IconButton, UserRow } from '@ui/shared/components';

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { acceptFriendRequest, cancelFriendRequest, declineFriendRequest, sendFriendRequest } from '@data/people/mutations';
+import {
+  acceptFriendRequest,
+  cancelFriendRequest,
+  declineFriendRequest,
+  sendFriendRequest,
+} from '@data/people/mutations';
 import { useSession } from '@data/session/contexts';
 import type { UserProfile } from '@domain/generated/api';
 import { Button, Card, Row, StateView, Text } from '@ui/shared/components';

@@ -57,7 +57,13 @@ function Plot({ points, markedPoint, onTouchPoint }: PlotProps): ReactNode {
             <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
           ))}
           <Polygon points={areaVertices} fill={getTint(colors.primary)} />
-          <Polyline points={lineVertices} fill="none" stroke={colors.primary} strokeWidth={2.5} strokeLinejoin="round" />
+          <Polyline
+            points={lineVertices}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+          />
           <Circle
             cx={getX(points.indexOf(markedPoint))}
             cy={getY(markedPoint.winPercentage)}
@@ -105,7 +111,14 @@ export function WinPercentageChart({ points }: { points: WinPercentagePoint[] })
       <Row accessible role="img" aria-label={description} gap="sm" align="flex-start">
         <Column justify="space-between" style={styles.axis}>
           {AXIS_PERCENTAGES.map(percentage => (
-            <Text key={percentage} aria-hidden variant="caption" color="textSecondary" align="right" allowFontScaling={false}>
+            <Text
+              key={percentage}
+              aria-hidden
+              variant="caption"
+              color="textSecondary"
+              align="right"
+              allowFontScaling={false}
+            >
               {percentage}%
             </Text>
           ))}

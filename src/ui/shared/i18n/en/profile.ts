@@ -68,7 +68,12 @@ export const profile = {
     summary_one: '{{percentage}} · {{count}} game',
     summary_other: '{{percentage}} · {{count}} games',
   },
-  titles: { title: 'Titles', champion: '{{seasonName}} champion', privateSeason: 'Season champion', dates: '{{start}} – {{end}}' },
+  titles: {
+    title: 'Titles',
+    champion: '{{seasonName}} champion',
+    privateSeason: 'Season champion',
+    dates: '{{start}} – {{end}}',
+  },
   upgrade: { title: 'Upgrade to Pro', description: 'Longer clips, the Film Room, more pins and a banner colour' },
   people: {
     title: 'Your people',
