@@ -5,7 +5,7 @@ import { createRoster, type RosterMember } from '@domain/draft/roster';
 import type { RosterEntry } from '@domain/generated/api';
 import { readBody } from '../api/client';
 import { useCurrentUser } from '../currentUser/queries';
-import { useLocalGames } from '../games/queries';
+import { useHostedGames, usePlayerQueue } from '../draft/queries';
 import { queryKeys } from '../query/queryKeys';
 import { useSession } from '../session/contexts';
 
@@ -14,12 +14,14 @@ export function useRosterQuery(): UseQueryResult<RosterEntry[]> {
   return useQuery({ queryKey: queryKeys.roster, queryFn: async () => (await readBody(api.GET('/roster'))).items });
 }
 
+/** The stored roster, if any, with the players and results that only this phone knows so far. */
 export function useRoster(): RosterMember[] {
   const user = useCurrentUser();
-  const { data } = useRosterQuery();
-  const newerGames = useLocalGames();
+  const { data, dataUpdatedAt } = useRosterQuery();
+  const newerGames = useHostedGames(dataUpdatedAt);
+  const playerQueue = usePlayerQueue();
   return useMemo(
-    () => createRoster({ host: createUserParticipant(user), entries: data ?? [], newerGames, playerQueue: [] }),
-    [user, data, newerGames],
+    () => createRoster({ host: createUserParticipant(user), entries: data ?? [], newerGames, playerQueue }),
+    [user, data, newerGames, playerQueue],
   );
 }

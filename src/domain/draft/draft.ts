@@ -5,6 +5,8 @@ import { excludeParticipants, toParticipant, type Participant } from './particip
 
 export type DraftGroup = Team | 'playerQueue';
 
+export const DRAFT_GROUPS: readonly DraftGroup[] = [...TEAMS, 'playerQueue'];
+
 export type DraftDestination = DraftGroup | 'smallerTeam';
 
 /** `playerQueue` holds the participants who are on neither team, the longest-waiting first. */

@@ -19,3 +19,7 @@ export function excludeParticipants<Item extends Participant>(items: Item[], exc
   const excludedIds = new Set(excluded.map(({ id }) => id));
   return items.filter(({ id }) => !excludedIds.has(id));
 }
+
+export function moveToFront<Item extends Participant>(items: Item[], firstItems: Item[]): Item[] {
+  return [...firstItems, ...excludeParticipants(items, firstItems)];
+}

@@ -1,11 +1,12 @@
 import { getOutcome } from '../games/score';
-import type { Game, RosterEntry, RosterRecord, Sport, Team } from '../generated/api';
+import type { Game, RosterEntry, RosterRecord, Run, Sport, Team } from '../generated/api';
 import { foldText, normalizeIdentifier } from '../text';
 import { EMPTY_RECORD, type RecordsByParticipant, type WinLossCounts } from './balance';
 import {
   createGuestParticipant,
   createUserParticipant,
   excludeParticipants,
+  moveToFront,
   toParticipant,
   type Participant,
 } from './participants';
@@ -16,7 +17,7 @@ interface RosterSources {
   host: Participant;
   /** The roster of the server. */
   entries: RosterEntry[];
-  /** The games that `entries` does not cover yet, oldest first. */
+  /** The games that `entries` may not cover yet, oldest first. */
   newerGames: Game[];
   playerQueue: Participant[];
 }
@@ -49,14 +50,11 @@ function findOrCreateMember(members: RosterMember[], participant: Participant): 
   return members.find(({ id }) => id === participant.id) ?? createRosterMember(participant);
 }
 
-function moveToFront(members: RosterMember[], firstMembers: RosterMember[]): RosterMember[] {
-  return [...firstMembers, ...excludeParticipants(members, firstMembers)];
-}
-
 function addGame(members: RosterMember[], game: Game): RosterMember[] {
   const players = game.players.map(player => {
     const member = findOrCreateMember(members, toParticipant(player));
-    return { ...member, lastPlayedAt: game.startedAt, records: addResult(member, game, player.team) };
+    const isCovered = member.lastPlayedAt !== null && Date.parse(member.lastPlayedAt) >= Date.parse(game.startedAt);
+    return isCovered ? member : { ...member, lastPlayedAt: game.startedAt, records: addResult(member, game, player.team) };
   });
   return moveToFront(members, players);
 }
@@ -66,6 +64,13 @@ export function createRoster({ host, entries, newerGames, playerQueue }: RosterS
   const players = newerGames.reduce(addGame, entries.flatMap(parseEntry));
   const members = [...players, ...excludeParticipants(playerQueue, players).map(createRosterMember)];
   return moveToFront(members, [findOrCreateMember(members, host)]).filter(member => member.user ?? member.guestName);
+}
+
+/** The members who answered `going` and are not waitlisted. */
+export function listGoingMembers({ rsvps }: Run): RosterMember[] {
+  return rsvps
+    .filter(({ answer, waitlistPosition }) => answer === 'going' && waitlistPosition === null)
+    .map(({ user }) => createRosterMember(createUserParticipant(user)));
 }
 
 export function getSportRecords(members: RosterMember[], sport: Sport): RecordsByParticipant {

@@ -2,19 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { DraftDestination, DraftGroup } from '@domain/draft/draft';
+import type { DraftDestination } from '@domain/draft/draft';
 import { Button, CardList, Chip, ChipRow, Sheet, SwitchRow, TextField } from '../components';
 import { mdiAccountPlusOutline } from '../generated/icons';
 import { formatParticipantNames } from './participantNames';
-import type { AddParticipantsProps } from './RosterList';
-import { useGuestsForm, type GuestsForm } from './useGuestsForm';
+import { useGuestsForm, type AddGuestsProps, type GuestsForm } from './useGuestsForm';
 
-function GuestsFields({ form, groups }: { form: GuestsForm; groups: readonly DraftGroup[] }): ReactNode {
+function GuestsFields({ form, destinations }: { form: GuestsForm; destinations: DraftDestination[] }): ReactNode {
   const { t } = useTranslation();
   const { control, participants, rosterMatches, submit } = form;
   const destinationField = useController({ control, name: 'destination' }).field;
   const matchField = useController({ control, name: 'matchesRoster' }).field;
-  const destinations: DraftDestination[] = ['smallerTeam', ...groups];
   return (
     <>
       <TextField
@@ -54,7 +52,7 @@ function GuestsFields({ form, groups }: { form: GuestsForm; groups: readonly Dra
 }
 
 /** Opens a sheet that takes one name or a pasted list. The text stays when the sheet closes without a submit. */
-export function AddGuestChip(props: AddParticipantsProps): ReactNode {
+export function AddGuestChip(props: AddGuestsProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -74,7 +72,7 @@ export function AddGuestChip(props: AddParticipantsProps): ReactNode {
       />
       {isOpen && (
         <Sheet title={t('startGame.guests.title')} isTitleHidden onClose={closeSheet}>
-          <GuestsFields form={form} groups={props.groups} />
+          <GuestsFields form={form} destinations={props.destinations} />
         </Sheet>
       )}
     </>

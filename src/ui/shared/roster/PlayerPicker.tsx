@@ -24,13 +24,12 @@ export function PlayerPicker({ players, onAdd }: PlayerPickerProps): ReactNode {
     onAdd(allPlayers.filter(player => participants.some(({ id }) => id === toParticipant(player).id)));
   }
 
-  const draftProps = { draft, groups: TEAMS, onAdd: addPlayers };
   return (
     <RosterList
-      {...draftProps}
+      draft={draft} groups={TEAMS} onAdd={addPlayers}
       header={
         <ChipRow>
-          <AddGuestChip {...draftProps} />
+          <AddGuestChip draft={draft} destinations={['smallerTeam', ...TEAMS]} onAdd={addPlayers} />
         </ChipRow>
       }
       searchText={searchText}

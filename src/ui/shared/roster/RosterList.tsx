@@ -16,12 +16,12 @@ import { useRosterSections, type RosterSection } from './useRosterSections';
 
 export interface AddParticipantsProps {
   draft: Draft;
-  /** The groups that a participant can be added to. */
-  groups: readonly DraftGroup[];
   onAdd: (participants: Participant[], destination: DraftDestination) => void;
 }
 
 interface RosterListProps extends AddParticipantsProps {
+  /** Each row has one button for each of these. */
+  groups: readonly DraftGroup[];
   /** Scrolls with the list. It is hidden during a search, so that the results fit above the keyboard. */
   header: ReactNode;
   firstSection?: RosterSection;

@@ -24,7 +24,10 @@ const guestsSchema = z.object({
 
 type GuestsValues = z.infer<typeof guestsSchema>;
 
-const DEFAULT_VALUES: GuestsValues = { text: '', destination: 'smallerTeam', matchesRoster: true };
+export interface AddGuestsProps extends AddParticipantsProps {
+  /** The first one is preselected. */
+  destinations: DraftDestination[];
+}
 
 export interface GuestsForm {
   control: Control<GuestsValues>;
@@ -35,11 +38,11 @@ export interface GuestsForm {
   submit: Action;
 }
 
-export function useGuestsForm({ draft, onAdd }: AddParticipantsProps, onSubmitted: () => void): GuestsForm {
+export function useGuestsForm({ draft, destinations, onAdd }: AddGuestsProps, onSubmitted: () => void): GuestsForm {
   const roster = useRoster();
   const { control, handleSubmit, setError, reset } = useForm({
     resolver: zodResolver(guestsSchema),
-    defaultValues: DEFAULT_VALUES,
+    defaultValues: { text: '', destination: destinations[0], matchesRoster: true },
   });
   const [text, matchesRoster] = useWatch({ control, name: ['text', 'matchesRoster'] });
 

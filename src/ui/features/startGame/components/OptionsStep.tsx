@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, CardList, Screen, ScrollContent, Tabs } from '@ui/shared/components';
+import { mdiCheck, mdiPlay } from '@ui/shared/generated/icons';
+import { RunPicker } from '@ui/shared/roster/RunPicker';
+import { SquadPicker } from '@ui/shared/roster/SquadPicker';
+import type { GameMode } from '../hooks/useGameOptions';
+import type { StartGameState } from '../hooks/useStartGame';
+import { MatchupCard } from './MatchupCard';
+import { ResultFields } from './ResultFields';
+import { RulesFields } from './RulesFields';
+import { StepHeader } from './StepHeader';
+
+const GAME_MODES: GameMode[] = ['live', 'finished'];
+
+export function OptionsStep({ state: { sport, draft, options, submit } }: { state: StartGameState }): ReactNode {
+  const { t } = useTranslation();
+  const { squadId, squadName, runId, startedAt } = options;
+  const isLive = options.mode === 'live';
+  return (
+    <Screen
+      header={<StepHeader title={t('startGame.options.title')} />}
+      footer={
+        <Button
+          label={t(isLive ? 'startGame.start' : 'startGame.options.save')}
+          icon={isLive ? mdiPlay : mdiCheck}
+          onPress={submit.run}
+        />
+      }
+      offlineMessage={null}
+    >
+      <ScrollContent gap="lg">
+        <MatchupCard sport={sport} draft={draft} />
+        <Tabs
+          tabs={GAME_MODES.map(key => ({ key, label: t(`startGame.options.modes.${key}`) }))}
+          selectedKey={options.mode}
+          onSelect={options.selectMode}
+          isInsideGutter
+        />
+        {isLive ? <RulesFields sport={sport} form={options.rulesForm} /> : <ResultFields form={options.resultForm} />}
+        <CardList>
+          <SquadPicker squadId={squadId} squadName={squadName} onChange={options.selectSquad} />
+          {squadId !== null && <RunPicker squadId={squadId} runId={runId} date={startedAt} onChange={options.selectRun} />}
+        </CardList>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScreenHeader, Text } from '@ui/shared/components';
+import { spacing } from '@ui/shared/theme';
+
+/** The header of one step, numbered by its position among the screens of its navigator. */
+export function StepHeader({ title }: { title: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const stepNames = useNavigationState(state => state.routeNames);
+  const stepNumber = stepNames.indexOf(useRoute().name) + 1;
+  return (
+    <ScreenHeader
+      title={title}
+      backButton={stepNumber === 1 ? 'close' : 'back'}
+      actions={
+        <Text variant="secondary" color="textSecondary" style={styles.counter}>
+          {t('startGame.step', { stepNumber, stepCount: stepNames.length })}
+        </Text>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ counter: { paddingRight: spacing.md } });
