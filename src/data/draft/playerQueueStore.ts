@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import type { Participant } from '@domain/draft/participants';
 import { isSamePlayDay } from '@domain/draft/playDay';
+import { playerSchema } from '../games/recordSchema';
 import type { SessionContext } from '../session/sessionContext';
 import { openRecordStore } from '../sync/recordStore';
 
 const RECORD_ID = 'current';
 const EMPTY_QUEUE: Participant[] = [];
 
-const recordSchema = z.object({ savedAt: z.string(), participants: z.array(z.custom<Participant>()) });
+const recordSchema = z.object({ savedAt: z.string(), participants: z.array(playerSchema.omit({ team: true })) });
 
 /** The participants who wait for the next game. The queue exists only on this phone, and expires with its play day. */
 export interface PlayerQueueStore {

@@ -6,21 +6,23 @@ import { listSearchKeys } from './roster';
 const INVISIBLE_CHARACTER = /^[\0\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ud800-\udfff]$/;
 
 /** "1.", "2)", "(3)", "4:", "5 -", "#6" or a keycap emoji. */
-const LIST_NUMBER = /(?:^|\s)(?:\(?\d{1,2}(?:[.):]|\s?[-–])(?!\d)|#\d{1,2}|(?:\d\ufe0f?\u20e3)+)/;
+const LIST_NUMBER = /^#\d{1,2}|(?:^|\s)(?:\(?\d{1,2}(?:[.):]|\s?[-–])(?!\d)|(?:\d\ufe0f?\u20e3)+)/;
 
 /** "1 Mike". It is numbering only when every line has it, because a name can also start with a number. */
 const BARE_LIST_NUMBER = /^\d{1,2}\s+/;
 
+const BULLET = /^[-–*•]\s/;
+
 /** "Going:" or "Team A:". */
-const LINE_LABEL = /^.*\D:(?:\s|$)/;
+const LINE_LABEL = /^.*:(?:\s|$)/;
 
-const NAME_SEPARATOR = /[,;|\t•·，、]|\s(?:and|&|\+|\/)\s/;
+const NAME_SEPARATOR = /[,;|\t•·，、]|\s(?:and|&|\+|\/)\s|\s@/;
 
-/** A bullet, a checkbox, an emoji, or the `@` of a mention. */
-const LEADING_DECORATION = /^(?:\[[ x]?\]|[^\p{L}\p{N}])+/iu;
+/** A checkbox, a bullet, an emoji, or the `@` of a mention. */
+const LEADING_DECORATION = /^(?:\[[ xX]?\]|[\s~>+\p{P}\p{So}\p{Sk}]|\ufe0f|\u200d)+/u;
 
-/** Punctuation and emoji, except what ends a name such as `Mike B.` or `Jo (GK)`. */
-const TRAILING_DECORATION = /(?:[^\p{L}\p{M}\p{N}.)]|\ufe0f)+$/u;
+/** Emoji, emphasis marks, or a full stop that does not end an abbreviation such as "B." or "Jr.". */
+const TRAILING_DECORATION = /(?:[\s!?*_~\p{So}\p{Sk}]|\ufe0f|\u200d|(?<=\w{3})\.)+$/u;
 
 function removeInvisibleCharacters(text: string): string {
   return Array.from(text)
@@ -33,7 +35,7 @@ export function normalizeGuestName(text: string): string {
   return removeInvisibleCharacters(text).normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
-/** Drops the title lines above a numbered list. */
+/** Drops the title lines above a numbered or bulleted list. */
 function listItemLines(text: string): string[] {
   const lines = text
     .split(/[\r\n\u2028]/)
@@ -42,8 +44,8 @@ function listItemLines(text: string): string[] {
   if (lines.length > 1 && lines.every(line => BARE_LIST_NUMBER.test(line))) {
     return lines.map(line => line.replace(BARE_LIST_NUMBER, ''));
   }
-  const firstNumberedIndex = lines.findIndex(line => line.search(LIST_NUMBER) === 0);
-  return lines.slice(Math.max(firstNumberedIndex, 0));
+  const firstItemIndex = lines.findIndex(line => line.search(LIST_NUMBER) === 0 || BULLET.test(line));
+  return lines.slice(Math.max(firstItemIndex, 0));
 }
 
 /** Reads one name, or a list of names on lines, between commas, numbered or bulleted. Repeated names are kept. */

@@ -40,7 +40,7 @@ export interface GuestsForm {
 
 export function useGuestsForm({ draft, destinations, onAdd }: AddGuestsProps, onSubmitted: () => void): GuestsForm {
   const roster = useRoster();
-  const { control, handleSubmit, setError, reset } = useForm({
+  const { control, handleSubmit, setError, reset } = useForm<GuestsValues>({
     resolver: zodResolver(guestsSchema),
     defaultValues: { text: '', destination: destinations[0], matchesRoster: true },
   });
