@@ -29,3 +29,14 @@ export async function startGame(page, { sport = 'Basketball', teamA = [], teamB 
   }
   await pressButton(page, 'Start');
 }
+
+/** `group` is "Team A", "Team B" or "Next up". */
+export async function draftPlayer(page, name, group) {
+  await page.getByLabel('Search your roster or any @handle').fill(name);
+  await pressButton(page, `Add ${name} to ${group}`);
+  await pressButton(page, 'Done');
+}
+
+export function getDraftedPlayers(page, group) {
+  return page.getByRole('button', { name: new RegExp(`, ${group}$`) });
+}

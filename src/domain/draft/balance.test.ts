@@ -3,7 +3,10 @@ import { balanceTeams, calculateRating } from './balance';
 
 function buildRecords(recordsByName) {
   return new Map(
-    Object.entries(recordsByName).map(([name, [winCount, lossCount]]) => [buildGuest(name).id, { winCount, lossCount }]),
+    Object.entries(recordsByName).map(([name, [winCount, lossCount]]) => [
+      buildGuest(name).id,
+      { winCount, lossCount },
+    ]),
   );
 }
 

@@ -79,8 +79,11 @@ function measureGapRatio(meanGamesPerPlayer) {
 
 test.each([
   [10, 0.85],
-  [30, 0.7],
-  [80, 0.5],
-])('after %i games a player, balanced teams have at most %f of the skill gap of random teams', (gameCount, maxRatio) => {
-  expect(measureGapRatio(gameCount)).toBeLessThanOrEqual(maxRatio);
-});
+  [30, 0.65],
+  [60, 0.5],
+])(
+  'after %i games a player, balanced teams have at most %f of the skill gap of random teams',
+  (gameCount, maxRatio) => {
+    expect(measureGapRatio(gameCount)).toBeLessThanOrEqual(maxRatio);
+  },
+);

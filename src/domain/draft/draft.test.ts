@@ -57,7 +57,9 @@ test('fills the teams from the front of the queue when they grow', () => {
 test('shuffles the players into even teams and leaves the queue', () => {
   const randomNumbers = [0.9, 0.1, 0.5, 0.3];
 
-  const draft = shuffleTeams(buildDraft({ A: ['Al', 'Bo', 'Cy', 'Di'], playerQueue: ['Ed'] }), () => randomNumbers.shift());
+  const draft = shuffleTeams(buildDraft({ A: ['Al', 'Bo', 'Cy', 'Di'], playerQueue: ['Ed'] }), () =>
+    randomNumbers.shift(),
+  );
 
   expect(getDraftNames(draft)).toEqual({ A: ['Bo', 'Cy'], B: ['Di', 'Al'], playerQueue: ['Ed'] });
 });

@@ -28,12 +28,22 @@ test.each([
   expect(parseGuestNames(text)).toEqual(['Big Mike', 'Jo', 'Dev']);
 });
 
-test.each(['Jokić', "D'Andre", 'Mary-Jane', 'Mike B.', 'Al Jr.', 'Jo (GK)', '50 Cent', 'Mike 2', 'Mike #23', 'Sandy', '姚明', 'प्रिया'])(
-  'keeps the name %s as typed',
-  name => {
-    expect(parseGuestNames(name)).toEqual([name]);
-  },
-);
+test.each([
+  'Jokić',
+  "D'Andre",
+  'Mary-Jane',
+  'Mike B.',
+  'Al Jr.',
+  'Jo (GK)',
+  '50 Cent',
+  'Mike 2',
+  'Mike #23',
+  'Sandy',
+  '姚明',
+  'प्रिया',
+])('keeps the name %s as typed', name => {
+  expect(parseGuestNames(name)).toEqual([name]);
+});
 
 test('keeps a name that starts with a symbol other than a bullet', () => {
   expect(parseGuestNames('=1+1')).toEqual(['=1+1']);

@@ -54,7 +54,9 @@ function addGame(members: RosterMember[], game: Game): RosterMember[] {
   const players = game.players.map(player => {
     const member = findOrCreateMember(members, toParticipant(player));
     const isCovered = member.lastPlayedAt !== null && Date.parse(member.lastPlayedAt) >= Date.parse(game.startedAt);
-    return isCovered ? member : { ...member, lastPlayedAt: game.startedAt, records: addResult(member, game, player.team) };
+    return isCovered
+      ? member
+      : { ...member, lastPlayedAt: game.startedAt, records: addResult(member, game, player.team) };
   });
   return moveToFront(members, players);
 }

@@ -26,7 +26,9 @@ export function PlayerPicker({ players, onAdd }: PlayerPickerProps): ReactNode {
 
   return (
     <RosterList
-      draft={draft} groups={TEAMS} onAdd={addPlayers}
+      draft={draft}
+      groups={TEAMS}
+      onAdd={addPlayers}
       header={
         <ChipRow>
           <AddGuestChip draft={draft} destinations={['smallerTeam', ...TEAMS]} onAdd={addPlayers} />

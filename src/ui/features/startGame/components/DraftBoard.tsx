@@ -69,7 +69,12 @@ export function DraftBoard(props: DraftBoardProps): ReactNode {
           onAdd={onAdd}
         />
         {!isQueueShown && (
-          <Chip role="button" icon={mdiClockOutline} label={t('startGame.destinations.playerQueue')} onPress={onShowQueue} />
+          <Chip
+            role="button"
+            icon={mdiClockOutline}
+            label={t('startGame.destinations.playerQueue')}
+            onPress={onShowQueue}
+          />
         )}
       </ChipRow>
       {selectedParticipant && (

@@ -55,7 +55,9 @@ export function DraftEditor({ header, firstSection, submitButton, ...draftProps 
         draft={draft}
         groups={isQueueShown ? DRAFT_GROUPS : TEAMS}
         onAdd={onAdd}
-        header={<DraftBoard {...draftProps} isQueueShown={isQueueShown} onShowQueue={() => setIsQueueRequested(true)} />}
+        header={
+          <DraftBoard {...draftProps} isQueueShown={isQueueShown} onShowQueue={() => setIsQueueRequested(true)} />
+        }
         firstSection={firstSection}
         searchText={searchText}
         onChangeSearchText={setSearchText}

@@ -42,12 +42,21 @@ function GroupCard({ draft, group, emptyMessage, isStaying, children }: PropsWit
   );
 }
 
-export function TeamCard({ team, isStaying, ...props }: ParticipantListProps & { team: Team; isStaying: boolean }): ReactNode {
+export function TeamCard({
+  team,
+  isStaying,
+  ...props
+}: ParticipantListProps & { team: Team; isStaying: boolean }): ReactNode {
   const { t } = useTranslation();
   const { draft } = props;
   return (
     <Column fill>
-      <GroupCard draft={draft} group={team} emptyMessage={t('startGame.draft.emptyTeam', { team })} isStaying={isStaying}>
+      <GroupCard
+        draft={draft}
+        group={team}
+        emptyMessage={t('startGame.draft.emptyTeam', { team })}
+        isStaying={isStaying}
+      >
         {draft[team].map(participant => (
           <ParticipantRow key={participant.id} participant={participant} group={team} {...props} />
         ))}
@@ -56,7 +65,10 @@ export function TeamCard({ team, isStaying, ...props }: ParticipantListProps & {
   );
 }
 
-export function PlayerQueueCard({ onChange, ...props }: ParticipantListProps & { onChange: (draft: Draft) => void }): ReactNode {
+export function PlayerQueueCard({
+  onChange,
+  ...props
+}: ParticipantListProps & { onChange: (draft: Draft) => void }): ReactNode {
   const { t } = useTranslation();
   const { draft } = props;
   return (

@@ -40,7 +40,9 @@ export function OptionsStep({ state: { sport, draft, options, submit } }: { stat
         {isLive ? <RulesFields sport={sport} form={options.rulesForm} /> : <ResultFields form={options.resultForm} />}
         <CardList>
           <SquadPicker squadId={squadId} squadName={squadName} onChange={options.selectSquad} />
-          {squadId !== null && <RunPicker squadId={squadId} runId={runId} date={startedAt} onChange={options.selectRun} />}
+          {squadId !== null && (
+            <RunPicker squadId={squadId} runId={runId} date={startedAt} onChange={options.selectRun} />
+          )}
         </CardList>
       </ScrollContent>
     </Screen>

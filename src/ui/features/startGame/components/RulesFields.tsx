@@ -47,7 +47,11 @@ export function RulesFields({ sport, form: { control } }: { sport: Sport; form: 
       </ChipRow>
       {hasTarget && (
         <CardList>
-          <SwitchRow title={t('startGame.options.winByTwo')} value={winByTwoField.value} onChange={winByTwoField.onChange} />
+          <SwitchRow
+            title={t('startGame.options.winByTwo')}
+            value={winByTwoField.value}
+            onChange={winByTwoField.onChange}
+          />
         </CardList>
       )}
     </Column>

@@ -108,5 +108,11 @@ export function SportStep({ isRematchOffered, onSelect, onRematchCreated }: Spor
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, alignContent: 'stretch' },
   cell: { flexBasis: '40%', flexGrow: 1 },
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs, paddingRight: spacing.xs, paddingBottom: spacing.md },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 });

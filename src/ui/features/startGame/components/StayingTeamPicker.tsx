@@ -20,7 +20,9 @@ export function StayingTeamPicker({ game, onSelect }: { game: Game; onSelect: (t
         <Text role="heading" variant="screenTitle">
           {t('startGame.nextGame.tieTitle')}
         </Text>
-        <Text color="textSecondary">{t('startGame.nextGame.tieMessage', { scoreA: game.scoreA, scoreB: game.scoreB })}</Text>
+        <Text color="textSecondary">
+          {t('startGame.nextGame.tieMessage', { scoreA: game.scoreA, scoreB: game.scoreB })}
+        </Text>
       </Column>
       {TEAMS.map(team => {
         const color = TEAM_COLORS[team];

@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLastHostedGame, useRecentRuns } from '@data/draft/queries';
 import { useSquads } from '@data/squads/queries';
-import { preselectRules, preselectRunId, preselectSquad, toGameSquad, type GameSquad } from '@domain/draft/preselection';
+import {
+  preselectRules,
+  preselectRunId,
+  preselectSquad,
+  toGameSquad,
+  type GameSquad,
+} from '@domain/draft/preselection';
 import type { GameRules } from '@domain/games/score';
 import type { Run, Sport, Squad } from '@domain/generated/api';
 import { hasStarted } from '@domain/runs/timing';

@@ -34,7 +34,11 @@ export function useNextGame(game: Game, stayingTeam: Team, onCreated: (gameId: s
   const [departures, setDepartures] = useState<Participant[]>([]);
   const [adjustedDraft, setAdjustedDraft] = useState<Draft | null>(null);
 
-  const rotatedDraft = rotateLosingTeam(createDraft(game.players, playerQueue), getOpposingTeam(stayingTeam), todaysGames);
+  const rotatedDraft = rotateLosingTeam(
+    createDraft(game.players, playerQueue),
+    getOpposingTeam(stayingTeam),
+    todaysGames,
+  );
   const draft = adjustedDraft ?? departures.reduce(replaceFromQueue, rotatedDraft);
 
   function addParticipants(participants: Participant[], destination: DraftDestination): void {

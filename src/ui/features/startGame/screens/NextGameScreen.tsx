@@ -57,7 +57,11 @@ export function NextGameScreen({ route }: ScreenProps<'NextGame'>): ReactNode {
   return (
     <Screen header={<ScreenHeader title={t('startGame.nextGame.title')} />} offlineMessage={null}>
       <ScrollContent gap="lg">
-        <QueryContent query={query} skeleton={<Skeleton cardHeights={[240, 120]} />} goneTitle={t('startGame.nextGame.gone')}>
+        <QueryContent
+          query={query}
+          skeleton={<Skeleton cardHeights={[240, 120]} />}
+          goneTitle={t('startGame.nextGame.gone')}
+        >
           {tiedGame => <StayingTeamPicker game={tiedGame} onSelect={setSelectedTeam} />}
         </QueryContent>
       </ScrollContent>
