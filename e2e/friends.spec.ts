@@ -1,5 +1,6 @@
 import { createUser } from './support/api';
 import { expect, test } from './support/fixtures';
+import { waitUntilConnected } from './support/notifications';
 import { createFriendship, createGuestWins, getProfileLink, getStat } from './support/people';
 import { getButton, getVisibleText, openTab, pressButton } from './support/phone';
 
@@ -7,6 +8,7 @@ test('an accepted friend request makes both users friends', async ({ openApp }) 
   const [ana, sam] = await Promise.all([createUser('Ana Bell'), createUser('Sam Okafor')]);
   const anaPage = await openApp(ana, { link: 'runback://friends' });
   const samPage = await openApp(sam, { link: 'runback://friends' });
+  await Promise.all([waitUntilConnected(anaPage), waitUntilConnected(samPage)]);
   await anaPage.getByLabel('Search by handle').fill(`@${sam.handle.toUpperCase()}`);
   await pressButton(anaPage, 'Add Sam Okafor as a friend');
   await pressButton(anaPage, 'Clear');

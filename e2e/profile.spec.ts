@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createUser, generateHandle, signIn } from './support/api';
 import { expect, test } from './support/fixtures';
 import { createFinalGame } from './support/games';
-import { getStat } from './support/people';
+import { getProfileLink, getStat } from './support/people';
 import { getVisibleText, openTab, pressButton } from './support/phone';
 import { completeProfileSetup, signInWithCode } from './support/signIn';
 
@@ -41,11 +41,23 @@ test('2 wins, a loss and a tie are 4 games at 66.7%', async ({ openApp }) => {
   await createFinalGame(ana);
   await createFinalGame(ana, { plays: [{ playerIndex: 1, statKey: 'two_pointer' }] });
   await createFinalGame(ana, { plays: [{ playerIndex: 0, statKey: 'rebound' }] });
-  const page = await openApp(ana);
 
-  await openTab(page, 'Profile');
+  const page = await openApp(ana, { link: getProfileLink(ana) });
 
-  await expect(getStat(page, '66.7%', '2–1–1 · 4 games')).toBeVisible();
+  await expect(getStat(page, 4, 'Games')).toBeVisible();
+  await expect(getStat(page, '66.7%', 'Win rate')).toBeVisible();
+});
+
+test('touching the chart shows the win rate after that game', async ({ openApp }) => {
+  const ana = await createUser();
+  await createFinalGame(ana);
+  await createFinalGame(ana);
+  const page = await openApp(ana, { link: getProfileLink(ana) });
+  await page.getByRole('img', { name: /^Win rate went from/ }).hover({ position: { x: 60, y: 60 } });
+
+  await page.mouse.down();
+
+  await expect(getVisibleText(page, /^After 1 game · /)).toBeVisible();
 });
 
 test('exported games keep a guest named =1+1 as text', async ({ openApp }) => {

@@ -1,7 +1,7 @@
 import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { test } from '../support/fixtures';
-import { createGuestWins, sendFriendRequest } from '../support/people';
+import { createGuestWins, LONG_NAME, sendFriendRequest } from '../support/people';
 import {
   failRequests,
   getButton,
@@ -11,8 +11,6 @@ import {
   setOnline,
   stallRequests,
 } from '../support/phone';
-
-const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
 
 async function openLeaderboard(page) {
   await openTab(page, 'Profile');

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createFinalGame } from './games';
+import { getVisibleText } from './phone';
+
+/** A display name of the maximum length. */
+export const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
 
 export function getProfileLink(user) {
   return `runback://users/${user.id}`;
@@ -35,5 +39,5 @@ export async function createGuestWins(host, guestName, gameCount) {
 
 /** Finds a number together with the label under it, such as the 0 above "Games". */
 export function getStat(page, value, label) {
-  return page.getByText(`${value}${label}`, { exact: true }).filter({ visible: true });
+  return getVisibleText(page, `${value}${label}`);
 }

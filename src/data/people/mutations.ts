@@ -6,12 +6,13 @@ import { queryKeys } from '../query/queryKeys';
 import type { SessionContext } from '../session/sessionContext';
 
 /** A friendship decides which games and clips are visible. A block also hides messages, invites and notifications. */
-const RELATIONSHIP_DEPENDENT_KEYS = [
+export const RELATIONSHIP_DEPENDENT_KEYS = [
   queryKeys.roster,
   queryKeys.stats.all,
   queryKeys.games.lists,
   queryKeys.highlights.all,
   queryKeys.channels,
+  queryKeys.messages.all,
   queryKeys.squads.receivedInvites,
   queryKeys.notifications.all,
 ];

@@ -127,7 +127,7 @@ describe("another player's profile", () => {
   test('says that a deleted player is gone', async () => {
     await openSamProfile({ [SAM_ROUTE]: createErrorResponse(404, 'not_found') });
 
-    expect(await screen.findByText('This player has left Runback')).toBeOnTheScreen();
+    expect(await screen.findByText('This profile is gone')).toBeOnTheScreen();
   });
 });
 

@@ -14,7 +14,8 @@ export function SearchResults({ searchText }: { searchText: string }): ReactNode
   const { t } = useTranslation();
   const relationships = useRelationships();
   const search = useUserSearch(searchText);
-  const matchingFriends = filterUsers(useFriends().data ?? [], searchText);
+  const friendsQuery = useFriends();
+  const matchingFriends = filterUsers(friendsQuery.data ?? [], searchText);
   const otherUsers = search.data?.filter(user => !matchingFriends.some(friend => friend.id === user.id)) ?? [];
   const users = [...matchingFriends, ...otherUsers];
 
@@ -22,7 +23,7 @@ export function SearchResults({ searchText }: { searchText: string }): ReactNode
   const hasResult = users.length > 0 || isTooShort || (search.isSuccess && !search.isPlaceholderData);
   return (
     <QueryList
-      query={{ ...search, data: hasResult ? users : undefined }}
+      query={{ ...(isTooShort ? friendsQuery : search), data: hasResult ? users : undefined }}
       getKey={user => user.id}
       renderItem={user => <RelationshipRow user={user} relationship={relationships.get(user.id) ?? 'none'} />}
       emptyState={

@@ -5,7 +5,7 @@ import { FEATURED_STAT_KEYS, getStatAverage, POINTS_STAT_KEY } from '@domain/car
 import { findStatType } from '@domain/games/statTypes';
 import type { CareerSplit } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
-import { Card, CardList, ProgressBar, Row, Sheet, StatRow, Text, TextButton } from '@ui/shared/components';
+import { Card, CardList, Column, ProgressBar, Row, Sheet, StatRow, Text, TextButton } from '@ui/shared/components';
 import { formatDecimal, formatPercentage } from '@ui/shared/format/stats';
 import { RecentForm } from '@ui/shared/stats/RecentForm';
 import { formatRecordWithGameCount } from '@ui/shared/stats/recordText';
@@ -53,15 +53,15 @@ export function CareerSplitCard({ split }: { split: CareerSplit }): ReactNode {
   }));
   return (
     <Card style={styles.card}>
-      <Row wrap gap="sm" justify="space-between">
-        <Row accessible wrap align="baseline" style={styles.record}>
+      <Column>
+        <Row wrap justify="space-between">
           <Text variant="statLarge">{formatPercentage(split.winPercentage)}</Text>
-          <Text variant="secondary" color="textSecondary">
-            {formatRecordWithGameCount(split)}
-          </Text>
+          <RecentForm outcomes={split.recentOutcomes} />
         </Row>
-        <RecentForm outcomes={split.recentOutcomes} />
-      </Row>
+        <Text variant="secondary" color="textSecondary">
+          {formatRecordWithGameCount(split)}
+        </Text>
+      </Column>
       <ProgressBar fraction={(split.winPercentage ?? 0) / 100} />
       <StatRow variant="stat" stats={averages} />
       <Row gap="md" style={styles.footer}>
@@ -77,7 +77,6 @@ export function CareerSplitCard({ split }: { split: CareerSplit }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, paddingBottom: spacing.xxs },
-  record: { flexShrink: 1, columnGap: spacing.xs + spacing.xxs },
   footer: { marginTop: -spacing.md },
   caption: { flex: 1 },
   averageRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm + spacing.xxs },

@@ -12,6 +12,7 @@ import { createThemedStyles, getTint, radius, spacing, ThemeContext, THEMES, use
 /** How far the record card extends into the banner. */
 export const BANNER_OVERLAP = 48;
 const AVATAR_SIZE = 80;
+const MAX_LARGE_NAME_LENGTH = 14;
 
 export type ProfileIdentity = Omit<UserProfile, 'friendCount' | 'relationship' | 'titles'> & { friendCount?: number };
 
@@ -32,12 +33,13 @@ function Identity({ identity }: { identity: ProfileIdentity }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { displayName, handle, avatarUrl, isPro, friendCount, sports } = identity;
+  const nameVariant = displayName.length > MAX_LARGE_NAME_LENGTH ? 'cardTitle' : 'screenTitle';
   return (
     <Row gap="lg">
       <Avatar name={displayName} url={avatarUrl} size={AVATAR_SIZE} ringColor="onArtwork" />
       <Column fill>
         <Row gap="sm">
-          <Text role="heading" variant="screenTitle" color="onArtwork" numberOfLines={3} style={styles.name}>
+          <Text role="heading" variant={nameVariant} color="onArtwork" numberOfLines={3} style={styles.name}>
             {displayName}
           </Text>
           {isPro && (
@@ -46,10 +48,16 @@ function Identity({ identity }: { identity: ProfileIdentity }): ReactNode {
             </ThemeContext>
           )}
         </Row>
-        <Text color="onArtwork">
-          @{handle}
-          {friendCount !== undefined && ` · ${t('profile.friendCount', { count: friendCount })}`}
-        </Text>
+        <Row wrap style={styles.details}>
+          <Text color="onArtwork" style={styles.name}>
+            @{handle}
+          </Text>
+          {friendCount !== undefined && (
+            <Text variant="bodyStrong" color="onArtwork">
+              {t('profile.friendCount', { count: friendCount })}
+            </Text>
+          )}
+        </Row>
         {sports.length > 0 && <FavoriteSports sports={sports} />}
       </Column>
     </Row>
@@ -87,6 +95,7 @@ export function ProfileBanner({ identity, color }: { identity?: ProfileIdentity;
 const useStyles = createThemedStyles(({ colors }) => ({
   banner: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: BANNER_OVERLAP + spacing.lg },
   name: { flexShrink: 1 },
+  details: { columnGap: spacing.md },
   sports: { marginTop: spacing.xs },
   skeleton: { borderRadius: radius.round, backgroundColor: getTint(colors.onArtwork) },
   skeletonAvatar: { width: AVATAR_SIZE, height: AVATAR_SIZE },

@@ -4,17 +4,21 @@ import { useCareer } from '@data/stats/queries';
 import { Card, StatRow } from '@ui/shared/components';
 import { formatPercentage, formatRecord } from '@ui/shared/format/stats';
 
+const MAX_LARGE_RECORD_LENGTH = 9;
+
 /** It shows dashes until the career has loaded. CareerSection shows the state of that request. */
 export function RecordCard({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
   const record = useCareer(userId).data?.overall;
   const noValue = t('common.noValue');
+  const recordText = record ? formatRecord(record) : noValue;
   return (
     <Card>
       <StatRow
+        variant={recordText.length > MAX_LARGE_RECORD_LENGTH ? 'stat' : 'statLarge'}
         stats={[
           { label: t('profile.record.games', { count: record?.gameCount ?? 0 }), value: record?.gameCount ?? noValue },
-          { label: t('profile.record.record'), value: record ? formatRecord(record) : noValue },
+          { label: t('profile.record.record'), value: recordText },
           { label: t('profile.record.winRate'), value: formatPercentage(record?.winPercentage ?? null) },
         ]}
       />

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import type { SeasonTitle } from '@domain/generated/api';
+import { parseCalendarDate } from '@domain/seasons';
 import { getSportConfig } from '@domain/sports';
 import { CardList, Icon, ListRow, SectionHeader } from '@ui/shared/components';
 import { formatDate } from '@ui/shared/format/dates';
@@ -14,7 +14,7 @@ const COLLAPSED_TITLE_COUNT = 3;
 function SeasonTitleRow({ season, sport, startsOn, endsOn }: SeasonTitle): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const dates = t('profile.titles.dates', { start: formatDate(parseISO(startsOn)), end: formatDate(parseISO(endsOn)) });
+  const dates = [startsOn, endsOn].map(date => formatDate(parseCalendarDate(date))).join(' – ');
   return (
     <ListRow
       title={season ? t('profile.titles.champion', { seasonName: season.name }) : t('profile.titles.privateSeason')}

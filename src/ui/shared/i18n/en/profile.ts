@@ -6,7 +6,7 @@ export const profile = {
   recentForm: 'Recent form, oldest first: {{outcomes}}',
   recordDescription_one: 'won {{winCount}}, lost {{lossCount}}, {{percentage}}, {{count}} game',
   recordDescription_other: 'won {{winCount}}, lost {{lossCount}}, {{percentage}}, {{count}} games',
-  goneTitle: 'This player has left Runback',
+  goneTitle: 'This profile is gone',
   record: { games_one: 'Game', games_other: 'Games', record: 'Record', winRate: 'Win rate' },
   table: {
     player: 'Player',
@@ -72,7 +72,6 @@ export const profile = {
     title: 'Titles',
     champion: '{{seasonName}} champion',
     privateSeason: 'Season champion',
-    dates: '{{start}} – {{end}}',
   },
   upgrade: { title: 'Upgrade to Pro', description: 'Longer clips, the Film Room, more pins and a banner colour' },
   people: {
@@ -80,7 +79,7 @@ export const profile = {
     findFriends: 'Find players by their handle',
     newRequest_one: 'New request',
     newRequest_other: 'New requests',
-    guestsDescription: 'Hand a guest their games when they sign up',
+    guestsDescription: 'Hand over their games when they join',
   },
   guestOffer: '{{hostName}} has games for your career',
   friendship: {
