@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryOptions, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 export interface Page<Item> {
   items: Item[];
@@ -8,19 +8,24 @@ export interface Page<Item> {
 /** `data` holds the items of all loaded pages. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
+export type PagedQueryOptions<Item> = UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, string | null>;
+
+type PageFetcher<Item> = (cursor: string | undefined) => Promise<Page<Item>>;
+
 function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap(page => page.items);
 }
 
-export function usePagedQuery<Item>(
-  queryKey: QueryKey,
-  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
-): PagedQuery<Item> {
-  return useInfiniteQuery({
+export function createPagedQueryOptions<Item>(queryKey: QueryKey, fetchPage: PageFetcher<Item>): PagedQueryOptions<Item> {
+  return {
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-    initialPageParam: null as string | null,
+    initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     select: flattenPages<Item>,
-  });
+  };
+}
+
+export function usePagedQuery<Item>(queryKey: QueryKey, fetchPage: PageFetcher<Item>): PagedQuery<Item> {
+  return useInfiniteQuery(createPagedQueryOptions(queryKey, fetchPage));
 }

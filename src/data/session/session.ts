@@ -42,11 +42,11 @@ export async function startSession(
 
   const cache = await openPersistedCache(queryClient, storage);
   const playerQueue = await openPlayerQueueStore(context);
-  const realtime = startRealtime(context);
   const games = await startGameSync(context);
+  const realtime = startRealtime(context, games);
   const chat = await startChatSync(context, realtime);
   const clips = await startClipSync(context, games);
-  const notifications = startNotificationSync(context, realtime, notificationFormatter);
+  const notifications = startNotificationSync(context, realtime, notificationFormatter, chat);
   const services: SessionService[] = [realtime, games, chat, clips, notifications, startEntitlementSync(context)];
 
   async function synchronize(): Promise<void> {
