@@ -5,6 +5,7 @@ import { BlockedUsersScreen } from '@ui/features/friends/screens/BlockedUsersScr
 import { FriendsScreen } from '@ui/features/friends/screens/FriendsScreen';
 import { GuestsScreen } from '@ui/features/friends/screens/GuestsScreen';
 import { LeaderboardScreen } from '@ui/features/friends/screens/LeaderboardScreen';
+import { AddPlayersScreen } from '@ui/features/gameEditor/screens/AddPlayersScreen';
 import { GameEditorScreen } from '@ui/features/gameEditor/screens/GameEditorScreen';
 import { GameLogScreen } from '@ui/features/gameLog/screens/GameLogScreen';
 import { FilmRoomScreen } from '@ui/features/highlights/screens/FilmRoomScreen';
@@ -50,6 +51,7 @@ export const SignedInStack = memo(function SignedInStack(): ReactNode {
       <Stack.Screen name="NextGame" getComponent={() => NextGameScreen} />
       <Stack.Screen name="Game" getComponent={() => GameRoute} />
       <Stack.Screen name="GameEditor" getComponent={() => GameEditorScreen} />
+      <Stack.Screen name="AddPlayers" getComponent={() => AddPlayersScreen} />
       <Stack.Screen name="GameLog" getComponent={() => GameLogScreen} />
       <Stack.Screen name="PlayerProfile" getComponent={() => PlayerProfileScreen} />
       <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />

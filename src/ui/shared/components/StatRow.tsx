@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { typography } from '../theme';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 interface StatRowProps {
-  stats: { label: string; value: string | number }[];
+  stats: { label: string; value: string | number | ReactElement }[];
   variant?: 'stat' | 'statLarge';
 }
 
@@ -12,7 +13,7 @@ export function StatRow({ stats, variant = 'statLarge' }: StatRowProps): ReactNo
     <Row wrap gap="md" justify="space-around">
       {stats.map(({ label, value }) => (
         <Column key={label} accessible align="center">
-          <Text variant={variant}>{value}</Text>
+          {typeof value === 'object' ? <Row style={{ minHeight: typography[variant].lineHeight }}>{value}</Row> : <Text variant={variant}>{value}</Text>}
           <Text variant="label" color="textSecondary">
             {label}
           </Text>

@@ -1,6 +1,55 @@
 import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@ui/shared/components';
+import { useTranslation } from 'react-i18next';
+import { Button, CardList, IconButton, QueryContent, Row, Screen, ScrollContent, SectionHeader, Skeleton, TabHeader, Wordmark } from '@ui/shared/components';
+import { GameRow } from '@ui/shared/games/GameRow';
+import { mdiAccountSearchOutline, mdiPlay } from '@ui/shared/generated/icons';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { NotificationsButton } from '@ui/shared/notifications/NotificationsButton';
+import { NextRunCard } from '@ui/shared/runs/NextRunCard';
+import { spacing } from '@ui/shared/theme';
+import { FirstGamePrompt } from '../components/FirstGamePrompt';
+import { LiveGameCard } from '../components/LiveGameCard';
+import { RecordCard } from '../components/RecordCard';
+import { useHome } from '../hooks/useHome';
 
 export function HomeScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Home" />} />;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { gamesQuery, liveGames, recentGames, record, queries } = useHome();
+
+  const actions = (
+    <Row style={{ marginRight: -spacing.sm }}>
+      <IconButton icon={mdiAccountSearchOutline} label={t('home.findFriends')} onPress={() => navigation.navigate('Friends')} />
+      <NotificationsButton />
+    </Row>
+  );
+
+  function renderRecentGames(): ReactNode {
+    if (recentGames.length === 0) {
+      return <FirstGamePrompt />;
+    }
+    return (
+      <>
+        <SectionHeader title={t('home.recentGames')} action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('GameLog') }} />
+        <CardList>
+          {recentGames.map(game => <GameRow key={game.id} game={game} />)}
+        </CardList>
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      header={<TabHeader title={<Wordmark />} actions={actions} />}
+      footer={<Button label={t('home.startGame')} icon={mdiPlay} onPress={() => navigation.navigate('StartGame')} />}
+      offlineMessage={t('home.offline')}
+    >
+      <ScrollContent queries={queries}>
+        {liveGames.map(game => <LiveGameCard key={game.id} game={game} />)}
+        <NextRunCard />
+        {record && record.gameCount > 0 && <RecordCard record={record} />}
+        <QueryContent query={gamesQuery} skeleton={<Skeleton cardHeights={[76]} rowCount={5} />}>{renderRecentGames}</QueryContent>
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,6 +1,81 @@
-import type { ReactNode } from 'react';
-import { Screen, ScreenHeader } from '@ui/shared/components';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { useGame, useSyncStatus } from '@data/games/queries';
+import { useSession } from '@data/session/contexts';
+import { listPlays } from '@domain/games/gameFlow';
+import { canEditGame } from '@domain/games/lifecycle';
+import { TEAMS } from '@domain/games/score';
+import type { Game } from '@domain/generated/api';
+import { Banner, CardRow, Column, Screen, StateView, Tabs } from '@ui/shared/components';
+import { formatRelativeDay } from '@ui/shared/format/dates';
+import { PlayRow } from '@ui/shared/games/PlayRow';
+import { RejectedGameNotice } from '@ui/shared/games/RejectedGameNotice';
+import { mdiFormatListBulleted, mdiCloudClockOutline } from '@ui/shared/generated/icons';
+import { GameHighlights } from '@ui/shared/highlights/GameHighlights';
+import { useRefreshControl } from '@ui/shared/hooks/useRefreshControl';
+import { NextGameActions } from '@ui/shared/nextGame/NextGameActions';
+import { useCurrentTime } from '@ui/shared/runs/useCurrentTime';
+import { spacing } from '@ui/shared/theme';
+import { BoxScore } from '../components/BoxScore';
+import { FinalScoreCard } from '../components/FinalScoreCard';
+import { GameFlowCard } from '../components/GameFlowCard';
+import { GameFootnote } from '../components/GameFootnote';
+import { SummaryHeader } from '../components/SummaryHeader';
 
-export function GameSummaryScreen(_props: { gameId: string }): ReactNode {
-  return <Screen header={<ScreenHeader title="GameSummary" />} />;
+const TAB_KEYS = ['boxScore', 'plays', 'highlights'] as const;
+
+function GameSummary({ game }: { game: Game }): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const canEdit = canEditGame(game, userId, useCurrentTime());
+  const syncStatus = useSyncStatus(game.id);
+  const refreshControl = useRefreshControl([useGame(game.id)]);
+  const [tab, setTab] = useState<(typeof TAB_KEYS)[number]>('boxScore');
+  const plays = tab === 'plays' ? listPlays(game.events) : [];
+
+  const overview = (
+    <Column gap="md" style={styles.overview}>
+      {syncStatus === 'pending' && <Banner icon={mdiCloudClockOutline} message={t('summary.pending')} />}
+      <RejectedGameNotice gameId={game.id} />
+      <FinalScoreCard game={game} dateText={formatRelativeDay(game.startedAt)} />
+      <GameFlowCard events={game.events} />
+      <Tabs tabs={TAB_KEYS.map(key => ({ key, label: t(`summary.tabs.${key}`) }))} selectedKey={tab} onSelect={setTab} isInsideGutter />
+    </Column>
+  );
+
+  const tabContent = (
+    <Column gap="md">
+      {tab === 'boxScore' && TEAMS.map(team => <BoxScore key={team} game={game} team={team} />)}
+      {tab === 'boxScore' && <GameFootnote game={game} canEdit={canEdit} />}
+      {tab === 'plays' && plays.length === 0 && <StateView icon={mdiFormatListBulleted} title={t('summary.noPlays.title')} message={t('summary.noPlays.message')} isCompact />}
+      {tab === 'highlights' && <GameHighlights gameId={game.id} />}
+    </Column>
+  );
+
+  return (
+    <Screen header={<SummaryHeader game={game} canEdit={canEdit} />} footer={game.hostId === userId && <NextGameActions game={game} />} offlineMessage={syncStatus === 'synced' ? undefined : null}>
+      <FlashList
+        data={plays}
+        keyExtractor={play => play.event.id}
+        renderItem={({ item, index }) => <CardRow index={index} rowCount={plays.length}><PlayRow game={game} play={item} /></CardRow>}
+        ListHeaderComponent={overview}
+        ListFooterComponent={tabContent}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
 }
+
+export function GameSummaryScreen({ gameId }: { gameId: string }): ReactNode {
+  const game = useGame(gameId).data;
+  return game && <GameSummary game={game} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  overview: { paddingBottom: spacing.md },
+});

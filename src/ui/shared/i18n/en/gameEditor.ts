@@ -1,1 +1,36 @@
-export const gameEditor = {} as const;
+export const gameEditor = {
+  title: 'Edit game',
+  score: 'Score: Team A {{scoreA}}, Team B {{scoreB}}',
+  offline: "You're offline. Editing this game needs a connection.",
+  lockedMessage: 'The host can edit a game for {{hours}} hours after its result syncs.',
+  hasTargetScore: 'Play to a target score',
+  tabs: { plays: 'Plays', players: 'Players', details: 'Details' },
+  plays: {
+    add: 'Add a play',
+    emptyTitle: 'No plays yet',
+    emptyMessage: 'Add any that were missed. The score follows.',
+    reassign: 'Change player or stat',
+    delete: 'Delete play',
+    deleteTitle: 'Delete this play?',
+    deleteMessage: '"{{play}}" comes off the score and the box score.',
+    playerTitle: 'Who made the play?',
+    statTitle: 'What did {{name}} do?',
+    teamPoints: '+{{points}} for {{team}}',
+  },
+  players: {
+    add: 'Add players',
+    confirm: 'Add to game',
+    move: 'Move to {{team}}',
+    moveDescription: 'Their points move with them',
+    remove: 'Remove from game',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage: 'Their points stay with the team. Their other stats are deleted, and the game leaves their career.',
+    lastPlayer: 'Each team needs a player. Add someone to {{team}} before you move or remove {{name}}.',
+  },
+  deletion: {
+    action: 'Delete game',
+    title: 'Delete this game?',
+    message: "The {{scoreA}}–{{scoreB}} score, every play and every highlight are deleted for good, and it leaves everyone's career.",
+    confirm: 'Delete for everyone',
+  },
+} as const;

@@ -1,5 +1,6 @@
 export const home = {
   findFriends: 'Find friends',
+  offline: "You're offline. You can still keep score.",
   startGame: 'Start Game',
   recentGames: 'Recent games',
   empty: {
@@ -13,12 +14,11 @@ export const home = {
     watch: 'Watch',
     label: '{{action}}: {{title}}, {{scoreA}} to {{scoreB}}',
   },
-  gameRow: { titleWithPlayer: '{{sport}} with {{name}}', score: '{{first}} to {{second}}' },
+  gameRow: { titleWithPlayer: '{{sport}} with {{name}}', score: '{{first}} to {{second}}', points_one: '{{count}} pt', points_other: '{{count}} pts', goals_one: '{{count}} goal', goals_other: '{{count}} goals' },
   gameLog: {
     title: 'Game log',
     emptyTitle: 'No games yet',
     emptyMessage: 'Finished games land here, newest first.',
     emptyVisibleMessage: "You'll see games here once they involve you, your friends or your squads.",
-    emptySportMessage: 'No {{sport}} games here so far.',
   },
 } as const;

@@ -1,1 +1,21 @@
-export const summary = {} as const;
+export const summary = {
+  title: 'Game summary',
+  edit: 'Edit game',
+  share: 'Share game',
+  final: 'Final',
+  winner: '{{team}} wins',
+  tie: 'Tie game',
+  finalScore: 'Final score: Team A {{scoreA}}, Team B {{scoreB}}',
+  tabs: { boxScore: 'Box score', plays: 'Plays', highlights: 'Highlights' },
+  flow: {
+    title: 'Game flow',
+    biggestLead: 'Biggest lead: {{team}} by {{points}}',
+    label_one: 'Chart of the lead, which changed hands once',
+    label_other: 'Chart of the lead, which changed hands {{count}} times',
+  },
+  boxScore: { points: 'Points', pointsAbbreviation: 'PTS', uncredited: 'Team points' },
+  noPlays: { title: 'No plays', message: 'Nothing was recorded in this game.' },
+  scorekeeper: 'Score kept by {{name}}.',
+  editableUntil: 'You can edit this game until {{day}} at {{time}}.',
+  pending: "Not synced yet. It's safe on this phone.",
+} as const;

@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '@data/session/contexts';
+import { getOpposingTeam, TEAMS } from '@domain/games/score';
+import type { Game, GamePlayer } from '@domain/generated/api';
+import { Avatar, Button, CardList, Column, ConfirmationSheet, ListRow, MenuSheet, ScrollContent, Text } from '@ui/shared/components';
+import { getPlayerName } from '@ui/shared/games/playerNames';
+import { TEAM_COLORS } from '@ui/shared/games/teamColors';
+import { mdiAccountMinusOutline, mdiAccountPlusOutline, mdiSwapHorizontal } from '@ui/shared/generated/icons';
+import { useAction } from '@ui/shared/hooks/useAction';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+
+interface OpenSheet {
+  name: 'menu' | 'remove' | 'lastPlayer';
+  player: GamePlayer;
+}
+
+export function PlayersEditor({ game }: { game: Game }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { games } = useSession();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const openPlayerPicker = (): void => navigation.navigate('AddPlayers', { gameId: game.id });
+
+  function listOtherPlayers(player: GamePlayer): GamePlayer[] {
+    return game.players.filter(({ id }) => id !== player.id);
+  }
+
+  function openPlayerMenu(player: GamePlayer): void {
+    const hasTeammate = listOtherPlayers(player).some(({ team }) => team === player.team);
+    setSheet({ name: hasTeammate ? 'menu' : 'lastPlayer', player });
+  }
+
+  const movePlayer = useAction((player: GamePlayer) => games.updateGame(game.id, { players: [...listOtherPlayers(player), { ...player, team: getOpposingTeam(player.team) }] }));
+
+  return (
+    <ScrollContent gap="lg">
+      <Button label={t('gameEditor.players.add')} icon={mdiAccountPlusOutline} variant="secondary" onPress={openPlayerPicker} />
+      {TEAMS.map(team => (
+        <Column key={team} gap="sm">
+          <Text role="heading" variant="label" color={TEAM_COLORS[team]}>{t(`common.teams.${team}`)}</Text>
+          <CardList>
+            {game.players.filter(player => player.team === team).map(player => (
+              <ListRow key={player.id} title={getPlayerName(player)} leading={<Avatar name={getPlayerName(player)} url={player.user?.avatarUrl} size={32} />} hasChevron onPress={() => openPlayerMenu(player)} />
+            ))}
+          </CardList>
+        </Column>
+      ))}
+      {sheet?.name === 'menu' && (
+        <MenuSheet
+          title={getPlayerName(sheet.player)}
+          items={[
+            { icon: mdiSwapHorizontal, label: t('gameEditor.players.move', { team: t(`common.teams.${getOpposingTeam(sheet.player.team)}`) }), description: t('gameEditor.players.moveDescription'), onPress: () => movePlayer.run(sheet.player) },
+            { icon: mdiAccountMinusOutline, label: t('gameEditor.players.remove'), isDestructive: true, onPress: () => setSheet({ ...sheet, name: 'remove' }) },
+          ]}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'remove' && (
+        <ConfirmationSheet
+          title={t('gameEditor.players.removeTitle', { name: getPlayerName(sheet.player) })}
+          message={t('gameEditor.players.removeMessage')}
+          confirmLabel={t('common.remove')}
+          onConfirm={() => games.updateGame(game.id, { players: listOtherPlayers(sheet.player) })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'lastPlayer' && (
+        <ConfirmationSheet
+          title={getPlayerName(sheet.player)}
+          message={t('gameEditor.players.lastPlayer', { name: getPlayerName(sheet.player), team: t(`common.teams.${sheet.player.team}`) })}
+          confirmLabel={t('gameEditor.players.add')}
+          variant="primary"
+          onConfirm={openPlayerPicker}
+          onClose={closeSheet}
+        />
+      )}
+    </ScrollContent>
+  );
+}

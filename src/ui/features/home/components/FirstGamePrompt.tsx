@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Column, HeroCard, Text } from '@ui/shared/components';
+import { radius, spacing } from '@ui/shared/theme';
+
+export function FirstGamePrompt(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column align="center" justify="center" gap="sm" style={styles.prompt}>
+      <HeroCard aria-hidden courtPlacement="center" style={styles.artwork}>
+        <Text variant="summaryScore" color="onArtwork">0 – 0</Text>
+      </HeroCard>
+      <Text role="heading" variant="screenTitle" align="center">{t('home.empty.title')}</Text>
+      <Text color="textSecondary" align="center">{t('home.empty.message')}</Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { flexGrow: 1, padding: spacing.xl },
+  artwork: { width: 240, height: 150, alignItems: 'center', justifyContent: 'center', marginBottom: spacing.lg, borderRadius: radius.sheet },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ListedGame } from '@data/games/queries';
+import { Badge, Card, Column, Icon, Row, SportTile, Text, Touchable } from '@ui/shared/components';
+import { formatGameTitle } from '@ui/shared/games/gameText';
+import { SyncBadge } from '@ui/shared/games/SyncBadge';
+import { mdiChevronRight } from '@ui/shared/generated/icons';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { createThemedStyles, spacing } from '@ui/shared/theme';
+
+export function LiveGameCard({ game }: { game: ListedGame }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { scoreA, scoreB } = game;
+  const title = formatGameTitle(game);
+  const action = t(game.isLocal ? 'home.liveGame.resume' : 'home.liveGame.watch');
+  return (
+    <Touchable role="button" label={t('home.liveGame.label', { action, title, scoreA, scoreB })} onPress={() => navigation.navigate('Game', { gameId: game.id })}>
+      <Card style={styles.card}>
+        <Row gap="md">
+          <SportTile sport={game.sport} size={44} />
+          <Column fill gap="xs">
+            <Text variant="bodyStrong" numberOfLines={2}>{title}</Text>
+            <Row wrap gap="sm">
+              <Badge label={t('home.liveGame.live')} color="primary" isSolid />
+              <SyncBadge status={game.syncStatus} />
+            </Row>
+          </Column>
+          <Column align="flex-end">
+            <Text variant="statLarge" color="textSecondary">
+              <Text variant="statLarge" color="teamA">{scoreA}</Text>–<Text variant="statLarge" color="teamB">{scoreB}</Text>
+            </Text>
+            <Row style={styles.action}>
+              <Text variant="secondaryStrong" color="primary">{action}</Text>
+              <Icon path={mdiChevronRight} size={18} color="primary" />
+            </Row>
+          </Column>
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { paddingVertical: spacing.md, borderColor: colors.primary },
+  action: { marginRight: -spacing.xs },
+}));

@@ -1,0 +1,23 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Game } from '@domain/generated/api';
+import { Column, Text, TextButton } from '@ui/shared/components';
+import { formatRelativeDay, formatTime } from '@ui/shared/format/dates';
+import { RemoveSelfSheet } from '@ui/shared/games/RemoveSelfSheet';
+
+export function GameFootnote({ game, canEdit }: { game: Game; canEdit: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const [isRemovingSelf, setIsRemovingSelf] = useState(false);
+  const { editableUntil, host } = game;
+  return (
+    <Column align="center">
+      <Text variant="secondary" color="textSecondary" align="center">
+        {canEdit && editableUntil
+          ? t('summary.editableUntil', { day: formatRelativeDay(editableUntil).toLowerCase(), time: formatTime(editableUntil) })
+          : t('summary.scorekeeper', { name: host?.displayName ?? t('games.formerPlayer') })}
+      </Text>
+      {game.canRemoveSelf && <TextButton label={t('games.removeSelf.action')} color="danger" onPress={() => setIsRemovingSelf(true)} />}
+      {isRemovingSelf && <RemoveSelfSheet gameId={game.id} onClose={() => setIsRemovingSelf(false)} />}
+    </Column>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import type { ListedGame } from '@data/games/queries';
+import { getOpposingTeam, getTeamScore } from '@domain/games/score';
+import { Badge, Column, OutcomeBadge, Row, SportTile, Text, Touchable } from '../components';
+import { formatRelativeDay, formatTime } from '../format/dates';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { spacing } from '../theme';
+import { formatGameTitle, listStatPhrases } from './gameText';
+import { SyncBadge } from './SyncBadge';
+
+const MAX_STAT_PHRASE_COUNT = 2;
+
+function formatSubtitle({ sport, startedAt, subject }: ListedGame): string {
+  const hasStats = subject !== null && Object.keys(subject.statCounts).length > 0;
+  const detail = hasStats ? listStatPhrases(sport, subject.points ?? 0, subject.statCounts).slice(0, MAX_STAT_PHRASE_COUNT).join(', ') : formatTime(startedAt);
+  return `${formatRelativeDay(startedAt)} · ${detail}`;
+}
+
+/** The score of the list's subject comes first. By default the row opens the game. */
+export function GameRow({ game, onPress }: { game: ListedGame; onPress?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { team = 'A', outcome = null } = game.subject ?? {};
+  const score = { first: getTeamScore(game, team), second: getTeamScore(game, getOpposingTeam(team)) };
+  const title = formatGameTitle(game);
+  const subtitle = formatSubtitle(game);
+  const labelParts = [
+    title,
+    subtitle,
+    t('home.gameRow.score', score),
+    outcome && t(`common.outcomes.${outcome}`),
+    game.status === 'live' && t('home.liveGame.live'),
+    game.syncStatus !== 'synced' && t(`games.sync.${game.syncStatus}`),
+  ];
+  return (
+    <Touchable role="button" label={labelParts.filter(Boolean).join(', ')} onPress={onPress ?? (() => navigation.push('Game', { gameId: game.id }))} style={styles.row}>
+      <SportTile sport={game.sport} />
+      <Column fill align="flex-start">
+        <Text variant="bodyStrong" numberOfLines={2}>{title}</Text>
+        <Text variant="secondary" color="textSecondary" numberOfLines={2}>{subtitle}</Text>
+        {game.syncStatus !== 'synced' && <Row style={styles.syncStatus}><SyncBadge status={game.syncStatus} /></Row>}
+      </Column>
+      <Text variant="stat">{`${score.first}–${score.second}`}</Text>
+      {outcome && <OutcomeBadge outcome={outcome} />}
+      {game.status === 'live' && <Badge label={t('home.liveGame.live')} color="primary" isSolid />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  syncStatus: { marginTop: spacing.xs },
+});

@@ -1,0 +1,18 @@
+import { t } from 'i18next';
+import { findStatType } from '@domain/games/statTypes';
+import type { GameListItem, Sport } from '@domain/generated/api';
+import { getSportConfig } from '@domain/sports';
+
+/** The squad's name, or else "Pickleball with Jo Reyes". */
+export function formatGameTitle({ sport, squadName, otherPlayerName }: GameListItem): string {
+  const { label } = getSportConfig(sport);
+  return squadName ?? (otherPlayerName ? t('home.gameRow.titleWithPlayer', { sport: label, name: otherPlayerName }) : label);
+}
+
+/** ["7 pts", "3 reb", "2 ast"]. */
+export function listStatPhrases(sport: Sport, points: number, statCounts: Record<string, number>): string[] {
+  const countPhrases = getSportConfig(sport)
+    .statTypes.filter(statType => statType.points === 0 && statType.key in statCounts)
+    .map(({ key, abbreviation }) => `${statCounts[key]} ${abbreviation.toLowerCase()}`);
+  return [t(findStatType(sport, 'goal') ? 'home.gameRow.goals' : 'home.gameRow.points', { count: points }), ...countPhrases];
+}
