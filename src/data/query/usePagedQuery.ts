@@ -1,4 +1,10 @@
-import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryOptions, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
 export interface Page<Item> {
   items: Item[];
@@ -16,7 +22,10 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap(page => page.items);
 }
 
-export function createPagedQueryOptions<Item>(queryKey: QueryKey, fetchPage: PageFetcher<Item>): PagedQueryOptions<Item> {
+export function createPagedQueryOptions<Item>(
+  queryKey: QueryKey,
+  fetchPage: PageFetcher<Item>,
+): PagedQueryOptions<Item> {
   return {
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),

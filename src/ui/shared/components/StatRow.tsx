@@ -13,7 +13,11 @@ export function StatRow({ stats, variant = 'statLarge' }: StatRowProps): ReactNo
     <Row wrap gap="md" justify="space-around">
       {stats.map(({ label, value }) => (
         <Column key={label} accessible align="center">
-          {typeof value === 'object' ? <Row style={{ minHeight: typography[variant].lineHeight }}>{value}</Row> : <Text variant={variant}>{value}</Text>}
+          {typeof value === 'object' ? (
+            <Row style={{ minHeight: typography[variant].lineHeight }}>{value}</Row>
+          ) : (
+            <Text variant={variant}>{value}</Text>
+          )}
           <Text variant="label" color="textSecondary">
             {label}
           </Text>

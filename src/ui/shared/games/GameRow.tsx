@@ -14,7 +14,11 @@ const MAX_STAT_PHRASE_COUNT = 2;
 
 function formatSubtitle({ sport, startedAt, subject }: ListedGame): string {
   const hasStats = subject !== null && Object.keys(subject.statCounts).length > 0;
-  const detail = hasStats ? listStatPhrases(sport, subject.points ?? 0, subject.statCounts).slice(0, MAX_STAT_PHRASE_COUNT).join(', ') : formatTime(startedAt);
+  const detail = hasStats
+    ? listStatPhrases(sport, subject.points ?? 0, subject.statCounts)
+        .slice(0, MAX_STAT_PHRASE_COUNT)
+        .join(', ')
+    : formatTime(startedAt);
   return `${formatRelativeDay(startedAt)} · ${detail}`;
 }
 
@@ -35,12 +39,25 @@ export function GameRow({ game, onPress }: { game: ListedGame; onPress?: () => v
     game.syncStatus !== 'synced' && t(`games.sync.${game.syncStatus}`),
   ];
   return (
-    <Touchable role="button" label={labelParts.filter(Boolean).join(', ')} onPress={onPress ?? (() => navigation.push('Game', { gameId: game.id }))} style={styles.row}>
+    <Touchable
+      role="button"
+      label={labelParts.filter(Boolean).join(', ')}
+      onPress={onPress ?? (() => navigation.push('Game', { gameId: game.id }))}
+      style={styles.row}
+    >
       <SportTile sport={game.sport} />
       <Column fill align="flex-start">
-        <Text variant="bodyStrong" numberOfLines={2}>{title}</Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={2}>{subtitle}</Text>
-        {game.syncStatus !== 'synced' && <Row style={styles.syncStatus}><SyncBadge status={game.syncStatus} /></Row>}
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          {subtitle}
+        </Text>
+        {game.syncStatus !== 'synced' && (
+          <Row style={styles.syncStatus}>
+            <SyncBadge status={game.syncStatus} />
+          </Row>
+        )}
       </Column>
       <Text variant="stat">{`${score.first}–${score.second}`}</Text>
       {outcome && <OutcomeBadge outcome={outcome} />}
@@ -50,6 +67,12 @@ export function GameRow({ game, onPress }: { game: ListedGame; onPress?: () => v
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   syncStatus: { marginTop: spacing.xs },
 });

@@ -23,7 +23,11 @@ export function PlayRow({ game, play, onPress }: { game: Game; play: Play; onPre
     <ListRow
       title={formatPlay(event, game.players)}
       subtitle={formatDuration(event.atSec)}
-      leading={<View style={styles.badge}><PlayBadge sport={game.sport} event={event} /></View>}
+      leading={
+        <View style={styles.badge}>
+          <PlayBadge sport={game.sport} event={event} />
+        </View>
+      }
       trailing={event.points > 0 && <Text variant="tableCellStrong">{`${scoreA}–${scoreB}`}</Text>}
       hasChevron={onPress !== undefined}
       onPress={onPress}

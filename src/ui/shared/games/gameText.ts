@@ -6,7 +6,9 @@ import { getSportConfig } from '@domain/sports';
 /** The squad's name, or else "Pickleball with Jo Reyes". */
 export function formatGameTitle({ sport, squadName, otherPlayerName }: GameListItem): string {
   const { label } = getSportConfig(sport);
-  return squadName ?? (otherPlayerName ? t('home.gameRow.titleWithPlayer', { sport: label, name: otherPlayerName }) : label);
+  return (
+    squadName ?? (otherPlayerName ? t('home.gameRow.titleWithPlayer', { sport: label, name: otherPlayerName }) : label)
+  );
 }
 
 /** ["7 pts", "3 reb", "2 ast"]. */
@@ -14,5 +16,8 @@ export function listStatPhrases(sport: Sport, points: number, statCounts: Record
   const countPhrases = getSportConfig(sport)
     .statTypes.filter(statType => statType.points === 0 && statType.key in statCounts)
     .map(({ key, abbreviation }) => `${statCounts[key]} ${abbreviation.toLowerCase()}`);
-  return [t(findStatType(sport, 'goal') ? 'home.gameRow.goals' : 'home.gameRow.points', { count: points }), ...countPhrases];
+  return [
+    t(findStatType(sport, 'goal') ? 'home.gameRow.goals' : 'home.gameRow.points', { count: points }),
+    ...countPhrases,
+  ];
 }

@@ -24,14 +24,32 @@ function RuleRows({ game, onChange }: { game: Game; onChange: (changes: GameChan
   const initialTargetScore = getSportConfig(sport).defaultTargetScore ?? INITIAL_TARGET_SCORE;
   return (
     <CardList>
-      <SwitchRow title={t('gameEditor.hasTargetScore')} value={targetScore !== null} onChange={hasTarget => onChange({ targetScore: hasTarget ? initialTargetScore : null, winByTwo: false })} />
+      <SwitchRow
+        title={t('gameEditor.hasTargetScore')}
+        value={targetScore !== null}
+        onChange={hasTarget => onChange({ targetScore: hasTarget ? initialTargetScore : null, winByTwo: false })}
+      />
       {targetScore !== null && (
         <ListRow
           title={t('startGame.options.targetScore')}
-          actions={<Stepper label={t('startGame.options.targetScore')} value={targetScore} min={1} max={LIMITS.game.maxTargetScore} onChange={value => onChange({ targetScore: value })} />}
+          actions={
+            <Stepper
+              label={t('startGame.options.targetScore')}
+              value={targetScore}
+              min={1}
+              max={LIMITS.game.maxTargetScore}
+              onChange={value => onChange({ targetScore: value })}
+            />
+          }
         />
       )}
-      {targetScore !== null && <SwitchRow title={t('startGame.options.winByTwo')} value={winByTwo} onChange={value => onChange({ winByTwo: value })} />}
+      {targetScore !== null && (
+        <SwitchRow
+          title={t('startGame.options.winByTwo')}
+          value={winByTwo}
+          onChange={value => onChange({ winByTwo: value })}
+        />
+      )}
     </CardList>
   );
 }
@@ -57,11 +75,23 @@ export function DetailsEditor({ game }: { game: Game }): ReactNode {
     <ScrollContent>
       <CardList>
         <SquadPicker squadId={game.squadId} squadName={game.squadName} onChange={changeSquad} />
-        {game.squadId !== null && <RunPicker squadId={game.squadId} runId={game.runId} date={game.startedAt} onChange={runId => updateGame.run({ runId })} />}
+        {game.squadId !== null && (
+          <RunPicker
+            squadId={game.squadId}
+            runId={game.runId}
+            date={game.startedAt}
+            onChange={runId => updateGame.run({ runId })}
+          />
+        )}
       </CardList>
       {game.status === 'live' && <RuleRows game={game} onChange={updateGame.run} />}
       <CardList>
-        <ListRow title={t('gameEditor.deletion.action')} titleColor="danger" leading={<Icon path={mdiTrashCanOutline} color="danger" />} onPress={() => setIsConfirmingDeletion(true)} />
+        <ListRow
+          title={t('gameEditor.deletion.action')}
+          titleColor="danger"
+          leading={<Icon path={mdiTrashCanOutline} color="danger" />}
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
       </CardList>
       {isConfirmingDeletion && (
         <ConfirmationSheet

@@ -28,8 +28,15 @@ export function PlayPickerSheet({ game, onSelect, onClose }: PlayPickerSheetProp
 
   if (selectedPlayer) {
     return (
-      <Sheet title={t('gameEditor.plays.statTitle', { name: getShortPlayerName(selectedPlayer, game.players) })} onClose={onClose}>
-        <StatButtons sport={game.sport} team={selectedPlayer.team} onSelect={statKey => selectPlay.run({ playerRef: selectedPlayer.id, statKey })} />
+      <Sheet
+        title={t('gameEditor.plays.statTitle', { name: getShortPlayerName(selectedPlayer, game.players) })}
+        onClose={onClose}
+      >
+        <StatButtons
+          sport={game.sport}
+          team={selectedPlayer.team}
+          onSelect={statKey => selectPlay.run({ playerRef: selectedPlayer.id, statKey })}
+        />
       </Sheet>
     );
   }
@@ -37,16 +44,33 @@ export function PlayPickerSheet({ game, onSelect, onClose }: PlayPickerSheetProp
     <Sheet title={t('gameEditor.plays.playerTitle')} onClose={onClose}>
       {TEAMS.map(team => (
         <Column key={team} gap="xs">
-          <Text role="heading" variant="label" color={TEAM_COLORS[team]}>{t(`common.teams.${team}`)}</Text>
+          <Text role="heading" variant="label" color={TEAM_COLORS[team]}>
+            {t(`common.teams.${team}`)}
+          </Text>
           <Row wrap style={{ columnGap: spacing.sm }}>
-            {game.players.filter(player => player.team === team).map(player => (
-              <Chip key={player.id} role="button" label={getShortPlayerName(player, game.players)} onPress={() => setSelectedPlayer(player)} />
-            ))}
+            {game.players
+              .filter(player => player.team === team)
+              .map(player => (
+                <Chip
+                  key={player.id}
+                  role="button"
+                  label={getShortPlayerName(player, game.players)}
+                  onPress={() => setSelectedPlayer(player)}
+                />
+              ))}
           </Row>
           <Row wrap style={{ columnGap: spacing.sm }}>
-            <Text variant="secondary" color="textSecondary">{t('summary.boxScore.uncredited')}</Text>
+            <Text variant="secondary" color="textSecondary">
+              {t('summary.boxScore.uncredited')}
+            </Text>
             {getSportConfig(game.sport).teamPointValues.map(points => (
-              <Chip key={points} role="button" label={t('games.addedPoints', { points })} accessibilityLabel={t('gameEditor.plays.teamPoints', { points, team: t(`common.teams.${team}`) })} onPress={() => selectPlay.run({ team, points })} />
+              <Chip
+                key={points}
+                role="button"
+                label={t('games.addedPoints', { points })}
+                accessibilityLabel={t('gameEditor.plays.teamPoints', { points, team: t(`common.teams.${team}`) })}
+                onPress={() => selectPlay.run({ team, points })}
+              />
             ))}
           </Row>
         </Column>

@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
 import { getOpposingTeam, TEAMS } from '@domain/games/score';
 import type { Game, GamePlayer } from '@domain/generated/api';
-import { Avatar, Button, CardList, Column, ConfirmationSheet, ListRow, MenuSheet, ScrollContent, Text } from '@ui/shared/components';
+import {
+  Avatar,
+  Button,
+  CardList,
+  Column,
+  ConfirmationSheet,
+  ListRow,
+  MenuSheet,
+  ScrollContent,
+  Text,
+} from '@ui/shared/components';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
 import { mdiAccountMinusOutline, mdiAccountPlusOutline, mdiSwapHorizontal } from '@ui/shared/generated/icons';
@@ -32,18 +42,37 @@ export function PlayersEditor({ game }: { game: Game }): ReactNode {
     setSheet({ name: hasTeammate ? 'menu' : 'lastPlayer', player });
   }
 
-  const movePlayer = useAction((player: GamePlayer) => games.updateGame(game.id, { players: [...listOtherPlayers(player), { ...player, team: getOpposingTeam(player.team) }] }));
+  const movePlayer = useAction((player: GamePlayer) =>
+    games.updateGame(game.id, {
+      players: [...listOtherPlayers(player), { ...player, team: getOpposingTeam(player.team) }],
+    }),
+  );
 
   return (
     <ScrollContent gap="lg">
-      <Button label={t('gameEditor.players.add')} icon={mdiAccountPlusOutline} variant="secondary" onPress={openPlayerPicker} />
+      <Button
+        label={t('gameEditor.players.add')}
+        icon={mdiAccountPlusOutline}
+        variant="secondary"
+        onPress={openPlayerPicker}
+      />
       {TEAMS.map(team => (
         <Column key={team} gap="sm">
-          <Text role="heading" variant="label" color={TEAM_COLORS[team]}>{t(`common.teams.${team}`)}</Text>
+          <Text role="heading" variant="label" color={TEAM_COLORS[team]}>
+            {t(`common.teams.${team}`)}
+          </Text>
           <CardList>
-            {game.players.filter(player => player.team === team).map(player => (
-              <ListRow key={player.id} title={getPlayerName(player)} leading={<Avatar name={getPlayerName(player)} url={player.user?.avatarUrl} size={32} />} hasChevron onPress={() => openPlayerMenu(player)} />
-            ))}
+            {game.players
+              .filter(player => player.team === team)
+              .map(player => (
+                <ListRow
+                  key={player.id}
+                  title={getPlayerName(player)}
+                  leading={<Avatar name={getPlayerName(player)} url={player.user?.avatarUrl} size={32} />}
+                  hasChevron
+                  onPress={() => openPlayerMenu(player)}
+                />
+              ))}
           </CardList>
         </Column>
       ))}
@@ -51,8 +80,18 @@ export function PlayersEditor({ game }: { game: Game }): ReactNode {
         <MenuSheet
           title={getPlayerName(sheet.player)}
           items={[
-            { icon: mdiSwapHorizontal, label: t('gameEditor.players.move', { team: t(`common.teams.${getOpposingTeam(sheet.player.team)}`) }), description: t('gameEditor.players.moveDescription'), onPress: () => movePlayer.run(sheet.player) },
-            { icon: mdiAccountMinusOutline, label: t('gameEditor.players.remove'), isDestructive: true, onPress: () => setSheet({ ...sheet, name: 'remove' }) },
+            {
+              icon: mdiSwapHorizontal,
+              label: t('gameEditor.players.move', { team: t(`common.teams.${getOpposingTeam(sheet.player.team)}`) }),
+              description: t('gameEditor.players.moveDescription'),
+              onPress: () => movePlayer.run(sheet.player),
+            },
+            {
+              icon: mdiAccountMinusOutline,
+              label: t('gameEditor.players.remove'),
+              isDestructive: true,
+              onPress: () => setSheet({ ...sheet, name: 'remove' }),
+            },
           ]}
           onClose={closeSheet}
         />
@@ -69,7 +108,10 @@ export function PlayersEditor({ game }: { game: Game }): ReactNode {
       {sheet?.name === 'lastPlayer' && (
         <ConfirmationSheet
           title={getPlayerName(sheet.player)}
-          message={t('gameEditor.players.lastPlayer', { name: getPlayerName(sheet.player), team: t(`common.teams.${sheet.player.team}`) })}
+          message={t('gameEditor.players.lastPlayer', {
+            name: getPlayerName(sheet.player),
+            team: t(`common.teams.${sheet.player.team}`),
+          })}
           confirmLabel={t('gameEditor.players.add')}
           variant="primary"
           onConfirm={openPlayerPicker}

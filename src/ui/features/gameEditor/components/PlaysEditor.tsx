@@ -7,7 +7,12 @@ import type { Game, StatEvent } from '@domain/generated/api';
 import { Button, ConfirmationSheet, MenuSheet, QueryList, StateView } from '@ui/shared/components';
 import { PlayRow } from '@ui/shared/games/PlayRow';
 import { formatPlay } from '@ui/shared/games/plays';
-import { mdiAccountSwitchOutline, mdiFormatListBulleted, mdiPlus, mdiTrashCanOutline } from '@ui/shared/generated/icons';
+import {
+  mdiAccountSwitchOutline,
+  mdiFormatListBulleted,
+  mdiPlus,
+  mdiTrashCanOutline,
+} from '@ui/shared/generated/icons';
 import { PlayPickerSheet } from './PlayPickerSheet';
 
 type OpenSheet = { name: 'add' } | { name: 'menu' | 'reassign' | 'delete'; event: StatEvent };
@@ -24,22 +29,54 @@ export function PlaysEditor({ game }: { game: Game }): ReactNode {
       <QueryList
         query={playsQuery}
         getKey={play => play.event.id}
-        renderItem={play => <PlayRow game={game} play={play} onPress={() => setSheet({ name: 'menu', event: play.event })} />}
-        header={<Button label={t('gameEditor.plays.add')} icon={mdiPlus} variant="secondary" onPress={() => setSheet({ name: 'add' })} />}
-        emptyState={<StateView icon={mdiFormatListBulleted} title={t('gameEditor.plays.emptyTitle')} message={t('gameEditor.plays.emptyMessage')} />}
+        renderItem={play => (
+          <PlayRow game={game} play={play} onPress={() => setSheet({ name: 'menu', event: play.event })} />
+        )}
+        header={
+          <Button
+            label={t('gameEditor.plays.add')}
+            icon={mdiPlus}
+            variant="secondary"
+            onPress={() => setSheet({ name: 'add' })}
+          />
+        }
+        emptyState={
+          <StateView
+            icon={mdiFormatListBulleted}
+            title={t('gameEditor.plays.emptyTitle')}
+            message={t('gameEditor.plays.emptyMessage')}
+          />
+        }
       />
-      {sheet?.name === 'add' && <PlayPickerSheet game={game} onSelect={input => games.addEvent(game.id, input)} onClose={closeSheet} />}
+      {sheet?.name === 'add' && (
+        <PlayPickerSheet game={game} onSelect={input => games.addEvent(game.id, input)} onClose={closeSheet} />
+      )}
       {sheet?.name === 'menu' && (
         <MenuSheet
           title={formatPlay(sheet.event, game.players)}
           items={[
-            { icon: mdiAccountSwitchOutline, label: t('gameEditor.plays.reassign'), onPress: () => setSheet({ ...sheet, name: 'reassign' }) },
-            { icon: mdiTrashCanOutline, label: t('gameEditor.plays.delete'), isDestructive: true, onPress: () => setSheet({ ...sheet, name: 'delete' }) },
+            {
+              icon: mdiAccountSwitchOutline,
+              label: t('gameEditor.plays.reassign'),
+              onPress: () => setSheet({ ...sheet, name: 'reassign' }),
+            },
+            {
+              icon: mdiTrashCanOutline,
+              label: t('gameEditor.plays.delete'),
+              isDestructive: true,
+              onPress: () => setSheet({ ...sheet, name: 'delete' }),
+            },
           ]}
           onClose={closeSheet}
         />
       )}
-      {sheet?.name === 'reassign' && <PlayPickerSheet game={game} onSelect={input => games.reassignEvent(game.id, sheet.event.id, input)} onClose={closeSheet} />}
+      {sheet?.name === 'reassign' && (
+        <PlayPickerSheet
+          game={game}
+          onSelect={input => games.reassignEvent(game.id, sheet.event.id, input)}
+          onClose={closeSheet}
+        />
+      )}
       {sheet?.name === 'delete' && (
         <ConfirmationSheet
           title={t('gameEditor.plays.deleteTitle')}

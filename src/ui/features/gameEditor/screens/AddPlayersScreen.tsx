@@ -26,7 +26,14 @@ export function AddPlayersScreen({ route, navigation }: ScreenProps<'AddPlayers'
   return (
     <Screen
       header={<ScreenHeader title={t('gameEditor.players.add')} />}
-      footer={<Button label={t('gameEditor.players.confirm')} onPress={save.run} isPending={save.isPending} isDisabled={newPlayers.length === 0} />}
+      footer={
+        <Button
+          label={t('gameEditor.players.confirm')}
+          onPress={save.run}
+          isPending={save.isPending}
+          isDisabled={newPlayers.length === 0}
+        />
+      }
       offlineMessage={null}
     >
       <Column style={{ paddingHorizontal: spacing.gutter }}>

@@ -5,7 +5,20 @@ import { useSession } from '@data/session/contexts';
 import { canEditGame } from '@domain/games/lifecycle';
 import type { Game } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
-import { Button, Column, getVisibleData, QueryFallback, Row, Screen, ScreenHeader, ScrollContent, Skeleton, StateView, Tabs, Text } from '@ui/shared/components';
+import {
+  Button,
+  Column,
+  getVisibleData,
+  QueryFallback,
+  Row,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  Skeleton,
+  StateView,
+  Tabs,
+  Text,
+} from '@ui/shared/components';
 import { mdiLockOutline } from '@ui/shared/generated/icons';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useCurrentTime } from '@ui/shared/runs/useCurrentTime';
@@ -25,18 +38,40 @@ function GameEditor({ game }: { game: Game }): ReactNode {
   if (!canEdit) {
     return (
       <ScrollContent>
-        <StateView icon={mdiLockOutline} iconColor="textSecondary" title={t('errors.edit_window_expired')} message={t('gameEditor.lockedMessage', { hours: LIMITS.game.editWindowHours })} />
+        <StateView
+          icon={mdiLockOutline}
+          iconColor="textSecondary"
+          title={t('errors.edit_window_expired')}
+          message={t('gameEditor.lockedMessage', { hours: LIMITS.game.editWindowHours })}
+        />
       </ScrollContent>
     );
   }
   return (
     <Column fill>
-      <Row accessible role="heading" aria-label={t('gameEditor.score', { scoreA, scoreB })} aria-live="polite" gap="md" justify="center">
-        <Text variant="timer" color="teamA">{scoreA}</Text>
-        <Text variant="stat" color="textSecondary">–</Text>
-        <Text variant="timer" color="teamB">{scoreB}</Text>
+      <Row
+        accessible
+        role="heading"
+        aria-label={t('gameEditor.score', { scoreA, scoreB })}
+        aria-live="polite"
+        gap="md"
+        justify="center"
+      >
+        <Text variant="timer" color="teamA">
+          {scoreA}
+        </Text>
+        <Text variant="stat" color="textSecondary">
+          –
+        </Text>
+        <Text variant="timer" color="teamB">
+          {scoreB}
+        </Text>
       </Row>
-      <Tabs tabs={TAB_KEYS.map(key => ({ key, label: t(`gameEditor.tabs.${key}`) }))} selectedKey={tab} onSelect={setTab} />
+      <Tabs
+        tabs={TAB_KEYS.map(key => ({ key, label: t(`gameEditor.tabs.${key}`) }))}
+        selectedKey={tab}
+        onSelect={setTab}
+      />
       {tab === 'plays' && <PlaysEditor game={game} />}
       {tab === 'players' && <PlayersEditor game={game} />}
       {tab === 'details' && <DetailsEditor game={game} />}
@@ -50,8 +85,14 @@ export function GameEditorScreen({ route, navigation }: ScreenProps<'GameEditor'
   const query = useGame(route.params.gameId);
   const game = getVisibleData(query);
   return (
-    <Screen header={<ScreenHeader title={t('gameEditor.title')} />} footer={game && <Button label={t('common.done')} onPress={() => navigation.goBack()} />} offlineMessage={query.isLocal ? null : t('gameEditor.offline')}>
-      {game ? <GameEditor game={game} /> : (
+    <Screen
+      header={<ScreenHeader title={t('gameEditor.title')} />}
+      footer={game && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+      offlineMessage={query.isLocal ? null : t('gameEditor.offline')}
+    >
+      {game ? (
+        <GameEditor game={game} />
+      ) : (
         <ScrollContent>
           <QueryFallback query={query} skeleton={<Skeleton cardHeights={[96]} rowCount={6} />} />
         </ScrollContent>

@@ -17,12 +17,20 @@ export function GameLogScreen({ route, navigation }: ScreenProps<'GameLog'>): Re
   const [sport, setSport] = useState<Sport>();
   const gamesQuery = useGames({ ...filter, sport, status: 'final' });
   const isOtherPlayersLog = filter.userId !== undefined && filter.userId !== userId;
-  const startGame = { label: t('home.startGame'), onPress: () => navigation.navigate('StartGame', { squadId: filter.squadId }) };
+  const startGame = {
+    label: t('home.startGame'),
+    onPress: () => navigation.navigate('StartGame', { squadId: filter.squadId }),
+  };
 
   return (
     <Screen header={<ScreenHeader title={t('home.gameLog.title')} />}>
       <Column style={{ paddingHorizontal: spacing.gutter }}>
-        <SportChips sports={SPORTS} selectedSport={sport ?? null} onSelect={setSport} onSelectAll={() => setSport(undefined)} />
+        <SportChips
+          sports={SPORTS}
+          selectedSport={sport ?? null}
+          onSelect={setSport}
+          onSelectAll={() => setSport(undefined)}
+        />
       </Column>
       <QueryList
         key={sport}

@@ -9,15 +9,28 @@ export function FirstGamePrompt(): ReactNode {
   return (
     <Column align="center" justify="center" gap="sm" style={styles.prompt}>
       <HeroCard aria-hidden courtPlacement="center" style={styles.artwork}>
-        <Text variant="summaryScore" color="onArtwork">0 – 0</Text>
+        <Text variant="summaryScore" color="onArtwork">
+          0 – 0
+        </Text>
       </HeroCard>
-      <Text role="heading" variant="screenTitle" align="center">{t('home.empty.title')}</Text>
-      <Text color="textSecondary" align="center">{t('home.empty.message')}</Text>
+      <Text role="heading" variant="screenTitle" align="center">
+        {t('home.empty.title')}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {t('home.empty.message')}
+      </Text>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   prompt: { flexGrow: 1, padding: spacing.xl },
-  artwork: { width: 240, height: 150, alignItems: 'center', justifyContent: 'center', marginBottom: spacing.lg, borderRadius: radius.sheet },
+  artwork: {
+    width: 240,
+    height: 150,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.lg,
+    borderRadius: radius.sheet,
+  },
 });

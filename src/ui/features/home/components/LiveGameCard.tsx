@@ -16,12 +16,18 @@ export function LiveGameCard({ game }: { game: ListedGame }): ReactNode {
   const title = formatGameTitle(game);
   const action = t(game.isLocal ? 'home.liveGame.resume' : 'home.liveGame.watch');
   return (
-    <Touchable role="button" label={t('home.liveGame.label', { action, title, scoreA, scoreB })} onPress={() => navigation.navigate('Game', { gameId: game.id })}>
+    <Touchable
+      role="button"
+      label={t('home.liveGame.label', { action, title, scoreA, scoreB })}
+      onPress={() => navigation.navigate('Game', { gameId: game.id })}
+    >
       <Card style={styles.card}>
         <Row gap="md">
           <SportTile sport={game.sport} size={44} />
           <Column fill gap="xs">
-            <Text variant="bodyStrong" numberOfLines={2}>{title}</Text>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {title}
+            </Text>
             <Row wrap gap="sm">
               <Badge label={t('home.liveGame.live')} color="primary" isSolid />
               <SyncBadge status={game.syncStatus} />
@@ -29,10 +35,18 @@ export function LiveGameCard({ game }: { game: ListedGame }): ReactNode {
           </Column>
           <Column align="flex-end">
             <Text variant="statLarge" color="textSecondary">
-              <Text variant="statLarge" color="teamA">{scoreA}</Text>–<Text variant="statLarge" color="teamB">{scoreB}</Text>
+              <Text variant="statLarge" color="teamA">
+                {scoreA}
+              </Text>
+              –
+              <Text variant="statLarge" color="teamB">
+                {scoreB}
+              </Text>
             </Text>
             <Row style={styles.action}>
-              <Text variant="secondaryStrong" color="primary">{action}</Text>
+              <Text variant="secondaryStrong" color="primary">
+                {action}
+              </Text>
               <Icon path={mdiChevronRight} size={18} color="primary" />
             </Row>
           </Column>

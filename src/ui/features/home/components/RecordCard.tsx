@@ -15,7 +15,10 @@ export function RecordCard({ record }: { record: CareerRecord }): ReactNode {
         stats={[
           { label: t('home.record.record'), value: formatRecord(record) },
           { label: t('home.record.winRate'), value: formatPercentage(record.winPercentage) },
-          { label: t('home.record.recentForm', { count: recentOutcomes.length }), value: <RecentForm outcomes={recentOutcomes} /> },
+          {
+            label: t('home.record.recentForm', { count: recentOutcomes.length }),
+            value: <RecentForm outcomes={recentOutcomes} />,
+          },
         ]}
       />
     </Card>

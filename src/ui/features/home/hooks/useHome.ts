@@ -25,7 +25,9 @@ export function useHome(): Home {
   return {
     gamesQuery,
     liveGames: liveGamesQuery.data ?? [],
-    recentGames: (gamesQuery.data ?? []).filter((game, index) => index < RECENT_GAME_COUNT || game.syncStatus !== 'synced'),
+    recentGames: (gamesQuery.data ?? []).filter(
+      (game, index) => index < RECENT_GAME_COUNT || game.syncStatus !== 'synced',
+    ),
     record: careerQuery.data?.overall,
     queries: [gamesQuery, liveGamesQuery, careerQuery, runsQuery],
   };

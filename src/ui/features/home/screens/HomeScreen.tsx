@@ -1,6 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CardList, IconButton, QueryContent, Row, Screen, ScrollContent, SectionHeader, Skeleton, TabHeader, Wordmark } from '@ui/shared/components';
+import {
+  Button,
+  CardList,
+  IconButton,
+  QueryContent,
+  Row,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+  Skeleton,
+  TabHeader,
+  Wordmark,
+} from '@ui/shared/components';
 import { GameRow } from '@ui/shared/games/GameRow';
 import { mdiAccountSearchOutline, mdiPlay } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -19,7 +31,11 @@ export function HomeScreen(): ReactNode {
 
   const actions = (
     <Row style={{ marginRight: -spacing.sm }}>
-      <IconButton icon={mdiAccountSearchOutline} label={t('home.findFriends')} onPress={() => navigation.navigate('Friends')} />
+      <IconButton
+        icon={mdiAccountSearchOutline}
+        label={t('home.findFriends')}
+        onPress={() => navigation.navigate('Friends')}
+      />
       <NotificationsButton />
     </Row>
   );
@@ -30,9 +46,14 @@ export function HomeScreen(): ReactNode {
     }
     return (
       <>
-        <SectionHeader title={t('home.recentGames')} action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('GameLog') }} />
+        <SectionHeader
+          title={t('home.recentGames')}
+          action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('GameLog') }}
+        />
         <CardList>
-          {recentGames.map(game => <GameRow key={game.id} game={game} />)}
+          {recentGames.map(game => (
+            <GameRow key={game.id} game={game} />
+          ))}
         </CardList>
       </>
     );
@@ -45,10 +66,14 @@ export function HomeScreen(): ReactNode {
       offlineMessage={t('home.offline')}
     >
       <ScrollContent queries={queries}>
-        {liveGames.map(game => <LiveGameCard key={game.id} game={game} />)}
+        {liveGames.map(game => (
+          <LiveGameCard key={game.id} game={game} />
+        ))}
         <NextRunCard />
         {record && record.gameCount > 0 && <RecordCard record={record} />}
-        <QueryContent query={gamesQuery} skeleton={<Skeleton cardHeights={[76]} rowCount={5} />}>{renderRecentGames}</QueryContent>
+        <QueryContent query={gamesQuery} skeleton={<Skeleton cardHeights={[76]} rowCount={5} />}>
+          {renderRecentGames}
+        </QueryContent>
       </ScrollContent>
     </Screen>
   );

@@ -19,45 +19,76 @@ const MIN_STAT_COLUMN_COUNT = 3;
 function listColumns({ sport, events }: Game): StatType[] {
   const { statTypes } = getSportConfig(sport);
   const recordedKeys = new Set(events.map(event => event.statKey));
-  const orderedStatTypes = [...statTypes.filter(({ points }) => points === 0), ...statTypes.filter(({ points }) => points > 0)];
+  const orderedStatTypes = [
+    ...statTypes.filter(({ points }) => points === 0),
+    ...statTypes.filter(({ points }) => points > 0),
+  ];
   return orderedStatTypes.filter(({ key }, index) => index < MIN_STAT_COLUMN_COUNT || recordedKeys.has(key));
 }
 
 function Cell({ variant, children }: { variant: TextVariant; children: ReactNode }): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
-    <Text variant={variant} color={variant === 'tableCellStrong' ? 'text' : 'textSecondary'} align="right" style={{ minWidth: CELL_WIDTH * fontScale }}>
+    <Text
+      variant={variant}
+      color={variant === 'tableCellStrong' ? 'text' : 'textSecondary'}
+      align="right"
+      style={{ minWidth: CELL_WIDTH * fontScale }}
+    >
       {children}
     </Text>
   );
 }
 
-function PlayerRow({ row: { player, points, statCounts }, columns }: { row: BoxScoreRow; columns: StatType[] }): ReactNode {
+function PlayerRow({
+  row: { player, points, statCounts },
+  columns,
+}: {
+  row: BoxScoreRow;
+  columns: StatType[];
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { userId } = useSession();
   const { user } = player;
   const name = getPlayerName(player);
-  const statLabels = columns.filter(({ key }) => key in statCounts).map(({ key, label }) => `${label} ${statCounts[key]}`);
+  const statLabels = columns
+    .filter(({ key }) => key in statCounts)
+    .map(({ key, label }) => `${label} ${statCounts[key]}`);
   const label = [name, `${t('summary.boxScore.points')} ${points}`, ...statLabels].join(', ');
 
   const content = (
     <>
       <View style={styles.name}>
         <Avatar name={name} url={user?.avatarUrl} size={28} />
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.nameText}>{name}</Text>
+        <Text variant="bodyStrong" numberOfLines={1} style={styles.nameText}>
+          {name}
+        </Text>
       </View>
       <Cell variant="tableCellStrong">{points}</Cell>
-      {columns.map(({ key }) => <Cell key={key} variant="tableCell">{statCounts[key] ?? 0}</Cell>)}
+      {columns.map(({ key }) => (
+        <Cell key={key} variant="tableCell">
+          {statCounts[key] ?? 0}
+        </Cell>
+      ))}
     </>
   );
 
   if (!user) {
-    return <View accessible role="group" aria-label={label} style={styles.row}>{content}</View>;
+    return (
+      <View accessible role="group" aria-label={label} style={styles.row}>
+        {content}
+      </View>
+    );
   }
   return (
-    <Touchable role="button" label={label} onPress={() => navigation.push('PlayerProfile', { userId: user.id })} style={[styles.row, user.id === userId && styles.ownRow]}>
+    <Touchable
+      role="button"
+      label={label}
+      onPress={() => navigation.push('PlayerProfile', { userId: user.id })}
+      style={[styles.row, user.id === userId && styles.ownRow]}
+    >
       {content}
     </Touchable>
   );
@@ -68,26 +99,42 @@ export function BoxScore({ game, team }: { game: Game; team: Team }): ReactNode 
   const { t } = useTranslation();
   const styles = useStyles();
   const columns = listColumns(game);
-  const rows = calculateBoxScore(game).filter(row => row.player.team === team).sort((first, second) => second.points - first.points);
+  const rows = calculateBoxScore(game)
+    .filter(row => row.player.team === team)
+    .sort((first, second) => second.points - first.points);
   const uncreditedPoints = rows.reduce((remainder, row) => remainder - row.points, getTeamScore(game, team));
   return (
     <Card style={styles.card}>
       <ScrollView horizontal bounces={false} contentContainerStyle={styles.table}>
         <View style={[styles.row, styles.headerRow]}>
           <View style={styles.name}>
-            <Text role="heading" variant="label" color={TEAM_COLORS[team]}>{t(`common.teams.${team}`)}</Text>
+            <Text role="heading" variant="label" color={TEAM_COLORS[team]}>
+              {t(`common.teams.${team}`)}
+            </Text>
           </View>
           <Cell variant="label">{t('summary.boxScore.pointsAbbreviation')}</Cell>
-          {columns.map(({ key, abbreviation }) => <Cell key={key} variant="label">{abbreviation}</Cell>)}
+          {columns.map(({ key, abbreviation }) => (
+            <Cell key={key} variant="label">
+              {abbreviation}
+            </Cell>
+          ))}
         </View>
-        {rows.map(row => <PlayerRow key={row.player.id} row={row} columns={columns} />)}
+        {rows.map(row => (
+          <PlayerRow key={row.player.id} row={row} columns={columns} />
+        ))}
         {uncreditedPoints > 0 && (
           <View accessible style={styles.row}>
             <View style={styles.name}>
-              <Text variant="secondary" color="textSecondary">{t('summary.boxScore.uncredited')}</Text>
+              <Text variant="secondary" color="textSecondary">
+                {t('summary.boxScore.uncredited')}
+              </Text>
             </View>
             <Cell variant="tableCellStrong">{uncreditedPoints}</Cell>
-            {columns.map(({ key }) => <Cell key={key} variant="tableCell">{''}</Cell>)}
+            {columns.map(({ key }) => (
+              <Cell key={key} variant="tableCell">
+                {''}
+              </Cell>
+            ))}
           </View>
         )}
       </ScrollView>
@@ -98,7 +145,14 @@ export function BoxScore({ game, team }: { game: Game; team: Team }): ReactNode 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { padding: 0 },
   table: { flexDirection: 'column', minWidth: '100%' },
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 46, paddingHorizontal: spacing.lg, borderTopWidth: sizes.border, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 46,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: sizes.border,
+    borderColor: colors.border,
+  },
   headerRow: { minHeight: 40, borderTopWidth: 0 },
   ownRow: { backgroundColor: applyOpacity(colors.primary, 0.08) },
   name: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, width: 132, flexGrow: 1 },

@@ -16,7 +16,11 @@ function TeamScore({ game, team }: { game: Game; team: Team }): ReactNode {
   const hasLost = game.winner === getOpposingTeam(team);
   return (
     <Column fill align="center">
-      <Text variant="summaryScore" color={hasLost ? 'textSecondary' : TEAM_COLORS[team]} style={Math.max(game.scoreA, game.scoreB) > 99 && THREE_DIGIT_STYLE}>
+      <Text
+        variant="summaryScore"
+        color={hasLost ? 'textSecondary' : TEAM_COLORS[team]}
+        style={Math.max(game.scoreA, game.scoreB) > 99 && THREE_DIGIT_STYLE}
+      >
         {getTeamScore(game, team)}
       </Text>
     </Column>
@@ -27,9 +31,20 @@ function TeamLabel({ game, team }: { game: Game; team: Team }): ReactNode {
   const { t } = useTranslation();
   const teamName = t(`common.teams.${team}`);
   if (game.winner === team) {
-    return <Badge icon={mdiTrophy} label={t('summary.winner', { team: teamName }).toUpperCase()} color={TEAM_COLORS[team]} isSolid />;
+    return (
+      <Badge
+        icon={mdiTrophy}
+        label={t('summary.winner', { team: teamName }).toUpperCase()}
+        color={TEAM_COLORS[team]}
+        isSolid
+      />
+    );
   }
-  return <Text variant="label" color={TEAM_COLORS[team]}>{teamName}</Text>;
+  return (
+    <Text variant="label" color={TEAM_COLORS[team]}>
+      {teamName}
+    </Text>
+  );
 }
 
 export function FinalScoreCard({ game, dateText }: { game: Game; dateText: string }): ReactNode {
@@ -39,12 +54,20 @@ export function FinalScoreCard({ game, dateText }: { game: Game; dateText: strin
     <Card>
       <CourtLines sport={sport} placement="center" color="textSecondary" />
       <Column>
-        <Text variant="secondary" color="textSecondary" align="center">{[getSportConfig(sport).label, squadName, dateText].filter(Boolean).join(' · ')}</Text>
+        <Text variant="secondary" color="textSecondary" align="center">
+          {[getSportConfig(sport).label, squadName, dateText].filter(Boolean).join(' · ')}
+        </Text>
         <Row accessible role="heading" aria-label={t('summary.finalScore', { scoreA, scoreB })}>
           <TeamScore game={game} team="A" />
           <Column align="center" gap="xxs">
-            <Text variant="label" color="textSecondary">{t('summary.final')}</Text>
-            {elapsedSec > 0 && <Text variant="secondary" color="textSecondary">{formatDuration(elapsedSec)}</Text>}
+            <Text variant="label" color="textSecondary">
+              {t('summary.final')}
+            </Text>
+            {elapsedSec > 0 && (
+              <Text variant="secondary" color="textSecondary">
+                {formatDuration(elapsedSec)}
+              </Text>
+            )}
           </Column>
           <TeamScore game={game} team="B" />
         </Row>
@@ -55,7 +78,11 @@ export function FinalScoreCard({ game, dateText }: { game: Game; dateText: strin
             </Column>
           ))}
         </Row>
-        {game.winner === 'tie' && <Row justify="center"><Badge label={t('summary.tie').toUpperCase()} isSolid /></Row>}
+        {game.winner === 'tie' && (
+          <Row justify="center">
+            <Badge label={t('summary.tie').toUpperCase()} isSolid />
+          </Row>
+        )}
       </Column>
     </Card>
   );

@@ -39,8 +39,20 @@ function MarginChart({ margins }: { margins: number[] }): ReactNode {
   return (
     <Svg width="100%" height={CHART_HEIGHT} viewBox={`0 0 ${CHART_WIDTH} ${CHART_HEIGHT}`} preserveAspectRatio="none">
       <Line x1={0} x2={CHART_WIDTH} y1={baselineY} y2={baselineY} stroke={colors.border} />
-      <Path d={buildBarsPath(1)} fill={colors.teamA} stroke={colors.teamA} strokeWidth={2 * cornerRadius} strokeLinejoin="round" />
-      <Path d={buildBarsPath(-1)} fill={colors.teamB} stroke={colors.teamB} strokeWidth={2 * cornerRadius} strokeLinejoin="round" />
+      <Path
+        d={buildBarsPath(1)}
+        fill={colors.teamA}
+        stroke={colors.teamA}
+        strokeWidth={2 * cornerRadius}
+        strokeLinejoin="round"
+      />
+      <Path
+        d={buildBarsPath(-1)}
+        fill={colors.teamB}
+        stroke={colors.teamB}
+        strokeWidth={2 * cornerRadius}
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 }
@@ -54,8 +66,12 @@ export function GameFlowCard({ events }: { events: StatEvent[] }): ReactNode {
   return (
     <Card>
       <Row wrap justify="space-between">
-        <Text variant="label" color="textSecondary">{t('summary.flow.title')}</Text>
-        <Text variant="secondary" color="textSecondary">{t('summary.flow.biggestLead', biggestLead)}</Text>
+        <Text variant="label" color="textSecondary">
+          {t('summary.flow.title')}
+        </Text>
+        <Text variant="secondary" color="textSecondary">
+          {t('summary.flow.biggestLead', biggestLead)}
+        </Text>
       </Row>
       <View accessible role="img" aria-label={t('summary.flow.label', { count: leadChangeCount })}>
         <MarginChart margins={margins} />

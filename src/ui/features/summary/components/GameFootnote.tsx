@@ -13,10 +13,15 @@ export function GameFootnote({ game, canEdit }: { game: Game; canEdit: boolean }
     <Column align="center">
       <Text variant="secondary" color="textSecondary" align="center">
         {canEdit && editableUntil
-          ? t('summary.editableUntil', { day: formatRelativeDay(editableUntil).toLowerCase(), time: formatTime(editableUntil) })
+          ? t('summary.editableUntil', {
+              day: formatRelativeDay(editableUntil).toLowerCase(),
+              time: formatTime(editableUntil),
+            })
           : t('summary.scorekeeper', { name: host?.displayName ?? t('games.formerPlayer') })}
       </Text>
-      {game.canRemoveSelf && <TextButton label={t('games.removeSelf.action')} color="danger" onPress={() => setIsRemovingSelf(true)} />}
+      {game.canRemoveSelf && (
+        <TextButton label={t('games.removeSelf.action')} color="danger" onPress={() => setIsRemovingSelf(true)} />
+      )}
       {isRemovingSelf && <RemoveSelfSheet gameId={game.id} onClose={() => setIsRemovingSelf(false)} />}
     </Column>
   );

@@ -15,7 +15,10 @@ const TOP_SCORER_COUNT = 3;
 
 export function ShareGameSheet({ game, onClose }: { game: Game; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const topScorers = calculateBoxScore(game).filter(row => row.points > 0).sort((first, second) => second.points - first.points).slice(0, TOP_SCORER_COUNT);
+  const topScorers = calculateBoxScore(game)
+    .filter(row => row.points > 0)
+    .sort((first, second) => second.points - first.points)
+    .slice(0, TOP_SCORER_COUNT);
   return (
     <ShareImageSheet title={t('summary.share')} onClose={onClose}>
       <FinalScoreCard game={game} dateText={formatDate(game.startedAt)} />

@@ -12,7 +12,13 @@ export function SummaryHeader({ game, canEdit }: { game: Game; canEdit: boolean 
   const [isSharing, setIsSharing] = useState(false);
   const actions = (
     <>
-      {canEdit && <IconButton icon={mdiPencilOutline} label={t('summary.edit')} onPress={() => navigation.navigate('GameEditor', { gameId: game.id })} />}
+      {canEdit && (
+        <IconButton
+          icon={mdiPencilOutline}
+          label={t('summary.edit')}
+          onPress={() => navigation.navigate('GameEditor', { gameId: game.id })}
+        />
+      )}
       <IconButton icon={mdiExportVariant} label={t('summary.share')} onPress={() => setIsSharing(true)} />
       {isSharing && <ShareGameSheet game={game} onClose={() => setIsSharing(false)} />}
     </>

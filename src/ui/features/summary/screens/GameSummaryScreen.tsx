@@ -41,7 +41,12 @@ function GameSummary({ game }: { game: Game }): ReactNode {
       <RejectedGameNotice gameId={game.id} />
       <FinalScoreCard game={game} dateText={formatRelativeDay(game.startedAt)} />
       <GameFlowCard events={game.events} />
-      <Tabs tabs={TAB_KEYS.map(key => ({ key, label: t(`summary.tabs.${key}`) }))} selectedKey={tab} onSelect={setTab} isInsideGutter />
+      <Tabs
+        tabs={TAB_KEYS.map(key => ({ key, label: t(`summary.tabs.${key}`) }))}
+        selectedKey={tab}
+        onSelect={setTab}
+        isInsideGutter
+      />
     </Column>
   );
 
@@ -49,17 +54,32 @@ function GameSummary({ game }: { game: Game }): ReactNode {
     <Column gap="md">
       {tab === 'boxScore' && TEAMS.map(team => <BoxScore key={team} game={game} team={team} />)}
       {tab === 'boxScore' && <GameFootnote game={game} canEdit={canEdit} />}
-      {tab === 'plays' && plays.length === 0 && <StateView icon={mdiFormatListBulleted} title={t('summary.noPlays.title')} message={t('summary.noPlays.message')} isCompact />}
+      {tab === 'plays' && plays.length === 0 && (
+        <StateView
+          icon={mdiFormatListBulleted}
+          title={t('summary.noPlays.title')}
+          message={t('summary.noPlays.message')}
+          isCompact
+        />
+      )}
       {tab === 'highlights' && <GameHighlights gameId={game.id} />}
     </Column>
   );
 
   return (
-    <Screen header={<SummaryHeader game={game} canEdit={canEdit} />} footer={game.hostId === userId && <NextGameActions game={game} />} offlineMessage={syncStatus === 'synced' ? undefined : null}>
+    <Screen
+      header={<SummaryHeader game={game} canEdit={canEdit} />}
+      footer={game.hostId === userId && <NextGameActions game={game} />}
+      offlineMessage={syncStatus === 'synced' ? undefined : null}
+    >
       <FlashList
         data={plays}
         keyExtractor={play => play.event.id}
-        renderItem={({ item, index }) => <CardRow index={index} rowCount={plays.length}><PlayRow game={game} play={item} /></CardRow>}
+        renderItem={({ item, index }) => (
+          <CardRow index={index} rowCount={plays.length}>
+            <PlayRow game={game} play={item} />
+          </CardRow>
+        )}
         ListHeaderComponent={overview}
         ListFooterComponent={tabContent}
         refreshControl={refreshControl}

@@ -30,7 +30,8 @@ export const gameEditor = {
   deletion: {
     action: 'Delete game',
     title: 'Delete this game?',
-    message: "The {{scoreA}}–{{scoreB}} score, every play and every highlight are deleted for good, and it leaves everyone's career.",
+    message:
+      "The {{scoreA}}–{{scoreB}} score, every play and every highlight are deleted for good, and it leaves everyone's career.",
     confirm: 'Delete for everyone',
   },
 } as const;

@@ -14,7 +14,14 @@ export const home = {
     watch: 'Watch',
     label: '{{action}}: {{title}}, {{scoreA}} to {{scoreB}}',
   },
-  gameRow: { titleWithPlayer: '{{sport}} with {{name}}', score: '{{first}} to {{second}}', points_one: '{{count}} pt', points_other: '{{count}} pts', goals_one: '{{count}} goal', goals_other: '{{count}} goals' },
+  gameRow: {
+    titleWithPlayer: '{{sport}} with {{name}}',
+    score: '{{first}} to {{second}}',
+    points_one: '{{count}} pt',
+    points_other: '{{count}} pts',
+    goals_one: '{{count}} goal',
+    goals_other: '{{count}} goals',
+  },
   gameLog: {
     title: 'Game log',
     emptyTitle: 'No games yet',

@@ -1,0 +1,71 @@
+import { createUser, signIn } from '../support/api';
+import { checkScreen } from '../support/checkScreen';
+import { test } from '../support/fixtures';
+import { createFinalGame } from '../support/games';
+import { getVisibleText, openTab, pressButton } from '../support/phone';
+
+async function openSummary(openApp, user, game) {
+  const page = await openApp(user, { link: `runback://games/${game.id}` });
+  await getVisibleText(page, 'Game summary').waitFor();
+  return page;
+}
+
+async function openDemoSummary(openApp) {
+  const maya = await signIn('maya@example.com');
+  const { items } = await maya.get('/games?status=final');
+  return openSummary(openApp, maya, items[0]);
+}
+
+test('summary', async ({ openApp }) => {
+  const page = await openDemoSummary(openApp);
+  await checkScreen(page, 'summary');
+
+  await openTab(page, 'Plays');
+  await checkScreen(page, 'summary-plays');
+
+  await pressButton(page, 'Share game');
+  await checkScreen(page, 'summary-share');
+});
+
+test('summary of a three-digit tie with long names, seen by a drafted stranger', async ({ openApp }) => {
+  const player = await createUser('Maximiliana Featherstonehaugh-Cholmondel');
+  const plays = [
+    { team: 'A', points: 108 },
+    { team: 'B', points: 108 },
+  ];
+  const game = await createFinalGame(await createUser(), { sport: 'football', teamB: [player], plays });
+  await checkScreen(await openSummary(openApp, player, game), 'summary-tie');
+});
+
+test('editor of plays', async ({ openApp }) => {
+  const page = await openDemoSummary(openApp);
+  await pressButton(page, 'Edit game');
+  await checkScreen(page, 'editor-plays');
+
+  await page.getByRole('button', { name: /hit a/ }).first().click();
+  await checkScreen(page, 'editor-play-menu');
+
+  await pressButton(page, 'Change player or stat');
+  await checkScreen(page, 'editor-play-picker');
+});
+
+test('editor of players and details', async ({ openApp }) => {
+  const page = await openDemoSummary(openApp);
+  await pressButton(page, 'Edit game');
+  await openTab(page, 'Details');
+  await checkScreen(page, 'editor-details');
+
+  await pressButton(page, 'Delete game');
+  await checkScreen(page, 'editor-delete');
+
+  await pressButton(page, 'Cancel');
+  await openTab(page, 'Players');
+  await checkScreen(page, 'editor-players');
+
+  await pressButton(page, 'Add players');
+  await page
+    .getByRole('button', { name: /^Add .* to Team A$/ })
+    .first()
+    .click();
+  await checkScreen(page, 'editor-add-players');
+});
