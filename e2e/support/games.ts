@@ -75,3 +75,7 @@ export async function endGame(page) {
 export function getGameLink(game) {
   return `runback://games/${game.id}`;
 }
+
+export function listGuestNames(prefix, count) {
+  return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
+}

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { getOpposingTeam } from '@domain/games/score';
 import type { Sport, Team } from '@domain/generated/api';
 import { getSportConfig, type StatType } from '@domain/sports';
 import { Column, Row, Text, Touchable } from '../components';
@@ -19,6 +21,19 @@ function isScoringStat(statType: StatType): boolean {
   return statType.points > 0 && !statType.creditsOpponent;
 }
 
+/** Three columns, or two for four children. A cell widens when its label needs more room. */
+function ButtonGrid({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const cellStyle = Children.count(children) === 4 ? styles.halfCell : styles.thirdCell;
+  return (
+    <Row wrap align="stretch" style={styles.grid}>
+      {Children.map(children, child => (
+        <View style={cellStyle}>{child}</View>
+      ))}
+    </Row>
+  );
+}
+
 export function StatButtons({
   sport,
   team,
@@ -31,7 +46,7 @@ export function StatButtons({
   const otherStatTypes = statTypes.filter(statType => !isScoringStat(statType));
   return (
     <Column gap="md">
-      <Row wrap gap="sm" align="stretch">
+      <ButtonGrid>
         {statTypes.filter(isScoringStat).map(({ key, label, points }) => (
           <Touchable
             key={key}
@@ -48,9 +63,9 @@ export function StatButtons({
             </Text>
           </Touchable>
         ))}
-      </Row>
+      </ButtonGrid>
       {otherStatTypes.length > 0 && (
-        <Row wrap gap="sm" align="stretch">
+        <ButtonGrid>
           {otherStatTypes.map(({ key, label, points, creditsOpponent }) => (
             <Touchable key={key} role="button" label={label} onPress={() => onSelect(key)} style={styles.button}>
               <Text variant="bodyStrong" align="center">
@@ -58,24 +73,26 @@ export function StatButtons({
               </Text>
               {creditsOpponent && (
                 <Text variant="caption" color="textSecondary" align="center">
-                  {t('games.toOtherTeam', { points })}
+                  {t('games.pointsForTeam', { points, team: t(`common.teams.${getOpposingTeam(team)}`) })}
                 </Text>
               )}
             </Touchable>
           ))}
-        </Row>
+        </ButtonGrid>
       )}
     </Column>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { margin: -spacing.xs },
+  thirdCell: { minWidth: '33.3%', flexGrow: 1, padding: spacing.xs },
+  halfCell: { minWidth: '49.9%', flexGrow: 1, padding: spacing.xs },
   button: {
-    flexBasis: '30%',
     flexGrow: 1,
     alignItems: 'center',
     minHeight: sizes.row,
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs + spacing.xxs,
     borderRadius: radius.control,
     backgroundColor: colors.surfaceRaised,
   },

@@ -12,6 +12,7 @@ import { useChangeEffect } from '../hooks/useChangeEffect';
 
 /** The width of a tabular digit of the display font, as a share of its font size. */
 const DIGIT_WIDTH_RATIO = 0.52;
+const MAX_SCORE_WIDTH_RATIO = 0.4;
 const PULSE_SCALE = 1.12;
 
 type ScoreVariant = 'liveScore' | 'landscapeScore';
@@ -64,7 +65,7 @@ export function ScorePanel({ score, variant, maxTextHeight }: ScorePanelProps): 
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { fontSize, lineHeight } = typography[variant];
-  const maxTextWidth = (width - insets.left - insets.right) / 2 - 2 * spacing.gutter;
+  const maxTextWidth = (width - insets.left - insets.right) * MAX_SCORE_WIDTH_RATIO;
   const digitCount = String(Math.max(score.scoreA, score.scoreB)).length;
   const textScale = Math.min(1, maxTextHeight / lineHeight, maxTextWidth / (digitCount * DIGIT_WIDTH_RATIO * fontSize));
   return (

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Game } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
-import { Badge, Row, ScreenHeader, Text } from '@ui/shared/components';
+import { Badge, Column, Row, ScreenHeader, Text } from '@ui/shared/components';
 
 interface ScoreboardHeaderProps extends Pick<Game, 'sport' | 'targetScore' | 'winByTwo'> {
   actions: ReactNode;
@@ -16,16 +16,22 @@ export const ScoreboardHeader = memo(function ScoreboardHeader({
   actions,
 }: ScoreboardHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const rulesKey = winByTwo ? 'scoreboard.firstToByTwo' : 'scoreboard.firstTo';
   return (
     <ScreenHeader
       backButton="minimize"
       title={
         <Row gap="sm">
           <Badge label={t('scoreboard.live')} color="primary" isSolid />
-          <Text role="heading" variant="sectionTitle" numberOfLines={1} style={styles.title}>
-            {targetScore === null ? getSportConfig(sport).label : t(rulesKey, { targetScore })}
-          </Text>
+          <Column style={styles.title}>
+            <Text role="heading" variant="sectionTitle" numberOfLines={2}>
+              {targetScore === null ? getSportConfig(sport).label : t('scoreboard.firstTo', { targetScore })}
+            </Text>
+            {targetScore !== null && winByTwo && (
+              <Text variant="caption" color="textSecondary">
+                {t('scoreboard.winByTwo')}
+              </Text>
+            )}
+          </Column>
         </Row>
       }
       actions={actions}

@@ -2,7 +2,7 @@ export const games = {
   formerPlayer: 'Former player',
   unnamedGuest: 'Guest',
   addedPoints: '+{{points}}',
-  toOtherTeam: '+{{points}} to the other team',
+  pointsForTeam: '+{{points}} {{team}}',
   teamPlay_one: '{{team}} scored',
   teamPlay_other: '{{team}} scored {{count}}',
   otherPlay: '{{name}} made a play',

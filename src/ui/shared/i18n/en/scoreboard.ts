@@ -3,7 +3,7 @@ export const scoreboard = {
   gone: 'This game is no longer here',
   live: 'LIVE',
   firstTo: 'First to {{targetScore}}',
-  firstToByTwo: 'To {{targetScore}}, win by 2',
+  winByTwo: 'Win by 2',
   teamScore: '{{team}}: {{score}}',
   scoreAnnouncement: 'Team A {{scoreA}}, Team B {{scoreB}}',
   addTeamPoints: 'Add {{points}} to {{team}}',

@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+import { createUser } from '../support/api';
+import { checkScreen } from '../support/checkScreen';
+import { test } from '../support/fixtures';
+import {
+  addPlayerStat,
+  addPlays,
+  addTeamPoints,
+  createLiveGame,
+  expectLiveScore,
+  getGameLink,
+  getPlayerButton,
+  listGuestNames,
+} from '../support/games';
+import { failRequests, getVisibleText, openLink, pressButton, setOnline, stallRequests } from '../support/phone';
+import { openScoreboard } from '../support/scoreboard';
+
+const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
+const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen Jr.';
+
+function getTimeBefore(durationSec) {
+  return new Date(Date.now() - durationSec * 1000).toISOString();
+}
+
+function listPlays(statKey, playerIndexes) {
+  return playerIndexes.map(playerIndex => ({ playerIndex, statKey }));
+}
+
+test('scoreboard', async ({ openApp }) => {
+  const host = await createUser('Maya Chen');
+  const game = await createLiveGame(host, {
+    teamA: [host, 'Dev', 'Jo', 'Kai', 'Lena'],
+    teamB: ['Sam', 'Tess', 'Omar', 'Ben', 'Big Mike'],
+    targetScore: 21,
+    startedAt: getTimeBefore(510),
+  });
+  await addPlays(host, game, [
+    ...listPlays('two_pointer', [0, 0, 1, 1, 3, 7, 9]),
+    ...listPlays('three_pointer', [2, 5, 5, 6]),
+    ...listPlays('rebound', [0, 0, 0]),
+    ...listPlays('assist', [0, 0]),
+  ]);
+  const page = await openScoreboard(openApp, host, game);
+  await addPlayerStat(page, 'Maya Chen', '3-pointer');
+  await checkScreen(page, 'scoreboard');
+
+  await getPlayerButton(page, 'Maya Chen').click();
+  await checkScreen(page, 'scoreboard-stat-sheet');
+
+  await pressButton(page, '2-pointer');
+  await setOnline(page, false);
+  await addTeamPoints(page, 'A', 3);
+  await checkScreen(page, 'scoreboard-target-offline');
+
+  await pressButton(page, 'Team A scored 3. Who scored?');
+  await checkScreen(page, 'scoreboard-credit');
+
+  await pressButton(page, 'Kai');
+  await pressButton(page, 'End Game');
+  await checkScreen(page, 'scoreboard-end-game');
+});
+
+test('scoreboard with 11 a side and a three-digit score', async ({ openApp }) => {
+  const host = await createUser();
+  const game = await createLiveGame(host, {
+    sport: 'football',
+    teamA: [host, LONG_NAME, ...listGuestNames('Home', 9)],
+    teamB: listGuestNames('Away', 11),
+    startedAt: getTimeBefore(41 * 60),
+  });
+  await addPlays(host, game, [...listPlays('touchdown', Array(18).fill(1)), { team: 'B', points: 108 }]);
+  const page = await openScoreboard(openApp, host, game);
+  await getPlayerButton(page, LONG_NAME).click();
+  await checkScreen(page, 'scoreboard-large-stat-sheet');
+
+  await pressButton(page, 'Touchdown');
+  await checkScreen(page, 'scoreboard-large');
+
+  await page.setViewportSize(LANDSCAPE_VIEWPORT);
+  await checkScreen(page, 'scoreboard-landscape');
+});
+
+test('scoreboard options and rejection', async ({ openApp }) => {
+  const host = await createUser();
+  const game = await createLiveGame(host, { sport: 'soccer' });
+  const page = await openScoreboard(openApp, host, game);
+  await checkScreen(page, 'scoreboard-empty');
+
+  await getPlayerButton(page, 'Ben').click();
+  await checkScreen(page, 'scoreboard-soccer-stat-sheet');
+
+  await host.delete(`/games/${game.id}`);
+  await pressButton(page, 'Own goal');
+  await getVisibleText(page, "This game couldn't sync").waitFor();
+  await checkScreen(page, 'scoreboard-rejected');
+
+  await pressButton(page, 'Reset timer');
+  await checkScreen(page, 'scoreboard-reset-timer');
+
+  await pressButton(page, 'Reset');
+  await pressButton(page, 'More options');
+  await checkScreen(page, 'scoreboard-menu');
+
+  await pressButton(page, 'Discard game');
+  await checkScreen(page, 'scoreboard-discard');
+});
+
+test('watching a live game', async ({ openApp }) => {
+  const host = await createUser('Maya Chen');
+  const player = await createUser('Sam Okafor');
+  const game = await createLiveGame(host, {
+    teamA: [host, 'Dev', 'Jo'],
+    teamB: [player, 'Mike', 'Mike'],
+    targetScore: 21,
+    winByTwo: true,
+  });
+  await addPlays(host, game, listPlays('two_pointer', [0, 3, 1, 3, 4, 0, 2, 0]));
+
+  const page = await openApp(player, { link: getGameLink(game) });
+  await expectLiveScore(page, 10, 6);
+  await checkScreen(page, 'watch-game');
+
+  await setOnline(page, false);
+  await checkScreen(page, 'watch-game-offline');
+
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Remove me from this game');
+  await checkScreen(page, 'watch-game-remove-self');
+
+  const hostPage = await openApp(host, { link: getGameLink(game) });
+  await expectLiveScore(hostPage, 10, 6);
+  await checkScreen(hostPage, 'watch-game-other-phone');
+
+  await pressButton(hostPage, 'End Game');
+  await checkScreen(hostPage, 'watch-game-other-phone-end');
+});
+
+test('a game that is not available', async ({ openApp }) => {
+  const [missingId, stalledId, failedId, offlineId] = Array.from({ length: 4 }, () => randomUUID());
+  const page = await openApp(await createUser(), { link: getGameLink({ id: missingId }) });
+  await getVisibleText(page, 'This game is no longer here').waitFor();
+  await checkScreen(page, 'game-gone');
+
+  await stallRequests(page, `**/games/${stalledId}`);
+  await openLink(page, getGameLink({ id: stalledId }));
+  await checkScreen(page, 'game-loading');
+
+  await failRequests(page, `**/games/${failedId}`);
+  await openLink(page, getGameLink({ id: failedId }));
+  await getVisibleText(page, "This didn't load").waitFor();
+  await checkScreen(page, 'game-error');
+
+  await setOnline(page, false);
+  await openLink(page, getGameLink({ id: offlineId }));
+  await checkScreen(page, 'game-offline');
+});
