@@ -1,8 +1,79 @@
+import type { RecordedClip } from '@device/media';
+import type { HighlightGame, UserSummary } from '@domain/generated/api';
 import type { GameSync } from '../games/gameSync';
-import type { SessionContext, QueueService } from '../session/sessionContext';
+import type { QueueService, SessionContext } from '../session/sessionContext';
+import { deleteClipFiles } from './clipFiles';
+import type { ClipRecord } from './clipRecord';
+import { openClipStore, type ClipStore } from './clipStore';
+import { createClipWorker, type ClipWorker } from './clipWorker';
 
-export type ClipSync = QueueService;
+interface NewClip {
+  id: string;
+  game: HighlightGame;
+  recording: RecordedClip;
+  taggedUsers: UserSummary[];
+}
 
-export async function startClipSync(_context: SessionContext, _games: GameSync): Promise<ClipSync> {
-  return { synchronize: async () => {}, stop() {}, countUnsentItems: () => 0, discardUnsentItems: async () => {} };
+export interface ClipSync
+  extends QueueService, Pick<ClipStore, 'records' | 'getClipUris'>, Pick<ClipWorker, 'activeUpload'> {
+  /** Resolves when the clip is stored on the phone. It does not wait for the upload. */
+  addClip: (clip: NewClip) => Promise<void>;
+  /** Sends a failed or rejected clip again, without waiting for the backoff. */
+  retryClip: (clipId: string) => Promise<void>;
+  discardClip: (clipId: string) => Promise<void>;
+}
+
+function createClipRecord({ id, game, recording, taggedUsers }: NewClip): ClipRecord {
+  const { sport, status, startedAt, scoreA, scoreB, squadName } = game;
+  return {
+    id,
+    game: { id: game.id, sport, status, startedAt, scoreA, scoreB, squadName },
+    taggedUsers,
+    durationSec: Math.max(Math.round(recording.durationSec), 1),
+    recordedAt: new Date().toISOString(),
+    lastFailureTimeMs: null,
+    rejectionCode: null,
+    isDiscarded: false,
+  };
+}
+
+export async function startClipSync(context: SessionContext, games: GameSync): Promise<ClipSync> {
+  const store = await openClipStore(context);
+  const worker = createClipWorker(context, store, games.isGameOnServer);
+  const unsubscribeFromGames = games.subscribeToGameCreation(worker.requestFlush);
+
+  return {
+    records: store.records,
+    getClipUris: store.getClipUris,
+    activeUpload: worker.activeUpload,
+    async addClip(clip) {
+      await store.insertClip(createClipRecord(clip), clip.recording);
+      worker.requestFlush();
+    },
+    async retryClip(clipId) {
+      await store.updateRecord(clipId, { rejectionCode: null, lastFailureTimeMs: null });
+      await worker.flushQueue();
+    },
+    async discardClip(clipId) {
+      worker.abortUpload(clipId);
+      await store.updateRecord(clipId, { isDiscarded: true });
+      await deleteClipFiles(context.device.files, clipId);
+      worker.requestFlush();
+    },
+    async synchronize() {
+      // A background fetch ends when this resolves, so it has to cover the clips that wait for their game.
+      if (store.listRecords().some(record => !games.isGameOnServer(record.game.id))) {
+        await games.synchronize();
+      }
+      await worker.flushQueue();
+    },
+    stop() {
+      unsubscribeFromGames();
+      worker.stop();
+    },
+    countUnsentItems: () => store.listRecords().filter(record => !record.isDiscarded).length,
+    async discardUnsentItems() {
+      await Promise.all(store.listRecords().map(record => store.deleteClip(record.id)));
+    },
+  };
 }

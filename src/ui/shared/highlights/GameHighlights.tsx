@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
+import { HighlightPreview } from './HighlightPreview';
 
-export function GameHighlights(_props: { gameId: string }): ReactNode {
-  return null;
+export function GameHighlights({ gameId }: { gameId: string }): ReactNode {
+  return <HighlightPreview source={{ type: 'game', gameId }} />;
 }

@@ -1,8 +1,32 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionHeader } from '../components';
+import { useSession } from '@data/session/contexts';
+import { Column, SectionHeader } from '../components';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { HighlightPreview } from './HighlightPreview';
+import { usePlan } from './usePlan';
 
-export function HighlightReel(_props: { userId: string }): ReactNode {
+export function HighlightReel({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
-  return <SectionHeader title={t('highlights.reel.title')} />;
+  const navigation = useAppNavigation();
+  const { isPro } = usePlan();
+  const isOwnReel = useSession().userId === userId;
+
+  function openFilmRoom(): void {
+    if (isPro) {
+      navigation.navigate('FilmRoom');
+    } else {
+      navigation.navigate('Paywall', { reason: 'filmRoom' });
+    }
+  }
+
+  return (
+    <Column gap="md">
+      <SectionHeader
+        title={t('highlights.reel.title')}
+        action={isOwnReel ? { label: t('highlights.filmRoom.title'), onPress: openFilmRoom } : undefined}
+      />
+      <HighlightPreview source={{ type: 'reel', userId }} />
+    </Column>
+  );
 }

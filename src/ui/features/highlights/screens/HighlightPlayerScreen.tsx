@@ -1,6 +1,38 @@
 import type { ReactNode } from 'react';
-import { Screen, ScreenHeader } from '@ui/shared/components';
+import { useTranslation } from 'react-i18next';
+import { QueryContent, Skeleton, StateView } from '@ui/shared/components';
+import { mdiEyeOffOutline } from '@ui/shared/generated/icons';
+import type { ScreenProps } from '@ui/shared/navigation/types';
+import { DarkTheme } from '../components/DarkTheme';
+import { HighlightPage } from '../components/HighlightPage';
+import { StateScreen } from '../components/StateScreen';
+import { useHighlightPager } from '../hooks/useHighlightPager';
 
-export function HighlightPlayerScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="HighlightPlayer" />} />;
+export function HighlightPlayerScreen({ route, navigation }: ScreenProps<'HighlightPlayer'>): ReactNode {
+  const { t } = useTranslation();
+  const { source, highlightId } = route.params;
+  const pager = useHighlightPager(source, highlightId);
+  const { highlight } = pager;
+
+  return (
+    <DarkTheme>
+      {highlight ? (
+        <HighlightPage key={highlight.id} highlight={highlight} pager={pager} />
+      ) : (
+        <StateScreen>
+          <QueryContent query={pager.query} skeleton={<Skeleton cardHeights={[420]} />}>
+            {() => (
+              <StateView
+                icon={mdiEyeOffOutline}
+                iconColor="textSecondary"
+                title={t('common.states.goneTitle')}
+                message={t('highlights.player.goneMessage')}
+                action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
+              />
+            )}
+          </QueryContent>
+        </StateScreen>
+      )}
+    </DarkTheme>
+  );
 }

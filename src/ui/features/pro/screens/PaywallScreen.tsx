@@ -1,6 +1,53 @@
 import type { ReactNode } from 'react';
-import { Screen, ScreenHeader } from '@ui/shared/components';
+import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '@data/currentUser/queries';
+import { LIMITS } from '@domain/generated/catalog';
+import { Screen, ScreenHeader, ScrollContent } from '@ui/shared/components';
+import { formatDate } from '@ui/shared/format/dates';
+import { usePlan } from '@ui/shared/highlights/usePlan';
+import type { ScreenProps } from '@ui/shared/navigation/types';
+import { BenefitTable } from '../components/BenefitTable';
+import { GlowArtwork } from '../components/GlowArtwork';
+import { PaywallHeading } from '../components/PaywallHeading';
+import { PurchaseControls } from '../components/PurchaseControls';
+import { SubscriberControls } from '../components/SubscriberControls';
+import { SubscriptionTerms } from '../components/SubscriptionTerms';
+import { usePurchase } from '../hooks/usePurchase';
 
-export function PaywallScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="Paywall" />} />;
+export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactNode {
+  const { t } = useTranslation();
+  const { proExpiresAt } = useCurrentUser();
+  const { isPro } = usePlan();
+  const purchase = usePurchase(closePaywall);
+  const reason = route.params?.reason;
+  const offer = reason ? t(`pro.reasons.${reason}`, LIMITS.plans.free) : t('pro.tagline');
+
+  function closePaywall(): void {
+    // A purchase can complete after the user has left the paywall.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (reason === 'filmRoom') {
+      navigation.replace('FilmRoom');
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen
+      background={<GlowArtwork />}
+      header={<ScreenHeader backButton="close" />}
+      footer={isPro ? <SubscriberControls onDone={closePaywall} /> : <PurchaseControls purchase={purchase} />}
+      offlineMessage={null}
+    >
+      <ScrollContent gap="lg">
+        <PaywallHeading
+          message={isPro && proExpiresAt ? t('pro.activeUntil', { date: formatDate(proExpiresAt) }) : offer}
+        />
+        <BenefitTable />
+        <SubscriptionTerms />
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,15 @@
+import type { CurrentUser } from './generated/api';
+import { LIMITS } from './generated/catalog';
+
+export interface Plan {
+  isPro: boolean;
+  maxHighlightsPerGame: number;
+  maxClipDurationSec: number;
+}
+
+/** `user` can come from the cache, where `isPro` stays true after `proExpiresAt`. */
+export function getPlan(user: Pick<CurrentUser, 'isPro' | 'proExpiresAt'>, now: Date): Plan {
+  const isPro = user.isPro && user.proExpiresAt !== null && Date.parse(user.proExpiresAt) > now.getTime();
+  const { maxHighlightsPerGame, maxClipDurationSec } = isPro ? LIMITS.plans.pro : LIMITS.plans.free;
+  return { isPro, maxHighlightsPerGame, maxClipDurationSec };
+}

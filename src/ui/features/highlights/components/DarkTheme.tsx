@@ -1,0 +1,15 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { ThemeContext, THEMES } from '@ui/shared/theme';
+
+/** Gives a screen that shows video the dark theme, whatever the user's setting. */
+export function DarkTheme({ children }: PropsWithChildren): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    <ThemeContext value={THEMES.dark}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      {children}
+    </ThemeContext>
+  );
+}

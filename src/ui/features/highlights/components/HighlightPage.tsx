@@ -1,0 +1,109 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import type { ListedHighlight } from '@data/highlights/listedHighlights';
+import { useSession } from '@data/session/contexts';
+import type { VideoPlayerHandle } from '@device/media';
+import { isInReel } from '@domain/highlights';
+import { Column, ScreenHeader } from '@ui/shared/components';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { spacing } from '@ui/shared/theme';
+import type { HighlightPager } from '../hooks/useHighlightPager';
+import { usePlayback } from '../hooks/usePlayback';
+import { ClipVideo } from './ClipVideo';
+import { HighlightDetails } from './HighlightDetails';
+import { HighlightMenu } from './HighlightMenu';
+import { PinButton } from './PinButton';
+import { Scrubber } from './Scrubber';
+import { TransportControls } from './TransportControls';
+import { UploadNotice } from './UploadNotice';
+import { VideoLayout } from './VideoLayout';
+
+const MIN_SWIPE_DISTANCE = 32;
+
+interface HighlightPageProps {
+  highlight: ListedHighlight;
+  pager: HighlightPager;
+}
+
+/** One highlight with its controls. A swipe up shows the next highlight, and a swipe down the previous one. */
+export function HighlightPage({ highlight, pager }: HighlightPageProps): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const navigation = useAppNavigation();
+  const playerRef = useRef<VideoPlayerHandle>(null);
+  const playback = usePlayback(playerRef);
+  const [areControlsHidden, setAreControlsHidden] = useState(false);
+  const { id, videoUrl, thumbnailUrl, durationSec, isPinned, localClip } = highlight;
+  const canPin = !localClip && isInReel(highlight, userId);
+
+  const swipe = usePanGesture({
+    disableReanimated: true,
+    activeOffsetY: [-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE],
+    onDeactivate: ({ translationY, canceled }) => {
+      if (!canceled) {
+        (translationY < 0 ? pager.showNext : pager.showPrevious)();
+      }
+    },
+  });
+
+  function closeIfOnlyHighlight(): void {
+    if (pager.loadedCount === 1) {
+      navigation.goBack();
+    }
+  }
+
+  const header = (
+    <ScreenHeader
+      backButton="close"
+      title={t(pager.query.hasNextPage ? 'highlights.player.pagedPosition' : 'highlights.player.position', {
+        number: pager.index + 1,
+        total: pager.loadedCount,
+      })}
+      actions={!localClip && <HighlightMenu highlight={highlight} onDeleted={closeIfOnlyHighlight} />}
+    />
+  );
+
+  const footer = (
+    <>
+      <ScrollView alwaysBounceVertical={false} style={styles.details} contentContainerStyle={styles.detailsContent}>
+        {localClip && <UploadNotice clip={localClip} onDiscard={closeIfOnlyHighlight} />}
+        <HighlightDetails highlight={highlight} />
+      </ScrollView>
+      <Column style={styles.controls}>
+        <Scrubber playback={playback} durationSec={durationSec} />
+        <TransportControls
+          playback={playback}
+          pager={pager}
+          trailing={canPin && <PinButton highlightId={id} isPinned={isPinned} />}
+        />
+      </Column>
+    </>
+  );
+
+  return (
+    <VideoLayout header={header} footer={footer} areControlsHidden={areControlsHidden}>
+      <GestureDetector gesture={swipe}>
+        <View style={StyleSheet.absoluteFill}>
+          <ClipVideo
+            key={videoUrl}
+            ref={playerRef}
+            videoUri={videoUrl}
+            thumbnailUri={thumbnailUrl}
+            playback={playback}
+            label={t(areControlsHidden ? 'highlights.playback.showControls' : 'highlights.playback.hideControls')}
+            onPress={() => setAreControlsHidden(!areControlsHidden)}
+            refreshUri={localClip ? undefined : pager.query.refetch}
+          />
+        </View>
+      </GestureDetector>
+    </VideoLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flexGrow: 0 },
+  detailsContent: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  controls: { paddingHorizontal: spacing.gutter },
+});

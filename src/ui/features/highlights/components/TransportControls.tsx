@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, IconButton, Row, Text, Touchable } from '@ui/shared/components';
+import { mdiPause, mdiPlay, mdiSkipNext, mdiSkipPrevious } from '@ui/shared/generated/icons';
+import { createThemedStyles, radius } from '@ui/shared/theme';
+import type { HighlightPager } from '../hooks/useHighlightPager';
+import type { Playback } from '../hooks/usePlayback';
+
+interface TransportControlsProps {
+  playback: Playback;
+  pager: HighlightPager;
+  trailing: ReactNode;
+}
+
+export function TransportControls({ playback, pager, trailing }: TransportControlsProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { rate, isPausedByUser } = playback;
+  return (
+    <Row gap="md">
+      <Row fill>
+        <Touchable role="button" label={t('highlights.playback.slowMotion', { rate })} onPress={playback.cycleRate}>
+          <Text variant="button" color={rate === 1 ? 'text' : 'primary'} align="center" maxFontSizeMultiplier={1.2}>
+            {t('highlights.playback.rate', { rate })}
+          </Text>
+        </Touchable>
+      </Row>
+      <IconButton
+        icon={mdiSkipPrevious}
+        iconSize={32}
+        label={t('highlights.playback.previous')}
+        isDisabled={!pager.hasPrevious}
+        onPress={pager.showPrevious}
+      />
+      <Touchable
+        role="button"
+        label={t(isPausedByUser ? 'highlights.playback.play' : 'highlights.playback.pause')}
+        onPress={playback.togglePause}
+        style={styles.playButton}
+      >
+        <Icon path={isPausedByUser ? mdiPlay : mdiPause} size={32} color="artworkShade" />
+      </Touchable>
+      <IconButton
+        icon={mdiSkipNext}
+        iconSize={32}
+        label={t('highlights.playback.next')}
+        isDisabled={!pager.hasNext}
+        onPress={pager.showNext}
+      />
+      <Row fill justify="flex-end">
+        {trailing}
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  playButton: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.onArtwork,
+  },
+}));

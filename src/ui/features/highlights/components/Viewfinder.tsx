@@ -1,0 +1,120 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '@data/session/contexts';
+import type { CameraHandle } from '@device/media';
+import type { Game } from '@domain/generated/api';
+import { Column, IconButton, Row, ScreenHeader, StateView, Text } from '@ui/shared/components';
+import { formatDuration } from '@ui/shared/format/dates';
+import { mdiCameraFlipOutline, mdiVideoOffOutline } from '@ui/shared/generated/icons';
+import { useHighlightLimit } from '@ui/shared/highlights/useHighlightLimit';
+import { spacing } from '@ui/shared/theme';
+import { useRecorder, type RecorderCallbacks } from '../hooks/useRecorder';
+import { RecordButton } from './RecordButton';
+import { ScoreOverlay } from './ScoreOverlay';
+import { StateScreen } from './StateScreen';
+import { VideoLayout } from './VideoLayout';
+
+function CameraError({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StateScreen>
+      <StateView
+        icon={mdiVideoOffOutline}
+        iconColor="danger"
+        title={t('highlights.capture.cameraErrorTitle')}
+        message={t('highlights.capture.cameraErrorMessage')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </StateScreen>
+  );
+}
+
+export function Viewfinder({ game, ...callbacks }: { game: Game } & RecorderCallbacks): ReactNode {
+  const { t } = useTranslation();
+  const { CameraView } = useDevice();
+  const isFocused = useIsFocused();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [facing, setFacing] = useState<'back' | 'front'>('back');
+  const { plan, usedCount, isLimitReached, showLimitNotice } = useHighlightLimit(game.id);
+  const { isRecording, elapsedSec, startRecording, stopRecording } = useRecorder(cameraRef, callbacks);
+  const { maxHighlightsPerGame: maxCount, maxClipDurationSec: maxDurationSec } = plan;
+
+  function handleRecordPress(): void {
+    if (isRecording) {
+      stopRecording();
+    } else if (isLimitReached) {
+      // The game's highlights can finish loading after this screen has opened.
+      showLimitNotice();
+    } else {
+      startRecording(maxDurationSec);
+    }
+  }
+
+  function handleCameraError(): void {
+    setCameraStatus('failed');
+    stopRecording();
+  }
+
+  function flipCamera(): void {
+    setCameraStatus('starting');
+    setFacing(facing === 'back' ? 'front' : 'back');
+  }
+
+  if (cameraStatus === 'failed' && !isRecording) {
+    return <CameraError onRetry={() => setCameraStatus('starting')} />;
+  }
+
+  const footer = (
+    <Column gap="md" style={styles.footer}>
+      {isRecording ? (
+        <Text role="timer" variant="stat" align="center">
+          {t('highlights.capture.remaining', {
+            time: formatDuration(Math.ceil(Math.max(maxDurationSec - elapsedSec, 0))),
+          })}
+        </Text>
+      ) : (
+        <Text variant="secondaryStrong" align="center">
+          {t('highlights.capture.allowance', { number: Math.min(usedCount + 1, maxCount), maxCount, maxDurationSec })}
+        </Text>
+      )}
+      <Row>
+        <Column fill />
+        <RecordButton
+          isRecording={isRecording}
+          fraction={elapsedSec / maxDurationSec}
+          isDisabled={cameraStatus === 'starting'}
+          onPress={handleRecordPress}
+        />
+        <Column fill align="center">
+          {!isRecording && (
+            <IconButton
+              icon={mdiCameraFlipOutline}
+              label={t('highlights.capture.flip')}
+              isFilled
+              onPress={flipCamera}
+            />
+          )}
+        </Column>
+      </Row>
+    </Column>
+  );
+
+  return (
+    <VideoLayout header={<ScreenHeader backButton="close" title={<ScoreOverlay game={game} />} />} footer={footer}>
+      {(isFocused || isRecording) && (
+        <CameraView
+          ref={cameraRef}
+          facing={facing}
+          style={StyleSheet.absoluteFill}
+          onReady={() => setCameraStatus('ready')}
+          onError={handleCameraError}
+        />
+      )}
+    </VideoLayout>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm } });

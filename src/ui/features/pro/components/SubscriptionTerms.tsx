@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '@data/session/contexts';
+import { Column, Row, Text, TextButton } from '@ui/shared/components';
+import { useAction } from '@ui/shared/hooks/useAction';
+
+export function SubscriptionTerms(): ReactNode {
+  const { t } = useTranslation();
+  const { config, links } = useDevice();
+  const openUrl = useAction((url: string) => links.openUrl(url));
+  return (
+    <Column>
+      <Text variant="secondary" color="textSecondary" align="center">
+        {t('pro.renewal')}
+      </Text>
+      <Row wrap justify="space-evenly">
+        <TextButton
+          label={t('settings.termsOfUse')}
+          color="textSecondary"
+          onPress={() => openUrl.run(config.termsOfUseUrl)}
+        />
+        <TextButton
+          label={t('settings.privacyPolicy')}
+          color="textSecondary"
+          onPress={() => openUrl.run(config.privacyPolicyUrl)}
+        />
+      </Row>
+    </Column>
+  );
+}
