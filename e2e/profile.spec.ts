@@ -69,5 +69,5 @@ test('exported games keep a guest named =1+1 as text', async ({ openApp }) => {
 
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, /^Export my games/)]);
 
-  expect(await readFile(await download.path(), 'utf8')).toContain(",'=1+1,");
+  expect(await readFile(await download.path(), 'utf8')).toContain(`,"'=1+1",`);
 });
