@@ -2,7 +2,8 @@ import { defineConfig } from '@playwright/test';
 import { findChromium, PREVIEW_PORT, PREVIEW_URL, SERVER_PORT, SERVER_URL } from './e2e/support/environment';
 
 const VITE_OPTIONS = '--config dev/preview/vite.config.mts';
-const env = { PORT: String(SERVER_PORT), PUBLIC_URL: SERVER_URL, PREVIEW_PORT: String(PREVIEW_PORT) };
+const TIME_ZONE = 'America/New_York';
+const env = { TZ: TIME_ZONE, PORT: String(SERVER_PORT), PUBLIC_URL: SERVER_URL, PREVIEW_PORT: String(PREVIEW_PORT) };
 
 export default defineConfig({
   timeout: 180_000,
@@ -14,7 +15,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
     locale: 'en-US',
-    timezoneId: 'America/New_York',
+    timezoneId: TIME_ZONE,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

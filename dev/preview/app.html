@@ -23,6 +23,9 @@
       textarea {
         outline: none;
       }
+      textarea {
+        field-sizing: content;
+      }
       /* react-native-web ignores thumbColor while a switch is on. */
       div:has(+ input[role='switch']) {
         background-color: white !important;

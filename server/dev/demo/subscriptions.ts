@@ -13,6 +13,7 @@ function buildDemoPurchase(userId: string, now: Date): PurchaseProof {
 
 export async function createDemoSubscriptions({ users: { maya }, now }: DemoContext): Promise<void> {
   await maya.sendRequest('POST', '/purchases', buildDemoPurchase(maya.id, now));
+  await maya.sendRequest('PATCH', '/me', { bannerColor: 'indigo' });
 }
 
 /** Keeps the Pro test login Pro on a database that is older than its first subscription period. */

@@ -37,7 +37,7 @@ const MARKING_PATHS: Record<Sport, string[]> = {
 };
 
 const PLACEMENTS = {
-  corner: { viewBox: '-150 -50 200 140', preserveAspectRatio: 'xMaxYMid slice' },
+  corner: { viewBox: '-300 -52 350 136', preserveAspectRatio: 'xMaxYMid slice' },
   center: { viewBox: '-85 -55 170 110', preserveAspectRatio: 'xMidYMid slice' },
   halfCourt: { viewBox: '-96 -62 135 190', preserveAspectRatio: 'xMidYMin slice' },
 };

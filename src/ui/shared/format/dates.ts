@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 
 const RELATIVE_DAY_KEYS = new Map<number, 'common.yesterday' | 'common.today' | 'common.tomorrow'>([
@@ -8,9 +9,10 @@ const RELATIVE_DAY_KEYS = new Map<number, 'common.yesterday' | 'common.today' | 
   [1, 'common.tomorrow'],
 ]);
 
-/** "Jan 3", with the year when it is not the current one. */
+/** "Jan 3", with the year when it is not the current one. A calendar date such as "2027-01-03" keeps its day. */
 export function formatDate(date: Date | string): string {
-  return format(date, new Date(date).getFullYear() === new Date().getFullYear() ? 'MMM d' : 'MMM d, yyyy');
+  const localDate = typeof date === 'string' ? parseISO(date) : date;
+  return format(localDate, localDate.getFullYear() === new Date().getFullYear() ? 'MMM d' : 'MMM d, yyyy');
 }
 
 /** "Tue, Jan 12". */

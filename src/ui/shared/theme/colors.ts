@@ -8,6 +8,7 @@ const ARTWORK_COLORS = {
   artworkShade: '#0B1220',
   gold: '#FBBF24',
   onGold: '#2B1A02',
+  recording: '#EF4444',
   /** Behind video, the camera and sheets. */
   scrim: '#000000',
 };
@@ -97,5 +98,6 @@ export function applyOpacity(color: string, opacity: number): string {
 
 /** The background of a badge or a selected row whose text has `color`. */
 export function getTint(color: string): string {
-  return applyOpacity(color, 0.14);
+  // The light theme's warning is a brown, whose own tint looks gray.
+  return applyOpacity(color === LIGHT_COLORS.warning ? ARTWORK_COLORS.gold : color, 0.14);
 }

@@ -10,7 +10,7 @@ import { dismissToast, useToastStore } from './toastStore';
 
 const DURATION_MS_BY_TONE = { success: 3000, error: 10_000 };
 
-/** Toasts appear at the top, where neither the keyboard nor a screen's primary action is. */
+/** Toasts appear under the header, where neither the keyboard nor a screen's primary action is. */
 export function ToastHost(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -41,7 +41,7 @@ export function ToastHost(): ReactNode {
     <Animated.View
       role="alert"
       entering={FadeInUp.duration(180)}
-      style={[styles.toast, { top: insets.top + spacing.sm }]}
+      style={[styles.toast, { top: insets.top + sizes.row }]}
     >
       {tone === 'error' ? (
         <Icon path={mdiAlertCircleOutline} color="danger" />

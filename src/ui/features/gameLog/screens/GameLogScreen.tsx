@@ -24,7 +24,7 @@ export function GameLogScreen({ route, navigation }: ScreenProps<'GameLog'>): Re
 
   return (
     <Screen header={<ScreenHeader title={t('home.gameLog.title')} />}>
-      <Column style={{ paddingHorizontal: spacing.gutter }}>
+      <Column style={{ paddingHorizontal: spacing.gutter, paddingTop: spacing.xs }}>
         <SportChips
           sports={SPORTS}
           selectedSport={sport ?? null}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useGame, useSyncStatus } from '@data/games/queries';
+import { useHighlights } from '@data/highlights/queries';
 import { useSession } from '@data/session/contexts';
 import { listPlays } from '@domain/games/gameFlow';
 import { canEditGame } from '@domain/games/lifecycle';
@@ -31,7 +32,7 @@ function GameSummary({ game }: { game: Game }): ReactNode {
   const { userId } = useSession();
   const canEdit = canEditGame(game, userId, useCurrentTime());
   const syncStatus = useSyncStatus(game.id);
-  const refreshControl = useRefreshControl([useGame(game.id)]);
+  const refreshControl = useRefreshControl([useGame(game.id), useHighlights({ type: 'game', gameId: game.id })]);
   const [tab, setTab] = useState<(typeof TAB_KEYS)[number]>('boxScore');
   const plays = tab === 'plays' ? listPlays(game.events) : [];
 
