@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import type { RunSummary } from '../generated/api';
+import type { Run, RunFilter, RunSummary } from '../generated/api';
 import { LIMITS } from '../generated/catalog';
 
 export function hasStarted(run: RunSummary, now: Date): boolean {
@@ -19,6 +19,10 @@ export function isRsvpOpen(run: RunSummary, now: Date): boolean {
   return run.status === 'scheduled' && !hasStarted(run, now);
 }
 
+export function canEditRun(run: Run): boolean {
+  return run.canManage && run.status === 'scheduled';
+}
+
 /** False for a run that was cancelled or did not happen. A `played` run can still be under way. */
 export function isActive(run: RunSummary): boolean {
   return run.status === 'scheduled' || run.status === 'played';
@@ -29,4 +33,9 @@ export function findNextRun(runs: RunSummary[], now: Date): RunSummary | undefin
   return runs.find(
     run => isActive(run) && isUpcoming(run, now) && (run.viewerAnswer === 'going' || run.viewerAnswer === 'maybe'),
   );
+}
+
+/** False for a run that a cached list still holds after time passed or the run was resolved. */
+export function matchesRunFilter(run: RunSummary, filter: RunFilter, now: Date): boolean {
+  return filter === 'overdue' ? isOverdue(run, now) : filter === 'past' || isUpcoming(run, now);
 }

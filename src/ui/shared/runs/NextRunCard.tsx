@@ -29,7 +29,7 @@ export function NextRunCard(): ReactNode {
     return null;
   }
 
-  const heading = t(hasStarted(run, now) ? 'runs.nextRun.started' : 'runs.nextRun.upcoming');
+  const heading = t(hasStarted(run, now) ? 'runs.statuses.started' : 'runs.nextRun');
   const startText = `${formatRelativeDay(run.startsAt, formatWeekdayDate)}, ${formatTime(run.startsAt)}`;
   const label = [heading, run.squadName, startText, run.locationText, formatHeadcount(run), formatViewerAnswer(run)];
   return (

@@ -1,6 +1,54 @@
-import type { ReactNode } from 'react';
-import { Screen, TabHeader } from '@ui/shared/components';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useRuns } from '@data/runs/queries';
+import { useSquads } from '@data/squads/queries';
+import type { RunFilter } from '@domain/generated/api';
+import { Badge, Chip, ChipRow, Screen, TabHeader } from '@ui/shared/components';
+import { spacing } from '@ui/shared/theme';
+import { NewRunButton } from '../components/NewRunButton';
+import { RunList } from '../components/RunList';
+
+const PERMANENT_FILTERS = ['upcoming', 'mine'] as const;
 
 export function ScheduleScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Schedule" />} />;
+  const { t } = useTranslation();
+  const [selectedFilter, setSelectedFilter] = useState<RunFilter>('upcoming');
+  const squadsQuery = useSquads();
+  const overdueQuery = useRuns({ filter: 'overdue' });
+
+  const hasNoSquad = squadsQuery.data?.length === 0;
+  const isOverdueSelected = selectedFilter === 'overdue';
+  const overdueCount = overdueQuery.data?.filter(run => run.isOverdue).length ?? 0;
+  const overdueCountText = overdueQuery.hasNextPage ? `${overdueCount}+` : String(overdueCount);
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Schedule')} actions={!hasNoSquad && <NewRunButton />} />}>
+      {!hasNoSquad && (
+        <View style={styles.filters}>
+          <ChipRow>
+            {PERMANENT_FILTERS.map(filter => (
+              <Chip
+                key={filter}
+                label={t(`runs.filters.${filter}`)}
+                isSelected={filter === selectedFilter}
+                onPress={() => setSelectedFilter(filter)}
+              />
+            ))}
+            {(overdueCount > 0 || isOverdueSelected) && (
+              <Chip
+                label={t('runs.filters.overdue')}
+                accessibilityLabel={`${t('runs.filters.overdue')}, ${overdueCountText}`}
+                isSelected={isOverdueSelected}
+                trailing={overdueCount > 0 && <Badge label={overdueCountText} color="danger" isSolid={isOverdueSelected} />}
+                onPress={() => setSelectedFilter('overdue')}
+              />
+            )}
+          </ChipRow>
+        </View>
+      )}
+      <RunList filter={selectedFilter} otherQueries={[overdueQuery, squadsQuery]} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs } });

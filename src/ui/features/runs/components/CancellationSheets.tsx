@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cancelRun } from '@data/runs/mutations';
+import { useSession } from '@data/session/contexts';
+import type { Run, RunScope } from '@domain/generated/api';
+import { Chip, Column, ConfirmationSheet, Row, Text } from '@ui/shared/components';
+import { showSuccessToast } from '@ui/shared/toast/toastStore';
+
+const SCOPES: RunScope[] = ['single', 'following'];
+
+interface CancellationSheetProps {
+  run: Run;
+  onClose: () => void;
+}
+
+export function CancelRunSheet({ run, onClose }: CancellationSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const [selectedScope, setSelectedScope] = useState<RunScope>('single');
+
+  async function confirmCancellation(): Promise<void> {
+    await cancelRun(session, run.id, selectedScope);
+    showSuccessToast(t('runs.cancellation.saved'));
+  }
+
+  return (
+    <ConfirmationSheet
+      title={t('runs.cancellation.title')}
+      message={t('runs.cancellation.message')}
+      confirmLabel={t('runs.cancellation.action')}
+      cancelLabel={t('runs.cancellation.keep')}
+      onConfirm={confirmCancellation}
+      onClose={onClose}
+    >
+      {run.repeatsWeekly && (
+        <Column gap="xs">
+          <Row role="radiogroup" wrap gap="sm">
+            {SCOPES.map(scope => (
+              <Chip key={scope} label={t(`runs.scopes.${scope}`)} isSelected={scope === selectedScope} onPress={() => setSelectedScope(scope)} />
+            ))}
+          </Row>
+          <Text aria-live="polite" variant="secondary" color="textSecondary">
+            {t(`runs.cancellation.${selectedScope}`)}
+          </Text>
+        </Column>
+      )}
+    </ConfirmationSheet>
+  );
+}
+
+/** For a weekly run that was cancelled on its own, whose series continues. */
+export function StopSeriesSheet({ run, onClose }: CancellationSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+
+  async function stopSeries(): Promise<void> {
+    await cancelRun(session, run.id, 'following');
+    showSuccessToast(t('runs.stopSeries.saved'));
+  }
+
+  return (
+    <ConfirmationSheet
+      title={t('runs.stopSeries.title')}
+      message={t('runs.stopSeries.message')}
+      confirmLabel={t('runs.stopSeries.action')}
+      onConfirm={stopSeries}
+      onClose={onClose}
+    />
+  );
+}

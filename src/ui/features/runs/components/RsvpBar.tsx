@@ -1,0 +1,132 @@
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { t } from 'i18next';
+import { useCurrentUser } from '@data/currentUser/queries';
+import { setRsvp } from '@data/runs/mutations';
+import { requestNotificationPermissionOnce } from '@data/runs/notificationPermission';
+import { useSession } from '@data/session/contexts';
+import type { RsvpAnswer, Run } from '@domain/generated/api';
+import { hasContestedSpot, isFull } from '@domain/runs/rsvps';
+import { ConfirmationSheet, Icon, Row, Text, Touchable } from '@ui/shared/components';
+import { mdiCheck } from '@ui/shared/generated/icons';
+import { useAction } from '@ui/shared/hooks/useAction';
+import { radius, sizes, spacing, useTheme, type ColorName } from '@ui/shared/theme';
+
+const ANSWERS: RsvpAnswer[] = ['going', 'maybe', 'out'];
+
+const OPTION_COLORS = {
+  going: { background: 'primary', content: 'onPrimary' },
+  maybe: { background: 'warning', content: 'onAccent' },
+  out: { background: 'textSecondary', content: 'onAccent' },
+  unselected: { background: 'surfaceRaised', content: 'text' },
+} satisfies Record<string, Record<'background' | 'content', ColorName>>;
+
+interface AnswerOptionProps {
+  answer: RsvpAnswer;
+  isSelected: boolean;
+  isPending: boolean;
+  onPress: () => void;
+}
+
+function AnswerOption({ answer, isSelected, isPending, onPress }: AnswerOptionProps): ReactNode {
+  const { colors } = useTheme();
+  const { background, content } = OPTION_COLORS[isSelected ? answer : 'unselected'];
+  const label = t(`runs.answers.${answer}`);
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      disabled={isPending}
+      onPress={onPress}
+      style={[styles.option, { backgroundColor: colors[background], borderColor: colors[isSelected ? background : 'border'] }]}
+    >
+      {isSelected && isPending && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {isSelected && !isPending && <Icon path={mdiCheck} size={20} color={content} />}
+      <Text variant="button" color={content}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function formatWaitlistNotice(run: Run): string | null {
+  if (run.viewerWaitlistPosition !== null) {
+    return t('runs.rsvpBar.waitlisted', { position: run.viewerWaitlistPosition });
+  }
+  return isFull(run) && run.viewerAnswer !== 'going' ? t('runs.rsvpBar.full') : null;
+}
+
+export function RsvpBar({ run }: { run: Run }): ReactNode {
+  const session = useSession();
+  const viewer = useCurrentUser();
+  const [unconfirmedAnswer, setUnconfirmedAnswer] = useState<RsvpAnswer | null>(null);
+
+  async function sendAnswer(answer: RsvpAnswer): Promise<void> {
+    session.device.haptics.playHaptic('selection');
+    await setRsvp(session, { runId: run.id, viewer, answer });
+    if (answer === 'going') {
+      void requestNotificationPermissionOnce(session);
+    }
+  }
+
+  const rsvp = useAction(sendAnswer);
+
+  function selectAnswer(answer: RsvpAnswer): void {
+    if (answer === run.viewerAnswer) {
+      return;
+    }
+    if (hasContestedSpot(run)) {
+      setUnconfirmedAnswer(answer);
+    } else {
+      rsvp.run(answer);
+    }
+  }
+
+  const waitlistNotice = formatWaitlistNotice(run);
+  return (
+    <>
+      {waitlistNotice !== null && (
+        <Text aria-live="polite" variant="secondaryStrong" color="warning" align="center">
+          {waitlistNotice}
+        </Text>
+      )}
+      <Row role="radiogroup" aria-label={t('runs.rsvp')} gap="sm">
+        {ANSWERS.map(answer => (
+          <AnswerOption
+            key={answer}
+            answer={answer}
+            isSelected={answer === run.viewerAnswer}
+            isPending={rsvp.isPending}
+            onPress={() => selectAnswer(answer)}
+          />
+        ))}
+      </Row>
+      {unconfirmedAnswer && (
+        <ConfirmationSheet
+          title={t('runs.rsvpBar.leaveTitle')}
+          message={t('runs.rsvpBar.leaveMessage')}
+          confirmLabel={t('runs.rsvpBar.leaveConfirm')}
+          cancelLabel={t('runs.rsvpBar.leaveCancel')}
+          onConfirm={() => sendAnswer(unconfirmedAnswer)}
+          onClose={() => setUnconfirmedAnswer(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.xs,
+    minHeight: sizes.button,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+    borderWidth: sizes.border,
+  },
+});

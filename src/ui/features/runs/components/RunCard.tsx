@@ -1,0 +1,112 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { format } from 'date-fns/format';
+import { t } from 'i18next';
+import type { RsvpAnswer, RunSummary } from '@domain/generated/api';
+import { isFull } from '@domain/runs/rsvps';
+import { hasStarted, isActive, isOverdue } from '@domain/runs/timing';
+import { SPORT_ICONS } from '@ui/shared/artwork/sportIcons';
+import { AvatarStack, Badge, Card, Column, HeroCard, Icon, Row, Text, Touchable } from '@ui/shared/components';
+import { formatTime } from '@ui/shared/format/dates';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { formatHeadcount, formatViewerAnswer } from '@ui/shared/runs/runLabels';
+import { radius, spacing, type ColorName } from '@ui/shared/theme';
+import { formatDateTime, formatSportAndSquad } from '../runText';
+
+const COLOR_BY_ANSWER: Record<RsvpAnswer, ColorName> = { going: 'primary', maybe: 'warning', out: 'textSecondary' };
+const COLOR_BY_STATUS = { played: 'primary', cancelled: 'danger', didnt_happen: 'textSecondary' } as const;
+
+interface RunCardProps {
+  run: RunSummary;
+  /** Follows the start time. */
+  title: string;
+  now: Date;
+}
+
+/** The viewer's answer while RSVPs are open, and the state of the run after that. */
+function getBadge(run: RunSummary, now: Date): { label: string; color: ColorName } {
+  if (run.status !== 'scheduled') {
+    return { label: t(`runs.statuses.${run.status}`), color: COLOR_BY_STATUS[run.status] };
+  }
+  if (isOverdue(run, now)) {
+    return { label: t('runs.statuses.overdue'), color: 'textSecondary' };
+  }
+  if (hasStarted(run, now)) {
+    return { label: t('runs.statuses.started'), color: 'primary' };
+  }
+  const answerColor = run.viewerAnswer ? COLOR_BY_ANSWER[run.viewerAnswer] : 'teamA';
+  return { label: formatViewerAnswer(run), color: run.viewerWaitlistPosition === null ? answerColor : 'warning' };
+}
+
+function formatShortHeadcount(run: RunSummary): string {
+  const { headcount, capacity } = run;
+  if (capacity === null) {
+    return formatHeadcount(run);
+  }
+  return isFull(run) ? t('runs.headcount.full') : t('runs.headcount.ofCapacity', { headcount, capacity });
+}
+
+function DateTile({ run }: { run: RunSummary }): ReactNode {
+  return (
+    <HeroCard sport={run.sport} courtPlacement="none" style={styles.dateTile}>
+      <Text variant="label" color="onArtwork">
+        {format(run.startsAt, 'EEE')}
+      </Text>
+      <Text variant="stat" color="onArtwork">
+        {format(run.startsAt, 'd')}
+      </Text>
+      <Icon path={SPORT_ICONS[run.sport]} size={16} color="onArtwork" />
+    </HeroCard>
+  );
+}
+
+/** Opens the run. `children` are controls, drawn under the pressable area. */
+export function RunCard({ run, title, now, children }: PropsWithChildren<RunCardProps>): ReactNode {
+  const navigation = useAppNavigation();
+  const badge = getBadge(run, now);
+  const labelParts = [formatSportAndSquad(run), formatDateTime(run.startsAt), run.locationText, formatHeadcount(run), badge.label];
+  return (
+    <Card style={styles.card}>
+      <Touchable role="button" label={labelParts.join(', ')} onPress={() => navigation.push('RunDetail', { runId: run.id })}>
+        <Row gap="md" align="stretch" style={styles.summary}>
+          <DateTile run={run} />
+          <Column fill gap="xxs">
+            <Text variant="bodyStrong" numberOfLines={2} style={!isActive(run) && styles.inactiveTitle}>
+              {formatTime(run.startsAt)} · {title}
+            </Text>
+            <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+              {run.locationText}
+            </Text>
+            <Row wrap gap="xs" justify="space-between" style={styles.attendance}>
+              {isActive(run) && (
+                <Row gap="sm">
+                  {run.firstGoingUsers.length > 0 && <AvatarStack users={run.firstGoingUsers} />}
+                  <Text variant="secondary" color="textSecondary">
+                    {formatShortHeadcount(run)}
+                  </Text>
+                </Row>
+              )}
+              <Badge {...badge} />
+            </Row>
+          </Column>
+        </Row>
+      </Touchable>
+      {children ? <Column style={styles.controls}>{children}</Column> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, marginBottom: spacing.md },
+  summary: { padding: spacing.md },
+  dateTile: {
+    minWidth: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.sm,
+    borderRadius: radius.chip,
+  },
+  inactiveTitle: { textDecorationLine: 'line-through' },
+  attendance: { flexGrow: 1, alignContent: 'flex-end', marginTop: spacing.xs },
+  controls: { padding: spacing.md, paddingTop: 0 },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import type { RunSummary } from '@domain/generated/api';
+import { Banner, HeroCard, Icon, Row, Text } from '@ui/shared/components';
+import { mdiCalendarRemoveOutline, mdiRepeat } from '@ui/shared/generated/icons';
+import { spacing } from '@ui/shared/theme';
+import { formatDateTime, formatSportAndSquad } from '../runText';
+
+export function RunHero({ run, note }: { run: RunSummary; note?: string | null }): ReactNode {
+  const { t } = useTranslation();
+  const { status, host } = run;
+  const isInactive = status === 'cancelled' || status === 'didnt_happen';
+  const description = [host && t('runs.detail.hostedBy', { name: host.displayName }), note].filter(Boolean).join(' ');
+  return (
+    <>
+      {isInactive && <Banner icon={mdiCalendarRemoveOutline} color="danger" message={t(`runs.detail.${status}`)} />}
+      <HeroCard sport={run.sport}>
+        <Text variant="label" color="onArtwork">
+          {formatSportAndSquad(run)}
+        </Text>
+        <Text role="heading" variant="screenTitle" color="onArtwork" style={isInactive && styles.inactiveTitle}>
+          {formatDateTime(run.startsAt)}
+        </Text>
+        {description !== '' && (
+          <Text selectable color="onArtwork">
+            {description}
+          </Text>
+        )}
+        {run.repeatsWeekly && (
+          <Row gap="xs" style={styles.weekly}>
+            <Icon path={mdiRepeat} size={16} color="onArtwork" />
+            <Text variant="secondaryStrong" color="onArtwork">
+              {t('runs.detail.repeatsWeekly')}
+            </Text>
+          </Row>
+        )}
+      </HeroCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inactiveTitle: { textDecorationLine: 'line-through' },
+  weekly: { marginTop: spacing.sm },
+});
