@@ -2,7 +2,11 @@ import { parseCoordinates, type Coordinates } from './coordinates';
 
 type MapPinError = 'shortLink' | 'linkWithoutCoordinates' | 'outOfRange' | 'unrecognized';
 
-type MapPinResult = { coordinates: Coordinates } | { error: MapPinError };
+/** Blank text has neither property. */
+interface MapPinResult {
+  coordinates?: Coordinates;
+  error?: MapPinError;
+}
 
 /** A shared place often has its name before the link, and a copied address can lack its scheme. */
 const LINK_PATTERN = /(?:\b[a-z]+:\/\/|\bgeo:|\b(?:[a-z0-9-]+\.)+[a-z]{2,}\/)(?:, (?=-?\d)|\S)+/i;
@@ -54,6 +58,9 @@ function findLinkCoordinates(link: string): Coordinates | null {
 
 /** Reads pasted coordinates, or a maps link that contains them. */
 export function parseMapPin(text: string): MapPinResult {
+  if (text.trim() === '') {
+    return {};
+  }
   const link = LINK_PATTERN.exec(text)?.[0];
   const coordinates = link ? findLinkCoordinates(decodeLink(link)) : parseCoordinates(text);
   if (coordinates) {

@@ -2,10 +2,11 @@ import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWe
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { format } from 'date-fns/format';
 import { t } from 'i18next';
-import type { Run, RunSummary } from '@domain/generated/api';
+import type { Run, RunRecapPlayer, RunSummary } from '@domain/generated/api';
 import { findCoordinates, formatCoordinates, type Coordinates } from '@domain/runs/coordinates';
 import { getSportConfig } from '@domain/sports';
 import { formatTime, formatWeekdayDate } from '@ui/shared/format/dates';
+import { getPlayerName } from '@ui/shared/games/playerNames';
 import { formatHeadcount } from '@ui/shared/runs/runLabels';
 
 const WEEK_NAME_BY_OFFSET: Partial<Record<number, 'last' | 'current' | 'next'>> = { [-1]: 'last', 0: 'current', 1: 'next' };
@@ -48,4 +49,8 @@ export function formatShareText(run: Run): string {
     run.status === 'scheduled' && t('runs.detail.shareLink', { url: `runback://runs/${run.id}` }),
   ];
   return lines.filter(Boolean).join('\n');
+}
+
+export function getRecapPlayerName(player: RunRecapPlayer): string {
+  return getPlayerName({ ...player, isDeletedUser: false });
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { cancelRun } from '@data/runs/mutations';
 import { useSession } from '@data/session/contexts';
 import type { Run, RunScope } from '@domain/generated/api';
-import { Chip, Column, ConfirmationSheet, Row, Text } from '@ui/shared/components';
+import { Chip, ConfirmationSheet } from '@ui/shared/components';
 import { showSuccessToast } from '@ui/shared/toast/toastStore';
+import { ChipField } from './ChipField';
 
 const SCOPES: RunScope[] = ['single', 'following'];
 
@@ -33,16 +34,11 @@ export function CancelRunSheet({ run, onClose }: CancellationSheetProps): ReactN
       onClose={onClose}
     >
       {run.repeatsWeekly && (
-        <Column gap="xs">
-          <Row role="radiogroup" wrap gap="sm">
+        <ChipField label={t('runs.cancellation.scope')} hint={t(`runs.cancellation.${selectedScope}`)}>
             {SCOPES.map(scope => (
               <Chip key={scope} label={t(`runs.scopes.${scope}`)} isSelected={scope === selectedScope} onPress={() => setSelectedScope(scope)} />
             ))}
-          </Row>
-          <Text aria-live="polite" variant="secondary" color="textSecondary">
-            {t(`runs.cancellation.${selectedScope}`)}
-          </Text>
-        </Column>
+          </ChipField>
       )}
     </ConfirmationSheet>
   );

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { parseMapPin } from '@domain/runs/mapPin';
+import { Banner, Card, Field, IconButton, TextBox } from '@ui/shared/components';
+import { mdiCloseCircle, mdiMapMarkerAlertOutline, mdiMapMarkerOutline } from '@ui/shared/generated/icons';
+import { SPORT_COLORS } from '@ui/shared/theme';
+import type { RunFormState } from '../hooks/useRunForm';
+import { formatPin } from '../runText';
+import { StaticMap } from './StaticMap';
+
+/** Shows the map as soon as the text holds a pin. */
+export function MapPinField({ form: { control, initialValues } }: { form: RunFormState }): ReactNode {
+  const { t } = useTranslation();
+  const [sport, locationText] = useWatch({ control, name: ['sport', 'locationText'] });
+  const {
+    field: { value: pinText, onChange, ref },
+    fieldState,
+  } = useController({ control, name: 'pinText' });
+
+  const { coordinates } = parseMapPin(pinText);
+  const label = t('runs.editor.pin.label');
+  const hint = coordinates ? t('runs.editor.pin.found', { coordinates: formatPin(coordinates) }) : t('runs.editor.pin.hint');
+  const mayBeStale = pinText === initialValues.pinText && locationText !== initialValues.locationText;
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <TextBox
+        ref={ref}
+        label={label}
+        icon={mdiMapMarkerOutline}
+        placeholder={t('runs.editor.pin.placeholder')}
+        value={pinText}
+        onChangeText={onChange}
+        isInvalid={fieldState.invalid}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        trailing={
+          pinText !== '' && <IconButton icon={mdiCloseCircle} label={t('runs.editor.pin.clear')} color="textSecondary" onPress={() => onChange('')} />
+        }
+      />
+      {coordinates && mayBeStale && <Banner icon={mdiMapMarkerAlertOutline} message={t('runs.editor.pin.unchanged')} />}
+      {coordinates && (
+        <Card style={styles.mapCard}>
+          <StaticMap {...coordinates} pinColor={SPORT_COLORS[sport]} label={t('runs.detail.map', { location: formatPin(coordinates) })} />
+        </Card>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ mapCard: { padding: 0 } });
