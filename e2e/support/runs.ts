@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { pressButton } from './phone';
 
 const HOUR_MS = 3_600_000;
 
@@ -20,4 +21,18 @@ export function sendRsvp(user, run, answer = 'going') {
 
 export function getRunLink(run) {
   return `runback://runs/${run.id}`;
+}
+
+/** Selects a filter of the Schedule, an RSVP answer or another chip. */
+export function selectOption(page, name) {
+  return page.getByRole('radio', { name }).click();
+}
+
+export function getRunCards(page) {
+  return page.getByRole('button', { name: /^\w+ · .+ going, / });
+}
+
+export async function selectRunAction(page, label) {
+  await pressButton(page, 'More options');
+  await pressButton(page.getByRole('dialog'), label);
 }

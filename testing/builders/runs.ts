@@ -39,3 +39,9 @@ export function buildRun(overrides = {}) {
     ...overrides,
   };
 }
+
+/** The editor's fields of `run`. */
+export function buildRunFields(run, overrides = {}) {
+  const { sport, startsAt, locationText, lat, lng, note, capacity, guestCount, repeatsWeekly } = run;
+  return { sport, startsAt, locationText, lat, lng, note, capacity, guestCount, repeatsWeekly, ...overrides };
+}

@@ -1,8 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
 import type { Run, RunFilter, RunRecap, RunSummary } from '@domain/generated/api';
+import { isActive } from '@domain/runs/timing';
 import { readBody } from '../api/client';
 import { queryKeys } from '../query/queryKeys';
-import { usePagedQuery, type PagedQuery } from '../query/usePagedQuery';
+import { usePagedQuery, type Page, type PagedQuery } from '../query/usePagedQuery';
 import { useSession } from '../session/contexts';
 
 interface RunListQuery {
@@ -18,12 +19,30 @@ export function useRuns(query: RunListQuery): PagedQuery<RunSummary> {
   );
 }
 
-export function useRun(runId: string): UseQueryResult<Run> {
+/** Stays idle while `runId` is undefined. */
+export function useRun(runId: string | undefined): UseQueryResult<Run> {
   const { api } = useSession();
   return useQuery({
-    queryKey: queryKeys.runs.detail(runId),
-    queryFn: () => readBody(api.GET('/runs/{id}', { params: { path: { id: runId } } })),
+    queryKey: queryKeys.runs.detail(runId ?? ''),
+    queryFn: runId ? () => readBody(api.GET('/runs/{id}', { params: { path: { id: runId } } })) : skipToken,
   });
+}
+
+/** The run's entry in a cached list, which can be shown while the run itself loads or the phone is offline. */
+export function useListedRun(runId: string): RunSummary | undefined {
+  const { queryClient } = useSession();
+  return queryClient
+    .getQueriesData<InfiniteData<Page<RunSummary>>>({ queryKey: queryKeys.runs.lists })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap(page => page.items)
+    .find(run => run.id === runId);
+}
+
+/** The squad's latest past run that was not called off. A squad without one falls back to its next run. */
+export function useLastRun(squadId: string): Run | undefined {
+  const pastRuns = useRuns({ filter: 'past', squadId }).data;
+  const upcomingRuns = useRuns({ filter: 'upcoming', squadId }).data ?? [];
+  return useRun(pastRuns?.concat(upcomingRuns).find(isActive)?.id).data;
 }
 
 export function useRunRecap(runId: string): UseQueryResult<RunRecap> {

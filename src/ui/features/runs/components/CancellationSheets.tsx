@@ -58,7 +58,7 @@ export function StopSeriesSheet({ run, onClose }: CancellationSheetProps): React
     <ConfirmationSheet
       title={t('runs.stopSeries.title')}
       message={t('runs.stopSeries.message')}
-      confirmLabel={t('runs.stopSeries.action')}
+      confirmLabel={t('runs.stopSeries.confirm')}
       onConfirm={stopSeries}
       onClose={onClose}
     />

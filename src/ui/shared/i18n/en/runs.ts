@@ -104,6 +104,7 @@ export const runs = {
     action: 'Stop repeating',
     title: 'Stop this weekly run?',
     message: 'No new runs open, and any later ones are cancelled.',
+    confirm: 'Stop weekly run',
     saved: 'It no longer repeats.',
   },
   editor: {

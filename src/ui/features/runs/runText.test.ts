@@ -1,0 +1,37 @@
+import { buildRun } from '@testing/builders/runs';
+import '@ui/shared/i18n';
+import { formatShareText, formatWeek } from './runText';
+
+const NOW = new Date('2027-01-11T09:00');
+const startsAt = new Date('2027-01-12T18:30').toISOString();
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  ['2027-01-04', 'Last week'],
+  ['2027-01-11', 'This week'],
+  ['2027-01-18', 'Next week'],
+  ['2027-01-25', 'Jan 25 – 31'],
+  ['2027-03-29', 'Mar 29 – Apr 4'],
+  ['2026-12-14', 'Dec 14 – 20, 2026'],
+])('titles the week of %s as %s', (monday, expected) => {
+  expect(formatWeek(new Date(`${monday}T00:00`), NOW)).toBe(expected);
+});
+
+test('shares the time, location, note, headcount and link of a run', () => {
+  const run = buildRun({ startsAt, lat: 40.801, lng: -73.972, note: 'Bring a dark shirt.', capacity: 10 });
+
+  expect(formatShareText(run).split('\n')).toEqual([
+    'Basketball with Tuesday Hoops',
+    'Tue, Jan 12 · 6:30 PM',
+    'Riverside Park, Court 2 (40.801, -73.972)',
+    'Bring a dark shirt.',
+    '1 of 10 going',
+    'RSVP in Runback: runback://runs/77777777-7777-4777-8777-777777777777',
+  ]);
+});
+
+test('ends the shared text of a cancelled run with its status', () => {
+  expect(formatShareText(buildRun({ startsAt, status: 'cancelled' }))).toMatch(/\nCancelled$/);
+});

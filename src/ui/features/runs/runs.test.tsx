@@ -1,0 +1,154 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addHours } from 'date-fns/addHours';
+import { buildRun, RUN_ID } from '@testing/builders/runs';
+import { buildSquad } from '@testing/builders/squads';
+import { buildUserSummary } from '@testing/builders/users';
+import { createErrorResponse } from '@testing/fakeApi';
+import { openTab, pressButton, pressControl, renderApp } from '@testing/renderApp';
+
+const RUN_ROUTE = `GET /runs/${RUN_ID}`;
+const RSVP_ROUTE = `PUT /runs/${RUN_ID}/rsvp`;
+const RUN_CARD_NAME = /^Basketball · Tuesday Hoops/;
+
+function stallRequest() {
+  return new Promise(() => undefined);
+}
+
+async function openSchedule(runsByFilter, routes = {}) {
+  await renderApp({
+    routes: {
+      'GET /squads': { items: [buildSquad()], nextCursor: null },
+      'GET /runs': ({ query }) => ({ items: runsByFilter[query.filter] ?? [], nextCursor: null }),
+      ...routes,
+    },
+  });
+  await openTab('Schedule');
+}
+
+async function openRun(overrides = {}, routes = {}) {
+  const app = await renderApp({ routes: { [RUN_ROUTE]: buildRun(overrides), ...routes }, link: `runback://runs/${RUN_ID}` });
+  await screen.findByRole('button', { name: 'More options' });
+  return app;
+}
+
+describe('Schedule', () => {
+  test('has no Overdue filter without an overdue run', async () => {
+    await openSchedule({ upcoming: [buildRun()] });
+    await screen.findByRole('button', { name: RUN_CARD_NAME });
+
+    expect(screen.queryByRole('radio', { name: /^Overdue/ })).toBeNull();
+  });
+
+  test('counts the overdue runs', async () => {
+    await openSchedule({ overdue: [buildRun({ isOverdue: true }), buildRun({ id: 'second', isOverdue: true })] });
+
+    expect(await screen.findByRole('radio', { name: 'Overdue, 2' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ viewerAnswer: null }, 'RSVP'],
+    [{ viewerWaitlistPosition: 2 }, 'Waitlist #2'],
+    [{ status: 'cancelled' }, 'Cancelled'],
+  ])('badges a run with %j as %s', async (overrides, expected) => {
+    await openSchedule({ upcoming: [buildRun(overrides)] });
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test('leads a user without a squad to create one', async () => {
+    await openSchedule({}, { 'GET /squads': { items: [], nextCursor: null } });
+
+    expect(await screen.findByRole('button', { name: 'Create a squad' })).toBeOnTheScreen();
+  });
+
+  test('gives directions to a listed run whose details cannot load', async () => {
+    await openSchedule({ upcoming: [buildRun()] });
+
+    await pressButton(RUN_CARD_NAME);
+
+    expect(await screen.findByRole('button', { name: 'Directions' })).toBeOnTheScreen();
+  });
+});
+
+describe('Run Detail', () => {
+  test('shows an answer before the server confirms it', async () => {
+    await openRun({}, { [RSVP_ROUTE]: stallRequest });
+
+    await pressControl('radio', 'Maybe');
+
+    expect(await screen.findByRole('tab', { name: 'Maybe 1' })).toBeOnTheScreen();
+  });
+
+  test('restores the earlier answer when the server rejects a new one', async () => {
+    await openRun({}, { [RSVP_ROUTE]: createErrorResponse(409, 'rsvp_closed') });
+
+    await pressControl('radio', 'Out');
+    await screen.findByText('RSVPs closed when this run started.');
+
+    expect(await screen.findByRole('radio', { name: 'Going', checked: true })).toBeOnTheScreen();
+  });
+
+  test('asks for notification permission after the first Going', async () => {
+    const { device } = await openRun({ viewerAnswer: null, rsvps: [] }, { [RSVP_ROUTE]: buildRun() });
+
+    await pressControl('radio', 'Going');
+
+    await waitFor(() => expect(device.permissions.requestPermission).toHaveBeenCalledWith('notifications'));
+  });
+
+  test('takes no answer after the start', async () => {
+    await openRun({ startsAt: addHours(new Date(), -1).toISOString() });
+
+    expect(screen.queryByRole('radio', { name: 'Going' })).toBeNull();
+  });
+
+  test('lists the members who have not replied', async () => {
+    await openRun({ membersWithoutRsvp: [buildUserSummary({ id: 'ben', displayName: 'Ben Cole' })] });
+
+    await pressControl('tab', 'No reply 1');
+
+    expect(await screen.findByRole('button', { name: 'Ben Cole' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ lat: 40.801, lng: -73.972 }, '40.801,-73.972'],
+    [{ lat: null, lng: null }, 'Riverside Park, Court 2'],
+  ])('opens directions for %j to %s', async (overrides, expected) => {
+    const { device } = await openRun(overrides);
+
+    await pressButton('Directions');
+
+    expect(device.links.openDirections).toHaveBeenCalledWith(expected);
+  });
+
+  test("hands the server's calendar file to the system", async () => {
+    const calendar = new Response('BEGIN:VCALENDAR', { headers: { 'content-type': 'text/calendar' } });
+    const { device } = await openRun({}, { [`${RUN_ROUTE}/calendar.ics`]: calendar });
+
+    await pressButton('Add to calendar');
+
+    const expected = { fileName: 'run.ics', mimeType: 'text/calendar', content: 'BEGIN:VCALENDAR' };
+    await waitFor(() => expect(device.sharing.shareTextFile).toHaveBeenCalledWith(expected));
+  });
+
+  test('offers a plain member neither Edit nor Cancel', async () => {
+    await openRun({ canManage: false });
+
+    await pressButton('More options');
+    await screen.findByRole('button', { name: 'Start game from run' });
+
+    expect(screen.queryByRole('button', { name: /^(Edit|Cancel) run$/ })).toBeNull();
+  });
+
+  test('stops the series of a weekly run that was cancelled on its own', async () => {
+    const cancelRoute = `POST /runs/${RUN_ID}/cancel`;
+    const { api } = await openRun({ status: 'cancelled', repeatsWeekly: true }, { [cancelRoute]: buildRun() });
+    await pressButton('More options');
+    await pressButton('Stop repeating');
+
+    await pressButton('Stop weekly run');
+    await screen.findByText('It no longer repeats.');
+
+    expect(api.listRequests(cancelRoute)[0].body).toEqual({ scope: 'following' });
+  });
+});
