@@ -1,10 +1,11 @@
 import { buildRun } from '@testing/builders/runs';
-import '@ui/shared/i18n';
+import { initializeI18n } from '@ui/shared/i18n';
 import { formatShareText, formatWeek } from './runText';
 
 const NOW = new Date('2027-01-11T09:00');
 const startsAt = new Date('2027-01-12T18:30').toISOString();
 
+beforeAll(initializeI18n);
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
 afterEach(() => jest.useRealTimers());
 
