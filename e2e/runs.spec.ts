@@ -102,7 +102,9 @@ test('linking a game clears an overdue run', async ({ openApp }) => {
 });
 
 test('a waitlisted player moves up when the host gives up their spot', async ({ openApp }) => {
-  const [host, member, latecomer] = await Promise.all(['Ana Bell', 'Ben Cole', 'Cy Diaz'].map(name => createUser(name)));
+  const [host, member, latecomer] = await Promise.all(
+    ['Ana Bell', 'Ben Cole', 'Cy Diaz'].map(name => createUser(name)),
+  );
   const run = await createRun(host, await createSquad(host, [member, latecomer]), { capacity: 2 });
   await sendRsvp(member, run);
   const hostPage = await openApp(host, { link: getRunLink(run) });
@@ -130,7 +132,9 @@ test("a weekly run is saved at the picked time in the phone's time zone, with it
   await pressButton(page, 'Schedule run');
 
   await expect(getVisibleText(page, '40.8010, −73.9720')).toBeVisible();
-  expect((await host.get('/runs')).items).toMatchObject([{ startsAt: '2037-03-04T00:00:00.000Z', repeatsWeekly: true }]);
+  expect((await host.get('/runs')).items).toMatchObject([
+    { startsAt: '2037-03-04T00:00:00.000Z', repeatsWeekly: true },
+  ]);
 });
 
 test("an edit of a weekly run shows on a member's open screen", async ({ openApp }) => {

@@ -3,7 +3,16 @@ import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { test } from '../support/fixtures';
 import { createLiveGame } from '../support/games';
-import { failRequests, getButton, getVisibleText, openLink, openTab, pressButton, setOnline, stallRequests } from '../support/phone';
+import {
+  failRequests,
+  getButton,
+  getVisibleText,
+  openLink,
+  openTab,
+  pressButton,
+  setOnline,
+  stallRequests,
+} from '../support/phone';
 import { createRun, getRunCards, getRunLink, selectOption, selectRunAction, sendRsvp } from '../support/runs';
 import { createSquad, findSquad, getSquadLink } from '../support/squads';
 

@@ -22,7 +22,9 @@ test('creates a run in one request', async () => {
 });
 
 test('saves what was edited between a lost response and the second attempt', async () => {
-  expect(await listUpdatesAfterCreation({ note: 'Bring a ball' })).toEqual([{ note: 'Bring a ball', scope: 'following' }]);
+  expect(await listUpdatesAfterCreation({ note: 'Bring a ball' })).toEqual([
+    { note: 'Bring a ball', scope: 'following' },
+  ]);
 });
 
 test('writes a saved answer to the cached lists', async () => {

@@ -37,7 +37,10 @@ function storeRun(queryClient: QueryClient, run: Run): void {
   invalidateQueries(queryClient, queryKeys.runs.all);
 }
 
-export async function updateRun({ api, queryClient }: SessionContext, { runId, changes, scope }: RunUpdate): Promise<void> {
+export async function updateRun(
+  { api, queryClient }: SessionContext,
+  { runId, changes, scope }: RunUpdate,
+): Promise<void> {
   if (Object.keys(changes).length > 0) {
     const request = { params: { path: { id: runId } }, body: { ...changes, scope } };
     storeRun(queryClient, await readBody(api.PATCH('/runs/{id}', request)));
@@ -70,7 +73,10 @@ export async function linkGame(session: SessionContext, runId: string, gameId: s
   invalidateQueries(session.queryClient, queryKeys.games.detail(gameId), ...GAME_DEPENDENT_KEYS);
 }
 
-export async function setRsvp({ api, queryClient }: SessionContext, { runId, viewer, answer }: RsvpUpdate): Promise<void> {
+export async function setRsvp(
+  { api, queryClient }: SessionContext,
+  { runId, viewer, answer }: RsvpUpdate,
+): Promise<void> {
   const run = await updateOptimistically<Run, Run>(queryClient, {
     queryKey: queryKeys.runs.detail(runId),
     updateData: cachedRun => applyRsvp(cachedRun, viewer, answer),
@@ -80,6 +86,8 @@ export async function setRsvp({ api, queryClient }: SessionContext, { runId, vie
 }
 
 export async function exportCalendarEvent({ api, device }: SessionContext, runId: string): Promise<void> {
-  const content = await readBody(api.GET('/runs/{id}/calendar.ics', { params: { path: { id: runId } }, parseAs: 'text' }));
+  const content = await readBody(
+    api.GET('/runs/{id}/calendar.ics', { params: { path: { id: runId } }, parseAs: 'text' }),
+  );
   await device.sharing.shareTextFile({ fileName: 'run.ics', mimeType: 'text/calendar', content });
 }

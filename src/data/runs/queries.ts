@@ -1,9 +1,9 @@
-import { skipToken, useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useInfiniteQuery, useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
 import type { Run, RunFilter, RunRecap, RunSummary } from '@domain/generated/api';
 import { isActive } from '@domain/runs/timing';
-import { readBody } from '../api/client';
+import { readBody, type ApiClient } from '../api/client';
 import { queryKeys } from '../query/queryKeys';
-import { usePagedQuery, type Page, type PagedQuery } from '../query/usePagedQuery';
+import { createPagedQueryOptions, type Page, type PagedQuery, type PagedQueryOptions } from '../query/usePagedQuery';
 import { useSession } from '../session/contexts';
 
 interface RunListQuery {
@@ -12,11 +12,14 @@ interface RunListQuery {
 }
 
 /** `upcoming` and `mine` list the earliest run first, and include cancelled runs. The others list the latest first. */
-export function useRuns(query: RunListQuery): PagedQuery<RunSummary> {
-  const { api } = useSession();
-  return usePagedQuery(queryKeys.runs.list(query), cursor =>
+export function createRunListOptions(api: ApiClient, query: RunListQuery): PagedQueryOptions<RunSummary> {
+  return createPagedQueryOptions(queryKeys.runs.list(query), cursor =>
     readBody(api.GET('/runs', { params: { query: { ...query, cursor } } })),
   );
+}
+
+export function useRuns(query: RunListQuery): PagedQuery<RunSummary> {
+  return useInfiniteQuery(createRunListOptions(useSession().api, query));
 }
 
 /** Stays idle while `runId` is undefined. */

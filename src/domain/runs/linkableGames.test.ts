@@ -9,7 +9,10 @@ function listLinkableIds(...games) {
 }
 
 test('lists the game closest to the start of the run first', () => {
-  const ids = listLinkableIds({ id: 'later', startedAt: '2027-01-14T18:00:00Z' }, { id: 'early', startedAt: '2027-01-12T17:50:00Z' });
+  const ids = listLinkableIds(
+    { id: 'later', startedAt: '2027-01-14T18:00:00Z' },
+    { id: 'early', startedAt: '2027-01-12T17:50:00Z' },
+  );
 
   expect(ids).toEqual(['early', 'later']);
 });

@@ -58,7 +58,7 @@ test.each([
   'https://www.google.com/maps/@40.801,-73.972,17z',
   'google.com/maps/@40.801,-73.972,17z',
   'https://www.google.com/maps/place/Riverside+Park/@40.801,-73.972,17z/',
-  'https://www.google.com/maps/place/40%C2%B048\'03.6%22N+73%C2%B058\'19.2%22W',
+  "https://www.google.com/maps/place/40%C2%B048'03.6%22N+73%C2%B058'19.2%22W",
   'https://www.google.com/maps/search/40.801,+-73.972?entry=tts',
   'https://www.google.com/maps/search/?api=1&query=40.801%2C-73.972',
   'https://maps.google.com/?q=40.801, -73.972',
@@ -112,23 +112,30 @@ test.each([
   expect(parseMapPin(text)).toEqual({ error: 'shortLink' });
 });
 
-test.each(['https://www.google.com/maps/place/Riverside+Park', 'https://maps.apple.com/?q=Pier+40', 'geo:0,0?q=Riverside+Park'])(
-  'reports that the link %j has no coordinates',
-  text => {
-    expect(parseMapPin(text)).toEqual({ error: 'linkWithoutCoordinates' });
-  },
-);
+test.each([
+  'https://www.google.com/maps/place/Riverside+Park',
+  'https://maps.apple.com/?q=Pier+40',
+  'geo:0,0?q=Riverside+Park',
+])('reports that the link %j has no coordinates', text => {
+  expect(parseMapPin(text)).toEqual({ error: 'linkWithoutCoordinates' });
+});
 
 test.each(['91, 10', '-118.24, 34.05', '40.801, -181'])('reports that %j is out of range', text => {
   expect(parseMapPin(text)).toEqual({ error: 'outOfRange' });
 });
 
-test.each(['Riverside Park', '40.801', '48,85', '40.801 N 73.972 S', `40°61'00"N 73°58'19"W`, '40.8.1, -73.9', '40.801, -73.972, 12', '353 W 110'])(
-  'does not guess a pin from %j',
-  text => {
-    expect(parseMapPin(text)).toEqual({ error: 'unrecognized' });
-  },
-);
+test.each([
+  'Riverside Park',
+  '40.801',
+  '48,85',
+  '40.801 N 73.972 S',
+  `40°61'00"N 73°58'19"W`,
+  '40.8.1, -73.9',
+  '40.801, -73.972, 12',
+  '353 W 110',
+])('does not guess a pin from %j', text => {
+  expect(parseMapPin(text)).toEqual({ error: 'unrecognized' });
+});
 
 test('reads blank text as no pin', () => {
   expect(parseMapPin('  ')).toEqual({});

@@ -11,7 +11,8 @@ interface MapPinResult {
 /** A shared place often has its name before the link, and a copied address can lack its scheme. */
 const LINK_PATTERN = /(?:\b[a-z]+:\/\/|\bgeo:|\b(?:[a-z0-9-]+\.)+[a-z]{2,}\/)(?:, (?=-?\d)|\S)+/i;
 
-const SHORT_LINK_PATTERN = /\b(?:goo\.gl|g\.co|g\.page|share\.google|apple\.co|bit\.ly|tinyurl\.com|osm\.org\/go|maps\.apple(?:\.com)?\/p)\//i;
+const SHORT_LINK_PATTERN =
+  /\b(?:goo\.gl|g\.co|g\.page|share\.google|apple\.co|bit\.ly|tinyurl\.com|osm\.org\/go|maps\.apple(?:\.com)?\/p)\//i;
 
 /**
  * Each pattern captures a pair of angles. A link can hold a place, a route's start and the center of the view, so the
@@ -64,7 +65,9 @@ export function parseMapPin(text: string): MapPinResult {
   const link = LINK_PATTERN.exec(text)?.[0];
   const coordinates = link ? findLinkCoordinates(decodeLink(link)) : parseCoordinates(text);
   if (coordinates) {
-    return Math.abs(coordinates.lat) <= 90 && Math.abs(coordinates.lng) <= 180 ? { coordinates } : { error: 'outOfRange' };
+    return Math.abs(coordinates.lat) <= 90 && Math.abs(coordinates.lng) <= 180
+      ? { coordinates }
+      : { error: 'outOfRange' };
   }
   if (link) {
     return { error: SHORT_LINK_PATTERN.test(link) ? 'shortLink' : 'linkWithoutCoordinates' };

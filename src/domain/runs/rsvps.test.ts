@@ -6,7 +6,12 @@ const viewer = buildUserSummary();
 const ben = buildUserSummary({ id: 'ben', displayName: 'Ben Cole' });
 
 function buildUnansweredRun(overrides = {}) {
-  return buildRun({ viewerAnswer: null, rsvps: [buildRsvp({ user: ben })], membersWithoutRsvp: [viewer], ...overrides });
+  return buildRun({
+    viewerAnswer: null,
+    rsvps: [buildRsvp({ user: ben })],
+    membersWithoutRsvp: [viewer],
+    ...overrides,
+  });
 }
 
 function buildRunWithWaitlist() {

@@ -29,7 +29,9 @@ export function applyRsvp(run: Run, viewer: UserSummary, answer: RsvpAnswer): Ru
   }
   const otherRsvps = run.rsvps.filter(rsvp => rsvp.user.id !== viewer.id);
   const rsvps = assignWaitlistPositions([...otherRsvps, { user: viewer, answer, waitlistPosition: null }], run);
-  const goingUsers = rsvps.filter(rsvp => rsvp.answer === 'going' && rsvp.waitlistPosition === null).map(rsvp => rsvp.user);
+  const goingUsers = rsvps
+    .filter(rsvp => rsvp.answer === 'going' && rsvp.waitlistPosition === null)
+    .map(rsvp => rsvp.user);
   return {
     ...run,
     rsvps,

@@ -32,7 +32,10 @@ async function scheduleRun(api) {
 
 async function openSavedRun(overrides = {}, routes = {}) {
   const run = buildRun(overrides);
-  const app = await renderApp({ routes: { [RUN_ROUTE]: run, [UPDATE_ROUTE]: run, ...routes }, link: `runback://runs/${RUN_ID}` });
+  const app = await renderApp({
+    routes: { [RUN_ROUTE]: run, [UPDATE_ROUTE]: run, ...routes },
+    link: `runback://runs/${RUN_ID}`,
+  });
   await pressButton('More options');
   await pressButton('Edit run');
   return app;
@@ -47,7 +50,13 @@ test("fills a new run from the squad's last run", async () => {
   const { api } = await openNewRun(LAST_RUN_ROUTES);
   await screen.findByDisplayValue('Pier 40');
 
-  expect(await scheduleRun(api)).toMatchObject({ sport: 'soccer', locationText: 'Pier 40', lat: 40.7295, lng: -74.0125, capacity: 12 });
+  expect(await scheduleRun(api)).toMatchObject({
+    sport: 'soccer',
+    locationText: 'Pier 40',
+    lat: 40.7295,
+    lng: -74.0125,
+    capacity: 12,
+  });
 });
 
 test('keeps typed text when the last run arrives late', async () => {

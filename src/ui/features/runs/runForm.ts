@@ -11,7 +11,9 @@ import { createTextSchema } from '@ui/shared/forms/schemas';
 const fieldsSchema = z.object({
   sport: z.enum(SPORTS),
   startsAt: z.string(),
-  locationText: createTextSchema(LIMITS.run.maxLocationLength).min(1, { error: () => t('runs.editor.location.missing') }),
+  locationText: createTextSchema(LIMITS.run.maxLocationLength).min(1, {
+    error: () => t('runs.editor.location.missing'),
+  }),
   pinText: z.string().superRefine((text, context) => {
     const { error } = parseMapPin(text);
     if (error) {
@@ -19,7 +21,10 @@ const fieldsSchema = z.object({
     }
   }),
   note: createTextSchema(LIMITS.run.maxNoteLength),
-  capacityText: z.string().trim().refine(isValidCapacity, { error: () => t('runs.editor.capacity.invalid', LIMITS.run) }),
+  capacityText: z
+    .string()
+    .trim()
+    .refine(isValidCapacity, { error: () => t('runs.editor.capacity.invalid', LIMITS.run) }),
   guestCount: z.number(),
   repeatsWeekly: z.boolean(),
 });

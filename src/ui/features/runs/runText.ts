@@ -9,7 +9,11 @@ import { formatTime, formatWeekdayDate } from '@ui/shared/format/dates';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { formatHeadcount } from '@ui/shared/runs/runLabels';
 
-const WEEK_NAME_BY_OFFSET: Partial<Record<number, 'last' | 'current' | 'next'>> = { [-1]: 'last', 0: 'current', 1: 'next' };
+const WEEK_NAME_BY_OFFSET: Partial<Record<number, 'last' | 'current' | 'next'>> = {
+  [-1]: 'last',
+  0: 'current',
+  1: 'next',
+};
 
 /** "This week", "Jan 25 – 31" or "Mar 29 – Apr 4", with the year when the week ends in another one. */
 export function formatWeek(weekStart: Date, now: Date): string {

@@ -26,7 +26,10 @@ async function openSchedule(runsByFilter, routes = {}) {
 }
 
 async function openRun(overrides = {}, routes = {}) {
-  const app = await renderApp({ routes: { [RUN_ROUTE]: buildRun(overrides), ...routes }, link: `runback://runs/${RUN_ID}` });
+  const app = await renderApp({
+    routes: { [RUN_ROUTE]: buildRun(overrides), ...routes },
+    link: `runback://runs/${RUN_ID}`,
+  });
   await screen.findByRole('button', { name: 'More options' });
   return app;
 }

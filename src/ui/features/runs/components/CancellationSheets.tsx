@@ -35,10 +35,15 @@ export function CancelRunSheet({ run, onClose }: CancellationSheetProps): ReactN
     >
       {run.repeatsWeekly && (
         <ChipField label={t('runs.cancellation.scope')} hint={t(`runs.cancellation.${selectedScope}`)}>
-            {SCOPES.map(scope => (
-              <Chip key={scope} label={t(`runs.scopes.${scope}`)} isSelected={scope === selectedScope} onPress={() => setSelectedScope(scope)} />
-            ))}
-          </ChipField>
+          {SCOPES.map(scope => (
+            <Chip
+              key={scope}
+              label={t(`runs.scopes.${scope}`)}
+              isSelected={scope === selectedScope}
+              onPress={() => setSelectedScope(scope)}
+            />
+          ))}
+        </ChipField>
       )}
     </ConfirmationSheet>
   );

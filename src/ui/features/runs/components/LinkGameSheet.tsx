@@ -4,7 +4,18 @@ import { linkGame } from '@data/runs/mutations';
 import { useSession } from '@data/session/contexts';
 import type { GameListItem, RunSummary } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
-import { Button, CardList, ListRow, QueryContent, Sheet, Skeleton, SportTile, StateView, Text, TextButton } from '@ui/shared/components';
+import {
+  Button,
+  CardList,
+  ListRow,
+  QueryContent,
+  Sheet,
+  Skeleton,
+  SportTile,
+  StateView,
+  Text,
+  TextButton,
+} from '@ui/shared/components';
 import { mdiScoreboardOutline } from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';

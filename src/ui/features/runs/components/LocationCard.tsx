@@ -17,7 +17,13 @@ export function LocationCard({ run, pin }: { run: RunSummary; pin: Coordinates |
   const openDirections = useAction(() => links.openDirections(pin ? `${pin.lat},${pin.lng}` : run.locationText));
   return (
     <Card style={styles.card}>
-      {pin && <StaticMap {...pin} pinColor={SPORT_COLORS[run.sport]} label={t('runs.detail.map', { location: run.locationText })} />}
+      {pin && (
+        <StaticMap
+          {...pin}
+          pinColor={SPORT_COLORS[run.sport]}
+          label={t('runs.detail.map', { location: run.locationText })}
+        />
+      )}
       <Row wrap gap="sm" style={styles.details}>
         <Column style={styles.location}>
           <Text selectable variant="bodyStrong">
@@ -29,7 +35,13 @@ export function LocationCard({ run, pin }: { run: RunSummary; pin: Coordinates |
             </Text>
           )}
         </Column>
-        <Button label={t('runs.detail.directions')} icon={mdiDirections} variant="secondary" isCompact onPress={openDirections.run} />
+        <Button
+          label={t('runs.detail.directions')}
+          icon={mdiDirections}
+          variant="secondary"
+          isCompact
+          onPress={openDirections.run}
+        />
       </Row>
     </Card>
   );

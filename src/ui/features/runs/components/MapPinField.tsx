@@ -21,7 +21,9 @@ export function MapPinField({ form: { control, initialValues } }: { form: RunFor
 
   const { coordinates } = parseMapPin(pinText);
   const label = t('runs.editor.pin.label');
-  const hint = coordinates ? t('runs.editor.pin.found', { coordinates: formatPin(coordinates) }) : t('runs.editor.pin.hint');
+  const hint = coordinates
+    ? t('runs.editor.pin.found', { coordinates: formatPin(coordinates) })
+    : t('runs.editor.pin.hint');
   const mayBeStale = pinText === initialValues.pinText && locationText !== initialValues.locationText;
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
@@ -37,13 +39,24 @@ export function MapPinField({ form: { control, initialValues } }: { form: RunFor
         autoCorrect={false}
         returnKeyType="done"
         trailing={
-          pinText !== '' && <IconButton icon={mdiCloseCircle} label={t('runs.editor.pin.clear')} color="textSecondary" onPress={() => onChange('')} />
+          pinText !== '' && (
+            <IconButton
+              icon={mdiCloseCircle}
+              label={t('runs.editor.pin.clear')}
+              color="textSecondary"
+              onPress={() => onChange('')}
+            />
+          )
         }
       />
       {coordinates && mayBeStale && <Banner icon={mdiMapMarkerAlertOutline} message={t('runs.editor.pin.unchanged')} />}
       {coordinates && (
         <Card style={styles.mapCard}>
-          <StaticMap {...coordinates} pinColor={SPORT_COLORS[sport]} label={t('runs.detail.map', { location: formatPin(coordinates) })} />
+          <StaticMap
+            {...coordinates}
+            pinColor={SPORT_COLORS[sport]}
+            label={t('runs.detail.map', { location: formatPin(coordinates) })}
+          />
         </Card>
       )}
     </Field>

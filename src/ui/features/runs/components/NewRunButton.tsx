@@ -7,5 +7,12 @@ import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 export function NewRunButton({ squadId }: { squadId?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  return <Button label={t('runs.newRun')} icon={mdiPlus} isCompact onPress={() => navigation.navigate('RunEditor', { squadId })} />;
+  return (
+    <Button
+      label={t('runs.newRun')}
+      icon={mdiPlus}
+      isCompact
+      onPress={() => navigation.navigate('RunEditor', { squadId })}
+    />
+  );
 }

@@ -44,9 +44,17 @@ export function NewRunForm({ squads, initialSquad }: { squads: Squad[]; initialS
 
   return (
     <RunFormLayout title={t('runs.newRun')} form={form} submitLabel={t('runs.editor.create')} submit={submit}>
-      <ChipField label={t('runs.editor.squad.label')} hint={t(lastRun ? 'runs.editor.squad.prefilledHint' : 'runs.editor.squad.hint')}>
+      <ChipField
+        label={t('runs.editor.squad.label')}
+        hint={t(lastRun ? 'runs.editor.squad.prefilledHint' : 'runs.editor.squad.hint')}
+      >
         {squads.map(option => (
-          <Chip key={option.id} label={option.name} isSelected={option.id === squad.id} onPress={() => selectSquad(option)} />
+          <Chip
+            key={option.id}
+            label={option.name}
+            isSelected={option.id === squad.id}
+            onPress={() => selectSquad(option)}
+          />
         ))}
       </ChipField>
     </RunFormLayout>

@@ -35,7 +35,13 @@ export function OverdueActions({ run }: { run: RunSummary }): ReactNode {
   const [isLinkingGame, setIsLinkingGame] = useState(false);
   return (
     <Row wrap gap="sm">
-      <Button label={t('runs.overdue.linkGame')} variant="secondary" isCompact onPress={() => setIsLinkingGame(true)} style={styles.button} />
+      <Button
+        label={t('runs.overdue.linkGame')}
+        variant="secondary"
+        isCompact
+        onPress={() => setIsLinkingGame(true)}
+        style={styles.button}
+      />
       <ResolutionButton runId={run.id} status="played" />
       <ResolutionButton runId={run.id} status="didnt_happen" />
       {isLinkingGame && <LinkGameSheet run={run} onClose={() => setIsLinkingGame(false)} />}

@@ -57,7 +57,7 @@ function renderRecapItem(item: RecapItem, { players, games }: RunRecap): ReactEl
     case 'game':
       return (
         <CardRow index={item.index} rowCount={games.length}>
-          <GameRow game={item.game} />
+          <GameRow game={{ ...item.game, syncStatus: 'synced', isLocal: false }} />
         </CardRow>
       );
   }
@@ -73,7 +73,13 @@ export function RecapList({ run, recap, recapQuery }: RecapListProps): ReactNode
       getItemType={item => item.type}
       renderItem={item => renderRecapItem(item, recap)}
       header={items.length > 0 && <RecapSummary run={run} recap={recap} />}
-      emptyState={<StateView icon={mdiScoreboardOutline} title={t('runs.recap.emptyTitle')} message={t('runs.recap.emptyMessage')} />}
+      emptyState={
+        <StateView
+          icon={mdiScoreboardOutline}
+          title={t('runs.recap.emptyTitle')}
+          message={t('runs.recap.emptyMessage')}
+        />
+      }
     />
   );
 }

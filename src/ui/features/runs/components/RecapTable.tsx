@@ -16,7 +16,11 @@ function useCellStyle(): { minWidth: number } {
 }
 
 /** Opens the profile of a user. A guest has none. */
-export function RecapPlayerLink({ player: { user }, label, children }: PropsWithChildren<{ player: RunRecapPlayer; label: string }>): ReactNode {
+export function RecapPlayerLink({
+  player: { user },
+  label,
+  children,
+}: PropsWithChildren<{ player: RunRecapPlayer; label: string }>): ReactNode {
   const navigation = useAppNavigation();
   return user ? (
     <Touchable role="button" label={label} onPress={() => navigation.push('PlayerProfile', { userId: user.id })}>

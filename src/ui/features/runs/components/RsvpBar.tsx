@@ -39,7 +39,10 @@ function AnswerOption({ answer, isSelected, isPending, onPress }: AnswerOptionPr
       aria-checked={isSelected}
       disabled={isPending}
       onPress={onPress}
-      style={[styles.option, { backgroundColor: colors[background], borderColor: colors[isSelected ? background : 'border'] }]}
+      style={[
+        styles.option,
+        { backgroundColor: colors[background], borderColor: colors[isSelected ? background : 'border'] },
+      ]}
     >
       {isSelected && isPending && <ActivityIndicator aria-hidden color={colors[content]} />}
       {isSelected && !isPending && <Icon path={mdiCheck} size={20} color={content} />}

@@ -72,10 +72,17 @@ export function RunActions({ run, now }: { run: Run; now: Date }): ReactNode {
   return (
     <>
       {isActive(run) && isUpcoming(run, now) && (
-        <IconButton icon={mdiCalendarPlus} label={t('runs.detail.addToCalendar')} isDisabled={addToCalendar.isPending} onPress={addToCalendar.run} />
+        <IconButton
+          icon={mdiCalendarPlus}
+          label={t('runs.detail.addToCalendar')}
+          isDisabled={addToCalendar.isPending}
+          onPress={addToCalendar.run}
+        />
       )}
       <IconButton icon={mdiDotsHorizontal} label={t('common.moreOptions')} onPress={() => setSheetName('menu')} />
-      {sheetName === 'menu' && <MenuSheet title={formatDateTime(run.startsAt)} items={menuItems} onClose={closeSheet} />}
+      {sheetName === 'menu' && (
+        <MenuSheet title={formatDateTime(run.startsAt)} items={menuItems} onClose={closeSheet} />
+      )}
       {sheetName === 'linkGame' && <LinkGameSheet run={run} onClose={closeSheet} />}
       {sheetName === 'cancelRun' && <CancelRunSheet run={run} onClose={closeSheet} />}
       {sheetName === 'stopSeries' && <StopSeriesSheet run={run} onClose={closeSheet} />}

@@ -64,10 +64,20 @@ function DateTile({ run }: { run: RunSummary }): ReactNode {
 export function RunCard({ run, title, now, children }: PropsWithChildren<RunCardProps>): ReactNode {
   const navigation = useAppNavigation();
   const badge = getBadge(run, now);
-  const labelParts = [formatSportAndSquad(run), formatDateTime(run.startsAt), run.locationText, formatHeadcount(run), badge.label];
+  const labelParts = [
+    formatSportAndSquad(run),
+    formatDateTime(run.startsAt),
+    run.locationText,
+    formatHeadcount(run),
+    badge.label,
+  ];
   return (
     <Card style={styles.card}>
-      <Touchable role="button" label={labelParts.join(', ')} onPress={() => navigation.push('RunDetail', { runId: run.id })}>
+      <Touchable
+        role="button"
+        label={labelParts.join(', ')}
+        onPress={() => navigation.push('RunDetail', { runId: run.id })}
+      >
         <Row gap="md" align="stretch" style={styles.summary}>
           <DateTile run={run} />
           <Column fill gap="xxs">

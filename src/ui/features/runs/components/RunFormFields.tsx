@@ -8,7 +8,17 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS, SPORTS } from '@domain/generated/catalog';
 import { getSportConfig } from '@domain/sports';
 import { SPORT_ICONS } from '@ui/shared/artwork/sportIcons';
-import { CardList, Chip, Column, DateTimeField, ListRow, Stepper, SwitchRow, Text, TextField } from '@ui/shared/components';
+import {
+  CardList,
+  Chip,
+  Column,
+  DateTimeField,
+  ListRow,
+  Stepper,
+  SwitchRow,
+  Text,
+  TextField,
+} from '@ui/shared/components';
 import type { RunFormState } from '../hooks/useRunForm';
 import type { RunFormControl } from '../runForm';
 import { ChipField } from './ChipField';
@@ -20,7 +30,13 @@ function SportField({ control }: { control: RunFormControl }): ReactNode {
   return (
     <ChipField label={t('runs.editor.sport')}>
       {SPORTS.map(sport => (
-        <Chip key={sport} label={getSportConfig(sport).label} icon={SPORT_ICONS[sport]} isSelected={sport === value} onPress={() => onChange(sport)} />
+        <Chip
+          key={sport}
+          label={getSportConfig(sport).label}
+          icon={SPORT_ICONS[sport]}
+          isSelected={sport === value}
+          onPress={() => onChange(sport)}
+        />
       ))}
     </ChipField>
   );
@@ -33,8 +49,20 @@ function StartFields({ control }: { control: RunFormControl }): ReactNode {
   const setStart = (start: Date): void => field.onChange(startOfMinute(start).toISOString());
   return (
     <>
-      <DateTimeField mode="date" label={t('runs.editor.date')} value={value} minimumDate={min([startOfToday(), value])} onChange={setStart} />
-      <DateTimeField mode="time" label={t('runs.editor.time.label')} value={value} error={fieldState.error?.message} onChange={setStart} />
+      <DateTimeField
+        mode="date"
+        label={t('runs.editor.date')}
+        value={value}
+        minimumDate={min([startOfToday(), value])}
+        onChange={setStart}
+      />
+      <DateTimeField
+        mode="time"
+        label={t('runs.editor.time.label')}
+        value={value}
+        error={fieldState.error?.message}
+        onChange={setStart}
+      />
     </>
   );
 }

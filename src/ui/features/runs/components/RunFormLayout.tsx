@@ -13,7 +13,13 @@ interface RunFormLayoutProps {
 }
 
 /** The editor's screen. `children` come before the common fields. */
-export function RunFormLayout({ title, form, submitLabel, submit, children }: PropsWithChildren<RunFormLayoutProps>): ReactNode {
+export function RunFormLayout({
+  title,
+  form,
+  submitLabel,
+  submit,
+  children,
+}: PropsWithChildren<RunFormLayoutProps>): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen

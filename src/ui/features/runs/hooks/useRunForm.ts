@@ -45,6 +45,7 @@ export function useRunForm(initialValues: RunFormValues, savedRun?: Run): RunFor
     control,
     initialValues,
     hasChanges: Object.keys(formState.dirtyFields).length > 0,
-    submitForm: saveFields => handleSubmit(values => saveFields(toRunFields(values)).catch(handleSaveError), reportInvalidStart)(),
+    submitForm: saveFields =>
+      handleSubmit(values => saveFields(toRunFields(values)).catch(handleSaveError), reportInvalidStart)(),
   };
 }

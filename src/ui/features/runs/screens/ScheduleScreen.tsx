@@ -39,7 +39,9 @@ export function ScheduleScreen(): ReactNode {
                 label={t('runs.filters.overdue')}
                 accessibilityLabel={`${t('runs.filters.overdue')}, ${overdueCountText}`}
                 isSelected={isOverdueSelected}
-                trailing={overdueCount > 0 && <Badge label={overdueCountText} color="danger" isSolid={isOverdueSelected} />}
+                trailing={
+                  overdueCount > 0 && <Badge label={overdueCountText} color="danger" isSolid={isOverdueSelected} />
+                }
                 onPress={() => setSelectedFilter('overdue')}
               />
             )}

@@ -67,7 +67,8 @@ export const runs = {
     full: 'This run is full. Going puts you on the waitlist.',
     waitlisted: "You're #{{position}} on the waitlist, and move up when a spot opens.",
     leaveTitle: 'Give up your spot?',
-    leaveMessage: 'It goes to the first player on the waitlist. If you change your mind, you join the back of the line.',
+    leaveMessage:
+      'It goes to the first player on the waitlist. If you change your mind, you join the back of the line.',
     leaveConfirm: 'Give up spot',
     leaveCancel: 'Keep my spot',
   },
@@ -116,7 +117,11 @@ export const runs = {
     scopes: { single: 'The weeks after stay as they are.', following: 'Every week from this one on.' },
     lockedTitle: "This run can't be edited",
     lockedMessage: 'Only its host and squad admins can edit a run, and only until it is played or cancelled.',
-    squad: { label: 'Squad', hint: 'Everyone in it gets the invite.', prefilledHint: 'Filled in from its last run. Everyone gets the invite.' },
+    squad: {
+      label: 'Squad',
+      hint: 'Everyone in it gets the invite.',
+      prefilledHint: 'Filled in from its last run. Everyone gets the invite.',
+    },
     sport: 'Sport',
     date: 'Date',
     time: { label: 'Time', past: 'That time has passed. Pick a later one.', invalid: 'Check the date and time.' },
@@ -133,8 +138,10 @@ export const runs = {
       unchanged: 'The location changed, but the pin is the same. Clear it if it no longer fits.',
       clear: 'Clear pin',
       errors: {
-        shortLink: 'That short link has no coordinates in it. Open it, press and hold the spot, and copy them from there.',
-        linkWithoutCoordinates: 'That link has no coordinates in it. Open it, press and hold the spot, and copy them from there.',
+        shortLink:
+          'That short link has no coordinates in it. Open it, press and hold the spot, and copy them from there.',
+        linkWithoutCoordinates:
+          'That link has no coordinates in it. Open it, press and hold the spot, and copy them from there.',
         outOfRange: 'Latitude comes first, from −90 to 90. Longitude goes from −180 to 180.',
         unrecognized: 'Paste coordinates like 40.801, -73.972, or a maps link that has them.',
       },
