@@ -1,0 +1,121 @@
+import { act, screen } from '@testing-library/react-native';
+import { createDraft } from '@domain/draft/draft';
+import { buildGuest, buildGuestEntry, getDraftNames, listNames } from '@testing/builders/draft';
+import {
+  buildEvent,
+  buildFinalGame,
+  buildGameSetup,
+  buildGuestPlayer,
+  buildPlayer,
+  GAME_ID,
+} from '@testing/builders/games';
+import { getNewestLocalGame, listDraftedNames } from '@testing/draft';
+import { pressButton, renderApp } from '@testing/renderApp';
+
+const PLAYERS = [buildPlayer(), buildGuestPlayer('Bo', 'A'), buildGuestPlayer('Cy'), buildGuestPlayer('Di')];
+
+/** By default, Ana Bell and Bo have just beaten Cy and Di. */
+async function openSummary({ queuedNames = [], ...overrides } = {}) {
+  const game = buildFinalGame({
+    players: PLAYERS,
+    events: [buildEvent()],
+    startedAt: new Date().toISOString(),
+    ...overrides,
+  });
+  const { session } = await renderApp({
+    routes: { [`GET /games/${GAME_ID}`]: game, 'GET /roster': { items: [buildGuestEntry('Zed')], nextCursor: null } },
+    link: `runback://games/${GAME_ID}`,
+  });
+  await act(() => session.playerQueue.saveQueue(queuedNames.map(buildGuest)));
+  return session;
+}
+
+function getStartedTeams(session) {
+  const { A, B } = getDraftNames(createDraft(getNewestLocalGame(session).players));
+  return { A, B };
+}
+
+test('a rematch takes one tap from the summary', async () => {
+  const session = await openSummary();
+
+  await pressButton('Run it back');
+
+  expect(await screen.findByRole('button', { name: 'End Game' })).toBeOnTheScreen();
+  expect(getStartedTeams(session)).toEqual({ A: ['Ana Bell', 'Bo'], B: ['Cy', 'Di'] });
+});
+
+test('winner stays takes two taps from the summary', async () => {
+  const session = await openSummary({ queuedNames: ['Ed', 'Flo'] });
+
+  await pressButton('Winner stays');
+  await pressButton('Start next game');
+
+  expect(await screen.findByRole('button', { name: 'End Game' })).toBeOnTheScreen();
+  expect(getStartedTeams(session)).toEqual({ A: ['Ana Bell', 'Bo'], B: ['Ed', 'Flo'] });
+});
+
+test('stores the losers at the end of the queue when the next game starts', async () => {
+  const session = await openSummary({ queuedNames: ['Ed', 'Flo', 'Gus'] });
+  await pressButton('Winner stays');
+
+  await pressButton('Start next game');
+
+  expect(listNames(session.playerQueue.getQueue())).toEqual(['Gus', 'Cy', 'Di']);
+});
+
+test('keeps the loser who has played fewer games today', async () => {
+  const session = await openSummary({ queuedNames: ['Ed'] });
+  const earlierGame = buildGameSetup({ id: 'earlier', players: [buildPlayer(), buildGuestPlayer('Cy')] });
+  await act(async () => session.games.startGame(earlierGame));
+
+  await pressButton('Winner stays');
+
+  expect(listDraftedNames('Team B')).toEqual(['Ed', 'Di']);
+});
+
+test('asks which team stays after a tie', async () => {
+  await openSummary({ events: [], queuedNames: ['Ed', 'Flo'] });
+  await pressButton('Winner stays');
+
+  await pressButton('Team B stays, Cy, Di');
+
+  expect(listDraftedNames('Team A')).toEqual(['Ed', 'Flo']);
+});
+
+test('puts a player who arrives before the losers', async () => {
+  await openSummary({ queuedNames: ['Ed'] });
+  await pressButton('Winner stays');
+
+  await pressButton('Add Zed to Next up');
+
+  expect(listDraftedNames('Team B')).toEqual(['Ed', 'Zed']);
+});
+
+test('replaces a winner who leaves with the next in the queue', async () => {
+  await openSummary({ queuedNames: ['Ed', 'Flo', 'Gus'] });
+  await pressButton('Winner stays');
+
+  await pressButton('Remove Bo');
+
+  expect(listDraftedNames('Team A')).toEqual(['Ana Bell', 'Gus']);
+});
+
+test('stores arrivals and departures before the next game starts', async () => {
+  const session = await openSummary({ queuedNames: ['Ed', 'Flo'] });
+  await pressButton('Winner stays');
+
+  await pressButton('Add Zed to Next up');
+  await pressButton('Remove Ed');
+
+  expect(listNames(session.playerQueue.getQueue())).toEqual(['Flo', 'Zed']);
+});
+
+test('starts the teams as the host adjusted them', async () => {
+  const session = await openSummary({ queuedNames: ['Ed', 'Flo'] });
+  await pressButton('Winner stays');
+
+  await pressButton('Increase Players a side');
+  await pressButton('Start next game');
+
+  expect(getStartedTeams(session)).toEqual({ A: ['Ana Bell', 'Bo', 'Cy'], B: ['Ed', 'Flo', 'Di'] });
+});
