@@ -14,7 +14,8 @@ import {
   setOnline,
   stallRequests,
 } from '../support/phone';
-import { createSeason, createSquad } from '../support/squads';
+import { createSeason } from '../support/seasons';
+import { createSquad } from '../support/squads';
 
 function scrollToSection(page, name) {
   return page.getByRole('heading', { name, exact: true }).evaluate(heading => heading.parentElement.scrollIntoView());

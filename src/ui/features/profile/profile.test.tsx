@@ -1,3 +1,4 @@
+import { StatusBar } from 'react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildCareer,
@@ -79,6 +80,26 @@ describe('own profile', () => {
 
     expect(screen.getByText('PRO')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Upgrade to Pro' })).toBeNull();
+  });
+});
+
+describe('status bar in the light theme', () => {
+  function getStatusBarStyle() {
+    return screen.UNSAFE_getAllByType(StatusBar).at(-1).props.barStyle;
+  }
+
+  test('is light over the banner', async () => {
+    await openOwnProfile();
+
+    expect(getStatusBarStyle()).toBe('light-content');
+  });
+
+  test('is dark again on another tab', async () => {
+    await openOwnProfile();
+
+    await openTab('Leagues');
+
+    expect(getStatusBarStyle()).toBe('dark-content');
   });
 });
 

@@ -12,24 +12,31 @@ import { describeRecord } from './recordText';
 /** Widths are for a font scale of 1. Under larger text, the numbers wrap to their own line. */
 const MIN_PLAYER_WIDTH = 110;
 const COLUMNS = [
-  { key: 'winCount', width: 30 },
-  { key: 'lossCount', width: 32 },
+  { key: 'winCount', width: 26 },
+  { key: 'lossCount', width: 34 },
   { key: 'winPercentage', width: 48 },
   { key: 'gameCount', width: 36 },
 ] as const;
 
+/** The largest scale at which the columns fit the narrowest phone. */
+const MAX_WIDTH_SCALE = 1.8;
+
+function useWidthScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_WIDTH_SCALE);
+}
+
 export function RecordTableHeader(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const widthScale = useWidthScale();
   return (
     <Row aria-hidden style={[styles.row, styles.header]}>
-      <Text variant="label" color="textSecondary" style={[styles.player, { flexBasis: MIN_PLAYER_WIDTH * fontScale }]}>
+      <Text variant="label" color="textSecondary" style={[styles.player, { flexBasis: MIN_PLAYER_WIDTH * widthScale }]}>
         {t('profile.table.player')}
       </Text>
       <Row>
         {COLUMNS.map(({ key, width }) => (
-          <Text key={key} variant="label" color="textSecondary" align="right" style={{ minWidth: width * fontScale }}>
+          <Text key={key} variant="label" color="textSecondary" align="right" style={{ minWidth: width * widthScale }}>
             {t(`profile.table.${key}`)}
           </Text>
         ))}
@@ -52,7 +59,7 @@ export function RecordTableRow({ rank, user, record, sortColumn }: RecordTableRo
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { userId } = useSession();
-  const { fontScale } = useWindowDimensions();
+  const widthScale = useWidthScale();
   const name = user?.displayName ?? t('games.formerPlayer');
   return (
     <Touchable
@@ -63,7 +70,7 @@ export function RecordTableRow({ rank, user, record, sortColumn }: RecordTableRo
       style={user?.id === userId && styles.ownRow}
     >
       <Row style={styles.row}>
-        <Row gap="sm" style={[styles.player, { flexBasis: MIN_PLAYER_WIDTH * fontScale }]}>
+        <Row gap="sm" style={[styles.player, { flexBasis: MIN_PLAYER_WIDTH * widthScale }]}>
           <Text variant="tableCell" color="textSecondary" align="center" style={styles.rank}>
             {rank}
           </Text>
@@ -79,7 +86,7 @@ export function RecordTableRow({ rank, user, record, sortColumn }: RecordTableRo
               variant={key === sortColumn ? 'tableCellStrong' : 'tableCell'}
               color={key === sortColumn ? 'text' : 'textSecondary'}
               align="right"
-              style={[styles.cell, { minWidth: width * fontScale }]}
+              style={[styles.cell, { minWidth: width * widthScale }]}
             >
               {key === 'winPercentage' ? formatDecimal(record[key]) : record[key]}
             </Text>
@@ -102,5 +109,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   player: { flexGrow: 1 },
   rank: { minWidth: 18 },
   name: { flex: 1 },
-  cell: { paddingLeft: spacing.xs },
+  cell: { paddingLeft: spacing.xs + spacing.xxs },
 }));

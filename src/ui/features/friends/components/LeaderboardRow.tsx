@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { LeaderboardEntry } from '@domain/generated/api';
 import type { RankedEntry } from '@domain/leaderboard';
-import { Badge, CardRow, SectionHeader, UserRow } from '@ui/shared/components';
+import { CardRow, SectionHeader, Text, UserRow } from '@ui/shared/components';
+import { formatRecord } from '@ui/shared/format/stats';
 import { RecordTableHeader, RecordTableRow } from '@ui/shared/stats/RecordTable';
-import { formatRecordWithGameCount } from '@ui/shared/stats/recordText';
+import { describeRecord } from '@ui/shared/stats/recordText';
 import { spacing } from '@ui/shared/theme';
 
 /** `index` and `rowCount` refer to the row's own section, whose first row also draws the section's header. */
@@ -32,7 +33,6 @@ export function RankedRow({ entry, index, rowCount }: RowProps<RankedEntry>): Re
 
 export function UnrankedRow({ entry, index, rowCount }: RowProps<LeaderboardEntry>): ReactNode {
   const { t } = useTranslation();
-  const subtitle = entry.gameCount > 0 ? formatRecordWithGameCount(entry) : t('friends.leaderboard.noGames');
   const missingGames = t('friends.leaderboard.missingGames', { count: entry.missingGameCount });
   return (
     <>
@@ -44,9 +44,13 @@ export function UnrankedRow({ entry, index, rowCount }: RowProps<LeaderboardEntr
       <CardRow index={index} rowCount={rowCount}>
         <UserRow
           user={entry.user}
-          subtitle={subtitle}
-          accessibilityLabel={`${entry.user.displayName}, ${subtitle}, ${missingGames}`}
-          trailing={<Badge label={missingGames} />}
+          subtitle={missingGames}
+          accessibilityLabel={`${entry.user.displayName}, ${describeRecord(entry)}, ${missingGames}`}
+          trailing={
+            <Text variant="tableCell" color="textSecondary">
+              {formatRecord(entry)}
+            </Text>
+          }
         />
       </CardRow>
     </>

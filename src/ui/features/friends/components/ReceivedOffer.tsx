@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { acceptGuestLink, cancelGuestLink } from '@data/people/mutations';
 import { useSession } from '@data/session/contexts';
 import type { GuestLink } from '@domain/generated/api';
-import { Button, Column, ConfirmationSheet, Row, Text, UserRow } from '@ui/shared/components';
+import { Column, ConfirmationSheet, Text, UserRow } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { useAction } from '@ui/shared/hooks/useAction';
+import { AcceptDeclineButtons } from '@ui/shared/people/AcceptDeclineButtons';
 import { spacing } from '@ui/shared/theme';
 import { showSuccessToast } from '@ui/shared/toast/toastStore';
 
@@ -34,23 +35,7 @@ export function ReceivedOffer({ link }: { link: GuestLink }): ReactNode {
       />
       <Column gap="md" style={styles.body}>
         <Text color="textSecondary">{t('friends.guests.received.message', { count: link.gameCount })}</Text>
-        <Row gap="sm">
-          <Button
-            label={t('friends.decline')}
-            variant="secondary"
-            isCompact
-            onPress={declineOffer.run}
-            isPending={declineOffer.isPending}
-            style={styles.answer}
-          />
-          <Button
-            label={t('friends.accept')}
-            isCompact
-            onPress={() => setIsConfirming(true)}
-            isDisabled={declineOffer.isPending}
-            style={styles.answer}
-          />
-        </Row>
+        <AcceptDeclineButtons accept={{ run: () => setIsConfirming(true), isPending: false }} decline={declineOffer} />
       </Column>
       {isConfirming && (
         <ConfirmationSheet
@@ -68,5 +53,4 @@ export function ReceivedOffer({ link }: { link: GuestLink }): ReactNode {
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  answer: { flex: 1 },
 });

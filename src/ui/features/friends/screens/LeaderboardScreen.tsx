@@ -46,7 +46,7 @@ export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): R
   );
 
   return (
-    <Screen header={<ScreenHeader title={t('profile.leaderboard.title')} />}>
+    <Screen header={<ScreenHeader title={t('friends.leaderboard.title')} />}>
       <View style={styles.chips}>
         <SportChips sports={SPORTS} selectedSport={sport} onSelect={setSport} onSelectAll={() => setSport(null)} />
       </View>

@@ -6,9 +6,8 @@ import { findStatType } from '@domain/games/statTypes';
 import type { CareerSplit } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
 import { Card, CardList, Column, ProgressBar, Row, Sheet, StatRow, Text, TextButton } from '@ui/shared/components';
-import { formatDecimal, formatPercentage } from '@ui/shared/format/stats';
+import { formatDecimal, formatPercentage, formatRecord } from '@ui/shared/format/stats';
 import { RecentForm } from '@ui/shared/stats/RecentForm';
-import { formatRecordWithGameCount } from '@ui/shared/stats/recordText';
 import { spacing } from '@ui/shared/theme';
 import { formatStatName } from '../formatStatName';
 
@@ -59,7 +58,7 @@ export function CareerSplitCard({ split }: { split: CareerSplit }): ReactNode {
           <RecentForm outcomes={split.recentOutcomes} />
         </Row>
         <Text variant="secondary" color="textSecondary">
-          {formatRecordWithGameCount(split)}
+          {formatRecord(split)} · {t('common.gameCount', { count: split.gameCount })}
         </Text>
       </Column>
       <ProgressBar fraction={(split.winPercentage ?? 0) / 100} />

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import {
   acceptFriendRequest,
@@ -9,7 +8,7 @@ import {
 } from '@data/people/mutations';
 import { useSession } from '@data/session/contexts';
 import type { UserProfile } from '@domain/generated/api';
-import { Button, Card, Row, StateView, Text } from '@ui/shared/components';
+import { Button, Card, StateView, Text } from '@ui/shared/components';
 import {
   mdiAccountCancelOutline,
   mdiAccountCheckOutline,
@@ -18,6 +17,7 @@ import {
 } from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useUnblock } from '@ui/shared/moderation/useUnblock';
+import { AcceptDeclineButtons } from '@ui/shared/people/AcceptDeclineButtons';
 
 interface FriendshipControlsProps {
   profile: UserProfile;
@@ -57,23 +57,7 @@ export function FriendshipControls({ profile, onOpenMenu }: FriendshipControlsPr
       return (
         <Card>
           <Text variant="bodyStrong">{t('profile.friendship.received', { name: profile.displayName })}</Text>
-          <Row gap="sm">
-            <Button
-              label={t('friends.decline')}
-              variant="secondary"
-              isCompact
-              onPress={declineRequest.run}
-              isPending={declineRequest.isPending}
-              style={styles.answer}
-            />
-            <Button
-              label={t('friends.accept')}
-              isCompact
-              onPress={acceptRequest.run}
-              isPending={acceptRequest.isPending}
-              style={styles.answer}
-            />
-          </Row>
+          <AcceptDeclineButtons accept={acceptRequest} decline={declineRequest} />
         </Card>
       );
     case 'friends':
@@ -101,5 +85,3 @@ export function FriendshipControls({ profile, onOpenMenu }: FriendshipControlsPr
       return null;
   }
 }
-
-const styles = StyleSheet.create({ answer: { flex: 1 } });

@@ -55,8 +55,8 @@ export function OwnProfile({ isPushed }: { isPushed: boolean }): ReactNode {
       <GuestOfferNotice />
       <CareerSection userId={user.id} />
       <LeaderboardCard />
-      <HighlightReel userId={user.id} />
       {!user.isPro && <UpgradeCard />}
+      <HighlightReel userId={user.id} />
       <SeasonTitles titles={profile?.titles} />
       <TrendsSection userId={user.id} />
       <PeopleSection friendCount={profile?.friendCount} />

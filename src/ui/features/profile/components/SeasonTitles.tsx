@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SeasonTitle } from '@domain/generated/api';
-import { parseCalendarDate } from '@domain/seasons';
 import { getSportConfig } from '@domain/sports';
 import { CardList, Icon, ListRow, SectionHeader } from '@ui/shared/components';
 import { formatDate } from '@ui/shared/format/dates';
@@ -14,7 +13,7 @@ const COLLAPSED_TITLE_COUNT = 3;
 function SeasonTitleRow({ season, sport, startsOn, endsOn }: SeasonTitle): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const dates = [startsOn, endsOn].map(date => formatDate(parseCalendarDate(date))).join(' – ');
+  const dates = `${formatDate(startsOn)} – ${formatDate(endsOn)}`;
   return (
     <ListRow
       title={season ? t('profile.titles.champion', { seasonName: season.name }) : t('profile.titles.privateSeason')}

@@ -18,7 +18,7 @@ export function StatTile({ label, value, caption, icon, iconColor }: StatTilePro
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
-      <Row gap="xs">
+      <Row wrap justify="space-between">
         <Text variant="statLarge" style={styles.value}>
           {value}
         </Text>
@@ -35,5 +35,5 @@ export function StatTile({ label, value, caption, icon, iconColor }: StatTilePro
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: spacing.xxs, padding: spacing.md + spacing.xxs },
-  value: { flex: 1 },
+  value: { flexShrink: 1 },
 });
