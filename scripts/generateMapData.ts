@@ -23,8 +23,8 @@ const MIN_LATITUDE = -60;
 /** A city is kept when no larger kept city is within the spacing of its tier, so remote areas get smaller towns. */
 const CITY_TIERS = [
   { minPopulation: 500_000, spacingDegrees: 0.4 },
-  { minPopulation: 90_000, spacingDegrees: 0.7 },
-  { minPopulation: 20_000, spacingDegrees: 1.6 },
+  { minPopulation: 80_000, spacingDegrees: 0.55 },
+  { minPopulation: 15_000, spacingDegrees: 1 },
 ];
 
 type Layer = 'land' | 'lakes' | 'rivers' | 'borders';
@@ -87,9 +87,9 @@ function readLayers(): [Layer, Point[][]][] {
     ...listSharedEdges(details, details.objects.subunits),
   ];
   return [
-    ['land', prepareShapes(listRings(world, world.objects.land), 0.016)],
+    ['land', prepareShapes(listRings(world, world.objects.land), 0.014)],
     ['lakes', prepareShapes(listRings(details, details.objects.lakes), 0.03)],
-    ['rivers', prepareShapes(mesh(details, details.objects.rivers).coordinates, 0.04)],
+    ['rivers', prepareShapes(mesh(details, details.objects.rivers).coordinates, 0.027)],
     ['borders', prepareShapes(borders, 0.04)],
   ];
 }

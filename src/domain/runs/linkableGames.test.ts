@@ -21,9 +21,12 @@ test('lists a game without a squad', () => {
   expect(listLinkableIds({ id: 'game', squadId: null })).toEqual(['game']);
 });
 
-test.each([{ runId: 'other' }, { squadId: 'other' }])('omits a game with %j', overrides => {
-  expect(listLinkableIds({ id: 'game', ...overrides })).toEqual([]);
-});
+test.each([{ runId: 'other' }, { squadId: 'other' }, { startedAt: '2027-01-05T18:00:00Z' }])(
+  'omits a game with %j',
+  overrides => {
+    expect(listLinkableIds({ id: 'game', ...overrides })).toEqual([]);
+  },
+);
 
 test('lists a repeated game once', () => {
   expect(listLinkableIds({ id: 'game' }, { id: 'game' })).toEqual(['game']);

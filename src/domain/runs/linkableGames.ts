@@ -1,10 +1,17 @@
+import { subDays } from 'date-fns/subDays';
 import type { GameListItem, RunSummary } from '../generated/api';
 
-/** Returns each of `games` that belongs to no run and no other squad once, the closest to the start of `run` first. */
+/** A game can start early, or be logged days later under that day's date. It cannot come from an earlier day. */
+export function predatesRun(game: GameListItem, run: RunSummary): boolean {
+  return new Date(game.startedAt) < subDays(run.startsAt, 1);
+}
+
+/** Returns each of `games` that can have been played at `run` once, the closest to its start first. */
 export function listLinkableGames<Game extends GameListItem>(games: Game[], run: RunSummary): Game[] {
   const getDistanceMs = (game: Game): number => Math.abs(Date.parse(game.startedAt) - Date.parse(run.startsAt));
   const gamesById = new Map(games.map(game => [game.id, game]));
   return [...gamesById.values()]
     .filter(game => game.runId === null && (game.squadId === null || game.squadId === run.squadId))
+    .filter(game => !predatesRun(game, run))
     .sort((first, second) => getDistanceMs(first) - getDistanceMs(second));
 }

@@ -46,6 +46,7 @@ function LinkableGameRow({ game, run, onClose }: LinkGameSheetProps & { game: Ga
         <Button
           label={t('runs.linkGame.action')}
           accessibilityLabel={t('runs.linkGame.actionLabel', { title })}
+          variant="secondary"
           isCompact
           isPending={link.isPending}
           onPress={link.run}

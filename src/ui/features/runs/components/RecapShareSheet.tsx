@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { RunRecap, RunSummary } from '@domain/generated/api';
-import { CardList, Text } from '@ui/shared/components';
+import { Card, Row, Text } from '@ui/shared/components';
+import { formatRecord } from '@ui/shared/format/stats';
 import { ShareImageSheet } from '@ui/shared/sharing/ShareImageSheet';
+import { spacing } from '@ui/shared/theme';
+import { getRecapPlayerName } from '../runText';
 import { RecapSummary } from './RecapSummary';
-import { RecapTableHeader, RecapTableRow } from './RecapTable';
 
-const MAX_PLAYER_COUNT = 4;
+const MAX_PLAYER_COUNT = 20;
 
 interface RecapShareSheetProps {
   run: RunSummary;
@@ -20,12 +23,22 @@ export function RecapShareSheet({ run, recap, onClose }: RecapShareSheetProps): 
   return (
     <ShareImageSheet title={t('runs.recap.share')} onClose={onClose}>
       <RecapSummary run={run} recap={recap} />
-      <CardList>
-        <RecapTableHeader />
+      <Card style={styles.records}>
         {recap.players.slice(0, MAX_PLAYER_COUNT).map((player, index) => (
-          <RecapTableRow key={index} player={player} />
+          <Row key={index} accessible gap="xs" style={styles.record}>
+            <Text variant="secondaryStrong" numberOfLines={1} allowFontScaling={false} style={styles.name}>
+              {getRecapPlayerName(player)}
+            </Text>
+            <Text
+              variant="tableCellStrong"
+              color={player.winCount > player.lossCount ? 'primary' : 'textSecondary'}
+              allowFontScaling={false}
+            >
+              {formatRecord(player)}
+            </Text>
+          </Row>
         ))}
-      </CardList>
+      </Card>
       {otherPlayerCount > 0 && (
         <Text variant="secondary" color="textSecondary" align="center">
           {t('runs.recap.otherPlayers', { count: otherPlayerCount })}
@@ -34,3 +47,9 @@ export function RecapShareSheet({ run, recap, onClose }: RecapShareSheetProps): 
     </ShareImageSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  records: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+  record: { width: '46%' },
+  name: { flex: 1 },
+});

@@ -52,7 +52,7 @@ function DateTile({ run }: { run: RunSummary }): ReactNode {
       <Text variant="label" color="onArtwork">
         {format(run.startsAt, 'EEE')}
       </Text>
-      <Text variant="stat" color="onArtwork">
+      <Text variant="cardTitle" color="onArtwork">
         {format(run.startsAt, 'd')}
       </Text>
       <Icon path={SPORT_ICONS[run.sport]} size={16} color="onArtwork" />
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     minWidth: 56,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.sm,
+    padding: spacing.sm - spacing.xxs,
     borderRadius: radius.chip,
   },
   inactiveTitle: { textDecorationLine: 'line-through' },

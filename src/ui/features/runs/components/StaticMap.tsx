@@ -37,7 +37,7 @@ const MapDrawing = memo(function MapDrawing({ lat, lng, pinColor, width }: MapPr
       <Svg {...size}>
         <G fill="none" fillRule="evenodd" stroke={colors.mapOutline} strokeLinejoin="round" strokeLinecap="round">
           <Path d={scene.land} fill={colors.mapLand} />
-          <Path d={scene.rivers} strokeWidth={1.5} />
+          <Path d={scene.rivers} stroke={colors.teamA} strokeOpacity={0.3} strokeWidth={1.5} />
           <Path d={scene.lakes} fill={colors.mapWater} />
           <Path d={scene.grid} stroke={colors.textSecondary} strokeOpacity={0.1} />
           <Path d={scene.borders} stroke={colors.textSecondary} strokeOpacity={0.45} strokeDasharray="3 4" />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useGames, type ListedGame } from '@data/games/queries';
 import type { RunSummary } from '@domain/generated/api';
-import { listLinkableGames } from '@domain/runs/linkableGames';
+import { listLinkableGames, predatesRun } from '@domain/runs/linkableGames';
 import type { QueryState } from '@ui/shared/components';
 
 const BATCH_SIZE = 8;
@@ -22,7 +22,10 @@ export function useLinkableGames(run: RunSummary, userId: string): LinkableGames
   const hostedGames = ownQuery.data?.filter(game => game.hostId === userId) ?? [];
   const syncedGames = [...(squadQuery.data ?? []), ...hostedGames].filter(game => game.syncStatus === 'synced');
   const games = listLinkableGames(syncedGames, run);
-  const queriesWithNextPage = queries.filter(query => query.hasNextPage);
+  // Pages run from new to old, so nothing after a game that predates the run can be linked.
+  const queriesWithNextPage = queries.filter(
+    query => query.hasNextPage && !query.data?.some(game => predatesRun(game, run)),
+  );
 
   function showMore(): void {
     setVisibleCount(visibleCount + BATCH_SIZE);

@@ -40,7 +40,9 @@ export function ScheduleScreen(): ReactNode {
                 accessibilityLabel={`${t('runs.filters.overdue')}, ${overdueCountText}`}
                 isSelected={isOverdueSelected}
                 trailing={
-                  overdueCount > 0 && <Badge label={overdueCountText} color="danger" isSolid={isOverdueSelected} />
+                  overdueCount > 0 && (
+                    <Badge label={overdueCountText} color={isOverdueSelected ? 'onPrimary' : 'danger'} />
+                  )
                 }
                 onPress={() => setSelectedFilter('overdue')}
               />
