@@ -80,7 +80,7 @@ for (const timezoneId of ['Pacific/Pago_Pago', 'Pacific/Kiritimati']) {
 
       await pressButton(page, 'Start Season');
 
-      await expect(getVisibleText(page, 'Jun 1, 2020 – Jun 30, 2020 · 0 games')).toBeVisible();
+      await expect(getVisibleText(page, 'Jun 1 – Jun 30, 2020 · 0 games')).toBeVisible();
       const { season } = await admin.get(`/squads/${squad.id}/active-season`);
       expect(season).toMatchObject({ startsOn: '2020-06-01', endsOn: '2020-06-30' });
     });

@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { getVisibleText, pressButton, setOnline } from './support/phone';
 import { createSquad, createSquadWithMember, getSquadLink, selectSquadOption } from './support/squads';
 
-const EMPTY_LIST_TITLE = 'Get your regulars together';
+const EMPTY_LIST_TITLE = 'Start your first squad';
 
 function getSheet(page, name) {
   return page.getByRole('dialog', { name, exact: true });

@@ -1,8 +1,9 @@
 import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { test } from '../support/fixtures';
+import { LONG_NAME } from '../support/people';
 import { getVisibleText, openTab, pressButton, setOnline, stallRequests } from '../support/phone';
-import { createSquad, findSquad, getSquadLink, LONG_SQUAD_NAME, LONG_USER_NAME } from '../support/squads';
+import { createSquad, findSquad, getSquadLink, LONG_SQUAD_NAME } from '../support/squads';
 
 test('invite code and friends', async ({ openApp }) => {
   const maya = await signIn('maya@example.com');
@@ -20,7 +21,7 @@ test('invite code and friends', async ({ openApp }) => {
 });
 
 test('invite by handle', async ({ openApp }) => {
-  const [admin, invitee] = await Promise.all([createUser(), createUser(LONG_USER_NAME)]);
+  const [admin, invitee] = await Promise.all([createUser(), createUser(LONG_NAME)]);
   const page = await openApp(admin, { link: getSquadLink(await createSquad(admin, [], LONG_SQUAD_NAME), 'members') });
   await pressButton(page, 'Invite players');
   await checkScreen(page, 'squad-invite-long-name');
@@ -38,7 +39,7 @@ test('invite by handle', async ({ openApp }) => {
   await checkScreen(page, 'squad-invite-no-results');
 
   await page.getByRole('textbox').fill(invitee.handle);
-  await pressButton(page, `Invite ${LONG_USER_NAME}`);
+  await pressButton(page, `Invite ${LONG_NAME}`);
   await getVisibleText(page, 'Invited').waitFor();
   await checkScreen(page, 'squad-invite-sent');
 
@@ -49,7 +50,7 @@ test('invite by handle', async ({ openApp }) => {
 test('join', async ({ openApp }) => {
   const { inviteCode } = await findSquad(await signIn('maya@example.com'));
   const page = await openApp(await createUser(), { link: 'runback://squads' });
-  await getVisibleText(page, 'Get your regulars together').waitFor();
+  await getVisibleText(page, 'Start your first squad').waitFor();
   await pressButton(page, 'Join with a code');
   await checkScreen(page, 'squad-join');
 

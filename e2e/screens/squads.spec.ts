@@ -2,6 +2,7 @@ import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { test } from '../support/fixtures';
 import { createFinalGame } from '../support/games';
+import { LONG_NAME } from '../support/people';
 import {
   failRequests,
   getVisibleText,
@@ -18,7 +19,6 @@ import {
   findSquad,
   getSquadLink,
   LONG_SQUAD_NAME,
-  LONG_USER_NAME,
   selectSquadOption,
 } from '../support/squads';
 
@@ -52,7 +52,7 @@ for (const [state, interceptRequests, role, name] of [
 }
 
 test('received invites', async ({ openApp }) => {
-  const [inviter, user] = await Promise.all([createUser(LONG_USER_NAME), createUser()]);
+  const [inviter, user] = await Promise.all([createUser(LONG_NAME), createUser()]);
   const squad = await createSquad(inviter, [], 'Sunday Fives');
   await inviter.post(`/squads/${squad.id}/invites`, { handle: user.handle });
   const page = await openApp(user, { link: 'runback://squads' });
@@ -69,7 +69,7 @@ test('received invites', async ({ openApp }) => {
 
 test('new squad', async ({ openApp }) => {
   const page = await openApp(await createUser(), { link: 'runback://squads' });
-  await getVisibleText(page, 'Get your regulars together').waitFor();
+  await getVisibleText(page, 'Start your first squad').waitFor();
   await checkScreen(page, 'squads-empty');
 
   await pressButton(page, 'Create a squad');
@@ -101,7 +101,7 @@ test('squad stats', async ({ openApp }) => {
 });
 
 test('squad stats with long names', async ({ openApp }) => {
-  const [admin, member] = await Promise.all([createUser(LONG_USER_NAME), createUser('Ben Cole')]);
+  const [admin, member] = await Promise.all([createUser(LONG_NAME), createUser('Ben Cole')]);
   const squad = await createSquad(admin, [member], LONG_SQUAD_NAME);
   await createFinalGame(admin, { squadId: squad.id, teamB: [member] });
   const page = await openApp(admin, { link: getSquadLink(squad, 'stats') });

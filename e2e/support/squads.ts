@@ -3,7 +3,6 @@ import { createUser } from './api';
 import { pressButton } from './phone';
 
 export const LONG_SQUAD_NAME = 'Riverside Park Wednesday Night All-Stars';
-export const LONG_USER_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
 /** Creates a squad of `admin`, which each of `members` then joins. */
 export async function createSquad(admin, members = [], name = 'Tuesday Hoops') {

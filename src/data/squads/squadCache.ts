@@ -4,7 +4,7 @@ import { invalidateQueries } from '../query/cacheUpdates';
 import { queryKeys } from '../query/queryKeys';
 
 /** These responses contain a squad's name, or depend on the user's membership. */
-const DEPENDENT_KEYS = [
+export const SQUAD_DEPENDENT_KEYS = [
   queryKeys.squads.all,
   queryKeys.channels,
   queryKeys.roster,
@@ -12,6 +12,7 @@ const DEPENDENT_KEYS = [
   queryKeys.games.all,
   queryKeys.seasons.all,
   queryKeys.stats.all,
+  queryKeys.notifications.all,
 ];
 
 function omitSquad(squads: Squad[], squadId: string): Squad[] {
@@ -26,12 +27,12 @@ export function storeSquad(queryClient: QueryClient, squad: Squad): void {
     squads =>
       squads && [...omitSquad(squads, squad.id), squad].sort((first, second) => first.name.localeCompare(second.name)),
   );
-  invalidateQueries(queryClient, ...DEPENDENT_KEYS);
+  invalidateQueries(queryClient, ...SQUAD_DEPENDENT_KEYS);
 }
 
 /** Removes a squad that the user has left or deleted. */
 export function evictSquad(queryClient: QueryClient, squadId: string): void {
   queryClient.setQueryData<Squad[]>(queryKeys.squads.list, squads => squads && omitSquad(squads, squadId));
   queryClient.removeQueries({ queryKey: queryKeys.squads.detail(squadId) });
-  invalidateQueries(queryClient, ...DEPENDENT_KEYS);
+  invalidateQueries(queryClient, ...SQUAD_DEPENDENT_KEYS);
 }

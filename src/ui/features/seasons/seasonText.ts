@@ -1,3 +1,5 @@
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { format } from 'date-fns/format';
 import { t } from 'i18next';
 import type { SeasonProgress, SeasonSummary, Standing } from '@domain/generated/api';
 import { parseCalendarDate } from '@domain/seasons';
@@ -5,13 +7,16 @@ import { getSportConfig } from '@domain/sports';
 import { formatDate } from '@ui/shared/format/dates';
 import { formatPercentage, formatRecord } from '@ui/shared/format/stats';
 
-export function formatCalendarDate(calendarDate: string): string {
-  return formatDate(parseCalendarDate(calendarDate));
+/** In a range shorter than a year, `endsOn` implies the year of `startsOn`. */
+function formatDateRange(startsOn: string, endsOn: string): string {
+  const startDate = parseCalendarDate(startsOn);
+  const isUnderOneYear = differenceInYears(parseCalendarDate(endsOn), startDate) === 0;
+  return `${format(startDate, isUnderOneYear ? 'MMM d' : 'MMM d, yyyy')} – ${formatDate(endsOn)}`;
 }
 
 /** "Jun 1 – Aug 31 · 18 games", with the sport when the season is limited to one. */
 export function formatSeasonDetails({ startsOn, endsOn, gameCount, sport }: SeasonSummary): string {
-  const dateRange = `${formatCalendarDate(startsOn)} – ${formatCalendarDate(endsOn)}`;
+  const dateRange = formatDateRange(startsOn, endsOn);
   const sportLabel = sport && getSportConfig(sport).label;
   return [dateRange, t('common.gameCount', { count: gameCount }), sportLabel].filter(Boolean).join(' · ');
 }
@@ -19,7 +24,7 @@ export function formatSeasonDetails({ startsOn, endsOn, gameCount, sport }: Seas
 export function formatProgress({ phase, remainingDayCount }: SeasonProgress, startsOn: string): string {
   switch (phase) {
     case 'upcoming':
-      return t('seasons.progress.upcoming', { date: formatCalendarDate(startsOn) });
+      return t('seasons.progress.upcoming', { date: formatDate(startsOn) });
     case 'overdue':
       return t('seasons.progress.overdue');
     case 'in_progress':

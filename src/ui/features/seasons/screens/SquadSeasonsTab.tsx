@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useActiveSeason, useEndedSeasons } from '@data/seasons/queries';
 import { useSquad } from '@data/squads/queries';
 import { Button, getVisibleData, QueryFallback, ScrollContent, Skeleton, StateView } from '@ui/shared/components';
+import { formatDate } from '@ui/shared/format/dates';
 import { mdiCrown, mdiFlagCheckered, mdiTrophyOutline } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { PastSeasons } from '../components/PastSeasons';
 import { StandingsList } from '../components/StandingsList';
-import { formatCalendarDate } from '../seasonText';
 
 export function SquadSeasonsTab({ squadId }: { squadId: string }): ReactNode {
   const { t } = useTranslation();
@@ -63,7 +63,7 @@ export function SquadSeasonsTab({ squadId }: { squadId: string }): ReactNode {
             icon={mdiFlagCheckered}
             iconColor="warning"
             title={t(`seasons.overdue.${role}Title`)}
-            message={t(`seasons.overdue.${role}Message`, { date: formatCalendarDate(season.endsOn) })}
+            message={t(`seasons.overdue.${role}Message`, { date: formatDate(season.endsOn) })}
             action={isAdmin ? { ...endAction, variant: 'pro' } : undefined}
           />
         )

@@ -40,7 +40,7 @@ export function InviteCodeTab({ squad }: { squad: Squad }): ReactNode {
   return (
     <ScrollContent>
       <HeroCard sport={squad.sport} courtPlacement="center" style={styles.hero}>
-        <Text variant="cardTitle" color="onArtwork" align="center">
+        <Text variant="cardTitle" color="onArtwork" align="center" numberOfLines={2}>
           {squad.name}
         </Text>
         <QrCode text={squad.inviteUrl} label={t('squads.invite.qrCode', { name: squad.name })} />

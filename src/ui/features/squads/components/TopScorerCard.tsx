@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Sport, SquadContributor } from '@domain/generated/api';
 import { Avatar, Column, HeroCard, Row, Text, Touchable } from '@ui/shared/components';
 import { formatDecimal } from '@ui/shared/format/stats';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
+
+/** Below this window width, a smaller avatar and number leave room for the name. */
+const NARROW_WINDOW_WIDTH = 360;
 
 export function TopScorerCard({
   topScorer,
@@ -16,6 +19,7 @@ export function TopScorerCard({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { user } = topScorer;
   const value = formatDecimal(topScorer.pointsPerGame);
   return (
@@ -26,7 +30,7 @@ export function TopScorerCard({
     >
       <HeroCard sport={sport}>
         <Row gap="md">
-          <Avatar name={user.displayName} url={user.avatarUrl} size={60} ringColor="onArtwork" />
+          <Avatar name={user.displayName} url={user.avatarUrl} size={isNarrow ? 44 : 60} ringColor="onArtwork" />
           <Column fill>
             <Text variant="label" color="onArtwork">
               {t('squads.stats.topScorer')}
@@ -36,7 +40,7 @@ export function TopScorerCard({
             </Text>
           </Column>
           <Column align="center">
-            <Text variant="timer" color="onArtwork" style={styles.value}>
+            <Text variant={isNarrow ? 'statLarge' : 'timer'} color="onArtwork" style={styles.value}>
               {value}
             </Text>
             <Text variant="label" color="onArtwork">

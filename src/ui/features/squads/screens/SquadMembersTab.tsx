@@ -5,8 +5,8 @@ import { useSession } from '@data/session/contexts';
 import { useSquad, useSquadMembers } from '@data/squads/queries';
 import type { SquadMember } from '@domain/generated/api';
 import { isLastAdmin } from '@domain/squads/members';
-import { Badge, Button, IconButton, QueryList, UserRow } from '@ui/shared/components';
-import { mdiAccountPlusOutline, mdiDotsHorizontal } from '@ui/shared/generated/icons';
+import { Badge, Button, IconButton, QueryList, StateView, UserRow } from '@ui/shared/components';
+import { mdiAccountGroup, mdiAccountPlusOutline, mdiDotsHorizontal } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
 import { MemberChangeSheet, MemberMenuSheet, type MemberChangeRequest } from '../components/MemberSheets';
@@ -52,19 +52,27 @@ export function SquadMembersTab({ squadId }: { squadId: string }): ReactNode {
   const members = membersQuery.data ?? [];
   const [menuMember, setMenuMember] = useState<SquadMember | null>(null);
   const [changeRequest, setChangeRequest] = useState<MemberChangeRequest | null>(null);
+  const inviteAction = {
+    icon: mdiAccountPlusOutline,
+    label: t('squads.members.invite'),
+    onPress: () => navigation.navigate('SquadInvite', { squadId }),
+  };
 
   return (
     <>
       <QueryList
         query={membersQuery}
         getKey={member => member.user.id}
-        header={
-          <Button
-            variant={members.length === 1 ? 'primary' : 'secondary'}
-            icon={mdiAccountPlusOutline}
-            label={t('squads.members.invite')}
-            onPress={() => navigation.navigate('SquadInvite', { squadId })}
-          />
+        header={members.length > 1 && <Button variant="secondary" {...inviteAction} />}
+        footer={
+          members.length === 1 && (
+            <StateView
+              icon={mdiAccountGroup}
+              title={t('squads.members.aloneTitle')}
+              message={t('squads.members.aloneMessage')}
+              action={inviteAction}
+            />
+          )
         }
         renderItem={member => {
           const isChangeable = isAdmin && !isLastAdmin(members, member.user.id);

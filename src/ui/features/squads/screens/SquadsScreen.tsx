@@ -45,7 +45,7 @@ export function SquadsScreen(): ReactNode {
   const activities = squadsQuery.data && sortSquadsByActivity(squadsQuery.data, channelsQuery.data ?? []);
   const invites = invitesQuery.data ?? [];
   const hasInvites = invites.length > 0;
-  const isEmpty = activities?.length === 0;
+  const isEmpty = activities?.length === 0 && !hasInvites;
 
   const headerActions = (
     <Row gap="sm">

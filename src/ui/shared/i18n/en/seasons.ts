@@ -28,8 +28,8 @@ export const seasons = {
     member: 'When an admin starts a season, every squad game counts toward the title.',
   },
   noGames: {
-    active: { title: 'No games yet', message: 'Finish a squad game between these dates to get on the table.' },
-    ended: { title: 'No standings', message: 'This season ended before anyone got on the table.' },
+    active: { title: 'No games yet', message: 'Finish a squad game between these dates to enter the standings.' },
+    ended: { title: 'No standings', message: 'No members played in this season.' },
   },
   start: {
     title: 'New season',
@@ -47,7 +47,7 @@ export const seasons = {
     title: 'End season',
     action: 'End Season & Crown Champion',
     pickChampion: 'Pick the champion',
-    leaderHint: 'The leader is picked for you. Tap another player to change that.',
+    leaderHint: 'The leader is selected, but the call is yours.',
     tie: '{{count}} players are tied for first on wins, win % and games played. Pick who takes the title.',
     option: '{{name}}, rank {{rank}}, {{record}}',
     liveGames_one: "{{count}} game is still live. It won't count if you end the season now.",

@@ -11,7 +11,7 @@ export const squads = {
     join: 'Join with a code',
     joinShort: 'Join',
     title: 'Your squads',
-    emptyTitle: 'Get your regulars together',
+    emptyTitle: 'Start your first squad',
     emptyMessage: 'A squad gives your group a chat, a schedule, shared stats and seasons to play for.',
     photoMessage: 'Photo',
     unreadCount_one: '{{count}} unread message',
@@ -77,7 +77,7 @@ export const squads = {
     status: { invited: 'Invited', member: 'Member' },
     removedUser: '{{name}} was removed from this squad. Only an admin can invite them back.',
     noFriendsTitle: 'Search by handle',
-    noFriendsMessage: "Find anyone on Runback by their handle. Friends who aren't in the squad yet show up here.",
+    noFriendsMessage: "Invite anyone on Runback. Friends who aren't in the squad yet are listed here.",
     noResultsTitle: 'No players found',
     noResultsMessage: "Check the handle. If they're not on Runback yet, share the invite link.",
     noPendingTitle: 'No pending invites',
@@ -136,6 +136,8 @@ export const squads = {
   },
   members: {
     invite: 'Invite to squad',
+    aloneTitle: "It's just you so far",
+    aloneMessage: 'Drop the invite link in your group chat, or show the QR code at the next game.',
     admin: 'Admin',
     optionsLabel: 'Options for {{name}}',
     promote: {
