@@ -7,6 +7,7 @@ import {
   addPlays,
   addTeamPoints,
   createLiveGame,
+  endGame,
   expectLiveScore,
   getGameLink,
   getPlayerButton,
@@ -103,6 +104,32 @@ test('scoreboard options and rejection', async ({ openApp }) => {
 
   await pressButton(page, 'Discard game');
   await checkScreen(page, 'scoreboard-discard');
+});
+
+test('a final game that has not synced', async ({ openApp }) => {
+  const host = await createUser('Maya Chen');
+  const game = await createLiveGame(host, {
+    teamA: [host, 'Dev'],
+    teamB: ['Sam', 'Tess'],
+    startedAt: getTimeBefore(300),
+  });
+  await addPlays(host, game, listPlays('two_pointer', [0, 2, 3, 1, 0, 0, 2, 1]));
+  const page = await openScoreboard(openApp, host, game);
+  await setOnline(page, false);
+  await endGame(page);
+  await getVisibleText(page, 'Not synced yet').waitFor();
+  await checkScreen(page, 'summary-pending');
+
+  await pressButton(page, 'Run it back');
+  await addTeamPoints(page, 'A', 3);
+  await pressButton(page, 'Close');
+  await checkScreen(page, 'home-resume-unsynced');
+
+  await host.delete(`/games/${game.id}`);
+  await setOnline(page, true);
+  await openLink(page, getGameLink(game));
+  await getVisibleText(page, "This game couldn't sync").waitFor();
+  await checkScreen(page, 'summary-rejected');
 });
 
 test('watching a live game', async ({ openApp }) => {

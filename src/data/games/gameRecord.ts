@@ -1,4 +1,4 @@
-import type { Game, GamePlayer, GameStatus } from '@domain/generated/api';
+import type { Game, GamePlayer, GameStatus, StatEvent } from '@domain/generated/api';
 import type { RequestErrorCode } from '../api/errors';
 
 /** The players of a game at one `revision`. */
@@ -59,10 +59,15 @@ function subtractIds(ids: string[], excludedIds: string[]): string[] {
   return ids.filter(id => !excludedIdSet.has(id));
 }
 
+/** Skips the events that are identical at the same index, which is all but the last after a tap. */
+function listChangedIds(events: StatEvent[], otherEvents: StatEvent[]): string[] {
+  return events.filter((event, index) => event !== otherEvents[index]).map(event => event.id);
+}
+
 /** Replaces the game of `record`, and marks every difference between the two games as unsent. */
 export function applyGameEdit(record: GameRecord, game: Game): GameRecord {
-  const previousEventIds = record.game.events.map(event => event.id);
-  const eventIds = game.events.map(event => event.id);
+  const previousEventIds = listChangedIds(record.game.events, game.events);
+  const eventIds = listChangedIds(game.events, record.game.events);
   const addedIds = subtractIds(eventIds, previousEventIds);
   const deletedIds = subtractIds(previousEventIds, eventIds);
   const hasNewRevision = game.revision !== record.game.revision;

@@ -4,7 +4,7 @@ import { openRecordStore, type RecordsById } from '../sync/recordStore';
 import type { GameRecord } from './gameRecord';
 import { gameRecordSchema } from './recordSchema';
 
-const LIST_DEBOUNCE_MS = 500;
+const DEBOUNCE_MS = 500;
 
 export type GameRecordStore = StoreApi<RecordsById<GameRecord>>;
 
@@ -34,14 +34,14 @@ export async function openGameStore(context: SessionContext): Promise<GameStore>
   const listedRecords = createStore(() => records.getState());
   const unsavedRecords = new Map<string, GameRecord>();
   let lastWrite = Promise.resolve();
-  let listTimeout: ReturnType<typeof setTimeout> | undefined;
+  let debounceTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function getRecord(gameId: string): GameRecord | undefined {
     return records.getState()[gameId];
   }
 
   function updateListedRecords(): void {
-    clearTimeout(listTimeout);
+    clearTimeout(debounceTimeout);
     listedRecords.setState(records.getState(), true);
   }
 
@@ -51,8 +51,8 @@ export async function openGameStore(context: SessionContext): Promise<GameStore>
     unsavedRecords.set(gameId, record);
     records.setState({ [gameId]: record });
     if (isLiveEdit) {
-      clearTimeout(listTimeout);
-      listTimeout = setTimeout(updateListedRecords, LIST_DEBOUNCE_MS);
+      clearTimeout(debounceTimeout);
+      debounceTimeout = setTimeout(updateListedRecords, DEBOUNCE_MS);
     } else {
       updateListedRecords();
     }
@@ -74,7 +74,7 @@ export async function openGameStore(context: SessionContext): Promise<GameStore>
   }
 
   function close(): void {
-    clearTimeout(listTimeout);
+    clearTimeout(debounceTimeout);
     void persistRecords();
   }
 

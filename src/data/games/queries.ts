@@ -52,8 +52,9 @@ export function useGame(gameId: string): GameQuery {
   };
 }
 
+/** Debounced for a live game, so that an event that syncs at once never shows as pending. */
 export function useSyncStatus(gameId: string): SyncStatus {
-  return useRecordValue(gameId, getSyncStatus);
+  return useStore(useSession().games.listedRecords, records => getSyncStatus(records[gameId]));
 }
 
 /** Null unless the server has rejected an operation of the game. */

@@ -1,17 +1,22 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { findStatType, listScoringStatTypes } from '@domain/games/statTypes';
+import { listScoringStatTypes } from '@domain/games/statTypes';
 import type { Game } from '@domain/generated/api';
-import { Badge, Text, Touchable } from '@ui/shared/components';
+import { Text, Touchable } from '@ui/shared/components';
+import { PlayBadge } from '@ui/shared/games/PlayRow';
 import { formatPlay } from '@ui/shared/games/plays';
-import { TEAM_COLORS } from '@ui/shared/games/teamColors';
 import { sizes, spacing } from '@ui/shared/theme';
 import { formatClock } from '../formatClock';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
 
+interface LastPlayProps {
+  game: Game;
+  controls?: ScoreboardControls;
+}
+
 /** With `controls`, team points that one stat could have scored are a button that credits them to a player. */
-export function LastPlay({ game, controls }: { game: Game; controls?: ScoreboardControls }): ReactNode {
+export const LastPlay = memo(function LastPlay({ game, controls }: LastPlayProps): ReactNode {
   const { t } = useTranslation();
   const event = game.events.at(-1);
 
@@ -25,13 +30,12 @@ export function LastPlay({ game, controls }: { game: Game; controls?: Scoreboard
     );
   }
 
-  const { playerRef, statKey, team, points, atSec } = event;
+  const { playerRef, points, atSec } = event;
   const sentence = formatPlay(event, game.players);
-  const badgeLabel = points > 0 ? t('games.addedPoints', { points }) : findStatType(game.sport, statKey)?.abbreviation;
   const isCreditable = playerRef === null && listScoringStatTypes(game.sport, points).length > 0;
   const content = (
     <>
-      {badgeLabel ? <Badge label={badgeLabel} color={TEAM_COLORS[team]} /> : null}
+      <PlayBadge sport={game.sport} event={event} />
       <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.sentence}>
         {`${sentence} · ${formatClock(atSec)}`}
       </Text>
@@ -54,7 +58,7 @@ export function LastPlay({ game, controls }: { game: Game; controls?: Scoreboard
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

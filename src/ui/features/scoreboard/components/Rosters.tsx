@@ -1,15 +1,24 @@
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { calculateBoxScore } from '@domain/games/boxScore';
 import { TEAMS } from '@domain/games/score';
 import type { Game, GamePlayer } from '@domain/generated/api';
 import { Column, Row } from '@ui/shared/components';
 import { getShortPlayerName } from '@ui/shared/games/playerNames';
+import { RejectedGameNotice } from '@ui/shared/games/RejectedGameNotice';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { spacing } from '@ui/shared/theme';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
 import { PlayerTile } from './PlayerTile';
+import { ScorekeeperNotice } from './ScorekeeperNotice';
+
+interface RostersProps {
+  game: Game;
+  controls?: ScoreboardControls;
+}
 
 /** With `controls`, a player opens the stat sheet. Without, a player who has an account opens their profile. */
-export function Rosters({ game, controls }: { game: Game; controls?: ScoreboardControls }): ReactNode {
+export const Rosters = memo(function Rosters({ game, controls }: RostersProps): ReactNode {
   const navigation = useAppNavigation();
   const { players } = game;
   const shortNames = useMemo(() => players.map(player => getShortPlayerName(player, players)), [players]);
@@ -27,22 +36,30 @@ export function Rosters({ game, controls }: { game: Game; controls?: ScoreboardC
   );
 
   return (
-    <Row gap="md" align="flex-start">
-      {TEAMS.map(team => (
-        <Column key={team} fill gap="sm">
-          {rows
-            .filter(({ player }) => player.team === team)
-            .map(({ player, shortName, points }) => (
-              <PlayerTile
-                key={player.id}
-                player={player}
-                shortName={shortName}
-                points={points}
-                onPress={controls || player.user ? selectPlayer : undefined}
-              />
-            ))}
-        </Column>
-      ))}
-    </Row>
+    <ScrollView style={styles.rosters} contentContainerStyle={styles.content}>
+      {controls ? <RejectedGameNotice gameId={game.id} /> : <ScorekeeperNotice game={game} />}
+      <Row gap="md" align="flex-start">
+        {TEAMS.map(team => (
+          <Column key={team} fill gap="sm">
+            {rows
+              .filter(({ player }) => player.team === team)
+              .map(({ player, shortName, points }) => (
+                <PlayerTile
+                  key={player.id}
+                  player={player}
+                  shortName={shortName}
+                  points={points}
+                  onPress={controls || player.user ? selectPlayer : undefined}
+                />
+              ))}
+          </Column>
+        ))}
+      </Row>
+    </ScrollView>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  rosters: { marginTop: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+});

@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useDeferredValue, type ReactNode } from 'react';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Game } from '@domain/generated/api';
 import { Screen } from '@ui/shared/components';
-import { spacing } from '@ui/shared/theme';
 import { useChangeEffect } from '../hooks/useChangeEffect';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
 import { useScoreboardDisplay } from '../hooks/useScoreboardDisplay';
@@ -23,15 +22,15 @@ interface ScoreboardLayoutProps {
   /** Without them, the scoreboard is read-only. */
   controls?: ScoreboardControls;
   headerActions: ReactNode;
-  /** Scrolls with the rosters. */
-  notice: ReactNode;
   footer: ReactNode;
 }
 
-export function ScoreboardLayout({ game, controls, headerActions, notice, footer }: ScoreboardLayoutProps): ReactNode {
+export function ScoreboardLayout({ game, controls, headerActions, footer }: ScoreboardLayoutProps): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { sport, targetScore, winByTwo, timer, scoreA, scoreB } = game;
+  // A tap renders the score first. The rosters and the last play follow in a render that does not block the frame.
+  const deferredGame = useDeferredValue(game);
   const announcement = t('scoreboard.scoreAnnouncement', { scoreA, scoreB });
 
   useScoreboardDisplay();
@@ -49,17 +48,9 @@ export function ScoreboardLayout({ game, controls, headerActions, notice, footer
       <TimerRow sport={sport} targetScore={targetScore} timer={timer} controls={controls} />
       <ScorePanel score={game} variant="liveScore" maxTextHeight={height * MAX_SCORE_HEIGHT_RATIO} />
       {controls && <TeamPointButtons sport={sport} controls={controls} />}
-      <ScrollView style={styles.rosters} contentContainerStyle={styles.rostersContent}>
-        {notice}
-        <Rosters game={game} controls={controls} />
-      </ScrollView>
-      <LastPlay game={game} controls={controls} />
+      <Rosters game={deferredGame} controls={controls} />
+      <LastPlay game={deferredGame} controls={controls} />
       {controls && <TargetPrompt game={game} controls={controls} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  rosters: { marginTop: spacing.md },
-  rostersContent: { gap: spacing.md, paddingHorizontal: spacing.gutter },
-});

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { t } from 'i18next';
+import { useTranslation } from 'react-i18next';
 import { calculateBoxScore } from '@domain/games/boxScore';
 import type { Game, GamePlayer } from '@domain/generated/api';
-import { getSportConfig } from '@domain/sports';
 import { Avatar, Badge, Column, Row, Sheet, Text, Touchable } from '@ui/shared/components';
+import { listStatPhrases } from '@ui/shared/games/gameText';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { StatButtons } from '@ui/shared/games/StatButtons';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
@@ -19,13 +19,11 @@ interface StatSheetProps {
 /** "7 pts · 3 reb · 2 ast". */
 function formatStatLine({ sport, events }: Game, player: GamePlayer): string {
   const [row] = calculateBoxScore({ players: [player], events });
-  const counts = getSportConfig(sport)
-    .statTypes.filter(({ key, points }) => points === 0 && row?.statCounts[key])
-    .map(({ key, abbreviation }) => `${row?.statCounts[key]} ${abbreviation.toLowerCase()}`);
-  return [t('scoreboard.points', { count: row?.points ?? 0 }), ...counts].join(' · ');
+  return listStatPhrases(sport, row?.points ?? 0, row?.statCounts ?? {}).join(' · ');
 }
 
 export function StatSheet({ game, player, controls }: StatSheetProps): ReactNode {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { user, team } = player;
   const name = getPlayerName(player);

@@ -2,7 +2,6 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Game } from '@domain/generated/api';
 import { IconButton } from '@ui/shared/components';
-import { RejectedGameNotice } from '@ui/shared/games/RejectedGameNotice';
 import { mdiDotsHorizontal } from '@ui/shared/generated/icons';
 import { ScoreboardFooter } from '../components/ScoreboardFooter';
 import { ScoreboardLayout } from '../components/ScoreboardLayout';
@@ -33,7 +32,6 @@ export function ScoreboardScreen({ game }: { game: Game }): ReactNode {
         game={game}
         controls={controls}
         headerActions={headerActions}
-        notice={<RejectedGameNotice gameId={game.id} />}
         footer={<ScoreboardFooter gameId={game.id} canUndo={game.events.length > 0} controls={controls} />}
       />
       {sheet && <ScoreboardSheets sheet={sheet} game={game} controls={controls} />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
 import { findPlayerByUserId } from '@domain/games/players';
 import type { Game } from '@domain/generated/api';
-import { Banner, Button, IconButton, MenuSheet, Row, Text } from '@ui/shared/components';
+import { Banner, Button, IconButton, MenuSheet, Row } from '@ui/shared/components';
 import { RemoveSelfSheet } from '@ui/shared/games/RemoveSelfSheet';
 import {
   mdiAccountRemoveOutline,
@@ -26,9 +26,6 @@ export function WatchGameScreen({ game }: { game: Game }): ReactNode {
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const isHost = game.hostId === userId;
   const canRecord = isHost || findPlayerByUserId(game, userId) !== undefined;
-  const scorekeeperMessage = isHost
-    ? t('scoreboard.otherPhone.notice')
-    : t('scoreboard.scorekeeper', { name: game.host?.displayName ?? t('games.formerPlayer') });
   const otherPhoneWarning = <Banner icon={mdiCellphone} message={t('scoreboard.otherPhone.warning')} />;
 
   function closeSheet(): void {
@@ -43,11 +40,6 @@ export function WatchGameScreen({ game }: { game: Game }): ReactNode {
           (isHost || game.canRemoveSelf) && (
             <IconButton icon={mdiDotsHorizontal} label={t('common.moreOptions')} onPress={() => setSheetName('menu')} />
           )
-        }
-        notice={
-          <Text variant="secondary" color="textSecondary" align="center">
-            {scorekeeperMessage}
-          </Text>
         }
         footer={
           canRecord && (

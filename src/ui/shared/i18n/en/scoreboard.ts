@@ -9,8 +9,6 @@ export const scoreboard = {
   addTeamPoints: 'Add {{points}} to {{team}}',
   player_one: '{{name}}, {{team}}, {{count}} point',
   player_other: '{{name}}, {{team}}, {{count}} points',
-  points_one: '{{count}} pt',
-  points_other: '{{count}} pts',
   undo: 'Undo',
   openProfile: "Open {{name}}'s profile",
   firstPlayHint: 'Tap a player to record a play.',
