@@ -17,6 +17,7 @@ import { registerErrorHandler, sendError } from './plugins/errorHandler.ts';
 import { registerOpenApi } from './plugins/openApi.ts';
 import { registerRequestIdHeader, RequestLogController, setRequestIdHeader } from './plugins/requestLog.ts';
 import { registerSchemaCompilers } from './plugins/schemaCompilers.ts';
+import { registerWebsocket } from './plugins/websocket.ts';
 import { registerRoutes } from './routes/index.ts';
 
 const SOCKET_INACTIVITY_TIMEOUT_MS = MINUTE_MS;
@@ -54,7 +55,9 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await app.register(multipart);
   await registerOpenApi(app);
+  // The plugin closes the connection of a rejected handshake only if its hook ran before the rejection.
+  await registerWebsocket(app);
   registerAuthentication(app, dependencies);
-  await registerRoutes(app, dependencies);
+  registerRoutes(app, dependencies);
   return app;
 }

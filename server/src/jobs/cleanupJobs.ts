@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { LIMITS } from '../catalog/limits.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS, type Clock } from '../lib/clock.ts';
+import { UNREFERENCED_IMAGE_CONDITION } from '../lib/images.ts';
 
 /** A code expires sooner, but the hourly limits count it for this long. */
 const SIGN_IN_CODE_RETENTION_MS = HOUR_MS;
@@ -15,6 +16,8 @@ const TEMPORARY_FILE_RETENTION_MS = DAY_MS;
 
 /** The message that references an uploaded image may stay queued on a phone that is offline or signed out. */
 const UNREFERENCED_IMAGE_RETENTION_MS = 90 * DAY_MS;
+
+const NOTIFICATION_RETENTION_MS = 90 * DAY_MS;
 
 function getCutoffTime(clock: Clock, retentionMs: number): Date {
   return addMilliseconds(clock.getCurrentTime(), -retentionMs);
@@ -38,12 +41,15 @@ async function deleteAbandonedUploads({ database, clock }: Dependencies): Promis
 }
 
 async function deleteUnreferencedImages({ database, clock }: Dependencies): Promise<void> {
-  await database.executeStatement(sql`
-    DELETE FROM images
-    WHERE created_at <= ${getCutoffTime(clock, UNREFERENCED_IMAGE_RETENTION_MS)}
-      AND NOT EXISTS (SELECT FROM users WHERE avatar_image_id = images.id)
-      AND NOT EXISTS (SELECT FROM squads WHERE photo_image_id = images.id)
-      AND NOT EXISTS (SELECT FROM messages WHERE image_id = images.id)`);
+  const cutoffTime = getCutoffTime(clock, UNREFERENCED_IMAGE_RETENTION_MS);
+  await database.executeStatement(
+    sql`DELETE FROM images WHERE created_at <= ${cutoffTime} AND ${UNREFERENCED_IMAGE_CONDITION}`,
+  );
+}
+
+async function deleteOldNotifications({ database, clock }: Dependencies): Promise<void> {
+  const cutoffTime = getCutoffTime(clock, NOTIFICATION_RETENTION_MS);
+  await database.executeStatement(sql`DELETE FROM notifications WHERE created_at <= ${cutoffTime}`);
 }
 
 /** A process that is killed during an upload leaves its temporary file behind. */
@@ -65,6 +71,7 @@ export const cleanupJobHandlers = {
   deleteIdleTokens,
   deleteAbandonedUploads,
   deleteUnreferencedImages,
+  deleteOldNotifications,
   deleteStaleTemporaryFiles,
 };
 
@@ -75,4 +82,5 @@ export const cleanupJobSchedules = [
   '30 * * * * deleteStaleTemporaryFiles',
   '40 8 * * * deleteIdleTokens',
   '50 8 * * * deleteUnreferencedImages',
+  '0 9 * * * deleteOldNotifications',
 ];

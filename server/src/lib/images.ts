@@ -12,6 +12,12 @@ export interface EncodedImage {
   height: number;
 }
 
+/** True when no avatar, squad photo or message uses the `images` row in scope. */
+export const UNREFERENCED_IMAGE_CONDITION = sql`
+  NOT EXISTS (SELECT FROM users WHERE avatar_image_id = images.id)
+  AND NOT EXISTS (SELECT FROM squads WHERE photo_image_id = images.id)
+  AND NOT EXISTS (SELECT FROM messages WHERE image_id = images.id)`;
+
 // Uploads are untrusted, so every decoder is off except those of the accepted formats.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({

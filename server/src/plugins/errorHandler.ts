@@ -10,7 +10,7 @@ const MAX_FIELD_ERROR_COUNT = 20;
 const FOREIGN_KEY_VIOLATION = '23503';
 const DEADLOCK_DETECTED = '40P01';
 
-function createValidationError({ validation = [], validationContext = 'body' }: FastifyError): ApiError {
+function createValidationError({ validation = [], validationContext = 'body' }: Partial<FastifyError>): ApiError {
   const entries = validation.slice(0, MAX_FIELD_ERROR_COUNT).map(({ instancePath, message = 'invalid value' }) => {
     const fieldPath = instancePath.slice(1).replaceAll('/', '.') || validationContext;
     return [fieldPath, message] as const;
@@ -19,7 +19,7 @@ function createValidationError({ validation = [], validationContext = 'body' }: 
   return new ApiError('validation_failed', summary, Object.fromEntries(entries));
 }
 
-function toApiError(error: FastifyError): ApiError {
+export function toApiError(error: Error & Partial<FastifyError>): ApiError {
   if (error instanceof ApiError) {
     return error;
   }

@@ -27,8 +27,7 @@ import { registerSocketRoutes } from './socket/routes.ts';
 import { registerSquadRoutes } from './squads/routes.ts';
 import { registerUserRoutes } from './users/routes.ts';
 
-export async function registerRoutes(app: App, dependencies: Dependencies): Promise<void> {
-  await registerSocketRoutes(app, dependencies);
+export function registerRoutes(app: App, dependencies: Dependencies): void {
   registerAccountRoutes(app, dependencies);
   registerAuthRoutes(app, dependencies);
   registerBlockRoutes(app, dependencies);
@@ -52,6 +51,7 @@ export async function registerRoutes(app: App, dependencies: Dependencies): Prom
   registerRosterRoutes(app, dependencies);
   registerRunRoutes(app, dependencies);
   registerSeasonRoutes(app, dependencies);
+  registerSocketRoutes(app, dependencies);
   registerSquadRoutes(app, dependencies);
   registerUserRoutes(app, dependencies);
 }

@@ -13,6 +13,7 @@ import { createHighlight, createPendingHighlight, getHighlight } from '../suppor
 import { uploadImage } from '../support/images.ts';
 import { listFileNames } from '../support/mediaFiles.ts';
 import { createMessage } from '../support/messages.ts';
+import { notifyUser } from '../support/notifications.ts';
 import { createSquad } from '../support/squads.ts';
 import { generateHandle, START_TIME, startTestServer } from '../support/testServer.ts';
 
@@ -37,6 +38,10 @@ function countSignInCodes(email) {
 
 function countTokens(user) {
   return database.executeStatement(sql`SELECT FROM auth_tokens WHERE user_id = ${user.id}`);
+}
+
+function countNotifications(user) {
+  return database.executeStatement(sql`SELECT FROM notifications WHERE user_id = ${user.id}`);
 }
 
 async function createTemporaryFile() {
@@ -179,4 +184,22 @@ test('has a case for every foreign key to images', async () => {
   );
 
   assert.deepEqual(rows.map(row => row.tableName).sort(), Object.keys(referenceImageByTableName));
+});
+
+test('keeps a notification for 90 days', async () => {
+  const user = await server.createUser();
+  await notifyUser(server, user, { kind: 'friend_request' });
+
+  await runJobAfter('deleteOldNotifications', 90 * DAY_MS - 1);
+
+  assert.equal(await countNotifications(user), 1);
+});
+
+test('deletes a notification after 90 days', async () => {
+  const user = await server.createUser();
+  await notifyUser(server, user, { kind: 'friend_request' });
+
+  await runJobAfter('deleteOldNotifications', 90 * DAY_MS);
+
+  assert.equal(await countNotifications(user), 0);
 });

@@ -98,3 +98,14 @@ for (const [description, fields] of Object.entries({
     assert.deepEqual([id, code, Object.keys(fieldErrors)], [frame.id, 'validation_failed', Object.keys(fields)]);
   });
 }
+
+test('answers service_unavailable while the database is unreachable', async context => {
+  const { channelId, socket } = await openChat();
+  const connectionError = Object.assign(new Error('connect ECONNREFUSED'), { code: 'ECONNREFUSED' });
+  context.mock.method(server.dependencies.database, 'runTransaction', () => Promise.reject(connectionError));
+
+  socket.sendFrame(createSendFrame(channelId));
+
+  const [{ code }] = await socket.waitForFrames('error');
+  assert.equal(code, 'service_unavailable');
+});

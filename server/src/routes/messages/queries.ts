@@ -1,5 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable, Transaction } from '../../lib/database.ts';
+import { UNREFERENCED_IMAGE_CONDITION } from '../../lib/images.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import type { Image } from '../images/schemas.ts';
 import type { Message, NewMessage } from './schemas.ts';
@@ -81,10 +82,5 @@ export async function markMessagesDeleted(transaction: Transaction, condition: S
 
 /** Keeps an image that is also an avatar, a squad photo or part of another message. */
 export async function deleteUnusedImages(transaction: Transaction, imageIds: string[]): Promise<void> {
-  await transaction.executeStatement(sql`
-    DELETE FROM images
-    WHERE id = ANY(${imageIds})
-      AND NOT EXISTS (SELECT FROM users WHERE avatar_image_id = images.id)
-      AND NOT EXISTS (SELECT FROM squads WHERE photo_image_id = images.id)
-      AND NOT EXISTS (SELECT FROM messages WHERE image_id = images.id)`);
+  await transaction.executeStatement(sql`DELETE FROM images WHERE id = ANY(${imageIds}) AND ${UNREFERENCED_IMAGE_CONDITION}`);
 }

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError, createFieldError } from '../../lib/errors.ts';
 import { idParamsSchema } from '../../lib/schemas.ts';
+import { toApiError } from '../../plugins/errorHandler.ts';
 import { closeSocket, sendFrame, type Connection } from '../../realtime/connection.ts';
 import { clientFrameSchema, type ClientFrame, type ServerFrame } from '../../realtime/frames.ts';
 import { sendMessage } from '../messages/sending.ts';
@@ -28,13 +29,13 @@ function validateFrame(input: unknown): ClientFrame {
   return result.data;
 }
 
-function createErrorFrame(logger: Logger, input: unknown, error: unknown): ServerFrame {
+function createErrorFrame(logger: Logger, input: unknown, error: Error): ServerFrame {
   const id = idParamsSchema.safeParse(input).data?.id ?? null;
-  if (error instanceof ApiError) {
-    return { type: 'error', id, code: error.code, message: error.message, fieldErrors: error.fieldErrors };
+  const { statusCode, code, message, fieldErrors } = toApiError(error);
+  if (statusCode >= 500) {
+    logger.error({ err: error }, 'frame failed');
   }
-  logger.error({ err: error }, 'frame failed');
-  return { type: 'error', id, code: 'internal_error', message: 'internal server error' };
+  return { type: 'error', id, code, message, fieldErrors };
 }
 
 async function dispatchFrame(dependencies: Dependencies, connection: Connection, frame: ClientFrame): Promise<void> {
@@ -69,7 +70,7 @@ export function createFrameHandler(
       }
       await dispatchFrame(dependencies, connection, validateFrame(input));
     } catch (error) {
-      sendFrame([connection], createErrorFrame(dependencies.logger, input, error));
+      sendFrame([connection], createErrorFrame(dependencies.logger, input, error as Error));
     }
   };
 }

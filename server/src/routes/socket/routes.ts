@@ -1,10 +1,8 @@
 import { on } from 'node:events';
-import websocket from '@fastify/websocket';
 import type { App } from '../../app.ts';
-import { LIMITS } from '../../catalog/limits.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createFieldError } from '../../lib/errors.ts';
-import { closeSocket, isConnectionOpen, startHeartbeat, type Connection } from '../../realtime/connection.ts';
+import { isConnectionOpen, startHeartbeat, type Connection } from '../../realtime/connection.ts';
 import { serverFrameSchema } from '../../realtime/frames.ts';
 import { createEventSubscriber } from '../../realtime/subscriber.ts';
 import { createFrameHandler } from './frameHandler.ts';
@@ -12,14 +10,11 @@ import { createFrameHandler } from './frameHandler.ts';
 /** Reading from a socket pauses while more frames than this wait to be handled. */
 const MAX_QUEUED_FRAME_COUNT = 16;
 
-/** The default closeTimeout of 30 s would let one unreachable phone outlast the shutdown timeout. */
-const SOCKET_OPTIONS = { maxPayload: LIMITS.request.maxFrameBytes, closeTimeout: 5000 };
-
 const PROTOCOL_DESCRIPTION =
   'Frames are JSON text: ClientFrame to the server, ServerFrame to the client. Close code 4401 means that the bearer ' +
   'token was revoked. After any other close, reconnect with backoff and fetch what was missed once `ready` arrives.';
 
-export async function registerSocketRoutes(app: App, dependencies: Dependencies): Promise<void> {
+export function registerSocketRoutes(app: App, dependencies: Dependencies): void {
   const subscriber = createEventSubscriber(dependencies);
   const handleFrame = createFrameHandler(dependencies);
 
@@ -38,20 +33,6 @@ export async function registerSocketRoutes(app: App, dependencies: Dependencies)
     }
   }
 
-  await app.register(websocket, {
-    options: SOCKET_OPTIONS,
-    errorHandler(error, socket, request) {
-      request.log.warn({ err: error }, 'closing a socket after an error');
-      closeSocket(socket, 'internal_error');
-    },
-  });
-  // Authentication rejects a handshake before the plugin's hook has seen it, and nothing else closes that connection.
-  app.addHook('onResponse', (request, _reply, done) => {
-    if (request.headers.upgrade !== undefined) {
-      request.socket.destroy();
-    }
-    done();
-  });
   app.addHook('onListen', done => {
     subscriber.startDelivery();
     done();
