@@ -1,8 +1,43 @@
+import { createStore, type StoreApi } from 'zustand';
 import type { Realtime } from '../realtime/realtime';
-import type { SessionContext, QueueService } from '../session/sessionContext';
+import type { SessionContext } from '../session/sessionContext';
+import { startHistorySync } from './historySync';
+import { openOutbox, type MessageDraft, type Outbox } from './outbox';
+import { startReadPositionSync, type ReadPositionSync } from './readPositions';
 
-export type ChatSync = QueueService;
+export interface ChatSync extends Outbox, ReadPositionSync {
+  /** What the user has typed and not sent, by channel id. */
+  drafts: StoreApi<Record<string, MessageDraft>>;
+  /** The squads whose chat the user is looking at. Their messages are not displayed as notifications. */
+  visibleSquadIds: Set<string>;
+}
 
-export async function startChatSync(_context: SessionContext, _realtime: Realtime): Promise<ChatSync> {
-  return { synchronize: async () => {}, stop() {}, countUnsentItems: () => 0, discardUnsentItems: async () => {} };
+export async function startChatSync(context: SessionContext, realtime: Realtime): Promise<ChatSync> {
+  const outbox = await openOutbox(context, realtime);
+  const readPositions = startReadPositionSync(context);
+  const stopHistorySync = startHistorySync(context, realtime);
+
+  async function synchronize(): Promise<void> {
+    await Promise.all([outbox.synchronize(), readPositions.synchronize()]);
+  }
+
+  const unsubscribe = realtime.subscribeToFrames(frame => {
+    if (frame.type === 'ready') {
+      void synchronize();
+    }
+  });
+
+  return {
+    ...outbox,
+    markChannelRead: readPositions.markChannelRead,
+    drafts: createStore(() => ({})),
+    visibleSquadIds: new Set(),
+    synchronize,
+    stop() {
+      unsubscribe();
+      stopHistorySync();
+      readPositions.stop();
+      outbox.stop();
+    },
+  };
 }

@@ -1,11 +1,47 @@
+import { useEffect, useState } from 'react';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+import type { MessageHistory } from '@domain/chat/history';
+import type { UnsentMessage } from '@domain/chat/messages';
 import type { Channel } from '@domain/generated/api';
 import { readBody } from '../api/client';
 import { queryKeys } from '../query/queryKeys';
 import { useSession } from '../session/contexts';
+import { getImageFileName } from './delivery';
+import { createHistoryOptions } from './history';
+import { listUnsentMessages } from './outbox';
 
 /** The channel of each of the user's squads, latest message first. */
 export function useChannels(): UseQueryResult<Channel[]> {
   const { api } = useSession();
   return useQuery({ queryKey: queryKeys.channels, queryFn: async () => (await readBody(api.GET('/channels'))).items });
+}
+
+/** The unread messages of every channel that is not muted. */
+export function useUnreadMessageCount(): number {
+  const { data: channels = [] } = useChannels();
+  return channels.reduce((sum, channel) => sum + (channel.isMuted ? 0 : channel.unreadCount), 0);
+}
+
+export function useMessageHistory(channelId: string): UseQueryResult<MessageHistory> {
+  return useQuery(createHistoryOptions(useSession(), channelId));
+}
+
+/** In sending order. */
+export function useUnsentMessages(channelId: string): UnsentMessage[] {
+  return useStore(
+    useSession().chat.unsentMessages,
+    useShallow(records => listUnsentMessages(records, channelId)),
+  );
+}
+
+/** The local URI of an unsent message's image. Null while it is looked up, and when the file is missing. */
+export function useUnsentImageUri(imageId: string): string | null {
+  const { device, reportError } = useSession();
+  const [uri, setUri] = useState<string | null>(null);
+  useEffect(() => {
+    device.files.findFileUri(getImageFileName(imageId)).then(setUri, reportError);
+  }, [device, imageId, reportError]);
+  return uri;
 }

@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '@device/storage';
+import { keepLatestMessages, type MessageHistory } from '@domain/chat/history';
 import { isRejection } from '../api/errors';
 import { queryKeys } from './queryKeys';
 
@@ -25,6 +26,8 @@ const CACHE_VERSION = '1';
 /** One UTF-16 code unit takes at most 3 bytes in UTF-8, so the stored cache stays under 1 MB. */
 const MAX_CACHE_LENGTH = 330_000;
 
+const MAX_STORED_MESSAGES_PER_CHANNEL = 30;
+
 /** Starting a game offline needs these, so they are stored before all others. */
 const ESSENTIAL_KEYS = [queryKeys.currentUser, queryKeys.roster, queryKeys.squads.list];
 
@@ -34,6 +37,7 @@ const PERSISTED_KEYS = [
   queryKeys.games.all,
   queryKeys.highlights.lists,
   queryKeys.leagueInterest,
+  queryKeys.messages.all,
   queryKeys.notifications.all,
   queryKeys.people.all,
   queryKeys.runs.all,
@@ -55,17 +59,21 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-/** Keeps the data, and only the first page of a paged list. The query is refetched when it is next shown. */
+/** Keeps only the latest messages of a chat, and the first page of a paged list. */
+function compactData({ queryKey, state: { data } }: StoredQuery): unknown {
+  if (partialMatchKey(queryKey, queryKeys.messages.all)) {
+    return keepLatestMessages(data as MessageHistory, MAX_STORED_MESSAGES_PER_CHANNEL);
+  }
+  return isInfiniteData(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+}
+
+/** The stored query is refetched when it is next shown. */
 function compactQuery(query: StoredQuery): StoredQuery {
-  const { data } = query.state;
-  const storedData = isInfiniteData(data)
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    : data;
   return {
     ...query,
     state: {
       ...query.state,
-      data: storedData,
+      data: compactData(query),
       status: 'success',
       error: null,
       fetchFailureReason: null,
@@ -100,8 +108,15 @@ export async function openPersistedCache(queryClient: QueryClient, storage: KeyV
   // Garbage collection of an unobserved query would also remove it from storage.
   PERSISTED_KEYS.forEach(queryKey => queryClient.setQueryDefaults(queryKey, { gcTime: Infinity }));
 
-  const persister = createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serializeCache });
-  const [stopPersisting, restoration] = persistQueryClient({
+  // The persister cannot cancel a throttled write, which would restore the cache after sign-out has deleted it.
+  let isStopped = false;
+  const stoppableStorage: KeyValueStorage = {
+    ...storage,
+    setItem: (key, value) => (isStopped ? Promise.resolve() : storage.setItem(key, value)),
+  };
+
+  const persister = createAsyncStoragePersister({ storage: stoppableStorage, key: 'queryCache', serialize: serializeCache });
+  const [unsubscribe, restoration] = persistQueryClient({
     queryClient,
     persister,
     buster: CACHE_VERSION,
@@ -110,5 +125,10 @@ export async function openPersistedCache(queryClient: QueryClient, storage: KeyV
   });
   // The persister deletes a cache that it cannot read, and the server still has all of that data.
   await Promise.allSettled([restoration]);
-  return { stopPersisting, deleteCache: async () => persister.removeClient() };
+  return {
+    stopPersisting() {
+      isStopped = true;
+      unsubscribe();
+    },
+    deleteCache: async () => persister.removeClient() };
 }

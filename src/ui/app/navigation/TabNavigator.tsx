@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadMessageCount } from '@data/chat/queries';
 import { HomeScreen } from '@ui/features/home/screens/HomeScreen';
 import { LeaguesScreen } from '@ui/features/leagues/screens/LeaguesScreen';
 import { ProfileScreen } from '@ui/features/profile/screens/ProfileScreen';
@@ -21,6 +22,7 @@ import {
   mdiTrophyOutline,
 } from '@ui/shared/generated/icons';
 import type { TabParams } from '@ui/shared/navigation/types';
+import { formatUnreadCount } from '@ui/shared/notifications/unreadCount';
 import { sizes, typography, useTheme } from '@ui/shared/theme';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -37,6 +39,12 @@ export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadMessageCount();
+  const countText = formatUnreadCount(unreadCount);
+  const unreadOptions: BottomTabNavigationOptions = {
+    tabBarBadge: countText,
+    tabBarAccessibilityLabel: t('chat.squadsTabWithUnreadCount', { countText }),
+  };
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -46,6 +54,12 @@ export function TabNavigator(): ReactNode {
         tabBarLabelStyle: typography.caption,
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: sizes.row + insets.bottom },
+        tabBarBadgeStyle: {
+          fontFamily: typography.badge.fontFamily,
+          fontSize: typography.badge.fontSize,
+          color: colors.onPrimary,
+          backgroundColor: colors.primary,
+        },
         tabBarIcon: ({ focused }) => (
           <Icon
             path={TAB_ICONS[route.name][focused ? 'selected' : 'unselected']}
@@ -56,7 +70,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Schedule" getComponent={() => ScheduleScreen} />
-      <Tab.Screen name="Squads" getComponent={() => SquadsScreen} />
+      <Tab.Screen name="Squads" getComponent={() => SquadsScreen} options={unreadCount > 0 ? unreadOptions : undefined} />
       <Tab.Screen name="Leagues" getComponent={() => LeaguesScreen} />
       <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
     </Tab.Navigator>

@@ -1,6 +1,62 @@
-import type { ReactNode } from 'react';
-import { Screen, ScreenHeader } from '@ui/shared/components';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator, Image, StatusBar, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, StateView } from '@ui/shared/components';
+import { mdiClose, mdiImageOffOutline } from '@ui/shared/generated/icons';
+import type { ScreenProps } from '@ui/shared/navigation/types';
+import { spacing, ThemeContext, THEMES } from '@ui/shared/theme';
+import { ZoomableImage } from '../components/ZoomableImage';
+import type { Size } from '../hooks/useZoomGestures';
 
-export function ImageViewerScreen(): ReactNode {
-  return <Screen header={<ScreenHeader title="ImageViewer" />} />;
+type ImageLoad = { status: 'loading' | 'failed' } | { status: 'loaded'; size: Size };
+
+export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewer'>): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { uri } = route.params;
+  const [load, setLoad] = useState<ImageLoad>({ status: 'loading' });
+
+  useEffect(() => {
+    if (load.status === 'loading') {
+      Image.getSize(
+        uri,
+        (width, height) => setLoad({ status: 'loaded', size: { width, height } }),
+        () => setLoad({ status: 'failed' }),
+      );
+    }
+  }, [uri, load.status]);
+
+  function closeViewer(): void {
+    navigation.goBack();
+  }
+
+  return (
+    <ThemeContext value={THEMES.dark}>
+      <StatusBar barStyle="light-content" />
+      <View onAccessibilityEscape={closeViewer} style={styles.screen}>
+        {load.status === 'loading' && (
+          <ActivityIndicator aria-label={t('common.loading')} size="large" color={THEMES.dark.colors.text} />
+        )}
+        {load.status === 'failed' && (
+          <StateView
+            icon={mdiImageOffOutline}
+            iconColor="textSecondary"
+            title={t('chat.imageViewer.errorTitle')}
+            message={t('chat.imageViewer.errorMessage')}
+            action={{ label: t('common.retry'), onPress: () => setLoad({ status: 'loading' }) }}
+          />
+        )}
+        {load.status === 'loaded' && <ZoomableImage uri={uri} sourceSize={load.size} onDismiss={closeViewer} />}
+        <View style={[styles.closeButton, { top: insets.top, left: insets.left }]}>
+          <IconButton icon={mdiClose} label={t('common.close')} isFilled onPress={closeViewer} />
+        </View>
+      </View>
+    </ThemeContext>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'center', backgroundColor: THEMES.dark.colors.scrim },
+  closeButton: { position: 'absolute', marginTop: spacing.sm, marginLeft: spacing.gutter },
+});

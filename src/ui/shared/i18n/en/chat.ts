@@ -1,1 +1,52 @@
-export const chat = {} as const;
+export const chat = {
+  squadsTabWithUnreadCount: 'Squads, {{countText}} unread',
+  emptyTitle: 'Start the conversation',
+  emptyMessage: 'Plan the next run, share a photo, or settle who really won.',
+  newMessages: 'New messages',
+  jumpToLatest: 'Jump to latest',
+  jumpToUnread: '{{countText}} new',
+  olderMessages: {
+    failed: "Couldn't load earlier messages. Retry",
+    offline: "Earlier messages load when you're back online.",
+  },
+  message: {
+    photo: 'Photo',
+    deleted: 'Message deleted',
+    hidden: 'Message from someone you blocked',
+    pending: 'Pending',
+    rejected: 'Not sent. {{reason}}',
+  },
+  composer: {
+    label: 'Message',
+    send: 'Send',
+    addPhoto: 'Add a photo',
+    attachedPhoto: 'Attached photo',
+    remaining_one: '{{count}} character left',
+    remaining_other: '{{count}} characters left',
+    tooLong_one: 'Too long to send. Remove {{count}} character.',
+    tooLong_other: 'Too long to send. Remove {{count}} characters.',
+  },
+  menu: {
+    title: 'Message options',
+    copy: 'Copy text',
+    copied: 'Copied',
+    openLink: 'Open {{url}}',
+    delete: 'Delete message',
+    discard: 'Discard',
+    report: 'Report message',
+    block: 'Block {{name}}',
+  },
+  deletion: {
+    title: 'Delete this message?',
+    message: "It disappears for everyone in the squad. This can't be undone.",
+    confirm: 'Delete',
+  },
+  discarding: {
+    title: 'Discard this message?',
+    message: "It hasn't been sent, and it will be removed from this phone.",
+  },
+  imageViewer: {
+    errorTitle: "This photo didn't load",
+    errorMessage: 'Check your connection. It may also have been deleted.',
+  },
+} as const;

@@ -1,0 +1,144 @@
+import { v4 as generateUuid } from 'uuid';
+import { z } from 'zod';
+import type { StoreApi } from 'zustand';
+import type { PickedImage } from '@device/media';
+import type { UnsentMessage } from '@domain/chat/messages';
+import type { ErrorCode } from '@domain/generated/api';
+import type { RequestError } from '../api/errors';
+import type { Realtime } from '../realtime/realtime';
+import type { QueueService, SessionContext } from '../session/sessionContext';
+import { createQueueWorker, type QueueWorker } from '../sync/queueWorker';
+import { openRecordStore, StorageError, type RecordsById } from '../sync/recordStore';
+import { deliverMessage, getImageFileName, uploadStoredImage } from './delivery';
+
+const unsentMessageSchema: z.ZodType<UnsentMessage> = z.object({
+  status: z.literal('unsent'),
+  id: z.string(),
+  channelId: z.string(),
+  queueIndex: z.number(),
+  text: z.string(),
+  image: z.object({ id: z.string(), width: z.number(), height: z.number() }).nullable(),
+  createdAt: z.iso.datetime(),
+  rejectionCode: z.custom<ErrorCode>(value => typeof value === 'string').nullable(),
+});
+
+export interface MessageDraft {
+  text: string;
+  image: PickedImage | null;
+}
+
+export interface Outbox extends QueueService {
+  unsentMessages: StoreApi<RecordsById<UnsentMessage>>;
+  /** Never waits for the network. Rejects, and queues nothing, when the image cannot be stored. */
+  enqueueMessage: (channelId: string, draft: MessageDraft) => Promise<void>;
+  retryRejectedMessage: (message: UnsentMessage) => void;
+  removeUnsentMessage: (message: UnsentMessage) => Promise<void>;
+}
+
+/** In sending order. */
+export function listUnsentMessages(records: RecordsById<UnsentMessage>, channelId: string): UnsentMessage[] {
+  return Object.values(records)
+    .filter(message => message.channelId === channelId)
+    .sort((first, second) => first.queueIndex - second.queueIndex);
+}
+
+async function storeImage({ device }: SessionContext, image: PickedImage): Promise<UnsentMessage['image']> {
+  const id = generateUuid();
+  const fileName = getImageFileName(id);
+  await device.files.storeFile(image.uri, fileName).catch((error: unknown) => {
+    throw new StorageError('storage_write_failed', fileName, error);
+  });
+  return { id, width: image.width, height: image.height };
+}
+
+/** Stores unsent messages on the phone and sends them in order. One channel never blocks another. */
+export async function openOutbox(context: SessionContext, realtime: Realtime): Promise<Outbox> {
+  const { store, saveRecord, deleteRecord } = await openRecordStore(context, {
+    keyPrefix: 'message:',
+    version: 1,
+    parseRecord: value => unsentMessageSchema.parse(value),
+  });
+  const workersByChannelId = new Map<string, QueueWorker>();
+
+  function listAllMessages(): UnsentMessage[] {
+    return Object.values(store.getState());
+  }
+
+  async function removeUnsentMessage({ id, image }: UnsentMessage): Promise<void> {
+    await deleteRecord(id);
+    if (image) {
+      await context.device.files.deleteFile(getImageFileName(image.id));
+    }
+  }
+
+  /** The user can discard a message while it is being sent. */
+  function isQueued(message: UnsentMessage): boolean {
+    return message.id in store.getState();
+  }
+
+  async function sendMessage(message: UnsentMessage): Promise<void> {
+    // Without a socket, every retry would upload the image again.
+    await realtime.waitUntilReady();
+    if (message.image) {
+      await uploadStoredImage(context, message.image.id);
+    }
+    if (isQueued(message)) {
+      await deliverMessage(context, realtime, message);
+      await removeUnsentMessage(message);
+    }
+  }
+
+  function markMessageRejected(message: UnsentMessage, error: RequestError): void {
+    if (isQueued(message)) {
+      void saveRecord(message.id, { ...message, rejectionCode: error.code as ErrorCode });
+    }
+  }
+
+  function getWorker(channelId: string): QueueWorker {
+    const worker =
+      workersByChannelId.get(channelId) ??
+      createQueueWorker({
+        getNextItem: () => listUnsentMessages(store.getState(), channelId).find(message => !message.rejectionCode),
+        sendItem: sendMessage,
+        onRejection: markMessageRejected,
+        reportError: context.reportError,
+      });
+    workersByChannelId.set(channelId, worker);
+    return worker;
+  }
+
+  async function enqueueMessage(channelId: string, draft: MessageDraft): Promise<void> {
+    const image = draft.image && (await storeImage(context, draft.image));
+    const message: UnsentMessage = {
+      status: 'unsent',
+      id: generateUuid(),
+      channelId,
+      queueIndex: Math.max(0, ...listAllMessages().map(({ queueIndex }) => queueIndex + 1)),
+      text: draft.text.trim(),
+      image,
+      createdAt: new Date().toISOString(),
+      rejectionCode: null,
+    };
+    await saveRecord(message.id, message);
+    getWorker(channelId).requestFlush();
+  }
+
+  return {
+    unsentMessages: store,
+    enqueueMessage,
+    removeUnsentMessage,
+    retryRejectedMessage(message) {
+      void saveRecord(message.id, { ...message, rejectionCode: null });
+      void getWorker(message.channelId).flushQueue();
+    },
+    async synchronize() {
+      const channelIds = new Set(listAllMessages().map(message => message.channelId));
+      await Promise.all([...channelIds].map(channelId => getWorker(channelId).flushQueue()));
+    },
+    stop: () => workersByChannelId.forEach(worker => worker.stop()),
+    countUnsentItems: () => listAllMessages().length,
+    async discardUnsentItems() {
+      await Promise.all(listAllMessages().map(removeUnsentMessage));
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import type { ErrorCode, Image, Message } from '../generated/api';
+import { LIMITS } from '../generated/catalog';
+
+/** A message of the signed-in user that the server has not acknowledged. */
+export interface UnsentMessage extends Pick<Message, 'id' | 'channelId' | 'text' | 'createdAt'> {
+  status: 'unsent';
+  /** Orders the unsent messages, also when the phone's clock moves back. */
+  queueIndex: number;
+  image: Omit<Image, 'url'> | null;
+  /** Null unless the server has rejected the message. */
+  rejectionCode: ErrorCode | null;
+}
+
+export type ChatMessage = Message | UnsentMessage;
+
+/** Negative when `text` is too long to send. It counts code points, as the server does. */
+export function countRemainingCharacters(text: string): number {
+  return LIMITS.message.maxLength - Array.from(text.trim()).length;
+}

@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { Image, TextInput } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Column, Icon, IconButton, Row, Text, Touchable } from '@ui/shared/components';
+import { mdiArrowUp, mdiClose, mdiImageOutline } from '@ui/shared/generated/icons';
+import { createThemedStyles, getMaxFontScale, radius, sizes, spacing, typography, useTheme } from '@ui/shared/theme';
+import { useDraft } from '../hooks/useDraft';
+
+/** The remaining length shows from this count down. */
+const LOW_REMAINING_COUNT = 100;
+
+function LengthNotice({ remainingCount }: { remainingCount: number }): ReactNode {
+  const { t } = useTranslation();
+  if (remainingCount < 0) {
+    return (
+      <Text role="alert" variant="caption" color="danger" align="center">
+        {t('chat.composer.tooLong', { count: -remainingCount })}
+      </Text>
+    );
+  }
+  return (
+    remainingCount <= LOW_REMAINING_COUNT && (
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('chat.composer.remaining', { count: remainingCount })}
+      </Text>
+    )
+  );
+}
+
+export function Composer({ channelId }: { channelId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { colors, colorScheme } = useTheme();
+  const styles = useStyles();
+  const draft = useDraft(channelId);
+  return (
+    <Column gap="sm" style={styles.composer}>
+      {draft.image && (
+        <Row gap="sm" style={styles.attachment}>
+          <Image
+            accessible
+            aria-label={t('chat.composer.attachedPhoto')}
+            source={{ uri: draft.image.uri }}
+            style={styles.thumbnail}
+          />
+          <IconButton
+            icon={mdiClose}
+            iconSize={20}
+            label={t('common.photo.remove')}
+            isFilled
+            onPress={draft.removeImage}
+          />
+        </Row>
+      )}
+      <Row align="flex-end">
+        <IconButton
+          icon={mdiImageOutline}
+          iconSize={26}
+          color="textSecondary"
+          label={t('chat.composer.addPhoto')}
+          onPress={draft.pickImage}
+        />
+        <TextInput
+          multiline
+          aria-label={t('chat.composer.label')}
+          placeholder={t('chat.composer.label')}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={getMaxFontScale('input')}
+          value={draft.text}
+          onChangeText={draft.setText}
+          style={[styles.input, draft.remainingCharacterCount < 0 && styles.invalidInput]}
+        />
+        <Touchable
+          role="button"
+          label={t('chat.composer.send')}
+          disabled={!draft.canSend}
+          onPress={draft.sendDraft}
+          style={[styles.sendButton, !draft.canSend && styles.disabledSendButton]}
+        >
+          <Icon path={mdiArrowUp} color="onPrimary" />
+        </Touchable>
+      </Row>
+      <LengthNotice remainingCount={draft.remainingCharacterCount} />
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  composer: { paddingLeft: spacing.sm, paddingRight: spacing.gutter, paddingVertical: spacing.sm },
+  attachment: { paddingLeft: sizes.touchTarget },
+  thumbnail: { width: 72, height: 72, borderRadius: radius.chip, backgroundColor: colors.surfaceRaised },
+  input: {
+    ...typography.input,
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: 3 * sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md - sizes.border,
+    borderRadius: radius.sheet,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    color: colors.text,
+  },
+  invalidInput: { borderColor: colors.danger },
+  sendButton: {
+    alignItems: 'center',
+    marginLeft: spacing.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
+  disabledSendButton: { opacity: 0.4 },
+}));

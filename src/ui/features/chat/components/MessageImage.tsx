@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { useUnsentImageUri } from '@data/chat/queries';
+import { useIsOnline } from '@data/query/useIsOnline';
+import { Icon, Touchable } from '@ui/shared/components';
+import { mdiImageOffOutline, mdiImageOutline } from '@ui/shared/generated/icons';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { createThemedStyles, radius } from '@ui/shared/theme';
+import type { MenuTriggerProps } from './MessageBubbles';
+
+const WIDTH = 216;
+const MIN_HEIGHT = 108;
+const MAX_HEIGHT = 288;
+
+interface MessageImageProps {
+  image: { id: string; width: number; height: number };
+  uri: string | null;
+  label: string;
+  menuTrigger: MenuTriggerProps;
+}
+
+/** The size follows from `image`, so the list does not move when the file loads. */
+export function MessageImage({ image, uri, label, menuTrigger }: MessageImageProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const [failure, setFailure] = useState<{ uri: string; wasOnline: boolean } | null>(null);
+  // The list reuses this component for other images, and a load that failed offline is repeated online.
+  const hasFailed = failure?.uri === uri && failure.wasOnline === isOnline;
+  const height = Math.min(Math.max((WIDTH * image.height) / image.width, MIN_HEIGHT), MAX_HEIGHT);
+  return (
+    <Touchable
+      role="button"
+      label={label}
+      onPress={uri ? () => navigation.navigate('ImageViewer', { uri }) : undefined}
+      style={[styles.frame, { height }]}
+      {...menuTrigger}
+    >
+      <Icon path={hasFailed ? mdiImageOffOutline : mdiImageOutline} size={32} color="textSecondary" />
+      {uri && !hasFailed && (
+        <Image
+          key={uri}
+          source={{ uri }}
+          resizeMethod="resize"
+          onError={() => setFailure({ uri, wasOnline: isOnline })}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </Touchable>
+  );
+}
+
+export function UnsentMessageImage(props: Omit<MessageImageProps, 'uri'>): ReactNode {
+  return <MessageImage uri={useUnsentImageUri(props.image.id)} {...props} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    width: WIDTH,
+    alignItems: 'center',
+    borderRadius: radius.bubble,
+    backgroundColor: colors.surfaceRaised,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,135 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ActivityIndicator, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '@data/session/contexts';
+import type { ChatMessage } from '@domain/chat/messages';
+import { getRowLayout } from '@domain/chat/rows';
+import { Column, Icon, Text, TextButton, Touchable } from '@ui/shared/components';
+import { mdiArrowDown } from '@ui/shared/generated/icons';
+import { formatUnreadCount } from '@ui/shared/notifications/unreadCount';
+import { createThemedStyles, radius, sizes, spacing, useTheme } from '@ui/shared/theme';
+import type { ChatState } from '../hooks/useChat';
+import type { OlderMessagesState } from '../hooks/useOlderMessages';
+import { MessageRow } from './MessageRow';
+import type { MessageSelection } from './MessageSheet';
+
+/** Within this fraction of its height from the end, the list follows new messages. */
+const LATEST_THRESHOLD = 0.25;
+
+const BOTTOM_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: LATEST_THRESHOLD,
+  // The scroll events of an animation would take the list out of the threshold when a tall message arrives.
+  animateAutoScrollToBottom: false,
+};
+
+function OlderMessagesStatus({ status, loadPage }: OlderMessagesState): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.olderMessagesStatus}>
+      {status === 'available' && <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />}
+      {status === 'failed' && <TextButton label={t('chat.olderMessages.failed')} onPress={loadPage} />}
+      {status === 'offline' && (
+        <Text variant="secondary" color="textSecondary" align="center">
+          {t('chat.olderMessages.offline')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function JumpToLatestButton({ unreadCount, onPress }: { unreadCount: number; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const unreadText = unreadCount > 0 ? t('chat.jumpToUnread', { countText: formatUnreadCount(unreadCount) }) : null;
+  const label = [t('chat.jumpToLatest'), unreadText].filter(Boolean).join(', ');
+  return (
+    <Touchable role="button" label={label} onPress={onPress} style={styles.jumpButton}>
+      {unreadText && (
+        <Text variant="secondaryStrong" color="primary" style={styles.jumpText}>
+          {unreadText}
+        </Text>
+      )}
+      <Icon path={mdiArrowDown} size={22} color="primary" />
+    </Touchable>
+  );
+}
+
+interface MessageListProps {
+  chat: ChatState;
+  onSelect: (selection: MessageSelection) => void;
+}
+
+export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
+  const { messages, olderMessages } = chat;
+  const { userId } = useSession();
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<ChatMessage>>(null);
+
+  const lastMessage = messages.at(-1);
+  const lastUnsentMessageId = lastMessage?.status === 'unsent' ? lastMessage.id : null;
+  useEffect(() => {
+    if (lastUnsentMessageId) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [lastUnsentMessageId]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    chat.setIsAtLatest(distanceFromEnd <= LATEST_THRESHOLD * layoutMeasurement.height);
+  }
+
+  return (
+    <Column fill>
+      <FlashList
+        ref={listRef}
+        data={messages}
+        keyExtractor={message => message.id}
+        getItemType={message => (message.image ? 'image' : 'text')}
+        renderItem={({ item, index }) => (
+          <MessageRow
+            message={item}
+            {...getRowLayout(item, { previous: messages[index - 1], next: messages[index + 1] }, userId)}
+            isFirstUnread={item.id === chat.firstUnreadMessageId}
+            onSelect={onSelect}
+          />
+        )}
+        ListHeaderComponent={<OlderMessagesStatus {...olderMessages} />}
+        maintainVisibleContentPosition={BOTTOM_ANCHORING}
+        onStartReached={olderMessages.loadPage}
+        onStartReachedThreshold={1}
+        onScroll={handleScroll}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {!chat.isAtLatest && (
+        <JumpToLatestButton
+          unreadCount={chat.unreadCount}
+          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The height is the same in every status, so that a change of status does not move the messages.
+  olderMessagesStatus: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.gutter },
+  jumpButton: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.round,
+    borderWidth: sizes.border,
+    borderColor: colors.primary,
+    backgroundColor: colors.surface,
+  },
+  jumpText: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
+}));

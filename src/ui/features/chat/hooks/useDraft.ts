@@ -1,0 +1,66 @@
+import { useStore } from 'zustand';
+import type { MessageDraft } from '@data/chat/outbox';
+import { useSession } from '@data/session/contexts';
+import { countRemainingCharacters } from '@domain/chat/messages';
+import { useAction } from '@ui/shared/hooks/useAction';
+
+const EMPTY_DRAFT: MessageDraft = { text: '', image: null };
+
+interface DraftState extends MessageDraft {
+  remainingCharacterCount: number;
+  canSend: boolean;
+  setText: (text: string) => void;
+  pickImage: () => void;
+  removeImage: () => void;
+  sendDraft: () => void;
+}
+
+/** The draft belongs to the session, so it outlives the chat's screen. */
+export function useDraft(channelId: string): DraftState {
+  const { chat, device } = useSession();
+  const draft = useStore(chat.drafts, drafts => drafts[channelId] ?? EMPTY_DRAFT);
+
+  function getDraft(): MessageDraft {
+    return chat.drafts.getState()[channelId] ?? EMPTY_DRAFT;
+  }
+
+  function updateDraft(change: Partial<MessageDraft>): void {
+    chat.drafts.setState({ [channelId]: { ...getDraft(), ...change } });
+  }
+
+  const pickImage = useAction(async () => {
+    const image = await device.imagePicker.pickImage();
+    if (image) {
+      updateDraft({ image });
+    }
+  });
+
+  const sendDraft = useAction(async () => {
+    const sentDraft = getDraft();
+    if (!isSendable(sentDraft)) {
+      return;
+    }
+    device.haptics.playHaptic('selection');
+    updateDraft(EMPTY_DRAFT);
+    try {
+      await chat.enqueueMessage(channelId, sentDraft);
+    } catch (error) {
+      updateDraft(sentDraft);
+      throw error;
+    }
+  });
+
+  return {
+    ...draft,
+    remainingCharacterCount: countRemainingCharacters(draft.text),
+    canSend: isSendable(draft),
+    setText: text => updateDraft({ text }),
+    pickImage: pickImage.run,
+    removeImage: () => updateDraft({ image: null }),
+    sendDraft: sendDraft.run,
+  };
+}
+
+function isSendable({ text, image }: MessageDraft): boolean {
+  return (text.trim() !== '' || image !== null) && countRemainingCharacters(text) >= 0;
+}
