@@ -1,25 +1,17 @@
-import type { QueryKey } from '@tanstack/react-query';
+import { partialMatchKey, type Query, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 import type { ServerFrame } from '@domain/generated/api';
+import { GAME_DEPENDENT_KEYS } from '../games/gameCache';
+import { RELATIONSHIP_DEPENDENT_KEYS } from '../people/mutations';
 import { queryKeys } from '../query/queryKeys';
 
-/** The keys of the queries that can show the change that `frame` reports. */
-export function listChangedQueryKeys(frame: ServerFrame): QueryKey[] {
+function listChangedQueryKeys(frame: ServerFrame): QueryKey[] {
   const { channels, games, highlights, messages, notifications, people, roster, runs, seasons, squads, stats } =
     queryKeys;
   switch (frame.type) {
     case 'game.updated':
       return frame.status === 'live'
         ? [games.detail(frame.gameId), games.lists]
-        : [
-            games.detail(frame.gameId),
-            games.lists,
-            stats.all,
-            seasons.all,
-            runs.all,
-            people.all,
-            highlights.all,
-            roster,
-          ];
+        : [games.detail(frame.gameId), ...GAME_DEPENDENT_KEYS];
     case 'highlights.updated':
       return [highlights.all];
     case 'run.updated':
@@ -30,17 +22,7 @@ export function listChangedQueryKeys(frame: ServerFrame): QueryKey[] {
       // Membership decides which runs, seasons, games and notifications are visible.
       return [squads.all, channels, roster, runs.all, seasons.all, stats.all, games.lists, notifications.all];
     case 'friends.updated':
-      return [
-        people.all,
-        roster,
-        stats.all,
-        games.lists,
-        highlights.all,
-        channels,
-        messages.all,
-        squads.receivedInvites,
-        notifications.all,
-      ];
+      return [people.all, ...RELATIONSHIP_DEPENDENT_KEYS];
     case 'message.new':
     case 'message.deleted':
       return [channels];
@@ -52,4 +34,14 @@ export function listChangedQueryKeys(frame: ServerFrame): QueryKey[] {
     default:
       return [];
   }
+}
+
+function canShowLiveGame({ queryKey }: Query): boolean {
+  return !partialMatchKey(queryKey, queryKeys.games.list({ status: 'final' }));
+}
+
+/** Selects the queries that can show the change that `frame` reports. */
+export function listChangedQueries(frame: ServerFrame): QueryFilters[] {
+  const predicate = frame.type === 'game.updated' && frame.status === 'live' ? canShowLiveGame : undefined;
+  return listChangedQueryKeys(frame).map(queryKey => ({ queryKey, predicate }));
 }

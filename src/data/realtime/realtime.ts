@@ -1,8 +1,9 @@
 import { onlineManager, type Query } from '@tanstack/react-query';
 import type { ClientFrame, ServerFrame } from '@domain/generated/api';
 import { RequestError } from '../api/errors';
+import type { GameSync } from '../games/gameSync';
 import type { SessionContext, SessionService } from '../session/sessionContext';
-import { listChangedQueryKeys } from './changedQueries';
+import { listChangedQueries } from './changedQueries';
 import { createConnection, type Disconnection } from './connection';
 import { createFrameEmitter, type FrameEmitter } from './frameEmitter';
 import { createInvalidationQueue, type InvalidationQueue } from './invalidationQueue';
@@ -29,7 +30,7 @@ function predatesColdStart({ state }: Query): boolean {
 }
 
 /** Owns the session's socket, and invalidates the queries that its frames make stale. */
-export function startRealtime(context: SessionContext): Realtime {
+export function startRealtime(context: SessionContext, games: Pick<GameSync, 'records' | 'synchronize'>): Realtime {
   const emitter = createFrameEmitter();
   const invalidationQueue = createInvalidationQueue(context.queryClient);
   const connection = createConnection(context, { onFrame: handleFrame, onDisconnect: handleDisconnect });
@@ -37,13 +38,24 @@ export function startRealtime(context: SessionContext): Realtime {
   let isColdStart = true;
   let isStopped = false;
 
+  function applyChange(frame: ServerFrame): void {
+    if (frame.type === 'game.updated' && frame.gameId in games.records.getState()) {
+      // This phone scores the game, so a live update repeats what it already shows.
+      if (frame.status === 'live') {
+        return;
+      }
+      // The host may have ended or deleted the game on another phone.
+      void games.synchronize();
+    }
+    listChangedQueries(frame).forEach(enqueueInvalidation);
+  }
+
   function handleFrame(frame: ServerFrame): void {
     if (frame.type === 'ready') {
       enqueueInvalidation(isColdStart ? { predicate: predatesColdStart } : {});
       isColdStart = false;
-    } else {
-      listChangedQueryKeys(frame).forEach(queryKey => enqueueInvalidation({ queryKey }));
     }
+    applyChange(frame);
     emitter.emitFrame(frame);
   }
 
