@@ -43,5 +43,16 @@ export async function startTestRealtime({ routes = {}, device = undefined } = {}
   }
 
   await synchronizeRealtime();
-  return { context, api, games, realtime, sockets, getSocket, emitFrame, completeHandshake, synchronizeRealtime, reconnectSocket };
+  return {
+    context,
+    api,
+    games,
+    realtime,
+    sockets,
+    getSocket,
+    emitFrame,
+    completeHandshake,
+    synchronizeRealtime,
+    reconnectSocket,
+  };
 }

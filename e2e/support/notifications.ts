@@ -27,3 +27,12 @@ export async function pressNotification(page, title) {
   const { id } = await waitForNotification(page, title);
   await page.evaluate(notificationId => window.previewControls.pressNotification(notificationId), id);
 }
+
+export function denyNotificationPermission(page) {
+  return page.evaluate(() => window.previewControls.setPermission('notifications', false));
+}
+
+/** Opens the notification list from Home. */
+export function openNotifications(page) {
+  return page.getByRole('button', { name: /^Notifications/ }).click();
+}

@@ -44,7 +44,16 @@ export function buildHistory(first, last) {
 export function buildUnsentMessage(overrides = {}) {
   const { channelId, createdAt } = buildMessage(1);
   const content = { text: 'On my way', image: null };
-  return { status: 'unsent', id: 'unsent', channelId, createdAt, queueIndex: 0, rejectionCode: null, ...content, ...overrides };
+  return {
+    status: 'unsent',
+    id: 'unsent',
+    channelId,
+    createdAt,
+    queueIndex: 0,
+    rejectionCode: null,
+    ...content,
+    ...overrides,
+  };
 }
 
 export function buildChannel(overrides = {}) {

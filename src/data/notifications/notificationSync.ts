@@ -1,8 +1,10 @@
 import type { LocalNotification } from '@device/notifications';
 import type { Notification, RunSummary } from '@domain/generated/api';
+import type { ChatSync } from '../chat/chatSync';
 import type { Realtime } from '../realtime/realtime';
 import type { SessionContext, SessionService } from '../session/sessionContext';
 import { startDeliveryWorker } from './deliveryWorker';
+import { startReminderSync } from './reminderSync';
 import { createSessionNotifications } from './sessionNotifications';
 
 export type NotificationContent = Omit<LocalNotification, 'id'>;
@@ -18,14 +20,17 @@ export function startNotificationSync(
   context: SessionContext,
   realtime: Realtime,
   formatter: NotificationFormatter,
+  chat: Pick<ChatSync, 'visibleSquadIds'>,
 ): SessionService {
   const { device, reportError } = context;
   const notifications = createSessionNotifications(device.notifications);
   const deliveryWorker = startDeliveryWorker(context, realtime, displayNotification);
+  const reminderSync = startReminderSync(context, notifications, formatter);
 
   async function displayNotification(notification: Notification): Promise<void> {
     const chatSquadId = notification.kind === 'chat' ? notification.squad?.id : undefined;
-    if (await device.permissions.hasPermission('notifications')) {
+    const isOnScreen = chatSquadId !== undefined && chat.visibleSquadIds.has(chatSquadId);
+    if (!isOnScreen && (await device.permissions.hasPermission('notifications'))) {
       // A squad's chat notification replaces its earlier one.
       const id = chatSquadId ? `chat:${chatSquadId}` : notification.id;
       await notifications.displayNotification({ id, ...formatter.formatNotification(notification) });
@@ -34,10 +39,11 @@ export function startNotificationSync(
 
   return {
     async synchronize() {
-      await deliveryWorker.synchronize();
+      await Promise.all([deliveryWorker.synchronize(), reminderSync.synchronize()]);
     },
     stop() {
       deliveryWorker.stop();
+      reminderSync.stop();
       notifications.closeNotifications().catch(reportError);
     },
   };

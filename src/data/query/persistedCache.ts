@@ -115,7 +115,11 @@ export async function openPersistedCache(queryClient: QueryClient, storage: KeyV
     setItem: (key, value) => (isStopped ? Promise.resolve() : storage.setItem(key, value)),
   };
 
-  const persister = createAsyncStoragePersister({ storage: stoppableStorage, key: 'queryCache', serialize: serializeCache });
+  const persister = createAsyncStoragePersister({
+    storage: stoppableStorage,
+    key: 'queryCache',
+    serialize: serializeCache,
+  });
   const [unsubscribe, restoration] = persistQueryClient({
     queryClient,
     persister,
@@ -130,5 +134,6 @@ export async function openPersistedCache(queryClient: QueryClient, storage: KeyV
       isStopped = true;
       unsubscribe();
     },
-    deleteCache: async () => persister.removeClient() };
+    deleteCache: async () => persister.removeClient(),
+  };
 }

@@ -28,5 +28,9 @@ test('keeps a deletion when the original message arrives again', () => {
 });
 
 test('has older messages until it holds message 1', () => {
-  expect([buildHistory(2, 3), buildHistory(1, 3), buildHistory(1, 0)].map(hasOlderMessages)).toEqual([true, false, false]);
+  expect([buildHistory(2, 3), buildHistory(1, 3), buildHistory(1, 0)].map(hasOlderMessages)).toEqual([
+    true,
+    false,
+    false,
+  ]);
 });

@@ -17,7 +17,9 @@ test('lists an unsent message once when the history already holds it', () => {
 });
 
 test("groups one sender's messages that are five minutes apart", () => {
-  expect(getLayoutAfter(buildMessageAt('2027-01-05T18:00'), buildMessageAt('2027-01-05T18:05')).startsGroup).toBe(false);
+  expect(getLayoutAfter(buildMessageAt('2027-01-05T18:00'), buildMessageAt('2027-01-05T18:05')).startsGroup).toBe(
+    false,
+  );
 });
 
 test('starts a group after six minutes', () => {
@@ -41,11 +43,18 @@ test('starts no day at an unsent message from an earlier day', () => {
 });
 
 test("skips the viewer's own and deleted messages when it finds the first unread one", () => {
-  const messages = [buildMessage(1), buildMessage(2, { sender: buildUserSummary() }), buildDeletedMessage(3), buildMessage(4)];
+  const messages = [
+    buildMessage(1),
+    buildMessage(2, { sender: buildUserSummary() }),
+    buildDeletedMessage(3),
+    buildMessage(4),
+  ];
 
   expect(findFirstUnreadMessage(messages, SNAPSHOT).sequenceNumber).toBe(4);
 });
 
 test('does not treat a message that arrives in the open chat as unread', () => {
-  expect(findFirstUnreadMessage([buildMessage(2, { createdAt: '2026-01-06T00:00:01.000Z' })], SNAPSHOT)).toBeUndefined();
+  expect(
+    findFirstUnreadMessage([buildMessage(2, { createdAt: '2026-01-06T00:00:01.000Z' })], SNAPSHOT),
+  ).toBeUndefined();
 });

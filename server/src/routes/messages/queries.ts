@@ -82,5 +82,7 @@ export async function markMessagesDeleted(transaction: Transaction, condition: S
 
 /** Keeps an image that is also an avatar, a squad photo or part of another message. */
 export async function deleteUnusedImages(transaction: Transaction, imageIds: string[]): Promise<void> {
-  await transaction.executeStatement(sql`DELETE FROM images WHERE id = ANY(${imageIds}) AND ${UNREFERENCED_IMAGE_CONDITION}`);
+  await transaction.executeStatement(
+    sql`DELETE FROM images WHERE id = ANY(${imageIds}) AND ${UNREFERENCED_IMAGE_CONDITION}`,
+  );
 }

@@ -70,7 +70,11 @@ export function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Schedule" getComponent={() => ScheduleScreen} />
-      <Tab.Screen name="Squads" getComponent={() => SquadsScreen} options={unreadCount > 0 ? unreadOptions : undefined} />
+      <Tab.Screen
+        name="Squads"
+        getComponent={() => SquadsScreen}
+        options={unreadCount > 0 ? unreadOptions : undefined}
+      />
       <Tab.Screen name="Leagues" getComponent={() => LeaguesScreen} />
       <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
     </Tab.Navigator>

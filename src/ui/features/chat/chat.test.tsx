@@ -95,7 +95,9 @@ test('removes a rejected message on a confirmed Discard', async () => {
   await pressButton('Discard');
   await screen.findByText('Discard this message?');
 
-  await act(async () => fireEvent.press(within(screen.getByLabelText('Discard this message?')).getByRole('button', { name: 'Discard' })));
+  await act(async () =>
+    fireEvent.press(within(screen.getByLabelText('Discard this message?')).getByRole('button', { name: 'Discard' })),
+  );
 
   expect(screen.queryByText('On my way')).toBeNull();
 });

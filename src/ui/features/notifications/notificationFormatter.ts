@@ -3,12 +3,9 @@ import type { NotificationContent, NotificationFormatter } from '@data/notificat
 import type { Notification, RunSummary } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
 import { formatTime, formatWeekdayDate } from '@ui/shared/format/dates';
+import { getNotificationTarget, getRunTarget } from './notificationTarget';
 
 type RunFields = Pick<RunSummary, 'sport' | 'startsAt' | 'locationText'>;
-
-function createLink(...segments: (string | undefined)[]): string {
-  return `runback://${segments.join('/')}`;
-}
 
 /** The date is never relative, because a displayed notification keeps its text overnight. */
 function formatRunValues(run: RunFields): Record<'sport' | 'date' | 'time' | 'location', string> {
@@ -46,31 +43,14 @@ function formatText({ kind, actor, squad, run, season }: Notification): Omit<Not
   }
 }
 
-function getNotificationLink({ kind, squad, run, game, season }: Notification): string {
-  switch (kind) {
-    case 'friend_request':
-      return createLink('friends');
-    case 'guest_link':
-      return createLink('guests');
-    case 'drafted':
-      return createLink('games', game?.id);
-    case 'champion':
-      return createLink('seasons', season?.id);
-    case 'chat':
-      return createLink('squads', squad?.id, 'chat');
-    default:
-      return run ? createLink('runs', run.id) : createLink('squads');
-  }
-}
-
 export const notificationFormatter: NotificationFormatter = {
-  formatNotification: notification => ({ ...formatText(notification), url: getNotificationLink(notification) }),
+  formatNotification: notification => ({ ...formatText(notification), url: getNotificationTarget(notification).url }),
   formatReminder(run) {
     const values = { ...formatRunValues(run), squadName: run.squadName };
     return {
       title: t('notifications.content.reminder.title', values),
       body: t('notifications.content.reminder.body', values),
-      url: createLink('runs', run.id),
+      url: getRunTarget(run.id).url,
     };
   },
 };

@@ -57,7 +57,13 @@ interface MessageBubblesProps {
 }
 
 /** The image and the text of one message. A long press or a screen reader's action on either opens the menu. */
-export function MessageBubbles({ message, senderName, isOwn, startsGroup, onOpenMenu }: MessageBubblesProps): ReactNode {
+export function MessageBubbles({
+  message,
+  senderName,
+  isOwn,
+  startsGroup,
+  onOpenMenu,
+}: MessageBubblesProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const styles = useStyles();

@@ -2,7 +2,6 @@ export const notifications = {
   title: 'Notifications',
   titleWithUnreadCount: 'Notifications, {{countText}} unread',
   unread: 'Unread',
-  openSettings: 'Notification settings',
   emptyTitle: 'All quiet',
   emptyMessage: 'New runs, invites and friend requests show up here.',
   permission: {
@@ -32,6 +31,7 @@ export const notifications = {
     },
   },
   settings: {
+    title: 'Notification settings',
     sections: { runs: 'Runs', squads: 'Squads', people: 'Friends and games' },
     reminderNote: "You also get a reminder an hour before each run you're going to.",
     kinds: {
