@@ -59,6 +59,9 @@ export function parseGuestNames(text: string): string[] {
 
 /** Resolves each name to the first unused one of `candidates` with that name or handle, or else to a new guest. */
 export function resolveNames(names: string[], candidates: Participant[], createId: () => string): Participant[] {
+  if (names.length === 0) {
+    return [];
+  }
   const searchIndex = candidates.map(candidate => ({ candidate, keys: listSearchKeys(candidate) }));
   const participants: Participant[] = [];
   for (const name of names) {

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { DraftDestination } from '@domain/draft/draft';
-import { Button, CardList, Chip, ChipRow, Sheet, SwitchRow, TextField } from '../components';
+import { Button, CardList, Chip, ChipRow, Row, Sheet, SwitchRow, Text, TextField } from '../components';
 import { mdiAccountPlusOutline } from '../generated/icons';
 import { formatParticipantNames } from './participantNames';
 import { useGuestsForm, type AddGuestsProps, type GuestsForm } from './useGuestsForm';
@@ -15,6 +15,13 @@ function GuestsFields({ form, destinations }: { form: GuestsForm; destinations: 
   const matchField = useController({ control, name: 'matchesRoster' }).field;
   return (
     <>
+      {/* The button comes first, so that the keyboard of a small phone never covers it. */}
+      <Row wrap gap="sm" justify="space-between">
+        <Text role="heading" variant="cardTitle">
+          {t('startGame.guests.title')}
+        </Text>
+        <Button label={t('startGame.guests.submit', { count: participants.length })} isCompact onPress={submit.run} />
+      </Row>
       <TextField
         control={control}
         name="text"
@@ -46,7 +53,6 @@ function GuestsFields({ form, destinations }: { form: GuestsForm; destinations: 
           />
         </CardList>
       )}
-      <Button label={t('startGame.guests.submit', { count: participants.length })} onPress={submit.run} />
     </>
   );
 }
@@ -79,5 +85,4 @@ export function AddGuestChip(props: AddGuestsProps): ReactNode {
   );
 }
 
-// A long list scrolls inside the input, so that the button stays above the keyboard.
 const styles = StyleSheet.create({ input: { maxHeight: 96 } });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Button, CardList, Screen, ScrollContent, Tabs } from '@ui/shared/components';
 import { mdiCheck, mdiPlay } from '@ui/shared/generated/icons';
@@ -13,8 +14,12 @@ import { StepHeader } from './StepHeader';
 
 const GAME_MODES: GameMode[] = ['live', 'finished'];
 
+/** In a shorter window, the matchup would push the first field under the keyboard. */
+const MIN_MATCHUP_WINDOW_HEIGHT = 700;
+
 export function OptionsStep({ state: { sport, draft, options, submit } }: { state: StartGameState }): ReactNode {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const { squadId, squadName, runId, startedAt } = options;
   const isLive = options.mode === 'live';
   return (
@@ -30,7 +35,7 @@ export function OptionsStep({ state: { sport, draft, options, submit } }: { stat
       offlineMessage={null}
     >
       <ScrollContent gap="lg">
-        <MatchupCard sport={sport} draft={draft} />
+        {height >= MIN_MATCHUP_WINDOW_HEIGHT && <MatchupCard sport={sport} draft={draft} />}
         <Tabs
           tabs={GAME_MODES.map(key => ({ key, label: t(`startGame.options.modes.${key}`) }))}
           selectedKey={options.mode}

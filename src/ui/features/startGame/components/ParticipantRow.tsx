@@ -56,6 +56,5 @@ export function ParticipantRow({ draft, participant, group, onSelect, onRemove }
 
 const styles = StyleSheet.create({
   player: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.md },
-  // The remove button is wider than its icon, and the name extends into that margin.
-  name: { flex: 1, marginRight: -spacing.sm },
+  name: { flex: 1, minWidth: 0 },
 });
