@@ -73,7 +73,7 @@ test('an evening of winner stays, played offline, ends with every career right',
   // Gus, Hal, Ivy and Jo are still queued after a restart, and join Ana on Team A.
   await page.getByRole('button', { name: 'Winner stays' }).click({ trial: true });
   await restartApp(page);
-  await page.getByRole('button', { name: /1–2/ }).click();
+  await page.getByRole('button', { name: /1 to 2, Loss/ }).click();
   await startNextGame(page);
   await playGame(page, { Gus: '1-pointer', Flo: '3-pointer' });
 

@@ -2,7 +2,7 @@ import { createUser } from './support/api';
 import { addGuests, getDraftedPlayers, openDraft, startGame } from './support/draft';
 import { expect, test } from './support/fixtures';
 import { createFinalGame, expectLiveScore, waitForServerGame } from './support/games';
-import { getButton, pressButton, setOnline } from './support/phone';
+import { getButton, openTab, pressButton, setOnline } from './support/phone';
 import { createRun, getRunLink, sendRsvp } from './support/runs';
 import { createSquad } from './support/squads';
 
@@ -96,6 +96,24 @@ test('logs a finished game offline with its score, date, squad and run', async (
     squadId: squad.id,
     runId: run.id,
   });
+});
+
+test('logs the game of an overdue run at the start time of that run', async ({ openApp }) => {
+  const host = await createUser();
+  const run = await createRun(host, await createSquad(host), { sport: 'soccer', startOffsetHours: -48 });
+  const page = await openApp(host);
+  await openTab(page, 'Schedule');
+  await page.getByRole('radio', { name: /^Overdue/ }).click();
+  await page.getByRole('button', { name: /^Link a game/ }).click();
+
+  await pressButton(page, 'Log a game');
+  await addGuests(page, ['Ben']);
+  await pressButton(page, 'Next');
+  await page.getByLabel('Team A score').fill('3');
+  await page.getByLabel('Team B score').fill('0');
+  await pressButton(page, 'Save game');
+
+  expect(await waitForServerGame(host)).toMatchObject({ sport: 'soccer', runId: run.id, startedAt: run.startsAt });
 });
 
 test('repeats the last game from the sport picker', async ({ openApp }) => {

@@ -12,6 +12,7 @@ import { sizes, spacing } from '../theme';
 import { showToast } from '../toast/toastStore';
 import { RosterRow } from './RosterRow';
 import { RosterStatus, SearchStatus } from './RosterStatus';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useRosterSections, type RosterSection } from './useRosterSections';
 
 export interface AddParticipantsProps {
@@ -55,6 +56,7 @@ export function RosterList(props: RosterListProps): ReactNode {
   const { draft, groups, onAdd, header, firstSection, searchText, onChangeSearchText } = props;
   const { t } = useTranslation();
   const { haptics } = useDevice();
+  const isSearchBoxNarrow = useIsNarrowLayout() || searchText !== null;
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const items = useRosterSections(draft, searchText ?? '', firstSection).flatMap<ListItem>(section => [
     { section },
@@ -113,6 +115,7 @@ export function RosterList(props: RosterListProps): ReactNode {
             <Column fill>
               <SearchBox
                 label={t('startGame.roster.search')}
+                placeholder={t(isSearchBoxNarrow ? 'startGame.roster.shortSearch' : 'startGame.roster.search')}
                 value={searchText ?? ''}
                 autoCapitalize="words"
                 onChangeText={onChangeSearchText}

@@ -24,7 +24,9 @@ export function RunPicker({ squadId, runId, date, onChange }: RunPickerProps): R
   const { t } = useTranslation();
   const runs = useRecentRuns();
   const selectedRun = runs.find(run => run.id === runId);
-  const nearestRuns = listAttachableRuns(runs, squadId, new Date(date)).slice(0, MAX_OPTION_COUNT).sort((first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt));
+  const nearestRuns = listAttachableRuns(runs, squadId, new Date(date))
+    .slice(0, MAX_OPTION_COUNT)
+    .sort((first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt));
   return (
     <OptionPicker
       icon={mdiCalendarBlankOutline}

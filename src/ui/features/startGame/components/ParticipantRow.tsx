@@ -56,5 +56,5 @@ export function ParticipantRow({ draft, participant, group, onSelect, onRemove }
 
 const styles = StyleSheet.create({
   player: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.md },
-  name: { flex: 1, minWidth: 0 },
+  name: { flex: 1, minWidth: 0, marginVertical: spacing.xs },
 });

@@ -99,7 +99,9 @@ export function SportStep({ isRematchOffered, onSelect, onRematchCreated }: Spor
             <SportCard key={sport} sport={sport} onPress={() => onSelect(sport)} />
           ))}
         </Row>
-        {isRematchOffered && lastGame && <RematchRow gameId={lastGame.id} onCreated={onRematchCreated} />}
+        <Column style={styles.rematch}>
+          {isRematchOffered && lastGame && <RematchRow gameId={lastGame.id} onCreated={onRematchCreated} />}
+        </Column>
       </ScrollContent>
     </Screen>
   );
@@ -107,6 +109,8 @@ export function SportStep({ isRematchOffered, onSelect, onRematchCreated }: Spor
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, alignContent: 'stretch' },
+  // The space is reserved, so that the cards do not move when the last game loads.
+  rematch: { minHeight: 62 },
   cell: { flexBasis: '40%', flexGrow: 1 },
   card: {
     flexGrow: 1,

@@ -11,7 +11,7 @@ import {
 } from '@domain/draft/preselection';
 import type { GameRules } from '@domain/games/score';
 import type { Run, Sport, Squad } from '@domain/generated/api';
-import { hasStarted } from '@domain/runs/timing';
+import { hasStarted, isOverdue } from '@domain/runs/timing';
 import { useResultForm, useRulesForm, type ResultForm, type RulesForm } from './useGameForms';
 
 /** The squad or run from which Start Game was opened. `run` is undefined until `runId` has loaded. */
@@ -42,7 +42,7 @@ export function useGameOptions(sport: Sport, origin: GameOrigin): GameOptions {
   const runs = useRecentRuns();
   const lastGame = useLastHostedGame(sport);
   const [openedAt] = useState(() => new Date());
-  const [mode, selectMode] = useState<GameMode>('live');
+  const [mode, selectMode] = useState<GameMode>(run && isOverdue(run, openedAt) ? 'finished' : 'live');
   const [selectedSquad, setSelectedSquad] = useState<GameSquad>();
   const [selectedRunId, setSelectedRunId] = useState<string | null>();
 

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
 import { useRun } from '@data/runs/queries';
+import { Screen, ScreenHeader, ScrollContent, Skeleton } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { DraftGuard } from '../components/DraftGuard';
@@ -54,8 +56,24 @@ function StartGameSteps(origin: GameOrigin): ReactNode {
   );
 }
 
+/** Waits for one attempt to load the run. Without it, the steps start at the sport and still attach `runId`. */
 function RunGameSteps({ runId, squadId }: { runId: string; squadId?: string }): ReactNode {
-  const run = useRun(runId).data;
+  const { t } = useTranslation();
+  const { data: run, isLoading, failureCount } = useRun(runId);
+  const [isWaiting, setIsWaiting] = useState(isLoading);
+  if (isWaiting && (!isLoading || failureCount > 0)) {
+    setIsWaiting(false);
+  }
+
+  if (isWaiting) {
+    return (
+      <Screen header={<ScreenHeader title={t('startGame.draft.title')} backButton="close" />}>
+        <ScrollContent>
+          <Skeleton cardHeights={[88, 52]} rowCount={5} />
+        </ScrollContent>
+      </Screen>
+    );
+  }
   return <StartGameSteps run={run} runId={runId} squadId={run?.squadId ?? squadId} />;
 }
 

@@ -39,6 +39,7 @@ export const startGame = {
   roster: {
     title: 'Your roster',
     search: 'Search your roster or any @handle',
+    shortSearch: 'Name or @handle',
     searchResults: 'On Runback',
     searchOffline: 'Handle search needs a connection.',
     searchFailed: "Handle search didn't load. Retry",
@@ -85,7 +86,7 @@ export const startGame = {
     empty: 'No runs to choose from. Runs your squad schedules show up here.',
   },
   options: {
-    title: 'Game options',
+    title: 'Options',
     modes: { live: 'Play now', finished: 'Log a finished game' },
     targetScore: 'Target score',
     noTargetScore: 'No target',
