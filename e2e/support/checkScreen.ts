@@ -49,6 +49,15 @@ function applyTextScale(textScale) {
   }
 }
 
+async function setTextScale(page, textScale) {
+  await page.evaluate(fontScale => {
+    document.body.dataset.fontScale = fontScale;
+    visualViewport.dispatchEvent(new Event('resize'));
+  }, textScale);
+  await waitForStableLayout(page);
+  await page.evaluate(applyTextScale, textScale);
+}
+
 async function saveScreenshots(page, fileName) {
   const devTools = await page.context().newCDPSession(page);
   const originalViewport = page.viewportSize();
@@ -58,11 +67,11 @@ async function saveScreenshots(page, fileName) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
       insets: isLandscape ? { left: insets.top, right: insets.top } : insets,
     });
-    await page.evaluate(applyTextScale, textScale);
+    await setTextScale(page, textScale);
     await waitForStableLayout(page);
     await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}/${fileName}` });
   }
-  await page.evaluate(applyTextScale, 1);
+  await setTextScale(page, 1);
   await page.setViewportSize(originalViewport);
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mdiChevronRight } from '../generated/icons';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { sizes, spacing, type ColorName } from '../theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
@@ -33,6 +34,8 @@ export function ListRow({
   hasChevron,
   onPress,
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const contentStyle = [styles.content, hasLargeText && styles.largeTextContent];
   const content = (
     <>
       {leading}
@@ -52,21 +55,28 @@ export function ListRow({
   );
   const label = accessibilityLabel ?? [title, subtitle].filter(Boolean).join(', ');
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row wrap={hasLargeText} justify="flex-end" style={styles.row}>
       {onPress ? (
-        <Touchable role="button" label={label} onPress={onPress} style={styles.content}>
+        <Touchable role="button" label={label} onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
-      {actions}
+      {actions ? (
+        <Row gap="sm" style={styles.actions}>
+          {actions}
+        </Row>
+      ) : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg },
+  row: { columnGap: spacing.sm, paddingHorizontal: spacing.lg },
+  actions: { paddingVertical: spacing.xs },
+  // Actions that are wider than the remainder wrap onto their own line.
+  largeTextContent: { minWidth: '75%' },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { createThemedStyles, radius, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,9 +14,18 @@ interface TabsProps<Key extends string> {
 
 export function Tabs<Key extends string>({ tabs, selectedKey, onSelect, isInsideGutter }: TabsProps<Key>): ReactNode {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function revealIfSelected(key: Key, event: LayoutChangeEvent): void {
+    if (key === selectedKey) {
+      scrollViewRef.current?.scrollTo({ x: event.nativeEvent.layout.x - spacing.xxl, animated: false });
+    }
+  }
+
   return (
     <View style={[styles.bar, isInsideGutter && styles.insideGutter]}>
       <ScrollView
+        ref={scrollViewRef}
         role="tablist"
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -30,6 +39,7 @@ export function Tabs<Key extends string>({ tabs, selectedKey, onSelect, isInside
             label={label}
             aria-selected={key === selectedKey}
             onPress={() => onSelect(key)}
+            onLayout={event => revealIfSelected(key, event)}
             style={styles.tab}
           >
             <Text variant="bodyStrong" align="center" color={key === selectedKey ? 'primary' : 'textSecondary'}>
