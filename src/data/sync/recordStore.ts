@@ -29,25 +29,38 @@ interface RecordFormat<Item> {
 
 type StorageContext = Pick<SessionContext, 'storage' | 'reportError'>;
 
-/** An unreadable record is reported and left in storage, and the other records still load. */
-async function loadRecords<Item>(
+function parseStoredValue<Item>(value: string | null, format: RecordFormat<Item>): Item {
+  const { version, record } = JSON.parse(value ?? '') as { version: number; record: unknown };
+  if (version !== format.version) {
+    throw new Error(`version is ${version}, expected ${format.version}`);
+  }
+  return format.parseRecord(record);
+}
+
+/** Reports `key` at one launch only. While the marker cannot be read or written, every launch reports it. */
+async function reportCorruptRecord(
   { storage, reportError }: StorageContext,
-  format: RecordFormat<Item>,
-): Promise<RecordsById<Item>> {
+  key: string,
+  cause: unknown,
+): Promise<void> {
+  const markerKey = `reportedCorruption:${key}`;
+  const marker = await storage.getItem(markerKey).catch(() => null);
+  if (marker === null) {
+    reportError(new StorageError('storage_record_corrupt', key, cause));
+    await Promise.allSettled([storage.setItem(markerKey, 'true')]);
+  }
+}
+
+/** An unreadable record stays in storage, where a later launch may be able to read it. The other records still load. */
+async function loadRecords<Item>(context: StorageContext, format: RecordFormat<Item>): Promise<RecordsById<Item>> {
+  const { storage } = context;
   const keys = (await storage.getAllKeys()).filter(key => key.startsWith(format.keyPrefix));
   const records: RecordsById<Item> = {};
   for (const key of keys) {
     try {
-      const { version, record } = JSON.parse((await storage.getItem(key)) ?? '') as {
-        version: number;
-        record: unknown;
-      };
-      if (version !== format.version) {
-        throw new Error(`version is ${version}, expected ${format.version}`);
-      }
-      records[key.slice(format.keyPrefix.length)] = format.parseRecord(record);
+      records[key.slice(format.keyPrefix.length)] = parseStoredValue(await storage.getItem(key), format);
     } catch (error) {
-      reportError(new StorageError('storage_record_corrupt', key, error));
+      await reportCorruptRecord(context, key, error);
     }
   }
   return records;
