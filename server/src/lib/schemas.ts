@@ -15,8 +15,8 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE)
-  .overwrite(text => new Date(text).toISOString());
+  .overwrite(text => new Date(text).toISOString())
+  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 
 /** Response fields come from typed columns, so they declare a format and skip its validation. */

@@ -29,7 +29,7 @@ export function toApiError(error: Error & Partial<FastifyError>): ApiError {
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return new ApiError('payload_too_large', `body exceeds ${LIMITS.request.maxBodyBytes} bytes`);
   }
-  if (error.code === 'ENOSPC') {
+  if (error.code === 'ENOSPC' || error.code === 'EDQUOT') {
     return new ApiError('storage_full', 'the media directory has no free space');
   }
   if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION) {

@@ -27,7 +27,7 @@ function createHttpClient(address, headers = {}) {
 }
 
 /** Runs the built server as a child process, with a database and an SMTP server of its own, for all tests of one file. */
-export async function startProductionServer() {
+export async function startProductionServer(environment = {}) {
   const build = await createProductionBuild();
   const storage = await createTemporaryStorage(createDevelopmentConfig().DATABASE_URL);
   const databaseProxy = await startDatabaseProxy(storage.config.DATABASE_URL);
@@ -40,6 +40,7 @@ export async function startProductionServer() {
     DATABASE_URL: databaseProxy.databaseUrl,
     MEDIA_DIRECTORY: storage.config.MEDIA_DIRECTORY,
     SMTP_URL: inbox.smtpUrl,
+    ...environment,
   });
 
   after(async () => {

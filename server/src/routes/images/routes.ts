@@ -11,7 +11,12 @@ import { storeImage } from './service.ts';
 async function readFilePart(request: FastifyRequest): Promise<Buffer> {
   try {
     const part = await request.file({ limits: { fileSize: LIMITS.image.maxBytes, files: 1, fields: 0 } });
-    return part ? await part.toBuffer() : Buffer.alloc(0);
+    const content = part ? await part.toBuffer() : Buffer.alloc(0);
+    // toBuffer does not throw when the limit falls between two chunks.
+    if (part?.file.truncated) {
+      throw new request.server.multipartErrors.RequestFileTooLargeError();
+    }
+    return content;
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       throw createFieldError('file', `exceeds ${LIMITS.image.maxBytes} bytes`, 'payload_too_large');

@@ -36,7 +36,10 @@ export const profileUpdateSchema = z
       .max(LIMITS.handle.maxLength)
       .regex(new RegExp(LIMITS.handle.pattern)),
     displayName: lineSchema.min(1).max(LIMITS.name.maxLength),
-    sports: z.array(sportSchema).overwrite(sports => [...new Set(sports)]),
+    sports: z
+      .array(sportSchema)
+      .max(sportSchema.options.length)
+      .overwrite(sports => [...new Set(sports)]),
     avatarImageId: idSchema.nullable(),
     bannerColor: bannerColorSchema.nullable(),
   })

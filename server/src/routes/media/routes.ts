@@ -32,6 +32,16 @@ export function registerMediaRoutes(app: App, { mediaStore, urlSigner }: Depende
       if (file.statusCode === 404) {
         throw createNotFoundError('file', relativePath);
       }
+      if (file.statusCode === 412 || file.statusCode === 416) {
+        const contentRange = file.headers['Content-Range'];
+        return reply
+          .code(file.statusCode)
+          .headers(contentRange ? { 'content-range': contentRange } : {})
+          .send({ code: 'validation_failed', message: 'the file does not satisfy the Range or precondition header' });
+      }
+      if (file.type === 'error') {
+        throw file.metadata.error;
+      }
       return reply
         .code(file.statusCode)
         .headers({ ...file.headers, 'cache-control': 'private, max-age=43200, immutable' })

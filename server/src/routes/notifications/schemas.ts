@@ -47,7 +47,12 @@ export const markReadBodySchema = z.object({ ids: notificationIdsSchema.optional
 export const acknowledgeBodySchema = z.object({ ids: notificationIdsSchema });
 
 export const notificationSettingsSchema = z
-  .object({ disabledKinds: z.array(notificationKindSchema).overwrite(kinds => [...new Set(kinds)]) })
+  .object({
+    disabledKinds: z
+      .array(notificationKindSchema)
+      .max(notificationKindSchema.options.length)
+      .overwrite(kinds => [...new Set(kinds)]),
+  })
   .meta({ id: 'NotificationSettings' });
 
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
