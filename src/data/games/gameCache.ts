@@ -29,6 +29,7 @@ export const GAME_DEPENDENT_KEYS = [
   queryKeys.games.lists,
   queryKeys.stats.all,
   queryKeys.seasons.all,
+  queryKeys.squads.all,
   queryKeys.runs.all,
   queryKeys.people.all,
   queryKeys.highlights.all,

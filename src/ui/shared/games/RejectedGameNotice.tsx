@@ -23,6 +23,8 @@ export function RejectedGameNotice({ gameId }: { gameId: string }): ReactNode {
   if (rejectionCode === null) {
     return null;
   }
+  // A game is always visible to its host, so not_found means that it was deleted.
+  const reasonCode = rejectionCode === 'not_found' ? 'game_deleted' : rejectionCode;
   return (
     <Card role="alert">
       <Row gap="md" align="flex-start">
@@ -30,7 +32,7 @@ export function RejectedGameNotice({ gameId }: { gameId: string }): ReactNode {
         <Column fill gap="xxs">
           <Text variant="bodyStrong">{t('games.rejection.title')}</Text>
           <Text variant="secondary" color="textSecondary">
-            {t('games.rejection.message', { reason: t([`errors.${rejectionCode}`, 'errors.unknown']) })}
+            {t('games.rejection.message', { reason: t([`errors.${reasonCode}`, 'errors.unknown']) })}
           </Text>
         </Column>
       </Row>

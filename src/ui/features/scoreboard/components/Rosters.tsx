@@ -15,10 +15,12 @@ import { ScorekeeperNotice } from './ScorekeeperNotice';
 interface RostersProps {
   game: Game;
   controls?: ScoreboardControls;
+  /** Scrolls with the rosters. */
+  header: ReactNode;
 }
 
 /** With `controls`, a player opens the stat sheet. Without, a player who has an account opens their profile. */
-export const Rosters = memo(function Rosters({ game, controls }: RostersProps): ReactNode {
+export const Rosters = memo(function Rosters({ game, controls, header }: RostersProps): ReactNode {
   const navigation = useAppNavigation();
   const { players } = game;
   const shortNames = useMemo(() => players.map(player => getShortPlayerName(player, players)), [players]);
@@ -36,30 +38,33 @@ export const Rosters = memo(function Rosters({ game, controls }: RostersProps): 
   );
 
   return (
-    <ScrollView style={styles.rosters} contentContainerStyle={styles.content}>
-      {controls ? <RejectedGameNotice gameId={game.id} /> : <ScorekeeperNotice game={game} />}
-      <Row gap="md" align="flex-start">
-        {TEAMS.map(team => (
-          <Column key={team} fill gap="sm">
-            {rows
-              .filter(({ player }) => player.team === team)
-              .map(({ player, shortName, points }) => (
-                <PlayerTile
-                  key={player.id}
-                  player={player}
-                  shortName={shortName}
-                  points={points}
-                  onPress={controls || player.user ? selectPlayer : undefined}
-                />
-              ))}
-          </Column>
-        ))}
-      </Row>
+    <ScrollView style={styles.rosters}>
+      {header}
+      <Column gap="md" style={styles.content}>
+        {controls ? <RejectedGameNotice gameId={game.id} /> : <ScorekeeperNotice game={game} />}
+        <Row gap="md" align="flex-start">
+          {TEAMS.map(team => (
+            <Column key={team} fill gap="sm">
+              {rows
+                .filter(({ player }) => player.team === team)
+                .map(({ player, shortName, points }) => (
+                  <PlayerTile
+                    key={player.id}
+                    player={player}
+                    shortName={shortName}
+                    points={points}
+                    onPress={controls || player.user ? selectPlayer : undefined}
+                  />
+                ))}
+            </Column>
+          ))}
+        </Row>
+      </Column>
     </ScrollView>
   );
 });
 
 const styles = StyleSheet.create({
-  rosters: { marginTop: spacing.md },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  rosters: { marginTop: spacing.xs },
+  content: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
 });

@@ -16,6 +16,8 @@ import { TeamPointButtons } from './TeamPointButtons';
 import { TimerRow } from './TimerRow';
 
 const MAX_SCORE_HEIGHT_RATIO = 0.16;
+/** Below this height, relative to the text size, a pinned score would leave no room for the rosters. */
+const MIN_PINNED_SCORE_HEIGHT = 500;
 
 interface ScoreboardLayoutProps {
   game: Game;
@@ -27,7 +29,7 @@ interface ScoreboardLayoutProps {
 
 export function ScoreboardLayout({ game, controls, headerActions, footer }: ScoreboardLayoutProps): ReactNode {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { sport, targetScore, winByTwo, timer, scoreA, scoreB } = game;
   // A tap renders the score first. The rosters and the last play follow in a render that does not block the frame.
   const deferredGame = useDeferredValue(game);
@@ -39,16 +41,23 @@ export function ScoreboardLayout({ game, controls, headerActions, footer }: Scor
   if (width > height) {
     return <LandscapeScoreboard game={game} controls={controls} />;
   }
+
+  const isScorePinned = height / fontScale >= MIN_PINNED_SCORE_HEIGHT;
+  const scoreSection = (
+    <>
+      <TimerRow sport={sport} targetScore={targetScore} timer={timer} controls={controls} />
+      <ScorePanel score={game} variant="liveScore" maxTextHeight={height * MAX_SCORE_HEIGHT_RATIO} />
+      {controls && <TeamPointButtons sport={sport} controls={controls} />}
+    </>
+  );
   return (
     <Screen
       header={<ScoreboardHeader sport={sport} targetScore={targetScore} winByTwo={winByTwo} actions={headerActions} />}
       footer={footer}
       offlineMessage={controls ? null : t('scoreboard.watchingOffline')}
     >
-      <TimerRow sport={sport} targetScore={targetScore} timer={timer} controls={controls} />
-      <ScorePanel score={game} variant="liveScore" maxTextHeight={height * MAX_SCORE_HEIGHT_RATIO} />
-      {controls && <TeamPointButtons sport={sport} controls={controls} />}
-      <Rosters game={deferredGame} controls={controls} />
+      {isScorePinned && scoreSection}
+      <Rosters game={deferredGame} controls={controls} header={!isScorePinned && scoreSection} />
       <LastPlay game={deferredGame} controls={controls} />
       {controls && <TargetPrompt game={game} controls={controls} />}
     </Screen>
