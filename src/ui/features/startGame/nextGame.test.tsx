@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { cacheHostedGame } from '@data/games/gameCache';
 import { createDraft } from '@domain/draft/draft';
 import { buildGuest, buildGuestEntry, getDraftNames, listNames } from '@testing/builders/draft';
 import {
@@ -67,6 +68,16 @@ test('keeps the loser who has played fewer games today', async () => {
   const session = await openSummary({ queuedNames: ['Ed'] });
   const earlierGame = buildGameSetup({ id: 'earlier', players: [buildPlayer(), buildGuestPlayer('Cy')] });
   await act(async () => session.games.startGame(earlierGame));
+
+  await pressButton('Winner stays');
+
+  expect(listDraftedNames('Team B')).toEqual(['Ed', 'Di']);
+});
+
+test("counts today's games that have already synced", async () => {
+  const session = await openSummary({ queuedNames: ['Ed'] });
+  const players = [buildPlayer(), buildGuestPlayer('Cy')];
+  cacheHostedGame(session, buildFinalGame({ id: 'earlier', players, startedAt: new Date().toISOString() }));
 
   await pressButton('Winner stays');
 

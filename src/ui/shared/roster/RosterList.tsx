@@ -8,11 +8,11 @@ import type { Participant } from '@domain/draft/participants';
 import type { RosterMember } from '@domain/draft/roster';
 import { LIMITS } from '@domain/generated/catalog';
 import { CardRow, Column, Row, SearchBox, Text, TextButton } from '../components';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { sizes, spacing } from '../theme';
 import { showToast } from '../toast/toastStore';
 import { RosterRow } from './RosterRow';
 import { RosterStatus, SearchStatus } from './RosterStatus';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useRosterSections, type RosterSection } from './useRosterSections';
 
 export interface AddParticipantsProps {

@@ -10,9 +10,9 @@ import { Avatar, Icon, ListRow, Text, Touchable, UserRow } from '../components';
 import { formatDate } from '../format/dates';
 import { getPlayerName } from '../games/playerNames';
 import { mdiClockPlusOutline } from '../generated/icons';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { getTint, radius, spacing, useTheme } from '../theme';
 import { GROUP_COLORS } from './groupColors';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const DAYS_PER_WEEK = 7;
 

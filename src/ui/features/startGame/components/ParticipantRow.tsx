@@ -7,7 +7,7 @@ import type { Participant } from '@domain/draft/participants';
 import { Avatar, Badge, IconButton, Row, Text, Touchable } from '@ui/shared/components';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { mdiClose } from '@ui/shared/generated/icons';
-import { useIsNarrowLayout } from '@ui/shared/roster/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { spacing } from '@ui/shared/theme';
 
 export interface ParticipantListProps {
