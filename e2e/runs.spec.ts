@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { createUser } from './support/api';
+import { draftPlayer } from './support/draft';
 import { expect, test } from './support/fixtures';
-import { createFinalGame } from './support/games';
+import { createFinalGame, waitForServerGame } from './support/games';
 import { pressNotification, waitUntilConnected } from './support/notifications';
 import { getButton, getVisibleText, openTab, pressButton } from './support/phone';
 import { createRun, getRunCards, getRunLink, selectOption, selectRunAction, sendRsvp } from './support/runs';
@@ -168,6 +169,19 @@ for (const [scopeLabel, repeatsWeekly] of [
     expect(await host.get(`/runs/${run.id}`)).toMatchObject({ status: 'cancelled', repeatsWeekly });
   });
 }
+
+test('a member who is not the host starts a game from a run', async ({ openApp }) => {
+  const { host, member, squad } = await createSquadOfTwo();
+  const run = await createRun(host, squad, { sport: 'soccer', startOffsetHours: -1 });
+  const page = await openApp(member, { link: getRunLink(run) });
+
+  await pressButton(page, 'Start game from run');
+  await draftPlayer(page, 'Ana Bell', 'Team B');
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Start');
+
+  expect(await waitForServerGame(member, 'live')).toMatchObject({ sport: 'soccer', squadId: squad.id, runId: run.id });
+});
 
 test('the Schedule loads its second page', async ({ openApp }) => {
   const host = await createUser();

@@ -10,8 +10,13 @@ const RUN_ROUTE = `GET /runs/${RUN_ID}`;
 const RSVP_ROUTE = `PUT /runs/${RUN_ID}/rsvp`;
 const RUN_CARD_NAME = /^Basketball · Tuesday Hoops/;
 
+let answerStalledRequest;
+
+// An unanswered request keeps its timeout, and with it the test process, alive.
+afterAll(() => answerStalledRequest?.(buildRun()));
+
 function stallRequest() {
-  return new Promise(() => undefined);
+  return new Promise(resolve => (answerStalledRequest = resolve));
 }
 
 async function openSchedule(runsByFilter, routes = {}) {
