@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import type { GameListItem, RunSummary } from '../generated/api';
 
-/** A game can start early, or be logged days later under that day's date. It cannot come from an earlier day. */
+/** Allows a day for an early start. There is no upper bound, because a game can be logged days later. */
 export function predatesRun(game: GameListItem, run: RunSummary): boolean {
   return new Date(game.startedAt) < subDays(run.startsAt, 1);
 }

@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.xs,
     minHeight: sizes.button,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radius.control,
     borderWidth: sizes.border,
   },
