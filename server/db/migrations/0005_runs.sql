@@ -56,7 +56,8 @@ CREATE TABLE rsvps (
   CHECK (answer = 'going' OR NOT is_waitlisted)
 );
 CREATE INDEX ON rsvps (squad_id, user_id);
-CREATE INDEX rsvps_headcount ON rsvps (run_id, sequence_number) WHERE answer = 'going' AND NOT is_waitlisted;
+CREATE INDEX rsvps_headcount ON rsvps (run_id, sequence_number) INCLUDE (user_id)
+WHERE answer = 'going' AND NOT is_waitlisted;
 CREATE INDEX rsvps_waitlist ON rsvps (run_id, sequence_number) WHERE is_waitlisted;
 
 -- An RSVP is deleted only by a cascade, which application code does not observe.

@@ -49,11 +49,11 @@ CREATE TABLE game_players (
   drafted_at timestamptz(3) NOT NULL,
   -- True until the player has a row in game_results. It lets an index find a user's live games.
   is_live boolean NOT NULL DEFAULT true,
-  PRIMARY KEY (game_id, id),
+  PRIMARY KEY (game_id, id) INCLUDE (user_id, team),
   UNIQUE (user_id, game_id),
   CHECK (user_id IS NULL OR guest_id IS NULL)
 );
-CREATE INDEX ON game_players (guest_id) WHERE guest_id IS NOT NULL;
+CREATE INDEX ON game_players (guest_id, game_id) WHERE guest_name IS NOT NULL;
 CREATE INDEX game_players_named_guests ON game_players (game_id) INCLUDE (guest_id, guest_name)
 WHERE guest_name IS NOT NULL;
 CREATE INDEX game_players_live_by_user ON game_players (user_id) WHERE is_live;
@@ -104,8 +104,11 @@ CREATE TABLE game_results (
   PRIMARY KEY (game_id, player_id),
   FOREIGN KEY (game_id, player_id) REFERENCES game_players ON DELETE CASCADE
 );
-CREATE INDEX ON game_results (user_id, started_at, game_id) WHERE user_id IS NOT NULL;
-CREATE INDEX ON game_results (user_id, sport, outcome) WHERE user_id IS NOT NULL;
-CREATE INDEX ON game_results (guest_id, game_id) WHERE guest_id IS NOT NULL;
-CREATE INDEX ON game_results (squad_id) WHERE squad_id IS NOT NULL;
-CREATE INDEX ON game_results (season_id) WHERE season_id IS NOT NULL;
+-- The table is in time order. These indexes keep the rows of one aggregate together, with every column that it reads.
+CREATE INDEX game_results_by_user ON game_results (user_id, started_at, game_id)
+INCLUDE (squad_id, sport, team, outcome, points, stat_counts, counts_toward_averages) WHERE user_id IS NOT NULL;
+CREATE INDEX game_results_by_user_and_sport ON game_results (user_id, sport, outcome) WHERE user_id IS NOT NULL;
+CREATE INDEX game_results_by_guest ON game_results (guest_id, game_id) INCLUDE (sport, outcome) WHERE guest_id IS NOT NULL;
+CREATE INDEX game_results_by_squad ON game_results (squad_id, user_id)
+INCLUDE (sport, outcome, points, counts_toward_averages) WHERE squad_id IS NOT NULL;
+CREATE INDEX game_results_by_season ON game_results (season_id, user_id, outcome) WHERE season_id IS NOT NULL;

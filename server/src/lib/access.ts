@@ -15,6 +15,10 @@ export function buildFriendCondition(userId: IdExpression, otherUserId: IdExpres
   )`;
 }
 
+export function buildFriendIdsQuery(userId: string): Sql {
+  return sql`SELECT friend_id FROM friendships WHERE user_id = ${userId} AND status = 'accepted'`;
+}
+
 /** True when `userId` has blocked `blockedUserId`. */
 export function buildBlockCondition(userId: IdExpression, blockedUserId: IdExpression): Sql {
   return sql`EXISTS (
@@ -35,14 +39,16 @@ export function buildMemberCondition(squadId: IdExpression, userId: IdExpression
  * The enclosing statement must have the `games` table in scope under that name.
  */
 export function buildGameVisibilityCondition(viewerId: string): Sql {
+  // Unlike a correlated EXISTS, each IN subquery runs once however many games a list checks.
+  const friendIds = buildFriendIdsQuery(viewerId);
   return sql`(
     games.host_id = ${viewerId}
-    OR ${buildMemberCondition(sql`games.squad_id`, viewerId)}
-    OR ${buildFriendCondition(viewerId, sql`games.host_id`)}
+    OR games.squad_id IN (SELECT squad_id FROM squad_members WHERE user_id = ${viewerId})
+    OR games.host_id IN (${friendIds})
     OR EXISTS (
       SELECT FROM game_players access_player
       WHERE access_player.game_id = games.id
-        AND (access_player.user_id = ${viewerId} OR ${buildFriendCondition(viewerId, sql`access_player.user_id`)})
+        AND (access_player.user_id = ${viewerId} OR access_player.user_id IN (${friendIds}))
     )
   )`;
 }

@@ -1,10 +1,12 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { HOUR_MS, type Clock } from './clock.ts';
 import { ApiError } from './errors.ts';
 
 /** A URL is identical throughout one period, so that image caches work, and expires at the end of the next. */
 const SIGNING_PERIOD_MS = 12 * HOUR_MS;
+const MAX_CACHED_URL_COUNT = 10_000;
 
 export const signatureQuerySchema = z.object({ expires: z.coerce.number().int(), signature: z.string() });
 
@@ -16,6 +18,9 @@ export interface UrlSigner {
 }
 
 export function createUrlSigner(publicUrl: string, secret: string, clock: Clock): UrlSigner {
+  // A list repeats the same avatars, and one HMAC costs more than serializing the row that holds it.
+  const signedUrlsByPath = new LRUCache<string, { expires: number; url: string }>({ max: MAX_CACHED_URL_COUNT });
+
   function computeSignature(path: string, expires: number): string {
     return createHmac('sha256', secret).update(`${expires}:${path}`).digest('base64url');
   }
@@ -24,7 +29,13 @@ export function createUrlSigner(publicUrl: string, secret: string, clock: Clock)
     signPath(path) {
       const periodIndex = Math.floor(clock.getCurrentTime().getTime() / SIGNING_PERIOD_MS);
       const expires = (periodIndex + 2) * SIGNING_PERIOD_MS;
-      return `${publicUrl}${path}?expires=${expires}&signature=${computeSignature(path, expires)}`;
+      const cached = signedUrlsByPath.get(path);
+      if (cached?.expires === expires) {
+        return cached.url;
+      }
+      const url = `${publicUrl}${path}?expires=${expires}&signature=${computeSignature(path, expires)}`;
+      signedUrlsByPath.set(path, { expires, url });
+      return url;
     },
 
     verifySignature(path, { expires, signature }) {

@@ -1,7 +1,7 @@
 import type { App } from '../app.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from '../lib/errors.ts';
-import { authenticateToken } from '../routes/auth/tokens.ts';
+import { createTokenAuthenticator } from '../routes/auth/tokens.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -22,6 +22,7 @@ declare module 'fastify' {
 const BEARER_HEADER_PATTERN = /^Bearer (\S+)$/i;
 
 export function registerAuthentication(app: App, dependencies: Dependencies): void {
+  const authenticateToken = createTokenAuthenticator(dependencies);
   app.decorateRequest('userId', '');
   app.decorateRequest('authTokenId', '');
 
@@ -32,7 +33,7 @@ export function registerAuthentication(app: App, dependencies: Dependencies): vo
     }
 
     const token = BEARER_HEADER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
-    const identity = token === undefined ? undefined : await authenticateToken(dependencies, token);
+    const identity = token === undefined ? undefined : await authenticateToken(token);
     if (!identity) {
       throw new ApiError('unauthenticated', 'the bearer token is missing, unknown or expired');
     }

@@ -84,12 +84,17 @@ export async function insertToken(database: Queryable, tokenHash: Buffer, userId
   );
 }
 
-export function findTokenIdentity(database: Queryable, tokenHash: Buffer): Promise<TokenIdentity | undefined> {
-  return database.queryOptionalRow(sql`
-    SELECT auth_tokens.id AS "authTokenId", users.id AS "userId", users.handle IS NOT NULL AS "hasProfile",
-      auth_tokens.last_used_at AS "lastUsedAt"
-    FROM auth_tokens JOIN users ON users.id = auth_tokens.user_id
-    WHERE auth_tokens.token_hash = ${tokenHash}`);
+/** Returns the identity of each of `tokenHashes`, in order, or undefined for an unknown one. */
+export async function findTokenIdentities(
+  database: Queryable,
+  tokenHashes: readonly Buffer[],
+): Promise<(TokenIdentity | undefined)[]> {
+  const rows = await database.queryRows<TokenIdentity & { index: number }>(sql`
+    SELECT requested.position - 1 AS index, auth_tokens.id AS "authTokenId", user_id AS "userId",
+      (SELECT handle IS NOT NULL FROM users WHERE users.id = user_id) AS "hasProfile", last_used_at AS "lastUsedAt"
+    FROM unnest(${tokenHashes}::bytea[]) WITH ORDINALITY AS requested (token_hash, position)
+    JOIN auth_tokens USING (token_hash)`);
+  return tokenHashes.map((_, index) => rows.find(row => row.index === index));
 }
 
 export async function updateTokenLastUse(database: Queryable, authTokenId: string, now: Date): Promise<void> {

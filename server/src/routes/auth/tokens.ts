@@ -1,11 +1,16 @@
 import { hash, randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { LIMITS } from '../../catalog/limits.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { DAY_MS } from '../../lib/clock.ts';
 import type { Queryable } from '../../lib/database.ts';
-import { findTokenIdentity, insertToken, updateTokenLastUse, type TokenIdentity } from './queries.ts';
+import { findTokenIdentities, insertToken, updateTokenLastUse, type TokenIdentity } from './queries.ts';
+
+/** Returns undefined for an unknown or expired `token`. The last use is written at most once a day. */
+type TokenAuthenticator = (token: string) => Promise<TokenIdentity | undefined>;
 
 const TOKEN_BYTE_COUNT = 32;
+const MAX_TOKENS_PER_LOOKUP = 100;
 
 function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
@@ -17,22 +22,27 @@ export async function issueToken(database: Queryable, userId: string, now: Date)
   return token;
 }
 
-/** Returns undefined for an unknown or expired `token`. The last use is written at most once a day. */
-export async function authenticateToken(
-  { database, clock }: Dependencies,
-  token: string,
-): Promise<TokenIdentity | undefined> {
-  const identity = await findTokenIdentity(database, hashToken(token));
-  if (!identity) {
-    return undefined;
-  }
-  const now = clock.getCurrentTime();
-  const idleDays = (now.getTime() - Date.parse(identity.lastUsedAt)) / DAY_MS;
-  if (idleDays >= LIMITS.signIn.tokenIdleLifetimeDays) {
-    return undefined;
-  }
-  if (idleDays >= 1) {
-    await updateTokenLastUse(database, identity.authTokenId, now);
-  }
-  return identity;
+export function createTokenAuthenticator({ database, clock }: Dependencies): TokenAuthenticator {
+  // The requests of one event loop iteration share one statement. Nothing is cached, so a revocation applies at once.
+  const identityLoader = new DataLoader((tokenHashes: readonly Buffer[]) => findTokenIdentities(database, tokenHashes), {
+    cache: false,
+    maxBatchSize: MAX_TOKENS_PER_LOOKUP,
+    batchScheduleFn: setImmediate,
+  });
+
+  return async token => {
+    const identity = await identityLoader.load(hashToken(token));
+    if (!identity) {
+      return undefined;
+    }
+    const now = clock.getCurrentTime();
+    const idleDays = (now.getTime() - Date.parse(identity.lastUsedAt)) / DAY_MS;
+    if (idleDays >= LIMITS.signIn.tokenIdleLifetimeDays) {
+      return undefined;
+    }
+    if (idleDays >= 1) {
+      await updateTokenLastUse(database, identity.authTokenId, now);
+    }
+    return identity;
+  };
 }

@@ -33,11 +33,11 @@ function buildBestTeammateJson({ userId, viewerId, sport }: InsightScope): Sql {
   return sql`(
     SELECT json_build_object('user', ${buildUserSummaryJson('teammate')}, 'record', record)
     FROM (
-      SELECT teammate_result.user_id, ${WIN_LOSS_RECORD_COLUMNS}
+      SELECT game_players.user_id, ${WIN_LOSS_RECORD_COLUMNS}
       FROM game_results
-      JOIN game_results teammate_result USING (game_id, team)
-      WHERE game_results.user_id = ${userId} AND ${buildSportCondition(sport)} AND teammate_result.user_id <> ${userId}
-      GROUP BY teammate_result.user_id
+      JOIN game_players USING (game_id, team)
+      WHERE game_results.user_id = ${userId} AND ${buildSportCondition(sport)} AND game_players.user_id <> ${userId}
+      GROUP BY game_players.user_id
     ) record
     JOIN users teammate ON teammate.id = record.user_id
     WHERE record."gameCount" >= ${LIMITS.friends.minRankedGameCount} AND record."winCount" > 0
@@ -53,7 +53,7 @@ function buildHeadToHeadJson({ userId, viewerId, sport }: InsightScope): Sql {
     WITH shared_results AS (
       SELECT game_results.outcome, game_results.team = other_result.team AS is_same_team
       FROM game_results
-      JOIN game_results other_result USING (game_id)
+      JOIN game_results other_result USING (started_at, game_id)
       WHERE game_results.user_id = ${viewerId} AND other_result.user_id = ${userId} AND ${buildSportCondition(sport)}
     )
     SELECT json_build_object('asTeammates', as_teammates, 'asOpponents', as_opponents)

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { LIMITS } from '../../catalog/limits.ts';
 import type { Sport } from '../../catalog/sports.ts';
+import { buildFriendIdsQuery } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { WIN_LOSS_RECORD_COLUMNS } from '../../lib/winLossRecord.ts';
@@ -15,7 +16,7 @@ export function listLeaderboardRows(database: Queryable, userId: string, sport?:
     WITH players AS (
       SELECT ${userId}::uuid AS id
       UNION ALL
-      SELECT friend_id FROM friendships WHERE user_id = ${userId} AND status = 'accepted'
+      ${buildFriendIdsQuery(userId)}
     ), entries AS (
       SELECT ${buildUserSummaryJson('users')} AS "user", users.handle, record.*,
         greatest(${LIMITS.friends.minRankedGameCount} - record."gameCount", 0) AS "missingGameCount"

@@ -41,6 +41,8 @@ function buildRecordsJson(condition: Sql): Sql {
   )`;
 }
 
+const RECENT_PLAYERS = sql`recent_games JOIN game_players ON game_players.game_id = recent_games.id`;
+
 const RECENCY_COLUMNS = sql`
   max(started_at) AS last_played_at, max(started_at) FILTER (WHERE has_viewer) AS last_shared_at`;
 
@@ -58,15 +60,15 @@ function buildUserCandidatesQuery(viewerId: string): Sql {
       GROUP BY user_id
     ) contacts
     JOIN users ON users.id = contacts.user_id AND users.handle IS NOT NULL
-    LEFT JOIN (SELECT user_id, ${RECENCY_COLUMNS} FROM recent_players GROUP BY user_id) recency USING (user_id)
+    LEFT JOIN (SELECT user_id, ${RECENCY_COLUMNS} FROM ${RECENT_PLAYERS} GROUP BY user_id) recency USING (user_id)
     WHERE NOT ${buildBlockCondition(viewerId, sql`users.id`)} AND NOT ${buildBlockCondition(sql`users.id`, viewerId)}`;
 }
 
 const GUEST_CANDIDATES_QUERY = sql`
   SELECT NULL AS user_id, guest_id, (array_agg(guest_name ORDER BY started_at DESC))[1] AS name,
     coalesce(array_agg(DISTINCT squad_id) FILTER (WHERE squad_id IN (SELECT id FROM viewer_squads)), '{}') AS squad_ids,
-    array_agg(id) AS game_ids, ${RECENCY_COLUMNS}
-  FROM recent_players
+    array_agg(game_id) AS game_ids, ${RECENCY_COLUMNS}
+  FROM ${RECENT_PLAYERS}
   WHERE supplies_guests AND guest_name IS NOT NULL
   GROUP BY guest_id`;
 
@@ -74,11 +76,7 @@ export function listRosterRows(database: Queryable, viewerId: string): Promise<R
   return database.queryRows(sql`
     WITH viewer_squads AS (
       SELECT squad_id AS id FROM squad_members WHERE user_id = ${viewerId}
-    ), recent_players AS (
-      SELECT recent_games.*, user_id, guest_id, guest_name
-      FROM (${buildRecentGamesQuery(viewerId)}) recent_games
-      JOIN game_players ON game_players.game_id = recent_games.id
-    )
+    ), recent_games AS (${buildRecentGamesQuery(viewerId)})
     SELECT (SELECT ${buildUserSummaryJson('users')} FROM users WHERE id = entries.user_id) AS "user",
       guest_id AS "guestId", CASE WHEN guest_id IS NOT NULL THEN name END AS "guestName",
       squad_ids AS "squadIds", last_played_at AS "lastPlayedAt",
