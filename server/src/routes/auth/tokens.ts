@@ -24,11 +24,14 @@ export async function issueToken(database: Queryable, userId: string, now: Date)
 
 export function createTokenAuthenticator({ database, clock }: Dependencies): TokenAuthenticator {
   // The requests of one event loop iteration share one statement. Nothing is cached, so a revocation applies at once.
-  const identityLoader = new DataLoader((tokenHashes: readonly Buffer[]) => findTokenIdentities(database, tokenHashes), {
-    cache: false,
-    maxBatchSize: MAX_TOKENS_PER_LOOKUP,
-    batchScheduleFn: setImmediate,
-  });
+  const identityLoader = new DataLoader(
+    (tokenHashes: readonly Buffer[]) => findTokenIdentities(database, tokenHashes),
+    {
+      cache: false,
+      maxBatchSize: MAX_TOKENS_PER_LOOKUP,
+      batchScheduleFn: setImmediate,
+    },
+  );
 
   return async token => {
     const identity = await identityLoader.load(hashToken(token));

@@ -22,7 +22,8 @@ interface TeammateRecords {
 
 export function listGameResults(database: Queryable, { userId, sport }: InsightScope): Promise<GameResult[]> {
   return database.queryRows(sql`
-    SELECT game_id AS "gameId", sport, started_at AS "startedAt", outcome, points, stat_counts AS "statCounts"
+    SELECT game_id AS "gameId", sport, round(1000 * date_part('epoch', started_at)) AS "startedAtMs",
+      outcome, points, stat_counts AS "statCounts"
     FROM game_results
     WHERE user_id = ${userId} AND ${buildSportCondition(sport)}
     ORDER BY started_at, game_id`);

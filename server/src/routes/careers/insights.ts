@@ -13,7 +13,8 @@ import {
 export interface GameResult {
   gameId: string;
   sport: Sport;
-  startedAt: string;
+  /** Since the Unix epoch. Only the few that reach the response are formatted, which is slow. */
+  startedAtMs: number;
   outcome: Outcome;
   points: number;
   statCounts: Record<string, number>;
@@ -42,10 +43,10 @@ export function computeStreaks(results: GameResult[]): Pick<CareerInsights, 'cur
 
 function findPersonalBest(results: GameResult[], statKey: string): PersonalBestWithGame | undefined {
   let best: PersonalBestWithGame | undefined;
-  for (const { gameId, sport, startedAt, points, statCounts } of results) {
+  for (const { gameId, sport, startedAtMs, points, statCounts } of results) {
     const value = statKey === POINTS_STAT_KEY ? points : (statCounts[statKey] ?? 0);
     if (value > (best?.value ?? 0)) {
-      best = { sport, statKey, value, startedAt, gameId };
+      best = { sport, statKey, value, startedAt: new Date(startedAtMs).toISOString(), gameId };
     }
   }
   return best;
@@ -71,14 +72,18 @@ function sampleItems<Item>(items: Item[], maxCount: number): Item[] {
 
 export function computeWinPercentageHistory(results: GameResult[]): WinPercentagePoint[] {
   const counts = { win: 0, loss: 0, tie: 0 };
-  const points: WinPercentagePoint[] = [];
-  for (const [index, { outcome, startedAt }] of results.entries()) {
+  const points = [];
+  for (const [index, { outcome, startedAtMs }] of results.entries()) {
     counts[outcome] += 1;
     const decidedGameCount = counts.win + counts.loss;
     if (decidedGameCount > 0) {
       const winPercentage = Math.round((1000 * counts.win) / decidedGameCount) / 10;
-      points.push({ startedAt, gameCount: index + 1, winPercentage });
+      points.push({ startedAtMs, gameCount: index + 1, winPercentage });
     }
   }
-  return sampleItems(points, MAX_HISTORY_POINT_COUNT);
+  return sampleItems(points, MAX_HISTORY_POINT_COUNT).map(({ startedAtMs, gameCount, winPercentage }) => ({
+    startedAt: new Date(startedAtMs).toISOString(),
+    gameCount,
+    winPercentage,
+  }));
 }

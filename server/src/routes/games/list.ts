@@ -54,7 +54,8 @@ export async function listGames(
     SELECT ${GAME_COLUMNS}, ${SUBJECT_JSON} AS subject, ${OTHER_PLAYER_NAME} AS "otherPlayerName"
     FROM games
     LEFT JOIN game_players subject ON subject.game_id = games.id AND subject.user_id = ${query.userId ?? viewerId}
-    LEFT JOIN game_results result ON result.game_id = games.id AND result.player_id = subject.id
+    LEFT JOIN game_results result
+      ON (result.user_id, result.started_at, result.game_id) = (subject.user_id, games.started_at, games.id)
     WHERE ${isAllowed} AND games.id = ANY(ARRAY(${buildPageIdsQuery(viewerId, query)}))
     ORDER BY games.started_at DESC, games.id DESC`);
 

@@ -27,9 +27,9 @@ const STORED_STANDINGS_QUERY = sql`
   WHERE season_id = seasons.id`;
 
 function buildStandingsArray(standingsQuery: Sql): Sql {
-  return sql`ARRAY(
-    SELECT to_json(standing) FROM (${standingsQuery}) standing ORDER BY rank, lower("user" ->> 'displayName'), user_id
-  )`;
+  return sql`to_json(ARRAY(
+    SELECT standing FROM (${standingsQuery}) standing ORDER BY rank, lower("user" ->> 'displayName'), user_id
+  ))`;
 }
 
 /** The StandingRow list of the `seasons` row in scope. */

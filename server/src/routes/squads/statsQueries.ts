@@ -46,10 +46,10 @@ export function findSquadStats(
       ARRAY(SELECT sport FROM sport_totals ORDER BY game_count DESC, sport) AS sports,
       (SELECT coalesce(sum(game_count), 0) FROM sport_totals WHERE ${sportCondition}) AS "gameCount",
       (SELECT coalesce(sum(points), 0) FROM sport_totals WHERE ${sportCondition}) AS "totalPoints",
-      ARRAY(
-        SELECT to_json(contributor)
+      to_json(ARRAY(
+        SELECT contributor
         FROM (${buildContributorsQuery(squadId, sportCondition)}) contributor
         ORDER BY "isRanked" DESC, unrounded_average DESC NULLS LAST, "winCount" DESC, user_id
-      ) AS contributors
+      )) AS contributors
     WHERE ${buildMemberCondition(squadId, userId)}`);
 }
