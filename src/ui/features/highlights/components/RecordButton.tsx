@@ -35,14 +35,14 @@ export function RecordButton({ isRecording, fraction, isDisabled, onPress }: Rec
           {isRecording && (
             <Circle
               {...RING}
-              stroke={colors.danger}
+              stroke={colors.recording}
               strokeDasharray={[fraction * CIRCUMFERENCE, CIRCUMFERENCE]}
               transform={`rotate(-90 ${RING.cx} ${RING.cy})`}
             />
           )}
         </Svg>
       </View>
-      <View style={[isRecording ? styles.stopMark : styles.recordMark, { backgroundColor: colors.danger }]} />
+      <View style={[isRecording ? styles.stopMark : styles.recordMark, { backgroundColor: colors.recording }]} />
     </Touchable>
   );
 }
