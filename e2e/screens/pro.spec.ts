@@ -32,7 +32,7 @@ test('paywall', async ({ openApp }) => {
 
   await stallRequests(page, '**/purchases');
   await pressButton(page, 'Confirm purchase');
-  await checkScreen(page, 'paywall-loading');
+  await checkScreen(page, 'paywall-verifying');
 });
 
 test('paywall without a store', async ({ openApp }) => {

@@ -12,22 +12,24 @@ import type { Session } from '../session/session';
 import { EMPTY_PAGE } from './highlightCache';
 import { countUsedHighlights, mergeHighlights, type ListedHighlight, type ServerHighlight } from './listedHighlights';
 
+/** Each item has several signed URLs, so the default page size would crowd other lists out of the persisted cache. */
+const REEL_PAGE_SIZE = 24;
+
 function isUnsentGame({ games }: Session, source: HighlightSource): boolean {
   return source.type === 'game' && !games.isGameOnServer(source.gameId);
 }
 
 function fetchPage({ api }: Session, source: HighlightSource, cursor?: string): Promise<Page<ServerHighlight>> {
+  const reelQuery = { cursor, limit: REEL_PAGE_SIZE };
   switch (source.type) {
     case 'game':
       return readBody(
         api.GET('/games/{id}/highlights', { params: { path: { id: source.gameId }, query: { cursor } } }),
       );
     case 'reel':
-      return readBody(
-        api.GET('/users/{id}/highlights', { params: { path: { id: source.userId }, query: { cursor } } }),
-      );
+      return readBody(api.GET('/users/{id}/highlights', { params: { path: { id: source.userId }, query: reelQuery } }));
     case 'filmRoom':
-      return readBody(api.GET('/film-room', { params: { query: { ...source.filter, cursor } } }));
+      return readBody(api.GET('/film-room', { params: { query: { ...source.filter, ...reelQuery } } }));
   }
 }
 

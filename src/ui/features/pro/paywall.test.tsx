@@ -13,6 +13,15 @@ async function openPaywall(options = {}) {
   return app;
 }
 
+test('takes no purchase until the store has sent the price', async () => {
+  const device = createFakeDeviceServices();
+  device.billing.getProduct.mockReturnValue(new Promise(() => undefined));
+
+  await openPaywall({ device });
+
+  expect(screen.getByRole('button', { name: 'Getting the price' })).toBeDisabled();
+});
+
 test('shows the price after a retry when the store was unreachable', async () => {
   const device = createFakeDeviceServices();
   device.billing.getProduct.mockRejectedValueOnce(new Error('unreachable'));

@@ -9,7 +9,7 @@ import { HeroCard, Icon, Row, Text, Touchable } from '../components';
 import { formatDuration, formatRelativeDay } from '../format/dates';
 import { mdiPin } from '../generated/icons';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { radius, spacing, useTheme } from '../theme';
+import { radius, spacing, ThemeContext, THEMES, useTheme } from '../theme';
 import { UploadBadge } from './UploadBadge';
 
 export const TILE_ASPECT_RATIO = 0.8;
@@ -51,15 +51,19 @@ export function HighlightTile({ highlight, source }: HighlightTileProps): ReactN
           </Text>
         </Row>
       </Touchable>
-      {localClip && <UploadBadge clip={localClip} />}
+      {localClip && (
+        <ThemeContext value={THEMES.dark}>
+          <UploadBadge clip={localClip} />
+        </ThemeContext>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.chip, overflow: 'hidden' },
-  artwork: { aspectRatio: TILE_ASPECT_RATIO, borderRadius: radius.card },
-  shade: { position: 'absolute', top: 0, left: 0, right: 0, height: 64 },
+  artwork: { aspectRatio: TILE_ASPECT_RATIO, borderRadius: radius.chip },
+  shade: { position: 'absolute', top: 0, left: 0, right: 0, height: 52 },
   details: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm, minHeight: 18 },
   duration: { flex: 1 },
 });

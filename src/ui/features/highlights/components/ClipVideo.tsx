@@ -110,6 +110,6 @@ export function ClipVideo({
 
 const styles = StyleSheet.create({
   // The margin lifts the card above the player's controls.
-  error: { alignItems: 'center', maxWidth: 280, marginBottom: 3 * spacing.xxl },
+  error: { alignItems: 'center', width: 272, marginBottom: 3 * spacing.xxl },
   retry: { alignSelf: 'stretch' },
 });

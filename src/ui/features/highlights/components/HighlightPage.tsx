@@ -10,15 +10,16 @@ import { Column, ScreenHeader } from '@ui/shared/components';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
 import type { HighlightPager } from '../hooks/useHighlightPager';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { usePlayback } from '../hooks/usePlayback';
 import { ClipVideo } from './ClipVideo';
 import { HighlightDetails } from './HighlightDetails';
 import { HighlightMenu } from './HighlightMenu';
 import { PinButton } from './PinButton';
+import { PlayerLayout } from './PlayerLayout';
 import { Scrubber } from './Scrubber';
 import { TransportControls } from './TransportControls';
 import { UploadNotice } from './UploadNotice';
-import { VideoLayout } from './VideoLayout';
 
 const MIN_SWIPE_DISTANCE = 32;
 
@@ -32,6 +33,7 @@ export function HighlightPage({ highlight, pager }: HighlightPageProps): ReactNo
   const { t } = useTranslation();
   const { userId } = useSession();
   const navigation = useAppNavigation();
+  const isLandscape = useIsLandscape();
   const playerRef = useRef<VideoPlayerHandle>(null);
   const playback = usePlayback(playerRef);
   const [areControlsHidden, setAreControlsHidden] = useState(false);
@@ -42,14 +44,19 @@ export function HighlightPage({ highlight, pager }: HighlightPageProps): ReactNo
     disableReanimated: true,
     activeOffsetY: [-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE],
     onDeactivate: ({ translationY, canceled }) => {
-      if (!canceled) {
-        (translationY < 0 ? pager.showNext : pager.showPrevious)();
+      if (canceled) {
+        return;
+      }
+      if (translationY < 0) {
+        pager.showNext();
+      } else {
+        pager.showPrevious();
       }
     },
   });
 
   function closeIfOnlyHighlight(): void {
-    if (pager.loadedCount === 1) {
+    if (pager.loadedCount === 1 && navigation.isFocused()) {
       navigation.goBack();
     }
   }
@@ -69,7 +76,7 @@ export function HighlightPage({ highlight, pager }: HighlightPageProps): ReactNo
     <>
       <ScrollView alwaysBounceVertical={false} style={styles.details} contentContainerStyle={styles.detailsContent}>
         {localClip && <UploadNotice clip={localClip} onDiscard={closeIfOnlyHighlight} />}
-        <HighlightDetails highlight={highlight} />
+        {!isLandscape && <HighlightDetails highlight={highlight} />}
       </ScrollView>
       <Column style={styles.controls}>
         <Scrubber playback={playback} durationSec={durationSec} />
@@ -83,7 +90,7 @@ export function HighlightPage({ highlight, pager }: HighlightPageProps): ReactNo
   );
 
   return (
-    <VideoLayout header={header} footer={footer} areControlsHidden={areControlsHidden}>
+    <PlayerLayout header={header} footer={footer} areControlsHidden={areControlsHidden}>
       <GestureDetector gesture={swipe}>
         <View style={StyleSheet.absoluteFill}>
           <ClipVideo
@@ -98,7 +105,7 @@ export function HighlightPage({ highlight, pager }: HighlightPageProps): ReactNo
           />
         </View>
       </GestureDetector>
-    </VideoLayout>
+    </PlayerLayout>
   );
 }
 

@@ -31,7 +31,13 @@ export function RecordButton({ isRecording, fraction, isDisabled, onPress }: Rec
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={SIZE} height={SIZE}>
-          <Circle {...RING} stroke={colors.onArtwork} strokeOpacity={isRecording ? 0.35 : 1} />
+          <Circle
+            {...RING}
+            fill={colors.scrim}
+            fillOpacity={0.4}
+            stroke={colors.onArtwork}
+            strokeOpacity={isRecording ? 0.6 : 1}
+          />
           {isRecording && (
             <Circle
               {...RING}

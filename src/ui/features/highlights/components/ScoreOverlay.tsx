@@ -39,7 +39,6 @@ export function ScoreOverlay({ game: { scoreA, scoreB } }: { game: Game }): Reac
 
 const useStyles = createThemedStyles(({ colors }) => ({
   overlay: {
-    marginTop: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,

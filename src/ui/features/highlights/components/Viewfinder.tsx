@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '@data/session/contexts';
 import type { CameraHandle } from '@device/media';
 import type { Game } from '@domain/generated/api';
-import { Column, IconButton, Row, ScreenHeader, StateView, Text } from '@ui/shared/components';
+import { IconButton, StateView, Text } from '@ui/shared/components';
 import { formatDuration } from '@ui/shared/format/dates';
 import { mdiCameraFlipOutline, mdiVideoOffOutline } from '@ui/shared/generated/icons';
 import { useHighlightLimit } from '@ui/shared/highlights/useHighlightLimit';
-import { spacing } from '@ui/shared/theme';
 import { useRecorder, type RecorderCallbacks } from '../hooks/useRecorder';
 import { RecordButton } from './RecordButton';
 import { ScoreOverlay } from './ScoreOverlay';
 import { StateScreen } from './StateScreen';
-import { VideoLayout } from './VideoLayout';
+import { ViewfinderLayout } from './ViewfinderLayout';
 
 function CameraError({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +27,15 @@ function CameraError({ onRetry }: { onRetry: () => void }): ReactNode {
         action={{ label: t('common.retry'), onPress: onRetry }}
       />
     </StateScreen>
+  );
+}
+
+function Countdown({ remainingSec }: { remainingSec: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Text role="timer" variant="stat">
+      {t('highlights.capture.remaining', { time: formatDuration(Math.ceil(Math.max(remainingSec, 0))) })}
+    </Text>
   );
 }
 
@@ -67,43 +75,32 @@ export function Viewfinder({ game, ...callbacks }: { game: Game } & RecorderCall
     return <CameraError onRetry={() => setCameraStatus('starting')} />;
   }
 
-  const footer = (
-    <Column gap="md" style={styles.footer}>
-      {isRecording ? (
-        <Text role="timer" variant="stat" align="center">
-          {t('highlights.capture.remaining', {
-            time: formatDuration(Math.ceil(Math.max(maxDurationSec - elapsedSec, 0))),
-          })}
-        </Text>
-      ) : (
-        <Text variant="secondaryStrong" align="center">
-          {t('highlights.capture.allowance', { number: Math.min(usedCount + 1, maxCount), maxCount, maxDurationSec })}
-        </Text>
-      )}
-      <Row>
-        <Column fill />
+  const status = isRecording ? (
+    <Countdown remainingSec={maxDurationSec - elapsedSec} />
+  ) : (
+    <Text variant="secondaryStrong" align="center">
+      {t('highlights.capture.allowance', { number: Math.min(usedCount + 1, maxCount), maxCount, maxDurationSec })}
+    </Text>
+  );
+
+  return (
+    <ViewfinderLayout
+      score={<ScoreOverlay game={game} />}
+      status={status}
+      recordButton={
         <RecordButton
           isRecording={isRecording}
           fraction={elapsedSec / maxDurationSec}
           isDisabled={cameraStatus === 'starting'}
           onPress={handleRecordPress}
         />
-        <Column fill align="center">
-          {!isRecording && (
-            <IconButton
-              icon={mdiCameraFlipOutline}
-              label={t('highlights.capture.flip')}
-              isFilled
-              onPress={flipCamera}
-            />
-          )}
-        </Column>
-      </Row>
-    </Column>
-  );
-
-  return (
-    <VideoLayout header={<ScreenHeader backButton="close" title={<ScoreOverlay game={game} />} />} footer={footer}>
+      }
+      flipButton={
+        !isRecording && (
+          <IconButton icon={mdiCameraFlipOutline} label={t('highlights.capture.flip')} isFilled onPress={flipCamera} />
+        )
+      }
+    >
       {(isFocused || isRecording) && (
         <CameraView
           ref={cameraRef}
@@ -113,8 +110,6 @@ export function Viewfinder({ game, ...callbacks }: { game: Game } & RecorderCall
           onError={handleCameraError}
         />
       )}
-    </VideoLayout>
+    </ViewfinderLayout>
   );
 }
-
-const styles = StyleSheet.create({ footer: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm } });

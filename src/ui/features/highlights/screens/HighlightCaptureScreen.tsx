@@ -28,7 +28,9 @@ function CaptureFlow({ game }: { game: Game }): ReactNode {
     if (step.name === 'review') {
       await clips.addClip({ id: step.clipId, game, recording: step.recording, taggedUsers });
       showSuccessToast(t('highlights.review.saved'));
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }
   });
 

@@ -8,7 +8,7 @@ export function PaywallHeading({ message }: { message: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <Column align="center" justify="center" gap="xs" style={styles.heading}>
-      <Icon path={mdiCrown} size={56} color="warning" />
+      <Icon path={mdiCrown} size={56} color="gold" />
       <Text role="heading" aria-label={t('pro.name')} variant="wordmarkMedium">
         {t('pro.wordmark.app')}
         <Text variant="wordmarkMedium" color="warning">

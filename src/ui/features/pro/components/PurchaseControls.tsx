@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PurchaseOutcome } from '@data/billing/mutations';
 import { useProduct } from '@data/billing/queries';
 import { useIsOnline } from '@data/query/useIsOnline';
 import { Banner, Button, Column, TextButton, type ButtonProps } from '@ui/shared/components';
@@ -9,9 +10,9 @@ import {
   mdiCloudOffOutline,
   mdiInformationOutline,
 } from '@ui/shared/generated/icons';
-import type { InactiveOutcome, Purchase } from '../hooks/usePurchase';
+import { usePurchase } from '../hooks/usePurchase';
 
-function OutcomeBanner({ outcome }: { outcome: InactiveOutcome }): ReactNode {
+function OutcomeBanner({ outcome }: { outcome: PurchaseOutcome }): ReactNode {
   const { t } = useTranslation();
   const isPending = outcome === 'pending' || outcome === 'unverified';
   return (
@@ -23,11 +24,11 @@ function OutcomeBanner({ outcome }: { outcome: InactiveOutcome }): ReactNode {
   );
 }
 
-export function PurchaseControls({ purchase }: { purchase: Purchase }): ReactNode {
+export function PurchaseControls(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const product = useProduct();
-  const { outcome, subscribe, verify, restore } = purchase;
+  const { outcome, subscribe, verify, restore } = usePurchase();
   const isStoreUnreachable = product.data === undefined && product.fetchStatus !== 'fetching';
 
   function getPrimaryButton(): ButtonProps {
@@ -48,7 +49,7 @@ export function PurchaseControls({ purchase }: { purchase: Purchase }): ReactNod
       {isOnline && isStoreUnreachable && (
         <Banner icon={mdiAlertCircleOutline} color="danger" message={t('errors.store_unavailable')} />
       )}
-      {outcome && <OutcomeBanner outcome={outcome} />}
+      {outcome !== null && outcome !== 'active' && <OutcomeBanner outcome={outcome} />}
       <Column gap="xs">
         <Button variant="pro" isDisabled={!isOnline || restore.isPending} {...getPrimaryButton()} />
         <TextButton

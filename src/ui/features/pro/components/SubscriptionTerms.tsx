@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@data/session/contexts';
 import { Column, Row, Text, TextButton } from '@ui/shared/components';
 import { useAction } from '@ui/shared/hooks/useAction';
+import { spacing } from '@ui/shared/theme';
 
 export function SubscriptionTerms(): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +15,7 @@ export function SubscriptionTerms(): ReactNode {
       <Text variant="secondary" color="textSecondary" align="center">
         {t('pro.renewal')}
       </Text>
-      <Row wrap justify="space-evenly">
+      <Row wrap justify="center" style={styles.links}>
         <TextButton
           label={t('settings.termsOfUse')}
           color="textSecondary"
@@ -28,3 +30,5 @@ export function SubscriptionTerms(): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ links: { columnGap: spacing.xl, marginBottom: -spacing.md } });

@@ -1,42 +1,27 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { purchasePro, restorePro, sendCurrentProof, type PurchaseOutcome } from '@data/billing/mutations';
 import { useSession } from '@data/session/contexts';
 import { useAction, type Action } from '@ui/shared/hooks/useAction';
-import { showSuccessToast } from '@ui/shared/toast/toastStore';
 
-export type InactiveOutcome = Exclude<PurchaseOutcome, 'active'>;
-
-export interface Purchase {
-  /** The result of the last attempt that did not activate Pro. */
-  outcome: InactiveOutcome | null;
+interface Purchase {
+  /** The result of the last attempt. */
+  outcome: PurchaseOutcome | null;
   subscribe: Action;
   /** Sends the proof of an unverified purchase again. */
   verify: Action;
   restore: Action;
 }
 
-export function usePurchase(onActivated: () => void): Purchase {
-  const { t } = useTranslation();
+export function usePurchase(): Purchase {
   const session = useSession();
-  const [outcome, setOutcome] = useState<InactiveOutcome | null>(null);
-
-  function handleOutcome(newOutcome: PurchaseOutcome): void {
-    if (newOutcome === 'active') {
-      session.device.haptics.playHaptic('success');
-      showSuccessToast(t('pro.outcomes.active'));
-      onActivated();
-    } else {
-      setOutcome(newOutcome);
-    }
-  }
+  const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
 
   const subscribe = useAction(async () => {
     setOutcome(null);
-    handleOutcome(await purchasePro(session));
+    setOutcome(await purchasePro(session));
   });
-  const verify = useAction(async () => handleOutcome(await sendCurrentProof(session)));
-  const restore = useAction(async () => handleOutcome(await restorePro(session)));
+  const verify = useAction(async () => setOutcome(await sendCurrentProof(session)));
+  const restore = useAction(async () => setOutcome(await restorePro(session)));
 
   return { outcome, subscribe, verify, restore };
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@data/currentUser/queries';
 import { LIMITS } from '@domain/generated/catalog';
-import { Screen, ScreenHeader, ScrollContent } from '@ui/shared/components';
+import { Column, Screen, ScreenHeader, ScrollContent } from '@ui/shared/components';
 import { formatDate } from '@ui/shared/format/dates';
 import { usePlan } from '@ui/shared/highlights/usePlan';
 import type { ScreenProps } from '@ui/shared/navigation/types';
@@ -12,33 +12,29 @@ import { PaywallHeading } from '../components/PaywallHeading';
 import { PurchaseControls } from '../components/PurchaseControls';
 import { SubscriberControls } from '../components/SubscriberControls';
 import { SubscriptionTerms } from '../components/SubscriptionTerms';
-import { usePurchase } from '../hooks/usePurchase';
+import { useCloseOnActivation } from '../hooks/useCloseOnActivation';
 
 export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
   const { proExpiresAt } = useCurrentUser();
   const { isPro } = usePlan();
-  const purchase = usePurchase(closePaywall);
   const reason = route.params?.reason;
   const offer = reason ? t(`pro.reasons.${reason}`, LIMITS.plans.free) : t('pro.tagline');
 
-  function closePaywall(): void {
-    // A purchase can complete after the user has left the paywall.
-    if (!navigation.isFocused()) {
-      return;
-    }
-    if (reason === 'filmRoom') {
-      navigation.replace('FilmRoom');
-    } else {
-      navigation.goBack();
-    }
-  }
+  useCloseOnActivation(isPro, reason);
+
+  const footer = (
+    <Column>
+      {isPro ? <SubscriberControls onDone={() => navigation.goBack()} /> : <PurchaseControls />}
+      <SubscriptionTerms />
+    </Column>
+  );
 
   return (
     <Screen
       background={<GlowArtwork />}
       header={<ScreenHeader backButton="close" />}
-      footer={isPro ? <SubscriberControls onDone={closePaywall} /> : <PurchaseControls purchase={purchase} />}
+      footer={footer}
       offlineMessage={null}
     >
       <ScrollContent gap="lg">
@@ -46,7 +42,6 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
           message={isPro && proExpiresAt ? t('pro.activeUntil', { date: formatDate(proExpiresAt) }) : offer}
         />
         <BenefitTable />
-        <SubscriptionTerms />
       </ScrollContent>
     </Screen>
   );

@@ -5,7 +5,7 @@ export const highlights = {
   limitReached: "You've recorded all {{count}} of your highlights for this game.",
   permission: {
     titles: { camera: 'Camera access is off', microphone: 'Microphone access is off' },
-    message: 'Runback needs the camera and the microphone to record highlights. Your game keeps going meanwhile.',
+    message: 'Runback needs the camera and microphone to record highlights. Your game keeps going.',
     openSettings: 'Open Settings',
     cancel: 'Not now',
   },

@@ -7,19 +7,19 @@ import { applyOpacity, createThemedStyles, spacing, useTheme } from '@ui/shared/
 /** White text on this much black has a contrast of 4.5 or more over any video. */
 const SCRIM_OPACITY = 0.56;
 
-interface VideoLayoutProps {
+interface PlayerLayoutProps {
   header: ReactNode;
   footer: ReactNode;
   areControlsHidden?: boolean;
 }
 
 /** Fills the screen with `children`, under a header and a footer. Touches between the two reach `children`. */
-export function VideoLayout({
+export function PlayerLayout({
   header,
   footer,
   areControlsHidden,
   children,
-}: PropsWithChildren<VideoLayoutProps>): ReactNode {
+}: PropsWithChildren<PlayerLayoutProps>): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -29,7 +29,10 @@ export function VideoLayout({
       {children}
       {!areControlsHidden && (
         <>
-          <View style={[styles.bar, sideInsets, { paddingTop: insets.top }]}>{header}</View>
+          <View style={[styles.bar, sideInsets, { paddingTop: insets.top }]}>
+            <Gradient color={colors.scrim} direction="vertical" startOpacity={1} endOpacity={0} />
+            {header}
+          </View>
           <View style={styles.middle}>
             <View style={styles.fade}>
               <Gradient color={colors.scrim} direction="vertical" startOpacity={SCRIM_OPACITY} endOpacity={0} />
@@ -39,6 +42,7 @@ export function VideoLayout({
             </View>
           </View>
           <View style={[styles.bar, styles.footer, sideInsets, { paddingBottom: insets.bottom + spacing.sm }]}>
+            <Gradient color={colors.scrim} direction="vertical" startOpacity={0} endOpacity={1} />
             {footer}
           </View>
         </>
