@@ -178,6 +178,48 @@ test('the list follows new messages, also after the keyboard has taken space', a
   await expect(getBubble(page, 'Anyone there?')).toBeInViewport({ ratio: 1 });
 });
 
+test('the list shows the latest of 120 messages that were missed offline', async ({ openApp }) => {
+  const { ana, ben, squad, link } = await createChat();
+  await postMessage(ben, squad, 'Who is in?');
+  const page = await openApp(ana, { link });
+  await expectMessages(page, ['Who is in?']);
+  await setOnline(page, false);
+  await postNumberedMessages(ben, squad, 120);
+
+  await setOnline(page, true);
+
+  await expect(getBubble(page, 'Message 120')).toBeInViewport({ ratio: 1 });
+});
+
+test('the list stays at the latest message when a deletion replaces its history', async ({ openApp }) => {
+  const { ana, ben, squad, link } = await createChat();
+  const { id } = await postMessage(ben, squad, 'Wrong chat');
+  await postNumberedMessages(ben, squad, 60);
+  const page = await openApp(ana, { link });
+  await expect(getBubble(page, 'Message 60')).toBeInViewport({ ratio: 1 });
+  await setOnline(page, false);
+  await ben.delete(`/messages/${id}`);
+  await postNumberedMessages(ben, squad, 60);
+  await postMessage(ben, squad, 'Bring a light and a dark shirt. '.repeat(20));
+  await postMessage(ben, squad, 'Anyone there?');
+
+  await setOnline(page, true);
+
+  await expect(getBubble(page, 'Anyone there?')).toBeInViewport({ ratio: 1 });
+});
+
+test('sending a message returns the list to the latest', async ({ openApp }) => {
+  const { ana, ben, squad, link } = await createChat();
+  await postNumberedMessages(ben, squad, 40);
+  const page = await openApp(ana, { link });
+  await getBubble(page, 'Message 40').waitFor();
+  await scrollUpTo(page, getBubble(page, 'Message 1'));
+
+  await sendMessage(page, 'Caught up');
+
+  await expect(getBubble(page, 'Caught up')).toBeInViewport({ ratio: 1 });
+});
+
 test('a chat that holds 10,000 messages mounts fewer than 60', async ({ openApp }) => {
   const { ana, ben, squad, link } = await createChat();
   const page = await openApp(ana);

@@ -59,6 +59,7 @@ export async function openOutbox(context: SessionContext, realtime: Realtime): P
     parseRecord: value => unsentMessageSchema.parse(value),
   });
   const workersByChannelId = new Map<string, QueueWorker>();
+  let isStopped = false;
 
   function listAllMessages(): UnsentMessage[] {
     return Object.values(store.getState());
@@ -120,7 +121,9 @@ export async function openOutbox(context: SessionContext, realtime: Realtime): P
       rejectionCode: null,
     };
     await saveRecord(message.id, message);
-    getWorker(channelId).requestFlush();
+    if (!isStopped) {
+      getWorker(channelId).requestFlush();
+    }
   }
 
   return {
@@ -135,7 +138,10 @@ export async function openOutbox(context: SessionContext, realtime: Realtime): P
       const channelIds = new Set(listAllMessages().map(message => message.channelId));
       await Promise.all([...channelIds].map(channelId => getWorker(channelId).flushQueue()));
     },
-    stop: () => workersByChannelId.forEach(worker => worker.stop()),
+    stop() {
+      isStopped = true;
+      workersByChannelId.forEach(worker => worker.stop());
+    },
     countUnsentItems: () => listAllMessages().length,
     async discardUnsentItems() {
       await Promise.all(listAllMessages().map(removeUnsentMessage));

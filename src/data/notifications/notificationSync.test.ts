@@ -147,6 +147,15 @@ test('moves a reminder with its run', async () => {
   expect(listReminders()).toMatchObject([{ triggerTime: new Date('2099-01-13T17:30:00Z') }]);
 });
 
+test('removes a reminder when the notification of its cancellation arrives', async () => {
+  const { server, pushNotification, listReminders } = await startNotifications({ runs: [buildRun()] });
+  server.runs = [buildRun({ status: 'cancelled' })];
+
+  await pushNotification(buildNotification({ kind: 'run_cancelled', run: buildRun() }));
+
+  expect(listReminders()).toEqual([]);
+});
+
 test.each([
   { status: 'cancelled' },
   { viewerAnswer: 'maybe' },

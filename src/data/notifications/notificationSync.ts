@@ -24,7 +24,7 @@ export function startNotificationSync(
 ): SessionService {
   const { device, reportError } = context;
   const notifications = createSessionNotifications(device.notifications);
-  const deliveryWorker = startDeliveryWorker(context, realtime, displayNotification);
+  const deliveryWorker = startDeliveryWorker(context, realtime, handleNotification);
   const reminderSync = startReminderSync(context, notifications, formatter);
 
   async function displayNotification(notification: Notification): Promise<void> {
@@ -35,6 +35,14 @@ export function startNotificationSync(
       const id = chatSquadId ? `chat:${chatSquadId}` : notification.id;
       await notifications.displayNotification({ id, ...formatter.formatNotification(notification) });
     }
+  }
+
+  function handleNotification(notification: Notification): Promise<void> {
+    // Invalidation by `run.updated` needs a timer, and timers stop while the app is in the background.
+    if (notification.run && notification.kind !== 'run_created') {
+      void reminderSync.synchronize();
+    }
+    return displayNotification(notification);
   }
 
   return {

@@ -58,3 +58,7 @@ test('does not treat a message that arrives in the open chat as unread', () => {
     findFirstUnreadMessage([buildMessage(2, { createdAt: '2026-01-06T00:00:01.000Z' })], SNAPSHOT),
   ).toBeUndefined();
 });
+
+test('finds no first unread message while earlier unread ones are not loaded', () => {
+  expect(findFirstUnreadMessage([buildMessage(3)], SNAPSHOT)).toBeUndefined();
+});

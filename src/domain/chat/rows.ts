@@ -54,8 +54,11 @@ export interface ReadSnapshot {
   openedAt: string;
 }
 
-/** Returns the first message of another user that was unread when the chat opened. */
+/** Returns the first received message that was unread when the chat opened, if `messages` reaches back to it. */
 export function findFirstUnreadMessage(messages: Message[], snapshot: ReadSnapshot): Message | undefined {
+  if (messages[0] && messages[0].sequenceNumber > snapshot.lastReadSequenceNumber + 1) {
+    return undefined;
+  }
   return messages.find(
     ({ sequenceNumber, sender, createdAt }) =>
       sequenceNumber > snapshot.lastReadSequenceNumber &&

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Image, TextInput } from 'react-native';
+import { Image, TextInput, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, IconButton, Row, Text, Touchable } from '@ui/shared/components';
 import { mdiArrowUp, mdiClose, mdiImageOutline } from '@ui/shared/generated/icons';
@@ -8,6 +8,9 @@ import { useDraft } from '../hooks/useDraft';
 
 /** The remaining length shows from this count down. */
 const LOW_REMAINING_COUNT = 100;
+
+/** Of the window's height. On the smallest phone, the whole composer then still fits above the keyboard. */
+const MAX_INPUT_HEIGHT_FRACTION = 0.15;
 
 function LengthNotice({ remainingCount }: { remainingCount: number }): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +35,7 @@ export function Composer({ channelId }: { channelId: string }): ReactNode {
   const { colors, colorScheme } = useTheme();
   const styles = useStyles();
   const draft = useDraft(channelId);
+  const maxHeight = useWindowDimensions().height * MAX_INPUT_HEIGHT_FRACTION;
   return (
     <Column gap="sm" style={styles.composer}>
       {draft.image && (
@@ -69,7 +73,7 @@ export function Composer({ channelId }: { channelId: string }): ReactNode {
           maxFontSizeMultiplier={getMaxFontScale('input')}
           value={draft.text}
           onChangeText={draft.setText}
-          style={[styles.input, draft.remainingCharacterCount < 0 && styles.invalidInput]}
+          style={[styles.input, { maxHeight }, draft.remainingCharacterCount < 0 && styles.invalidInput]}
         />
         <Touchable
           role="button"
@@ -89,12 +93,11 @@ export function Composer({ channelId }: { channelId: string }): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   composer: { paddingLeft: spacing.sm, paddingRight: spacing.gutter, paddingVertical: spacing.sm },
   attachment: { paddingLeft: sizes.touchTarget },
-  thumbnail: { width: 72, height: 72, borderRadius: radius.chip, backgroundColor: colors.surfaceRaised },
+  thumbnail: { width: sizes.row, height: sizes.row, borderRadius: radius.chip, borderWidth: sizes.border, borderColor: colors.border },
   input: {
     ...typography.input,
     flex: 1,
     minHeight: sizes.touchTarget,
-    maxHeight: 3 * sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md - sizes.border,
     borderRadius: radius.sheet,

@@ -5,7 +5,7 @@ import { useIsOnline } from '@data/query/useIsOnline';
 import { Icon, Touchable } from '@ui/shared/components';
 import { mdiImageOffOutline, mdiImageOutline } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { createThemedStyles, radius } from '@ui/shared/theme';
+import { createThemedStyles, radius, sizes } from '@ui/shared/theme';
 import type { MenuTriggerProps } from './MessageBubbles';
 
 const WIDTH = 216;
@@ -59,6 +59,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: WIDTH,
     alignItems: 'center',
     borderRadius: radius.bubble,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
     overflow: 'hidden',
   },

@@ -96,7 +96,7 @@ function ReceivedMessage({ sender, ...row }: MessageRowProps & { sender: UserSum
             <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.shrinking}>
               {sender.displayName}
             </Text>
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" style={styles.senderTime}>
               {` · ${formatTime(message.createdAt)}`}
             </Text>
           </Row>
@@ -149,5 +149,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   receivedMessage: { marginLeft: (AVATAR_SIZE - sizes.touchTarget) / 2, marginRight: spacing.xxl },
   avatarSlot: { width: sizes.touchTarget, alignItems: 'center', justifyContent: 'flex-end' },
   senderLine: { alignSelf: 'stretch', paddingLeft: spacing.md },
+  senderTime: { flexShrink: 0 },
   shrinking: { flexShrink: 1 },
 }));

@@ -43,7 +43,7 @@ function MessageMenu({ message, isAdmin, onSelect }: SelectionProps & { message:
     const urls = new Set(splitLinks(message.text).flatMap(segment => segment.url ?? []));
     return [...urls].map(url => ({
       icon: mdiOpenInNew,
-      label: t('chat.menu.openLink', { url }),
+      label: t('chat.menu.openLink', { url: url.replace(/^https:\/\//, '') }),
       onPress: () => void device.links.openUrl(url).catch(showErrorToast),
     }));
   }
