@@ -13,7 +13,6 @@ import {
   getButton,
   getVisibleText,
   openLink,
-  openTab,
   pressButton,
   restartApp,
   setOnline,
@@ -43,7 +42,7 @@ test('a pressed notification opens its run from a cold start', async ({ openApp 
 
   await page.goto(`/app.html?link=${encodeURIComponent(url)}`);
 
-  await expect(getVisibleText(page, RUN_NOTE)).toBeVisible();
+  await expect(page.getByText(RUN_NOTE)).toBeVisible();
 });
 
 test('a message that was missed while offline is displayed once and opens its chat', async ({ openApp }) => {
@@ -94,7 +93,7 @@ test('with the permission denied, the list still leads to a new run', async ({ o
   await pressButton(page, 'Notifications, 1 unread');
   await page.getByRole('button', { name: NEW_RUN_TITLE }).click();
 
-  await expect(getVisibleText(page, RUN_NOTE)).toBeVisible();
+  await expect(page.getByText(RUN_NOTE)).toBeVisible();
 });
 
 test('opening the list clears the unread count and keeps the mark until it closes', async ({ openApp }) => {

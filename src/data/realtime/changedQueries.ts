@@ -3,10 +3,10 @@ import type { ServerFrame } from '@domain/generated/api';
 import { GAME_DEPENDENT_KEYS } from '../games/gameCache';
 import { RELATIONSHIP_DEPENDENT_KEYS } from '../people/mutations';
 import { queryKeys } from '../query/queryKeys';
+import { SQUAD_DEPENDENT_KEYS } from '../squads/squadCache';
 
 function listChangedQueryKeys(frame: ServerFrame): QueryKey[] {
-  const { channels, games, highlights, messages, notifications, people, roster, runs, seasons, squads, stats } =
-    queryKeys;
+  const { channels, games, highlights, messages, notifications, people, runs, seasons, stats } = queryKeys;
   switch (frame.type) {
     case 'game.updated':
       return frame.status === 'live'
@@ -19,8 +19,7 @@ function listChangedQueryKeys(frame: ServerFrame): QueryKey[] {
     case 'season.updated':
       return [seasons.all, games.list({ seasonId: frame.seasonId }), stats.all, people.all];
     case 'squad.updated':
-      // Membership decides which runs, seasons, games and notifications are visible.
-      return [squads.all, channels, roster, runs.all, seasons.all, stats.all, games.lists, notifications.all];
+      return SQUAD_DEPENDENT_KEYS;
     case 'friends.updated':
       return [people.all, ...RELATIONSHIP_DEPENDENT_KEYS];
     case 'message.new':

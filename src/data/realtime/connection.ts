@@ -19,7 +19,7 @@ interface ConnectionCallbacks {
   onDisconnect: (disconnection: Disconnection) => void;
 }
 
-export interface Connection {
+interface Connection {
   isReady: () => boolean;
   /** Drops `frame` unless the socket is open. */
   sendFrame: (frame: ClientFrame) => void;

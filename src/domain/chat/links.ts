@@ -1,7 +1,7 @@
 const LINK_PATTERN = /\b(?:https?:\/\/|runback:\/\/|www\.)[\w-][^\s<>"“”]*/gi;
 const TRAILING_PUNCTUATION = ".,;:!?'’…]";
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   /** Null for plain text. */
   url: string | null;

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildNotification } from '@testing/builders/notifications';
 import { createErrorResponse } from '@testing/fakeApi';
 import { pressButton, renderApp } from '@testing/renderApp';
 

@@ -93,7 +93,13 @@ export function Composer({ channelId }: { channelId: string }): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   composer: { paddingLeft: spacing.sm, paddingRight: spacing.gutter, paddingVertical: spacing.sm },
   attachment: { paddingLeft: sizes.touchTarget },
-  thumbnail: { width: sizes.row, height: sizes.row, borderRadius: radius.chip, borderWidth: sizes.border, borderColor: colors.border },
+  thumbnail: {
+    width: sizes.row,
+    height: sizes.row,
+    borderRadius: radius.chip,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+  },
   input: {
     ...typography.input,
     flex: 1,

@@ -66,7 +66,6 @@ interface MessageListProps {
 export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
   const { messages, olderMessages } = chat;
   const { userId } = useSession();
-  const styles = useStyles();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
 
   const lastMessage = messages.at(-1);
