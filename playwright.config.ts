@@ -22,6 +22,8 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-gpu',
+        // Chromium otherwise renders its hidden address bar popups in every new window.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,SpareRendererForSitePerProcess,PaintHolding',
         '--font-render-hinting=none',
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
