@@ -14,6 +14,19 @@ export function foldText(text: string): string {
   return Array.from(decomposed, letter => BASE_LETTERS[letter] ?? letter).join('');
 }
 
+/** Returns the `items` with a folded search key that contains `searchText`, ignoring case, accents and a leading `@`. */
+export function filterBySearchText<Item>(
+  items: Item[],
+  searchText: string,
+  listSearchKeys: (item: Item) => string[],
+): Item[] {
+  const foldedText = foldText(normalizeIdentifier(searchText));
+  if (foldedText === '') {
+    return items;
+  }
+  return items.filter(item => listSearchKeys(item).some(key => key.includes(foldedText)));
+}
+
 /** Returns the first characters of the first and last words of `name`, or the first two of its only word. */
 export function getInitials(name: string): string {
   const [firstWord = [], ...otherWords] = name

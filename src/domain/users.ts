@@ -1,8 +1,10 @@
 import type { UserSummary } from './generated/api';
-import { foldText, normalizeIdentifier } from './text';
+import { filterBySearchText, foldText } from './text';
 
-/** Returns the users whose name or handle contains `searchText`, ignoring case, accents and a leading `@`. */
+export function listUserSearchKeys(user: UserSummary): string[] {
+  return [foldText(user.displayName), user.handle];
+}
+
 export function filterUsers(users: UserSummary[], searchText: string): UserSummary[] {
-  const pattern = foldText(normalizeIdentifier(searchText));
-  return users.filter(user => user.handle.includes(pattern) || foldText(user.displayName).includes(pattern));
+  return filterBySearchText(users, searchText, listUserSearchKeys);
 }

@@ -8,6 +8,7 @@ import {
   buildPlayer,
   GAME_ID,
 } from '@testing/builders/games';
+import { buildPage } from '@testing/builders/pages';
 import { createErrorResponse } from '@testing/fakeApi';
 import {
   ADD_EVENTS,
@@ -199,7 +200,7 @@ describe('an ended game', () => {
   test('leaves the cached list of live games', async () => {
     const { games, queryClient } = await endGame({ [GET_GAME]: buildFinalGame() });
     const queryKey = queryKeys.games.list({ status: 'live' });
-    const page = { items: [buildGameListItem({ status: 'live' })], nextCursor: null };
+    const page = buildPage(buildGameListItem({ status: 'live' }));
     queryClient.setQueryData(queryKey, { pages: [page], pageParams: [null] });
 
     await games.synchronize();

@@ -1,4 +1,5 @@
 import { buildNotification, NOTIFICATION_SQUAD } from '@testing/builders/notifications';
+import { buildPage } from '@testing/builders/pages';
 import { buildRun, RUN_ID } from '@testing/builders/runs';
 import { SQUAD_ID } from '@testing/builders/squads';
 import { createErrorResponse } from '@testing/fakeApi';
@@ -24,7 +25,7 @@ async function startNotifications({ pending = [], runs = [], routes = {}, device
       [ACKNOWLEDGE_ROUTE]: ({ body }) => {
         server.pending = server.pending.filter(({ id }) => !body.ids.includes(id));
       },
-      'GET /runs': () => ({ items: server.runs, nextCursor: null }),
+      'GET /runs': () => buildPage(...server.runs),
       ...routes,
     },
   });
@@ -122,7 +123,7 @@ test('displays nothing from a response that arrives after it stopped', async () 
   const { sync, api, emitFrame, listDisplayedIds } = await startNotifications();
   api.routes['GET /notifications/pending'] = () => {
     sync.stop();
-    return { items: [buildNotification()], nextCursor: null };
+    return buildPage(buildNotification());
   };
 
   await emitFrame({ type: 'notification.new' });

@@ -1,3 +1,4 @@
+import { buildPage } from '@testing/builders/pages';
 import { buildRun, buildRunFields, RUN_ID } from '@testing/builders/runs';
 import { SQUAD_ID } from '@testing/builders/squads';
 import { buildUserSummary } from '@testing/builders/users';
@@ -30,7 +31,7 @@ test('saves what was edited between a lost response and the second attempt', asy
 test('writes a saved answer to the cached lists', async () => {
   const session = createTestSessionContext();
   const listKey = queryKeys.runs.list({ filter: 'upcoming' });
-  session.queryClient.setQueryData(listKey, { pages: [{ items: [buildRun()], nextCursor: null }], pageParams: [null] });
+  session.queryClient.setQueryData(listKey, { pages: [buildPage(buildRun())], pageParams: [null] });
   connectFakeApi(session.device, { [`PUT /runs/${RUN_ID}/rsvp`]: buildRun({ viewerAnswer: 'out' }) });
 
   await setRsvp(session, { runId: RUN_ID, viewer: buildUserSummary(), answer: 'out' });

@@ -1,6 +1,7 @@
 import { getOutcome } from '../games/score';
 import type { Game, RosterEntry, RosterRecord, Run, Sport, Team } from '../generated/api';
-import { foldText, normalizeIdentifier } from '../text';
+import { filterBySearchText, foldText } from '../text';
+import { listUserSearchKeys } from '../users';
 import { EMPTY_RECORD, type RecordsByParticipant, type WinLossCounts } from './balance';
 import {
   createGuestParticipant,
@@ -81,14 +82,9 @@ export function getSportRecords(members: RosterMember[], sport: Sport): RecordsB
 
 /** Returns the folded name, and the handle of a user. */
 export function listSearchKeys({ user, guestName }: Participant): string[] {
-  return user ? [foldText(user.displayName), user.handle] : [foldText(guestName ?? '')];
+  return user ? listUserSearchKeys(user) : [foldText(guestName ?? '')];
 }
 
-/** Matches any part of a name or a handle, without regard to case, accents or a leading `@`. */
 export function filterRoster(members: RosterMember[], searchText: string): RosterMember[] {
-  const foldedText = foldText(normalizeIdentifier(searchText));
-  if (foldedText === '') {
-    return members;
-  }
-  return members.filter(member => listSearchKeys(member).some(key => key.includes(foldedText)));
+  return filterBySearchText(members, searchText, listSearchKeys);
 }

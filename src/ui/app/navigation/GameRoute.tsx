@@ -27,7 +27,7 @@ export function GameRoute({ route }: ScreenProps<'Game'>): ReactNode {
     );
   }
   if (game.status === 'final') {
-    return <GameSummaryScreen key={game.id} gameId={game.id} />;
+    return <GameSummaryScreen key={game.id} game={game} />;
   }
   return query.isLocal ? <ScoreboardScreen key={game.id} game={game} /> : <WatchGameScreen key={game.id} game={game} />;
 }

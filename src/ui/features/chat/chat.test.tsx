@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { buildChannel, buildMessage, createMessagePager, MESSAGES_ROUTE } from '@testing/builders/chat';
+import { buildPage } from '@testing/builders/pages';
 import { buildSquad, CHANNEL_ID, SQUAD_ID } from '@testing/builders/squads';
 import { buildUserSummary } from '@testing/builders/users';
 import { createFakeDeviceServices } from '@testing/fakeDeviceServices';
@@ -13,7 +14,7 @@ async function openChat({ message = buildMessage(1), role = 'member', device = u
     link: `runback://squads/${SQUAD_ID}/chat`,
     routes: {
       [`GET /squads/${SQUAD_ID}`]: buildSquad({ role }),
-      'GET /channels': { items: [buildChannel()], nextCursor: null },
+      'GET /channels': buildPage(buildChannel()),
       [MESSAGES_ROUTE]: createMessagePager({ historyVersion: 'version-1', messages: [message] }),
       [READ_POSITION_ROUTE]: undefined,
     },

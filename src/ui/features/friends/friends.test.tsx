@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { buildPage } from '@testing/builders/pages';
 import { buildGuest, buildGuestLink, buildLeaderboardEntry, SAM } from '@testing/builders/people';
 import { buildUserSummary } from '@testing/builders/users';
 import { createErrorResponse } from '@testing/fakeApi';
 import { enterText, openTab, pressButton, pressControl, renderApp } from '@testing/renderApp';
-
-function buildPage(...items) {
-  return { items, nextCursor: null };
-}
 
 /** A route that lists `item` for one direction and nothing for the other. */
 function createDirectedRoute(direction, item) {

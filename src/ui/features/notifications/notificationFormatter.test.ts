@@ -8,7 +8,7 @@ import { notificationFormatter } from './notificationFormatter';
 import { getNotificationTarget } from './notificationTarget';
 
 const SUBJECT_ID = '99999999-9999-4999-8999-999999999999';
-const RUN_BODY = 'Basketball · Tue, Jan 13, 2099 at 6:30 PM · Riverside Park, Court 2';
+const RUN_BODY = 'Basketball · Tue, Jan 13, 2099 at 6:30\u00a0PM · Riverside Park, Court 2';
 
 const squad = NOTIFICATION_SQUAD;
 const run = buildRun({ startsAt: new Date('2099-01-13T18:30').toISOString() });
@@ -72,7 +72,7 @@ test('names a deleted actor "Former player"', () => {
 
 test('formats a reminder', () => {
   expect(notificationFormatter.formatReminder(run)).toEqual({
-    title: 'Basketball at 6:30 PM',
+    title: 'Basketball at 6:30\u00a0PM',
     body: 'Your run with Tuesday Hoops starts in an hour at Riverside Park, Court 2.',
     url: `runback://runs/${RUN_ID}`,
   });

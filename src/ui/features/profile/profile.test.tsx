@@ -1,5 +1,6 @@
 import { StatusBar } from 'react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildPage } from '@testing/builders/pages';
 import {
   buildCareer,
   buildCareerInsights,
@@ -64,7 +65,7 @@ describe('own profile', () => {
       buildLeaderboardEntry({ user: { ...SAM, id: 'unranked' }, rank: null, missingGameCount: 1 }),
     ];
 
-    await openOwnProfile({ 'GET /friends/leaderboard': { items, nextCursor: null } });
+    await openOwnProfile({ 'GET /friends/leaderboard': buildPage(...items) });
 
     expect(await screen.findByText('You are 2nd of 2')).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
+import { buildPage } from '@testing/builders/pages';
 import { buildRun, RUN_ID } from '@testing/builders/runs';
 import { buildSquad } from '@testing/builders/squads';
 import { createErrorResponse } from '@testing/fakeApi';
@@ -8,13 +9,13 @@ import { enterText, openTab, pressButton, pressControl, renderApp } from '@testi
 const RUN_ROUTE = `GET /runs/${RUN_ID}`;
 const UPDATE_ROUTE = `PATCH /runs/${RUN_ID}`;
 const LAST_RUN = buildRun({ sport: 'soccer', locationText: 'Pier 40', lat: 40.7295, lng: -74.0125, capacity: 12 });
-const LAST_RUN_ROUTES = { 'GET /runs': { items: [LAST_RUN], nextCursor: null }, [RUN_ROUTE]: LAST_RUN };
+const LAST_RUN_ROUTES = { 'GET /runs': buildPage(LAST_RUN), [RUN_ROUTE]: LAST_RUN };
 
 async function openNewRun(routes = {}) {
   const app = await renderApp({
     routes: {
-      'GET /squads': { items: [buildSquad()], nextCursor: null },
-      'GET /runs': { items: [], nextCursor: null },
+      'GET /squads': buildPage(buildSquad()),
+      'GET /runs': buildPage(),
       'POST /runs': ({ body }) => buildRun(body),
       ...routes,
     },

@@ -25,7 +25,7 @@ test('shares the time, location, note, headcount and link of a run', () => {
 
   expect(formatShareText(run).split('\n')).toEqual([
     'Basketball with Tuesday Hoops',
-    'Tue, Jan 12 · 6:30 PM',
+    'Tue, Jan 12 · 6:30\u00a0PM',
     'Riverside Park, Court 2 (40.801, -73.972)',
     'Bring a dark shirt.',
     '1 of 10 going',

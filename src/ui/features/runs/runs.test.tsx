@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
+import { buildPage } from '@testing/builders/pages';
 import { buildRun, RUN_ID } from '@testing/builders/runs';
 import { buildSquad } from '@testing/builders/squads';
 import { buildUserSummary } from '@testing/builders/users';
@@ -22,8 +23,8 @@ function stallRequest() {
 async function openSchedule(runsByFilter, routes = {}) {
   await renderApp({
     routes: {
-      'GET /squads': { items: [buildSquad()], nextCursor: null },
-      'GET /runs': ({ query }) => ({ items: runsByFilter[query.filter] ?? [], nextCursor: null }),
+      'GET /squads': buildPage(buildSquad()),
+      'GET /runs': ({ query }) => buildPage(...(runsByFilter[query.filter] ?? [])),
       ...routes,
     },
   });
@@ -64,7 +65,7 @@ describe('Schedule', () => {
   });
 
   test('leads a user without a squad to create one', async () => {
-    await openSchedule({}, { 'GET /squads': { items: [], nextCursor: null } });
+    await openSchedule({}, { 'GET /squads': buildPage() });
 
     expect(await screen.findByRole('button', { name: 'Create a squad' })).toBeOnTheScreen();
   });

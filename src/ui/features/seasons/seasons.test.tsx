@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildGameSetup } from '@testing/builders/games';
+import { buildPage } from '@testing/builders/pages';
 import { buildSeason, buildStanding, SEASON_ID } from '@testing/builders/seasons';
 import { buildSquad, SQUAD_ID } from '@testing/builders/squads';
 import { createErrorResponse } from '@testing/fakeApi';
@@ -13,7 +14,7 @@ function openSeasonsTab(season, routes = {}) {
     routes: {
       [`GET /squads/${SQUAD_ID}`]: buildSquad(),
       [`GET /squads/${SQUAD_ID}/active-season`]: { season },
-      [`GET /squads/${SQUAD_ID}/seasons`]: { items: [], nextCursor: null },
+      [`GET /squads/${SQUAD_ID}/seasons`]: buildPage(),
       [`GET /seasons/${SEASON_ID}`]: season,
       ...routes,
     },

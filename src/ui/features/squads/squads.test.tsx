@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildPage } from '@testing/builders/pages';
 import { buildSquad, buildSquadMember, CHANNEL_ID, SQUAD_ID } from '@testing/builders/squads';
 import { buildUserSummary } from '@testing/builders/users';
 import { createErrorResponse } from '@testing/fakeApi';
@@ -6,10 +7,6 @@ import { enterText, pressButton, pressControl, renderApp } from '@testing/render
 
 const SQUAD_PATH = `/squads/${SQUAD_ID}`;
 const jo = buildUserSummary({ id: 'jo', handle: 'joreyes', displayName: 'Jo Reyes' });
-
-function buildPage(...items) {
-  return { items, nextCursor: null };
-}
 
 function buildStats(overrides = {}) {
   return {

@@ -10,6 +10,7 @@ import {
   buildPlayer,
   GAME_ID,
 } from '@testing/builders/games';
+import { buildPage } from '@testing/builders/pages';
 import { getNewestLocalGame, listDraftedNames } from '@testing/draft';
 import { pressButton, renderApp } from '@testing/renderApp';
 
@@ -24,7 +25,7 @@ async function openSummary({ queuedNames = [], ...overrides } = {}) {
     ...overrides,
   });
   const { session } = await renderApp({
-    routes: { [`GET /games/${GAME_ID}`]: game, 'GET /roster': { items: [buildGuestEntry('Zed')], nextCursor: null } },
+    routes: { [`GET /games/${GAME_ID}`]: game, 'GET /roster': buildPage(buildGuestEntry('Zed')) },
     link: `runback://games/${GAME_ID}`,
   });
   await act(() => session.playerQueue.saveQueue(queuedNames.map(buildGuest)));

@@ -1,14 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildGuestEntry, buildUserEntry } from '@testing/builders/draft';
 import { buildGameListItem, buildGameSetup } from '@testing/builders/games';
+import { buildPage } from '@testing/builders/pages';
 import { buildRun, RUN_ID } from '@testing/builders/runs';
 import { buildSquad, SQUAD_ID } from '@testing/builders/squads';
 import { getNewestLocalGame, listDraftedNames } from '@testing/draft';
 import { enterText, pressButton, pressControl, renderApp } from '@testing/renderApp';
-
-function buildPage(...items) {
-  return { items, nextCursor: null };
-}
 
 async function openDraft(routes = {}) {
   const app = await renderApp({ routes: { 'GET /games': buildPage(), 'GET /roster': buildPage(), ...routes } });

@@ -26,9 +26,9 @@ export function formatRelativeDay(date: Date | string, formatOtherDay = formatDa
   return key ? t(key) : formatOtherDay(date);
 }
 
-/** "6:30 PM". */
+/** "6:30 PM", with a no-break space. */
 export function formatTime(date: Date | string): string {
-  return format(date, 'h:mm a');
+  return format(date, 'h:mm\u00a0a');
 }
 
 /** "8:42". Minutes do not roll over into hours. */

@@ -6,10 +6,10 @@ import { findNextRun, hasStarted } from '@domain/runs/timing';
 import { AvatarStack, HeroCard, Icon, Row, Text, Touchable } from '../components';
 import { formatRelativeDay, formatTime, formatWeekdayDate } from '../format/dates';
 import { mdiCheck, mdiHelp, mdiMapMarker, mdiTimerSand } from '../generated/icons';
+import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { createThemedStyles, radius, spacing } from '../theme';
 import { formatHeadcount, formatViewerAnswer } from './runLabels';
-import { useCurrentTime } from './useCurrentTime';
 
 function getAnswerIcon({ viewerAnswer, viewerWaitlistPosition }: RunSummary): string {
   if (viewerWaitlistPosition !== null) {

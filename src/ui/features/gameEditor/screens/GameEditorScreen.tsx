@@ -20,8 +20,8 @@ import {
   Text,
 } from '@ui/shared/components';
 import { mdiLockOutline } from '@ui/shared/generated/icons';
+import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import type { ScreenProps } from '@ui/shared/navigation/types';
-import { useCurrentTime } from '@ui/shared/runs/useCurrentTime';
 import { DetailsEditor } from '../components/DetailsEditor';
 import { PlayersEditor } from '../components/PlayersEditor';
 import { PlaysEditor } from '../components/PlaysEditor';

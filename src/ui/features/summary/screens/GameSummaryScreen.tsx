@@ -15,9 +15,9 @@ import { PlayRow } from '@ui/shared/games/PlayRow';
 import { RejectedGameNotice } from '@ui/shared/games/RejectedGameNotice';
 import { mdiFormatListBulleted, mdiCloudClockOutline } from '@ui/shared/generated/icons';
 import { GameHighlights } from '@ui/shared/highlights/GameHighlights';
+import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import { useRefreshControl } from '@ui/shared/hooks/useRefreshControl';
 import { NextGameActions } from '@ui/shared/nextGame/NextGameActions';
-import { useCurrentTime } from '@ui/shared/runs/useCurrentTime';
 import { spacing } from '@ui/shared/theme';
 import { BoxScore } from '../components/BoxScore';
 import { FinalScoreCard } from '../components/FinalScoreCard';
@@ -27,7 +27,7 @@ import { SummaryHeader } from '../components/SummaryHeader';
 
 const TAB_KEYS = ['boxScore', 'plays', 'highlights'] as const;
 
-function GameSummary({ game }: { game: Game }): ReactNode {
+export function GameSummaryScreen({ game }: { game: Game }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const canEdit = canEditGame(game, userId, useCurrentTime());
@@ -89,11 +89,6 @@ function GameSummary({ game }: { game: Game }): ReactNode {
       />
     </Screen>
   );
-}
-
-export function GameSummaryScreen({ gameId }: { gameId: string }): ReactNode {
-  const game = useGame(gameId).data;
-  return game && <GameSummary game={game} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,3 @@
+export function buildPage(...items) {
+  return { items, nextCursor: null };
+}
