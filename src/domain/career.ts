@@ -13,12 +13,16 @@ export const FEATURED_STAT_KEYS: Record<Sport, string[]> = {
   ultimate: ['goal', 'assist', 'block', 'throwaway'],
 };
 
+export function listFeaturedStatKeys(sport: Sport): string[] {
+  return FEATURED_STAT_KEYS[sport] ?? [POINTS_STAT_KEY];
+}
+
 export function getStatAverage(split: CareerSplit, statKey: string): number | null {
   return statKey === POINTS_STAT_KEY ? split.pointsPerGame : (split.statsPerGame[statKey] ?? null);
 }
 
 function listFeaturedBests(personalBests: PersonalBest[], sport: Sport): PersonalBest[] {
-  return FEATURED_STAT_KEYS[sport].flatMap(statKey =>
+  return listFeaturedStatKeys(sport).flatMap(statKey =>
     personalBests.filter(best => best.sport === sport && best.statKey === statKey),
   );
 }

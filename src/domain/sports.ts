@@ -18,6 +18,15 @@ export interface SportConfig {
   statTypes: readonly StatType[];
 }
 
+const UNKNOWN_SPORT_CONFIG: SportConfig = {
+  label: 'Other sport',
+  timerMinutes: 30,
+  defaultTargetScore: null,
+  teamPointValues: [1],
+  statTypes: [],
+};
+
+/** A newer server can send a sport that this version of the app does not know. */
 export function getSportConfig(sport: Sport): SportConfig {
-  return SPORT_CONFIGS[sport];
+  return SPORT_CONFIGS[sport] ?? UNKNOWN_SPORT_CONFIG;
 }

@@ -1,5 +1,6 @@
 import type { SquadInvite, SquadMember, UserSummary } from '../generated/api';
-import { foldText, normalizeIdentifier } from '../text';
+import { normalizeIdentifier } from '../text';
+import { filterUsers } from '../users';
 
 export type MemberChange = 'promote' | 'demote' | 'demoteSelf' | 'remove';
 
@@ -37,10 +38,8 @@ export function listInviteCandidates({
   members,
   invites,
 }: CandidateSources): InviteCandidate[] {
-  const filterText = foldText(normalizeIdentifier(searchText));
-  const matchingFriends = friends.filter(
-    friend => friend.handle.includes(filterText) || foldText(friend.displayName).includes(filterText),
-  );
+  const isSearching = normalizeIdentifier(searchText) !== '';
+  const matchingFriends = filterUsers(friends, searchText);
   const usersById = new Map([...matchingFriends, ...searchResults].map(user => [user.id, user]));
 
   const statusByUserId = new Map<string, InviteCandidate['status']>();
@@ -49,5 +48,5 @@ export function listInviteCandidates({
 
   return Array.from(usersById.values())
     .map(user => ({ user, status: statusByUserId.get(user.id) ?? 'invitable' }))
-    .filter(({ status }) => status !== 'member' || filterText !== '');
+    .filter(({ status }) => status !== 'member' || isSearching);
 }

@@ -53,11 +53,12 @@ interface CourtLinesProps {
 /** Fills its parent with the tilted markings of a sport's court. */
 export function CourtLines({ sport, placement, color = 'onArtwork' }: CourtLinesProps): ReactNode {
   const { colors } = useTheme();
+  const markingPaths = MARKING_PATHS[sport] ?? [];
   return (
     <View aria-hidden style={styles.overlay}>
       <Svg width="100%" height="100%" {...PLACEMENTS[placement]}>
         <Path
-          d={BOUNDARY_PATH + MARKING_PATHS[sport].join('')}
+          d={BOUNDARY_PATH + markingPaths.join('')}
           transform="rotate(-14)"
           fill="none"
           stroke={colors[color]}

@@ -1,5 +1,5 @@
 import type { Sport } from '@domain/generated/api';
-import { mdiBasketball, mdiFootball, mdiSoccer, mdiVolleyball } from '../generated/icons';
+import { mdiBasketball, mdiFootball, mdiSoccer, mdiVolleyball, mdiWhistleOutline } from '../generated/icons';
 
 const PADDLE_AND_BALL =
   'M7.5 1.5h4A4.5 4.5 0 0 1 16 6v5.2c0 1.5-.7 2.7-2 3.5l-2.2 1.4c-.5.3-.8.9-.8 1.5v3.9a1 1 0 0 1-1 1H9a1 1 0 0 1-1-1' +
@@ -22,3 +22,7 @@ export const SPORT_ICONS: Record<Sport, string> = {
   football: mdiFootball,
   ultimate: FLYING_DISC,
 };
+
+export function getSportIcon(sport: Sport): string {
+  return SPORT_ICONS[sport] ?? mdiWhistleOutline;
+}

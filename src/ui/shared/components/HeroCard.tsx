@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Sport } from '@domain/generated/api';
 import { CourtLines, type CourtPlacement } from '../artwork/CourtLines';
 import { Gradient } from '../artwork/Gradient';
-import { radius, spacing, SPORT_COLORS, useTheme } from '../theme';
+import { getSportColor, radius, spacing, useTheme } from '../theme';
 
 interface HeroCardProps extends ViewProps {
   /** Without a sport, the card has the brand color. */
@@ -15,7 +15,7 @@ interface HeroCardProps extends ViewProps {
 export function HeroCard({ sport, courtPlacement = 'corner', style, children, ...props }: HeroCardProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={[styles.card, { backgroundColor: sport ? SPORT_COLORS[sport] : colors.brand }, style]} {...props}>
+    <View style={[styles.card, { backgroundColor: getSportColor(sport) }, style]} {...props}>
       <Gradient color={colors.artworkShade} direction="diagonal" startOpacity={0} endOpacity={0.55} />
       {courtPlacement !== 'none' && <CourtLines sport={sport ?? 'basketball'} placement={courtPlacement} />}
       {children}

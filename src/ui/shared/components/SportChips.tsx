@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Sport } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
-import { SPORT_ICONS } from '../artwork/sportIcons';
+import { getSportIcon } from '../artwork/sportIcons';
 import { Chip, ChipRow } from './Chip';
 
 interface SportChipsProps {
@@ -22,7 +22,7 @@ export function SportChips({ sports, selectedSport, onSelect, onSelectAll }: Spo
         <Chip
           key={sport}
           label={getSportConfig(sport).label}
-          icon={SPORT_ICONS[sport]}
+          icon={getSportIcon(sport)}
           isSelected={sport === selectedSport}
           onPress={() => onSelect(sport)}
         />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Sport } from '@domain/generated/api';
-import { SPORT_ICONS } from '../artwork/sportIcons';
-import { radius, SPORT_COLORS } from '../theme';
+import { getSportIcon } from '../artwork/sportIcons';
+import { getSportColor, radius } from '../theme';
 import { Icon } from './Icon';
 import { Column } from './Stack';
 
@@ -10,9 +10,9 @@ export function SportTile({ sport, size = 40 }: { sport: Sport; size?: number })
     <Column
       align="center"
       justify="center"
-      style={{ width: size, height: size, borderRadius: radius.chip, backgroundColor: SPORT_COLORS[sport] }}
+      style={{ width: size, height: size, borderRadius: radius.chip, backgroundColor: getSportColor(sport) }}
     >
-      <Icon path={SPORT_ICONS[sport]} size={size * 0.6} color="onArtwork" />
+      <Icon path={getSportIcon(sport)} size={size * 0.6} color="onArtwork" />
     </Column>
   );
 }

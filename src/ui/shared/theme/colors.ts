@@ -65,6 +65,11 @@ export const SPORT_COLORS: Record<Sport, string> = {
   ultimate: '#6D28D9',
 };
 
+/** The brand color stands in for no sport and for an unknown one. */
+export function getSportColor(sport: Sport | null | undefined): string {
+  return (sport && SPORT_COLORS[sport]) ?? ARTWORK_COLORS.brand;
+}
+
 export const BANNER_COLORS: Record<BannerColor, string> = {
   indigo: '#4338CA',
   blue: '#0369A1',
