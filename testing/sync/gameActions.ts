@@ -27,6 +27,14 @@ async function changePlayer({ games, localGame }, choice, replacePlayer) {
   }
 }
 
+function movePlayer(phone, choice) {
+  return changePlayer(phone, choice, player => [{ ...player, team: getOpposingTeam(player.team) }]);
+}
+
+function removePlayer(phone, choice) {
+  return changePlayer(phone, choice, () => []);
+}
+
 /** What can happen on the host's phone. `choice` is a non-negative integer that selects the action's arguments. */
 const ACTIONS = {
   addStat: ({ games, localGame }, choice) => games.addEvent(localGame.id, pickStat(localGame, choice)),
@@ -38,9 +46,12 @@ const ACTIONS = {
   reassignEvent: ({ games, localGame }, choice) =>
     games.reassignEvent(localGame.id, pickItem(localGame.events, choice)?.id, pickStat(localGame, choice)),
   addPlayer: (phone, choice) => changePlayer(phone, choice, player => [player, createGuest(player.team)]),
-  movePlayer: (phone, choice) =>
-    changePlayer(phone, choice, player => [{ ...player, team: getOpposingTeam(player.team) }]),
-  removePlayer: (phone, choice) => changePlayer(phone, choice, () => []),
+  movePlayer,
+  removePlayer,
+  async moveAndRemovePlayer(phone, choice) {
+    await movePlayer(phone, choice);
+    await removePlayer(phone, choice);
+  },
   changeRules: ({ games, localGame }, choice) =>
     games.updateGame(localGame.id, { targetScore: pickItem([null, 11, 21], choice) }),
   changeTimer: ({ games, localGame }, choice) =>

@@ -2,7 +2,7 @@ import type { Game, GamePlayer, GameStatus, StatEvent } from '@domain/generated/
 import type { RequestErrorCode } from '../api/errors';
 
 /** The players of a game at one `revision`. */
-export type GameRevision = Pick<Game, 'revision' | 'players'>;
+type GameRevision = Pick<Game, 'revision' | 'players'>;
 
 /** A game that this phone is the source of truth for, and what the server has not acknowledged of it. */
 export interface GameRecord {

@@ -6,7 +6,7 @@ import { gameRecordSchema } from './recordSchema';
 
 const DEBOUNCE_MS = 500;
 
-export type GameRecordStore = StoreApi<RecordsById<GameRecord>>;
+type GameRecordStore = StoreApi<RecordsById<GameRecord>>;
 
 export interface GameStore {
   records: GameRecordStore;

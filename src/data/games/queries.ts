@@ -13,7 +13,7 @@ import { isRecordVisible, type GameRecord } from './gameRecord';
 import { getSyncStatus, type SyncStatus } from './operations';
 import { fetchGame } from './requests';
 
-export interface GameQuery extends Pick<UseQueryResult<Game>, 'data' | 'error' | 'fetchStatus'> {
+interface GameQuery extends Pick<UseQueryResult<Game>, 'data' | 'error' | 'fetchStatus'> {
   refetch: () => Promise<unknown>;
   /** True while this phone holds the game's record. A live game can be scored only on that phone. */
   isLocal: boolean;

@@ -1,7 +1,7 @@
 import type { Game, GameTimer } from '../generated/api';
 import { getSportConfig } from '../sports';
 
-export interface TimerReading {
+interface TimerReading {
   displayedSec: number;
   /** True from the moment that a countdown reaches zero. `displayedSec` then counts up. */
   isOvertime: boolean;

@@ -5,8 +5,8 @@ import type { GamePlayer } from '@domain/generated/api';
 import { Avatar, Text, Touchable } from '@ui/shared/components';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { createThemedStyles, radius, sizes, spacing } from '@ui/shared/theme';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 
 interface PlayerTileProps {
   player: GamePlayer;
@@ -18,7 +18,7 @@ interface PlayerTileProps {
 export const PlayerTile = memo(function PlayerTile({ player, shortName, points, onPress }: PlayerTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowLayout();
   const name = getPlayerName(player);
   const label = t('scoreboard.player', {
     // Only the short name tells two guests with the same name apart.

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@ui/shared/components';
 import { mdiUndoVariant } from '@ui/shared/generated/icons';
 import { HighlightButton } from '@ui/shared/highlights/HighlightButton';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { spacing } from '@ui/shared/theme';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
 
 interface ScoreboardFooterProps {
@@ -20,7 +20,7 @@ export const ScoreboardFooter = memo(function ScoreboardFooter({
   controls,
 }: ScoreboardFooterProps): ReactNode {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Row wrap gap="sm">
       <Button

@@ -6,8 +6,8 @@ import type { Sport } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
 import { Row, Text, Touchable } from '@ui/shared/components';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { getTint, radius, spacing, useTheme } from '@ui/shared/theme';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
 
 interface TeamPointButtonsProps {
@@ -18,7 +18,7 @@ interface TeamPointButtonsProps {
 export const TeamPointButtons = memo(function TeamPointButtons({ sport, controls }: TeamPointButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Row gap="md" style={styles.teams}>
       {TEAMS.map(team => (
