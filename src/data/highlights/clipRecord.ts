@@ -14,7 +14,7 @@ export interface ClipRecord extends Pick<Highlight, 'id' | 'game' | 'taggedUsers
   isDiscarded: boolean;
 }
 
-export type ClipStatus = 'queued' | 'failed' | 'rejected';
+type ClipStatus = 'queued' | 'failed' | 'rejected';
 
 export const clipRecordSchema: z.ZodType<ClipRecord> = z.object({
   id: z.string(),

@@ -58,6 +58,7 @@ export function createClipWorker(
     }
   }
 
+  /** The user no longer sees a discarded clip, so a rejected deletion is not kept for them to retry. */
   function handleRejection(record: ClipRecord, error: RequestError): void {
     const write = record.isDiscarded
       ? store.deleteClip(record.id)

@@ -6,6 +6,7 @@ import { useUploadPercentage } from '@data/highlights/queries';
 import { useSession } from '@data/session/contexts';
 import { Badge, Column, ProgressBar, Touchable } from '../components';
 import { mdiClockOutline, mdiCloudAlertOutline, mdiCloudUploadOutline, mdiRefresh } from '../generated/icons';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { spacing } from '../theme';
 
 export const CLIP_STATUS_STYLES = {
@@ -20,7 +21,16 @@ export function UploadBadge({ clip }: { clip: ClipRecord }): ReactNode {
   const { clips } = useSession();
   const percentage = useUploadPercentage(clip.id);
   const status = getClipStatus(clip);
-  const badge = <Badge isSolid label={t(`highlights.upload.badges.${status}`)} {...CLIP_STATUS_STYLES[status]} />;
+  const { icon, color } = CLIP_STATUS_STYLES[status];
+  const hasLargeText = useHasLargeText();
+  const badge = (
+    <Badge
+      isSolid
+      label={t(`highlights.upload.badges.${status}`)}
+      color={color}
+      icon={hasLargeText ? undefined : icon}
+    />
+  );
 
   if (percentage !== null) {
     return (

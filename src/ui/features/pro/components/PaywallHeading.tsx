@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Column, Icon, Text } from '@ui/shared/components';
 import { mdiCrown } from '@ui/shared/generated/icons';
 
-export function PaywallHeading({ message }: { message: string }): ReactNode {
+export function PaywallHeading({ message, hasArtwork }: { message: string; hasArtwork: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <Column align="center" justify="center" gap="xs" style={styles.heading}>
-      <Icon path={mdiCrown} size={56} color="gold" />
+      {hasArtwork && <Icon path={mdiCrown} size={56} color="gold" />}
       <Text role="heading" aria-label={t('pro.name')} variant="wordmarkMedium">
         {t('pro.wordmark.app')}
         <Text variant="wordmarkMedium" color="warning">

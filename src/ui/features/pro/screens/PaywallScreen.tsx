@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@data/currentUser/queries';
 import { LIMITS } from '@domain/generated/catalog';
@@ -14,10 +15,15 @@ import { SubscriberControls } from '../components/SubscriberControls';
 import { SubscriptionTerms } from '../components/SubscriptionTerms';
 import { useCloseOnActivation } from '../hooks/useCloseOnActivation';
 
+/** Below this window height, at normal text size, the artwork and the terms would push the benefits off screen. */
+const MIN_FULL_LAYOUT_HEIGHT = 760;
+
 export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
   const { proExpiresAt } = useCurrentUser();
   const { isPro } = usePlan();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT * fontScale;
   const reason = route.params?.reason;
   const offer = reason ? t(`pro.reasons.${reason}`, LIMITS.plans.free) : t('pro.tagline');
 
@@ -26,7 +32,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
   const footer = (
     <Column>
       {isPro ? <SubscriberControls onDone={() => navigation.goBack()} /> : <PurchaseControls />}
-      <SubscriptionTerms />
+      {!isCompact && <SubscriptionTerms />}
     </Column>
   );
 
@@ -39,9 +45,11 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
     >
       <ScrollContent gap="lg">
         <PaywallHeading
+          hasArtwork={!isCompact}
           message={isPro && proExpiresAt ? t('pro.activeUntil', { date: formatDate(proExpiresAt) }) : offer}
         />
         <BenefitTable />
+        {isCompact && <SubscriptionTerms />}
       </ScrollContent>
     </Screen>
   );
