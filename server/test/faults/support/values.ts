@@ -30,6 +30,9 @@ const TEXTS = [
   ...['Etc/GMT+12', 'Pacific/Kiritimati', 'Mars/Olympus', '+25:00'],
 ];
 
+/** PostgreSQL rejects these, so every run sends them, whatever its seed. */
+const REQUIRED_VALUES_BY_TYPE = { string: ['ab\0c'], integer: [2 ** 31], number: [0.5, 1e21] };
+
 function createNumberArbitrary({ minimum = 0, maximum = 0 }) {
   return fc.oneof(
     fc.constantFrom(minimum - 1, minimum, maximum, maximum + 1),
@@ -78,7 +81,7 @@ function createTypedArbitrary(field) {
   }
 }
 
-/** Returns `{ path, value }`, FAULT_VALUE_COUNT times for each field. FAULT_SEED selects the values. */
+/** Returns `{ path, value }` for each field's required values and FAULT_VALUE_COUNT more, which FAULT_SEED selects. */
 export function generateMutations(fields, seedText) {
   return fields.flatMap(field => {
     const arbitrary = fc.oneof(
@@ -87,7 +90,8 @@ export function generateMutations(fields, seedText) {
     );
     const seed = fc.hash(`${SEED} ${seedText} ${field.path}`);
     const values = fc.sample(arbitrary, { seed, numRuns: VALUES_PER_FIELD, unbiased: true });
-    return [...new Set(values)].map(value => ({ path: field.path, value }));
+    const requiredValues = REQUIRED_VALUES_BY_TYPE[field.schema.type] ?? [];
+    return [...new Set([...requiredValues, ...values])].map(value => ({ path: field.path, value }));
   });
 }
 
