@@ -22,7 +22,7 @@ export function generateHandle() {
   return `user_${randomBytes(4).toString('hex')}`;
 }
 
-export async function listMail(email) {
+async function listMail(email) {
   const { items } = await sendRequest(null, 'GET', `/dev/mail?to=${encodeURIComponent(email)}`);
   return items;
 }
