@@ -1,23 +1,19 @@
 import { buildGameSetup, GAME_ID } from '@testing/builders/games';
-import {
-  buildHighlight,
-  buildHighlightPage,
-  buildHighlightUpload,
-  buildNewClip,
-  TEAMMATE,
-} from '@testing/builders/highlights';
+import { buildHighlight, buildHighlightPage, buildNewClip, TEAMMATE } from '@testing/builders/highlights';
 import { USER_ID } from '@testing/builders/users';
-import { connectFakeApi, createErrorResponse } from '@testing/fakeApi';
-import { buildRoutes, CREATE_GAME } from '@testing/gameSync';
-import { createTestSessionContext } from '@testing/sessionContext';
-import { startGameSync } from '../games/gameSync';
+import {
+  CREATE_HIGHLIGHT,
+  startQueue,
+  startQueueWithClip,
+  startQueueWithFailedClip,
+  UPLOADED,
+} from '@testing/clipSync';
+import { createErrorResponse } from '@testing/fakeApi';
+import { CREATE_GAME } from '@testing/gameSync';
 import { queryKeys } from '../query/queryKeys';
 import { getClipStatus } from './clipRecord';
-import { startClipSync } from './clipSync';
 
-const CREATE_HIGHLIGHT = 'POST /highlights';
 const DELETE_HIGHLIGHT = 'DELETE /highlights/dunk';
-const UPLOADED = { status: 204, body: '' };
 const CLIP_FILE_NAMES = ['clip-dunk.jpg', 'clip-dunk.mp4'];
 
 function buildUploadError(status, code) {
@@ -27,28 +23,6 @@ function buildUploadError(status, code) {
 function stallUpload({ signal, onProgress }) {
   onProgress(0.4);
   return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
-}
-
-async function startQueue({ routes = {}, uploadFiles = async () => UPLOADED, ...contextOptions } = {}) {
-  const context = createTestSessionContext(contextOptions);
-  const { files } = context.device;
-  const api = connectFakeApi(context.device, buildRoutes({ [CREATE_HIGHLIGHT]: buildHighlightUpload, ...routes }));
-  files.uploadFiles.mockReset().mockImplementation(uploadFiles);
-  const games = await startGameSync(context);
-  const clips = await startClipSync(context, games);
-  return { ...context, api, files, games, clips, getRecord: () => clips.records.getState().dunk };
-}
-
-/** Adds the clip 'dunk' and lets the queue make its first attempt. */
-async function startQueueWithClip(options = {}) {
-  const phone = await startQueue(options);
-  await phone.clips.addClip(buildNewClip({ taggedUsers: [TEAMMATE] }));
-  await jest.advanceTimersByTimeAsync(0);
-  return phone;
-}
-
-function startQueueWithFailedClip(options = {}) {
-  return startQueueWithClip({ uploadFiles: () => Promise.reject(new Error('no response')), ...options });
 }
 
 function listCachedIds(queryClient, source) {
