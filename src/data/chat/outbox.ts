@@ -1,5 +1,5 @@
 import { v4 as generateUuid } from 'uuid';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { StoreApi } from 'zustand';
 import type { PickedImage } from '@device/media';
 import type { UnsentMessage } from '@domain/chat/messages';
@@ -11,15 +11,15 @@ import { createQueueWorker, type QueueWorker } from '../sync/queueWorker';
 import { openRecordStore, StorageError, type RecordsById } from '../sync/recordStore';
 import { deliverMessage, getImageFileName, uploadStoredImage } from './delivery';
 
-const unsentMessageSchema: z.ZodType<UnsentMessage> = z.object({
-  status: z.literal('unsent'),
-  id: z.string(),
-  channelId: z.string(),
-  queueIndex: z.number(),
-  text: z.string(),
-  image: z.object({ id: z.string(), width: z.number(), height: z.number() }).nullable(),
-  createdAt: z.iso.datetime(),
-  rejectionCode: z.custom<ErrorCode>(value => typeof value === 'string').nullable(),
+const unsentMessageSchema: v.GenericSchema<UnsentMessage> = v.object({
+  status: v.literal('unsent'),
+  id: v.string(),
+  channelId: v.string(),
+  queueIndex: v.number(),
+  text: v.string(),
+  image: v.nullable(v.object({ id: v.string(), width: v.number(), height: v.number() })),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  rejectionCode: v.nullable(v.custom<ErrorCode>(value => typeof value === 'string')),
 });
 
 export interface MessageDraft {
@@ -56,7 +56,7 @@ export async function openOutbox(context: SessionContext, realtime: Realtime): P
   const { store, saveRecord, deleteRecord } = await openRecordStore(context, {
     keyPrefix: 'message:',
     version: 1,
-    parseRecord: value => unsentMessageSchema.parse(value),
+    parseRecord: value => v.parse(unsentMessageSchema, value),
   });
   const workersByChannelId = new Map<string, QueueWorker>();
   let isStopped = false;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Participant } from '@domain/draft/participants';
 import { isSamePlayDay } from '@domain/draft/playDay';
 import { playerSchema } from '../games/recordSchema';
@@ -8,7 +8,7 @@ import { openRecordStore } from '../sync/recordStore';
 const RECORD_ID = 'current';
 const EMPTY_QUEUE: Participant[] = [];
 
-const recordSchema = z.object({ savedAt: z.string(), participants: z.array(playerSchema.omit({ team: true })) });
+const recordSchema = v.object({ savedAt: v.string(), participants: v.array(v.omit(playerSchema, ['team'])) });
 
 /** The participants who wait for the next game. The queue exists only on this phone, and expires with its play day. */
 export interface PlayerQueueStore {
@@ -22,7 +22,7 @@ export async function openPlayerQueueStore(context: SessionContext): Promise<Pla
   const { store, saveRecord } = await openRecordStore(context, {
     keyPrefix: 'playerQueue:',
     version: 1,
-    parseRecord: value => recordSchema.parse(value),
+    parseRecord: value => v.parse(recordSchema, value),
   });
   return {
     getQueue() {

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
 import type { SessionContext } from '../session/sessionContext';
 import { openRecordStore, type RecordsById } from '../sync/recordStore';
@@ -29,7 +30,7 @@ export async function openGameStore(context: SessionContext): Promise<GameStore>
   const { store: records, ...storage } = await openRecordStore(context, {
     keyPrefix: 'game:',
     version: 1,
-    parseRecord: value => gameRecordSchema.parse(value),
+    parseRecord: value => v.parse(gameRecordSchema, value),
   });
   const listedRecords = createStore(() => records.getState());
   const unsavedRecords = new Map<string, GameRecord>();

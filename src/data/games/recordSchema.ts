@@ -1,73 +1,73 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Game } from '@domain/generated/api';
 import { SPORTS } from '@domain/generated/catalog';
 import type { RequestErrorCode } from '../api/errors';
 import type { GameRecord } from './gameRecord';
 
-const teamSchema = z.enum(['A', 'B']);
-const statusSchema = z.enum(['live', 'final']);
-const nullableStringSchema = z.string().nullable();
+const teamSchema = v.picklist(['A', 'B']);
+const statusSchema = v.picklist(['live', 'final']);
+const nullableStringSchema = v.nullable(v.string());
 
-export const rejectionCodeSchema = z.custom<RequestErrorCode>(value => typeof value === 'string').nullable();
+export const rejectionCodeSchema = v.nullable(v.custom<RequestErrorCode>(value => typeof value === 'string'));
 
-export const userSchema = z.object({
-  id: z.string(),
-  handle: z.string(),
-  displayName: z.string(),
+export const userSchema = v.object({
+  id: v.string(),
+  handle: v.string(),
+  displayName: v.string(),
   avatarUrl: nullableStringSchema,
 });
 
-export const playerSchema = z.object({
-  id: z.string(),
+export const playerSchema = v.object({
+  id: v.string(),
   team: teamSchema,
-  user: userSchema.nullable(),
+  user: v.nullable(userSchema),
   guestId: nullableStringSchema,
   guestName: nullableStringSchema,
-  isDeletedUser: z.boolean(),
+  isDeletedUser: v.boolean(),
 });
 
-const eventSchema = z.object({
-  id: z.string(),
-  sequenceNumber: z.number(),
+const eventSchema = v.object({
+  id: v.string(),
+  sequenceNumber: v.number(),
   playerRef: nullableStringSchema,
-  statKey: z.string(),
+  statKey: v.string(),
   team: teamSchema,
-  points: z.number(),
-  atSec: z.number(),
+  points: v.number(),
+  atSec: v.number(),
 });
 
-const gameSchema: z.ZodType<Game> = z.object({
-  id: z.string(),
-  sport: z.enum(SPORTS),
+const gameSchema: v.GenericSchema<Game> = v.object({
+  id: v.string(),
+  sport: v.picklist(SPORTS),
   status: statusSchema,
   hostId: nullableStringSchema,
-  host: userSchema.nullable(),
+  host: v.nullable(userSchema),
   squadId: nullableStringSchema,
   squadName: nullableStringSchema,
   runId: nullableStringSchema,
   seasonId: nullableStringSchema,
-  scoreA: z.number(),
-  scoreB: z.number(),
-  winner: z.enum(['A', 'B', 'tie']).nullable(),
-  targetScore: z.number().nullable(),
-  winByTwo: z.boolean(),
-  startedAt: z.string(),
+  scoreA: v.number(),
+  scoreB: v.number(),
+  winner: v.nullable(v.picklist(['A', 'B', 'tie'])),
+  targetScore: v.nullable(v.number()),
+  winByTwo: v.boolean(),
+  startedAt: v.string(),
   endedAt: nullableStringSchema,
-  elapsedSec: z.number(),
+  elapsedSec: v.number(),
   editableUntil: nullableStringSchema,
-  revision: z.number(),
-  timer: z.object({ accumulatedSec: z.number(), runningSince: nullableStringSchema }),
-  players: z.array(playerSchema),
-  events: z.array(eventSchema),
-  canRemoveSelf: z.boolean(),
+  revision: v.number(),
+  timer: v.object({ accumulatedSec: v.number(), runningSince: nullableStringSchema }),
+  players: v.array(playerSchema),
+  events: v.array(eventSchema),
+  canRemoveSelf: v.boolean(),
 });
 
-export const gameRecordSchema: z.ZodType<GameRecord> = z.object({
+export const gameRecordSchema: v.GenericSchema<GameRecord> = v.object({
   game: gameSchema,
-  serverStatus: statusSchema.nullable(),
-  unsentRevisions: z.array(z.object({ revision: z.number(), players: z.array(playerSchema) })),
-  unsentEventIds: z.array(z.string()),
-  unsentDeletedEventIds: z.array(z.string()),
-  isDeleted: z.boolean(),
+  serverStatus: v.nullable(statusSchema),
+  unsentRevisions: v.array(v.object({ revision: v.number(), players: v.array(playerSchema) })),
+  unsentEventIds: v.array(v.string()),
+  unsentDeletedEventIds: v.array(v.string()),
+  isDeleted: v.boolean(),
   rejectionCode: rejectionCodeSchema,
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Highlight } from '@domain/generated/api';
 import { SPORTS } from '@domain/generated/catalog';
 import type { RequestErrorCode } from '../api/errors';
@@ -16,23 +16,23 @@ export interface ClipRecord extends Pick<Highlight, 'id' | 'game' | 'taggedUsers
 
 type ClipStatus = 'queued' | 'failed' | 'rejected';
 
-export const clipRecordSchema: z.ZodType<ClipRecord> = z.object({
-  id: z.string(),
-  game: z.object({
-    id: z.string(),
-    sport: z.enum(SPORTS),
-    status: z.enum(['live', 'final']),
-    startedAt: z.string(),
-    scoreA: z.number(),
-    scoreB: z.number(),
-    squadName: z.string().nullable(),
+export const clipRecordSchema: v.GenericSchema<ClipRecord> = v.object({
+  id: v.string(),
+  game: v.object({
+    id: v.string(),
+    sport: v.picklist(SPORTS),
+    status: v.picklist(['live', 'final']),
+    startedAt: v.string(),
+    scoreA: v.number(),
+    scoreB: v.number(),
+    squadName: v.nullable(v.string()),
   }),
-  taggedUsers: z.array(userSchema),
-  durationSec: z.number(),
-  recordedAt: z.string(),
-  lastFailureTimeMs: z.number().nullable(),
+  taggedUsers: v.array(userSchema),
+  durationSec: v.number(),
+  recordedAt: v.string(),
+  lastFailureTimeMs: v.nullable(v.number()),
   rejectionCode: rejectionCodeSchema,
-  isDiscarded: z.boolean(),
+  isDiscarded: v.boolean(),
 });
 
 export function getClipStatus({ rejectionCode, lastFailureTimeMs }: ClipRecord): ClipStatus {

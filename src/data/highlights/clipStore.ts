@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { StoreApi } from 'zustand';
 import type { RecordedClip } from '@device/media';
 import type { SessionContext } from '../session/sessionContext';
@@ -21,7 +22,7 @@ export async function openClipStore(context: SessionContext): Promise<ClipStore>
   const { store: records, ...storage } = await openRecordStore(context, {
     keyPrefix: 'clip:',
     version: 1,
-    parseRecord: value => clipRecordSchema.parse(value),
+    parseRecord: value => v.parse(clipRecordSchema, value),
   });
 
   const urisByClipId = new Map<string, ClipUris>();

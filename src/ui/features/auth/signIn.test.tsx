@@ -18,10 +18,17 @@ async function submitEmail(email, routes = {}) {
   return app;
 }
 
-test('shows the error of an invalid email under the field', async () => {
-  await submitEmail('ana@');
+test.each(['ana@', 'ana@example'])('shows the error of the invalid email %s under the field', async email => {
+  await submitEmail(email);
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter an email like you@example.com.');
+});
+
+test('accepts an email with an apostrophe', async () => {
+  const { api } = await submitEmail("o'neal@example.com");
+
+  await screen.findByLabelText('Code');
+  expect(api.listRequests('POST /auth/start')[0].body).toEqual({ email: "o'neal@example.com" });
 });
 
 test('submits a normalized email and a pasted code', async () => {

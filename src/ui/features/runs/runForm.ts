@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Run, Sport } from '@domain/generated/api';
 import { LIMITS, SPORTS } from '@domain/generated/catalog';
 import { findCoordinates, formatCoordinates } from '@domain/runs/coordinates';
@@ -8,28 +8,33 @@ import { parseMapPin } from '@domain/runs/mapPin';
 import { suggestStartTime, type RunFields } from '@domain/runs/runFields';
 import { createTextSchema } from '@ui/shared/forms/schemas';
 
-const fieldsSchema = z.object({
-  sport: z.enum(SPORTS),
-  startsAt: z.string(),
-  locationText: createTextSchema(LIMITS.run.maxLocationLength).min(1, {
-    error: () => t('runs.editor.location.missing'),
-  }),
-  pinText: z.string().superRefine((text, context) => {
-    const { error } = parseMapPin(text);
-    if (error) {
-      context.addIssue({ code: 'custom', message: t(`runs.editor.pin.errors.${error}`) });
-    }
-  }),
+const fieldsSchema = v.object({
+  sport: v.picklist(SPORTS),
+  startsAt: v.string(),
+  locationText: v.pipe(
+    createTextSchema(LIMITS.run.maxLocationLength),
+    v.nonEmpty(() => t('runs.editor.location.missing')),
+  ),
+  pinText: v.pipe(
+    v.string(),
+    v.rawCheck(({ dataset, addIssue }) => {
+      const error = dataset.typed && parseMapPin(dataset.value).error;
+      if (error) {
+        addIssue({ message: t(`runs.editor.pin.errors.${error}`) });
+      }
+    }),
+  ),
   note: createTextSchema(LIMITS.run.maxNoteLength),
-  capacityText: z
-    .string()
-    .trim()
-    .refine(isValidCapacity, { error: () => t('runs.editor.capacity.invalid', LIMITS.run) }),
-  guestCount: z.number(),
-  repeatsWeekly: z.boolean(),
+  capacityText: v.pipe(
+    v.string(),
+    v.trim(),
+    v.check(isValidCapacity, () => t('runs.editor.capacity.invalid', LIMITS.run)),
+  ),
+  guestCount: v.number(),
+  repeatsWeekly: v.boolean(),
 });
 
-export type RunFormValues = z.infer<typeof fieldsSchema>;
+export type RunFormValues = v.InferOutput<typeof fieldsSchema>;
 export type RunFormControl = Control<RunFormValues>;
 
 function isValidCapacity(text: string): boolean {
@@ -37,18 +42,25 @@ function isValidCapacity(text: string): boolean {
 }
 
 /** `savedRun` is the run under edit. It may keep a start that has passed. */
-export function createRunFormSchema(savedRun: Run | undefined): typeof fieldsSchema {
+export function createRunFormSchema(savedRun: Run | undefined): v.GenericSchema<RunFormValues> {
   const memberCount = savedRun ? savedRun.headcount - savedRun.guestCount : 1;
-  return fieldsSchema.superRefine(({ startsAt, capacityText, guestCount }, context) => {
-    if (startsAt !== savedRun?.startsAt && new Date(startsAt) <= new Date()) {
-      context.addIssue({ code: 'custom', path: ['startsAt'], message: t('runs.editor.time.past') });
-    }
-    const headcount = memberCount + guestCount;
-    if (capacityText !== '' && Number(capacityText) < headcount) {
-      const message = t('runs.editor.capacity.underHeadcount', { headcount });
-      context.addIssue({ code: 'custom', path: ['capacityText'], message });
-    }
-  });
+  const isValidStart = ({ startsAt }: RunFormValues): boolean =>
+    startsAt === savedRun?.startsAt || new Date(startsAt) > new Date();
+  const isWithinCapacity = ({ capacityText, guestCount }: RunFormValues): boolean =>
+    capacityText === '' || memberCount + guestCount <= Number(capacityText);
+  return v.pipe(
+    fieldsSchema,
+    v.forward(
+      v.check(isValidStart, () => t('runs.editor.time.past')),
+      ['startsAt'],
+    ),
+    v.forward(
+      v.check(isWithinCapacity, ({ input }) =>
+        t('runs.editor.capacity.underHeadcount', { headcount: memberCount + input.guestCount }),
+      ),
+      ['capacityText'],
+    ),
+  );
 }
 
 export function toRunFields({ pinText, capacityText, note, ...otherValues }: RunFormValues): RunFields {

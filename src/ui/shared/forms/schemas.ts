@@ -1,10 +1,11 @@
 import { t } from 'i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
-/** Trimmed text of at most `maxLength` characters. */
-export function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, { error: () => t('common.validation.tooLong', { maxLength }) });
+/** Trimmed text of at most `maxLength` code points, which is how the server counts characters. */
+export function createTextSchema(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.maxCodePoints(maxLength, () => t('common.validation.tooLong', { maxLength })),
+  );
 }

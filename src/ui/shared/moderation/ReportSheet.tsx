@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { createReport } from '@data/people/mutations';
 import { useSession } from '@data/session/contexts';
 import type { ReportReason, ReportSubjectType } from '@domain/generated/api';
@@ -25,7 +25,7 @@ const REASONS: ReportReason[] = [
   'other',
 ];
 
-const reportSchema = z.object({ reason: z.enum(REASONS), note: createTextSchema(LIMITS.report.maxNoteLength) });
+const reportSchema = v.object({ reason: v.picklist(REASONS), note: createTextSchema(LIMITS.report.maxNoteLength) });
 
 interface ReportSheetProps {
   subjectType: ReportSubjectType;
@@ -37,7 +37,10 @@ export function ReportSheet({ subjectType, subjectId, onClose }: ReportSheetProp
   const { t } = useTranslation();
   const session = useSession();
   const [reportId] = useState(() => generateUuid());
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(reportSchema), defaultValues: { note: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: standardSchemaResolver(reportSchema),
+    defaultValues: { note: '' },
+  });
   const { field: reasonField, fieldState: reasonState } = useController({ control, name: 'reason' });
 
   const submit = useAction(

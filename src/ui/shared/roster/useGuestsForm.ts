@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { v4 as createId } from 'uuid';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { useRoster } from '@data/roster/queries';
 import { getRemainingCapacity, listParticipants, type DraftDestination } from '@domain/draft/draft';
 import { parseGuestNames, resolveNames } from '@domain/draft/guestNames';
@@ -11,18 +11,23 @@ import { LIMITS } from '@domain/generated/catalog';
 import { useAction, type Action } from '../hooks/useAction';
 import type { AddParticipantsProps } from './RosterList';
 
-const guestsSchema = z.object({
-  text: z
-    .string()
-    .refine(text => parseGuestNames(text).length > 0, { error: () => t('startGame.guests.missing') })
-    .refine(text => parseGuestNames(text).every(name => name.length <= LIMITS.name.maxLength), {
-      error: () => t('startGame.guests.tooLong', LIMITS.name),
-    }),
-  destination: z.custom<DraftDestination>(),
-  matchesRoster: z.boolean(),
+const guestsSchema = v.object({
+  text: v.pipe(
+    v.string(),
+    v.check(
+      text => parseGuestNames(text).length > 0,
+      () => t('startGame.guests.missing'),
+    ),
+    v.check(
+      text => parseGuestNames(text).every(name => name.length <= LIMITS.name.maxLength),
+      () => t('startGame.guests.tooLong', LIMITS.name),
+    ),
+  ),
+  destination: v.custom<DraftDestination>(value => typeof value === 'string'),
+  matchesRoster: v.boolean(),
 });
 
-type GuestsValues = z.infer<typeof guestsSchema>;
+type GuestsValues = v.InferOutput<typeof guestsSchema>;
 
 export interface AddGuestsProps extends AddParticipantsProps {
   /** The first one is preselected. */
@@ -41,7 +46,7 @@ export interface GuestsForm {
 export function useGuestsForm({ draft, destinations, onAdd }: AddGuestsProps, onSubmitted: () => void): GuestsForm {
   const roster = useRoster();
   const { control, handleSubmit, setError, reset } = useForm<GuestsValues>({
-    resolver: zodResolver(guestsSchema),
+    resolver: standardSchemaResolver(guestsSchema),
     defaultValues: { text: '', destination: destinations[0], matchesRoster: true },
   });
   const [text, matchesRoster] = useWatch({ control, name: ['text', 'matchesRoster'] });

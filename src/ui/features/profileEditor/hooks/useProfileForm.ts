@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
 import { useForm, type Control } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { hasErrorCode } from '@data/api/errors';
 import { updateProfile } from '@data/currentUser/mutations';
 import { useSession } from '@data/session/contexts';
@@ -12,22 +12,26 @@ import { formatError } from '@ui/shared/format/errors';
 import { createTextSchema } from '@ui/shared/forms/schemas';
 import { useAction, type Action } from '@ui/shared/hooks/useAction';
 
-const handleLengthError = { error: () => t('profileEditor.handle.invalidLength', LIMITS.handle) };
+const formatHandleLengthError = (): string => t('profileEditor.handle.invalidLength', LIMITS.handle);
 
-const profileSchema = z.object({
-  displayName: createTextSchema(LIMITS.name.maxLength).min(1, { error: () => t('profileEditor.displayName.missing') }),
-  handle: z
-    .string()
-    .overwrite(normalizeIdentifier)
-    .min(LIMITS.handle.minLength, handleLengthError)
-    .max(LIMITS.handle.maxLength, handleLengthError)
-    .regex(new RegExp(LIMITS.handle.pattern), { error: () => t('profileEditor.handle.invalidCharacters') }),
-  sports: z.array(z.enum(SPORTS)),
-  avatarChange: z.string().nullish(),
-  bannerColor: z.custom<BannerColor | null>(),
+const profileSchema = v.object({
+  displayName: v.pipe(
+    createTextSchema(LIMITS.name.maxLength),
+    v.nonEmpty(() => t('profileEditor.displayName.missing')),
+  ),
+  handle: v.pipe(
+    v.string(),
+    v.transform(normalizeIdentifier),
+    v.minLength(LIMITS.handle.minLength, formatHandleLengthError),
+    v.maxLength(LIMITS.handle.maxLength, formatHandleLengthError),
+    v.regex(new RegExp(LIMITS.handle.pattern), () => t('profileEditor.handle.invalidCharacters')),
+  ),
+  sports: v.array(v.picklist(SPORTS)),
+  avatarChange: v.nullish(v.string()),
+  bannerColor: v.nullable(v.custom<BannerColor>(value => typeof value === 'string')),
 });
 
-export type ProfileControl = Control<z.infer<typeof profileSchema>>;
+export type ProfileControl = Control<v.InferOutput<typeof profileSchema>>;
 
 interface ProfileForm {
   control: ProfileControl;
@@ -38,7 +42,7 @@ interface ProfileForm {
 export function useProfileForm(user: CurrentUser, onSaved?: () => void): ProfileForm {
   const session = useSession();
   const { control, formState, handleSubmit, setError } = useForm({
-    resolver: zodResolver(profileSchema),
+    resolver: standardSchemaResolver(profileSchema),
     defaultValues: {
       displayName: user.displayName ?? '',
       handle: user.handle ?? '',

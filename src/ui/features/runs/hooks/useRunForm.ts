@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import { hasErrorCode } from '@data/api/errors';
@@ -25,7 +25,7 @@ function reportInvalidStart(errors: FieldErrors<RunFormValues>): void {
 /** When `initialValues` changes, the fields that the user has not edited follow it. */
 export function useRunForm(initialValues: RunFormValues, savedRun?: Run): RunFormState {
   const { control, formState, handleSubmit, setError } = useForm<RunFormValues>({
-    resolver: zodResolver(createRunFormSchema(savedRun)),
+    resolver: standardSchemaResolver(createRunFormSchema(savedRun)),
     values: initialValues,
     resetOptions: { keepDirtyValues: true },
   });

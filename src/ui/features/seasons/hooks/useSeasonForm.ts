@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
 import { useForm, type Control } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { startSeason } from '@data/seasons/mutations';
 import { useSession } from '@data/session/contexts';
 import { LIMITS, SPORTS } from '@domain/generated/catalog';
@@ -13,19 +13,28 @@ import { useAction, type Action } from '@ui/shared/hooks/useAction';
 
 const DEFAULT_WEEK_COUNT = 12;
 
-const seasonSchema = z
-  .object({
-    name: createTextSchema(LIMITS.season.maxNameLength).min(1, { error: () => t('seasons.start.name.missing') }),
-    startsOn: z.iso.date(),
-    endsOn: z.iso.date(),
-    sport: z.enum(SPORTS).nullable(),
-  })
-  .refine(({ startsOn, endsOn }) => endsOn >= startsOn, {
-    path: ['endsOn'],
-    error: () => t('seasons.start.endsOn.beforeStart'),
-  });
+const calendarDateSchema = v.pipe(v.string(), v.isoDate());
 
-export type SeasonControl = Control<z.infer<typeof seasonSchema>>;
+const seasonSchema = v.pipe(
+  v.object({
+    name: v.pipe(
+      createTextSchema(LIMITS.season.maxNameLength),
+      v.nonEmpty(() => t('seasons.start.name.missing')),
+    ),
+    startsOn: calendarDateSchema,
+    endsOn: calendarDateSchema,
+    sport: v.nullable(v.picklist(SPORTS)),
+  }),
+  v.forward(
+    v.check(
+      ({ startsOn, endsOn }) => endsOn >= startsOn,
+      () => t('seasons.start.endsOn.beforeStart'),
+    ),
+    ['endsOn'],
+  ),
+);
+
+export type SeasonControl = Control<v.InferOutput<typeof seasonSchema>>;
 
 interface SeasonForm {
   control: SeasonControl;
@@ -38,7 +47,7 @@ export function useSeasonForm(squadId: string, onStarted: () => void): SeasonFor
   const [id] = useState(() => generateUuid());
   const today = toCalendarDate(new Date());
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(seasonSchema),
+    resolver: standardSchemaResolver(seasonSchema),
     defaultValues: { name: '', startsOn: today, endsOn: calculateEndDate(today, DEFAULT_WEEK_COUNT), sport: null },
   });
 

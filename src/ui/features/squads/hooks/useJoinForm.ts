@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { hasErrorCode } from '@data/api/errors';
 import { useSession } from '@data/session/contexts';
 import { joinSquad } from '@data/squads/inviteMutations';
@@ -16,11 +16,12 @@ import { formatError } from '@ui/shared/format/errors';
 import { useAction, type Action } from '@ui/shared/hooks/useAction';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 
-const joinSchema = z.object({
-  inviteCode: z
-    .string()
-    .transform(parseInviteCode)
-    .pipe(z.string({ error: () => t('squads.join.malformed', { length: LIMITS.squad.inviteCodeLength }) })),
+const joinSchema = v.object({
+  inviteCode: v.pipe(
+    v.string(),
+    v.transform(parseInviteCode),
+    v.string(() => t('squads.join.malformed', { length: LIMITS.squad.inviteCodeLength })),
+  ),
 });
 
 interface JoinFormState {
@@ -36,7 +37,7 @@ export function useJoinForm(initialText: string): JoinFormState {
   const session = useSession();
   const navigation = useAppNavigation();
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(joinSchema),
+    resolver: standardSchemaResolver(joinSchema),
     defaultValues: { inviteCode: initialText },
   });
   const { field, fieldState } = useController({ control, name: 'inviteCode' });

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
 import { useForm, type Control } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { useSession } from '@data/session/contexts';
 import { createSquad, updateSquad } from '@data/squads/mutations';
 import type { Squad } from '@domain/generated/api';
@@ -15,14 +15,15 @@ import { showSuccessToast } from '@ui/shared/toast/toastStore';
 
 const { minNameLength, maxNameLength } = LIMITS.squad;
 
-const squadSchema = z.object({
-  name: createTextSchema(maxNameLength).min(minNameLength, {
-    error: () => t('squads.editor.name.tooShort', { minLength: minNameLength }),
-  }),
-  photoChange: z.string().nullish(),
+const squadSchema = v.object({
+  name: v.pipe(
+    createTextSchema(maxNameLength),
+    v.minCodePoints(minNameLength, () => t('squads.editor.name.tooShort', { minLength: minNameLength })),
+  ),
+  photoChange: v.nullish(v.string()),
 });
 
-type SquadValues = z.infer<typeof squadSchema>;
+type SquadValues = v.InferOutput<typeof squadSchema>;
 
 interface SquadFormState {
   control: Control<SquadValues>;
@@ -36,7 +37,7 @@ export function useSquadForm(squad: Squad | undefined): SquadFormState {
   const navigation = useAppNavigation();
   const [id] = useState(() => squad?.id ?? generateUuid());
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(squadSchema),
+    resolver: standardSchemaResolver(squadSchema),
     defaultValues: { name: squad?.name ?? '', photoChange: undefined },
   });
 

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { GameRules } from '@domain/games/score';
 import { LIMITS } from '@domain/generated/catalog';
 
@@ -11,46 +11,57 @@ function isIntegerInRange(text: string, min: number, max: number): boolean {
   return /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
 }
 
-const rulesSchema = z.object({
-  targetScore: z
-    .string()
-    .trim()
-    .refine(text => text === '' || isIntegerInRange(text, 1, maxTargetScore), {
-      error: () => t('startGame.options.invalidTargetScore', { max: maxTargetScore }),
-    })
-    .transform(text => (text === '' ? null : Number(text))),
-  winByTwo: z.boolean(),
+const rulesSchema = v.object({
+  targetScore: v.pipe(
+    v.string(),
+    v.trim(),
+    v.check(
+      text => text === '' || isIntegerInRange(text, 1, maxTargetScore),
+      () => t('startGame.options.invalidTargetScore', { max: maxTargetScore }),
+    ),
+    v.transform(text => (text === '' ? null : Number(text))),
+  ),
+  winByTwo: v.boolean(),
 });
 
-const scoreSchema = z
-  .string()
-  .trim()
-  .refine(text => isIntegerInRange(text, 0, maxTeamEventPoints), {
-    error: () => t('startGame.options.invalidScore', { max: maxTeamEventPoints }),
-  })
-  .transform(Number);
+const scoreSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.check(
+    text => isIntegerInRange(text, 0, maxTeamEventPoints),
+    () => t('startGame.options.invalidScore', { max: maxTeamEventPoints }),
+  ),
+  v.toNumber(),
+);
 
-const resultSchema = z.object({
+const resultSchema = v.object({
   scoreA: scoreSchema,
   scoreB: scoreSchema,
-  startedAt: z
-    .date()
-    .refine(date => date <= new Date(), { error: () => t('startGame.options.futureDate') })
-    .transform(date => date.toISOString()),
+  startedAt: v.pipe(
+    v.date(),
+    v.check(
+      date => date <= new Date(),
+      () => t('startGame.options.futureDate'),
+    ),
+    v.transform(date => date.toISOString()),
+  ),
 });
 
-export type RulesForm = UseFormReturn<z.input<typeof rulesSchema>, unknown, z.output<typeof rulesSchema>>;
-export type ResultForm = UseFormReturn<z.input<typeof resultSchema>, unknown, z.output<typeof resultSchema>>;
+export type RulesForm = UseFormReturn<v.InferInput<typeof rulesSchema>, unknown, v.InferOutput<typeof rulesSchema>>;
+export type ResultForm = UseFormReturn<v.InferInput<typeof resultSchema>, unknown, v.InferOutput<typeof resultSchema>>;
 
 /** A field follows the preselected rules, which can load late, until the user changes it. */
 export function useRulesForm({ targetScore, winByTwo }: GameRules): RulesForm {
   return useForm({
-    resolver: zodResolver(rulesSchema),
+    resolver: standardSchemaResolver(rulesSchema),
     values: { targetScore: String(targetScore ?? ''), winByTwo },
     resetOptions: { keepDirtyValues: true },
   });
 }
 
 export function useResultForm(startedAt: Date): ResultForm {
-  return useForm({ resolver: zodResolver(resultSchema), defaultValues: { scoreA: '', scoreB: '', startedAt } });
+  return useForm({
+    resolver: standardSchemaResolver(resultSchema),
+    defaultValues: { scoreA: '', scoreB: '', startedAt },
+  });
 }
