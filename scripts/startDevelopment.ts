@@ -1,11 +1,6 @@
 import { existsSync } from 'node:fs';
 import { concurrently } from 'concurrently';
 
-if (!existsSync('server/node_modules')) {
-  console.error("The server's packages are missing. Run `npm ci --prefix server` first.");
-  process.exit(1);
-}
-
 // The preview proxies to the server's PORT.
 if (existsSync('server/.env')) {
   process.loadEnvFile('server/.env');

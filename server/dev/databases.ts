@@ -46,6 +46,10 @@ async function runMaintenanceQuery(databaseUrl: string, text: string, values: st
   }
 }
 
+export async function checkDatabaseConnection(databaseUrl: string): Promise<void> {
+  await runMaintenanceQuery(databaseUrl, 'SELECT');
+}
+
 /** Creates the database of `databaseUrl` if it does not exist, and migrates it. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   const databaseName = getDatabaseName(databaseUrl);
