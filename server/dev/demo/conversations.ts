@@ -1,5 +1,6 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/lib/clock.ts';
+import { addMilliseconds, MINUTE_MS } from '../../src/lib/clock.ts';
 import { DEMO_SQUADS, type DemoSquad } from './context.ts';
+import { getLocalTime } from './localTime.ts';
 import { drawPlayDiagram } from './playDiagram.ts';
 import type { DemoHandle } from './users.ts';
 
@@ -7,8 +8,8 @@ type DemoMessage = [sender: DemoHandle, text: string, drawImage?: () => Promise<
 
 export interface DemoConversation {
   squad: DemoSquad;
-  /** The time from the first message to now. */
-  ageMs: number;
+  /** Returns the time of the first message. */
+  getStartTime: (now: Date) => Date;
   messages: DemoMessage[];
 }
 
@@ -16,7 +17,7 @@ export interface DemoConversation {
 export const DEMO_CONVERSATIONS: DemoConversation[] = [
   {
     squad: DEMO_SQUADS.basketball,
-    ageMs: 6 * DAY_MS,
+    getStartTime: now => getLocalTime(now, -6, 20, 40),
     messages: [
       ['kaib', 'Good runs, everybody. My legs have filed a complaint'],
       ['marcus', 'Somebody left a grey hoodie on the fence. I have it'],
@@ -29,7 +30,7 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
   },
   {
     squad: DEMO_SQUADS.basketball,
-    ageMs: 3 * DAY_MS + 2 * HOUR_MS,
+    getStartTime: now => getLocalTime(now, -3, 12, 5),
     messages: [
       ['devp', 'Walked past the park and they finally put up new nets'],
       ['tess', 'So now we get to hear it when Sam scores on us'],
@@ -40,7 +41,7 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
   },
   {
     squad: DEMO_SQUADS.basketball,
-    ageMs: DAY_MS + HOUR_MS,
+    getStartTime: now => getLocalTime(now, -1, 15, 10),
     messages: [
       ['lena', 'Slow day at work, so I drew us a play', drawPlayDiagram],
       ['lena', 'High screen, big rolls, skip pass to the corner'],
@@ -51,7 +52,7 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
   },
   {
     squad: DEMO_SQUADS.basketball,
-    ageMs: 25 * MINUTE_MS,
+    getStartTime: now => addMilliseconds(now, -25 * MINUTE_MS),
     messages: [
       ['sam', 'Anyone own a pump? My ball barely bounces'],
       ['maya', "I'll pack one, plus a spare ball"],
@@ -62,7 +63,7 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
   },
   {
     squad: DEMO_SQUADS.soccer,
-    ageMs: 5 * DAY_MS + 3 * HOUR_MS,
+    getStartTime: now => getLocalTime(now, -5, 13, 25),
     messages: [
       ['omar', 'That volley from Inês. Still thinking about it'],
       ['ines', "I was trying to cross, but let's keep that between us"],
@@ -72,7 +73,7 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
   },
   {
     squad: DEMO_SQUADS.soccer,
-    ageMs: 2 * DAY_MS,
+    getStartTime: now => getLocalTime(now, -2, 9, 45),
     messages: [
       ['omar', "Pitch is paid through next month. It's $6 each whenever you can"],
       ['maya', 'Sent'],
@@ -82,7 +83,7 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
   },
   {
     squad: DEMO_SQUADS.soccer,
-    ageMs: 3 * HOUR_MS,
+    getStartTime: now => getLocalTime(now, -1, 19, 20),
     messages: [
       ['benito', 'Who took the bibs home?'],
       ['sam', 'Me. They have even been washed'],
@@ -92,7 +93,7 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
   },
   {
     squad: DEMO_SQUADS.pickleball,
-    ageMs: 4 * DAY_MS + HOUR_MS,
+    getStartTime: now => getLocalTime(now, -4, 8, 15),
     messages: [
       ['joreyes', 'The courts fill up fast now. First one there, put a paddle in the rack'],
       ['kaib', "We all know that won't be me"],
@@ -101,7 +102,7 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
   },
   {
     squad: DEMO_SQUADS.pickleball,
-    ageMs: DAY_MS + 4 * HOUR_MS,
+    getStartTime: now => getLocalTime(now, -1, 9, 30),
     messages: [
       ['tess', 'For the record, my foot was not in the kitchen'],
       ['joreyes', 'Tess, you were practically making toast'],

@@ -3,6 +3,7 @@ import { addMilliseconds, MINUTE_MS } from '../../src/lib/clock.ts';
 import type { DemoContext } from './context.ts';
 import { GAME_SCHEDULES, type DemoScore, type GameSchedule } from './gameSchedules.ts';
 import { simulateGame } from './gameSimulation.ts';
+import { getLastWeekdayOffset, getLocalTime } from './localTime.ts';
 
 interface DemoGame {
   schedule: GameSchedule;
@@ -18,11 +19,11 @@ const GAME_INTERVAL_MINUTES = 25;
 function listPastGames(schedule: GameSchedule, now: Date): DemoGame[] {
   const { weekday, startTime, intervalWeeks, gamesPerDay, scores } = schedule;
   const [hour, minute] = startTime;
-  const daysSinceWeekday = ((now.getDay() - weekday + 6) % 7) + 1;
+  const lastDayOffset = getLastWeekdayOffset(now, weekday);
   return scores.map((score, index) => {
-    const ageDays = daysSinceWeekday + 7 * intervalWeeks * Math.floor(index / gamesPerDay);
+    const dayOffset = lastDayOffset - 7 * intervalWeeks * Math.floor(index / gamesPerDay);
     const delayMinutes = (gamesPerDay - 1 - (index % gamesPerDay)) * GAME_INTERVAL_MINUTES;
-    const startedAt = new Date(now.getFullYear(), now.getMonth(), now.getDate() - ageDays, hour, minute + delayMinutes);
+    const startedAt = getLocalTime(now, dayOffset, hour, minute + delayMinutes);
     return { schedule, score, seed: index, startedAt };
   });
 }

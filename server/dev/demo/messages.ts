@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addMilliseconds, MINUTE_MS } from '../../src/lib/clock.ts';
+import { MINUTE_MS } from '../../src/lib/clock.ts';
 import type { Page } from '../../src/lib/pagination.ts';
 import type { Message } from '../../src/routes/messages/schemas.ts';
 import type { Notification } from '../../src/routes/notifications/schemas.ts';
@@ -21,12 +21,12 @@ async function uploadPhoto(user: DemoUser, content: Buffer): Promise<string> {
 /** Each member has read up to their own last message. */
 async function sendConversation(
   { users, now, clock }: DemoContext,
-  { squad, ageMs, messages }: DemoConversation,
+  { squad, getStartTime, messages }: DemoConversation,
 ): Promise<void> {
   const { chatChannelId } = await users.maya.sendRequest<{ chatChannelId: string }>('GET', `/squads/${squad.id}`);
   const channelPath = `/channels/${chatChannelId}`;
 
-  clock.setTime(addMilliseconds(now, -ageMs));
+  clock.setTime(getStartTime(now));
   for (const [handle, text, drawImage] of messages) {
     const sender = users[handle];
     const imageId = drawImage && (await uploadPhoto(sender, await drawImage()));

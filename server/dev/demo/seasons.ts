@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { addMilliseconds, DAY_MS } from '../../src/lib/clock.ts';
 import type { Season } from '../../src/routes/seasons/schemas.ts';
 import { DEMO_SQUADS, type DemoContext, type DemoSquad } from './context.ts';
+import { getLocalTime } from './localTime.ts';
 
 /** Offsets are in days from `now`. */
 interface DemoSeason {
@@ -29,7 +29,7 @@ function formatSeasonName(time: Date): string {
 }
 
 export async function createDemoSeasons({ users, now, clock }: DemoContext): Promise<void> {
-  const getTime = (dayOffset: number): Date => addMilliseconds(now, dayOffset * DAY_MS);
+  const getTime = (dayOffset: number): Date => getLocalTime(now, dayOffset, 20);
 
   for (const { squad, startOffset, endOffset } of DEMO_SEASONS) {
     const admin = users[squad.members[0]];
