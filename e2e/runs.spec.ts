@@ -6,12 +6,7 @@ import { createFinalGame, waitForServerGame } from './support/games';
 import { pressNotification, waitUntilConnected } from './support/notifications';
 import { getButton, getVisibleText, openTab, pressButton } from './support/phone';
 import { createRun, getRunCards, getRunLink, selectOption, selectRunAction, sendRsvp } from './support/runs';
-import { createSquad } from './support/squads';
-
-async function createSquadOfTwo() {
-  const [host, member] = await Promise.all([createUser('Ana Bell'), createUser('Ben Cole')]);
-  return { host, member, squad: await createSquad(host, [member]) };
-}
+import { createSquad, createSquadWithMember } from './support/squads';
 
 async function openNewRun(page) {
   await openTab(page, 'Schedule');
@@ -36,7 +31,7 @@ async function receiveSharedFile(page, buttonName) {
 }
 
 test('a member opens a new run from its notification, and the host sees their answer', async ({ openApp }) => {
-  const { host, member } = await createSquadOfTwo();
+  const { admin: host, member } = await createSquadWithMember();
   const hostPage = await openApp(host);
   const memberPage = await openApp(member);
   await waitUntilConnected(memberPage);
@@ -51,7 +46,7 @@ test('a member opens a new run from its notification, and the host sees their an
 });
 
 test('a new run appears in the Schedule of a member who denied notifications', async ({ openApp }) => {
-  const { host, member, squad } = await createSquadOfTwo();
+  const { admin: host, member, squad } = await createSquadWithMember();
   const page = await openApp(member);
   await openTab(page, 'Schedule');
   await page.evaluate(() => window.previewControls.setPermission('notifications', false));
@@ -63,7 +58,7 @@ test('a new run appears in the Schedule of a member who denied notifications', a
 });
 
 test('a run answered Going becomes the next run on Home', async ({ openApp }) => {
-  const { host, member, squad } = await createSquadOfTwo();
+  const { admin: host, member, squad } = await createSquadWithMember();
   const page = await openApp(member, { link: getRunLink(await createRun(host, squad)) });
 
   await selectOption(page, 'Going');
@@ -120,7 +115,7 @@ test('a waitlisted player moves up when the host gives up their spot', async ({ 
 });
 
 test("a weekly run is saved at the picked time in the phone's time zone, with its pin", async ({ openApp }) => {
-  const { host } = await createSquadOfTwo();
+  const { admin: host } = await createSquadWithMember();
   const page = await openApp(host);
   await openNewRun(page);
   await page.getByRole('button', { name: /^Date, / }).click();
@@ -139,7 +134,7 @@ test("a weekly run is saved at the picked time in the phone's time zone, with it
 });
 
 test("an edit of a weekly run shows on a member's open screen", async ({ openApp }) => {
-  const { host, member, squad } = await createSquadOfTwo();
+  const { admin: host, member, squad } = await createSquadWithMember();
   const link = getRunLink(await createRun(host, squad, { repeatsWeekly: true }));
   const memberPage = await openApp(member, { link });
   const hostPage = await openApp(host, { link });
@@ -157,7 +152,7 @@ for (const [scopeLabel, repeatsWeekly] of [
   ['This and following runs', false],
 ]) {
   test(`cancelling a weekly run with "${scopeLabel}" leaves repeatsWeekly ${repeatsWeekly}`, async ({ openApp }) => {
-    const { host, squad } = await createSquadOfTwo();
+    const { admin: host, squad } = await createSquadWithMember();
     const run = await createRun(host, squad, { repeatsWeekly: true });
     const page = await openApp(host, { link: getRunLink(run) });
     await selectRunAction(page, 'Cancel run');
@@ -171,7 +166,7 @@ for (const [scopeLabel, repeatsWeekly] of [
 }
 
 test('a member who is not the host starts a game from a run', async ({ openApp }) => {
-  const { host, member, squad } = await createSquadOfTwo();
+  const { admin: host, member, squad } = await createSquadWithMember();
   const run = await createRun(host, squad, { sport: 'soccer', startOffsetHours: -1 });
   const page = await openApp(member, { link: getRunLink(run) });
 
@@ -199,14 +194,14 @@ test('the Schedule loads its second page', async ({ openApp }) => {
 });
 
 test('Add to calendar shares an event at the location of the run', async ({ openApp }) => {
-  const { host, squad } = await createSquadOfTwo();
+  const { admin: host, squad } = await createSquadWithMember();
   const page = await openApp(host, { link: getRunLink(await createRun(host, squad)) });
 
   expect(await receiveSharedFile(page, 'Add to calendar')).toContain('LOCATION:Riverside Park\\, Court 2');
 });
 
 test('the recap of a run is shared as an image', async ({ openApp }) => {
-  const { host, member, squad } = await createSquadOfTwo();
+  const { admin: host, member, squad } = await createSquadWithMember();
   const run = await createRun(host, squad, { startOffsetHours: -1 });
   await createFinalGame(host, { teamB: [member], squadId: squad.id, runId: run.id });
   const page = await openApp(member, { link: getRunLink(run) });

@@ -30,6 +30,11 @@ test('friends', async ({ openApp }) => {
   await page.getByLabel('Search by handle').fill('ma');
   await getVisibleText(page, '@marcus').waitFor();
   await checkScreen(page, 'friends-search');
+
+  await failRequests(page, /\/users\?handle=/);
+  await page.getByLabel('Search by handle').fill('sam');
+  await getButton(page, 'Retry').waitFor();
+  await checkScreen(page, 'friends-search-error');
 });
 
 test('friends without data', async ({ openApp }) => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { test } from '../support/fixtures';
-import { createLiveGame } from '../support/games';
+import { createFinalGame, createLiveGame } from '../support/games';
 import {
   failRequests,
   getButton,
@@ -155,9 +155,11 @@ test('run under way', async ({ openApp }) => {
 
   await getButton(page, 'Dismiss').click({ position: { x: 10, y: 10 } });
   await createLiveGame(host, { squadId: squad.id, runId: run.id });
-  await checkScreenWithText(page, 'See recap', 'run-started');
+  await checkScreenWithText(page, '1 game', 'run-started');
 
+  const game = await createFinalGame(host, { squadId: squad.id, runId: run.id });
   await pressButton(page, 'See recap');
+  await host.delete(`/games/${game.id}`);
   await checkScreenWithText(page, 'No games yet', 'run-recap-empty');
 });
 

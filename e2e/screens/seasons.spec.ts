@@ -31,6 +31,9 @@ test('active and past seasons', async ({ openApp }) => {
   await page.getByRole('button', { name: ', Champion: ' }).click();
   await getVisibleText(page, 'Final standings').waitFor();
   await checkScreen(page, 'season-detail');
+
+  await pressButton(page, 'Share champion');
+  await checkScreen(page, 'season-share');
 });
 
 test('season without games', async ({ openApp }) => {

@@ -37,6 +37,16 @@ describe('search', () => {
     expect(await screen.findByText('Sam Okafor')).toBeOnTheScreen();
   });
 
+  test('offers to retry a failed search under the friends that match', async () => {
+    await searchUsers('sam', {
+      'GET /friends': buildPage(SAM),
+      'GET /users': createErrorResponse(500, 'internal_error'),
+    });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.getByText('Sam Okafor')).toBeOnTheScreen();
+  });
+
   test('offers to cancel a request that was already sent', async () => {
     await searchUsers('sam', {
       'GET /users': buildPage(SAM),

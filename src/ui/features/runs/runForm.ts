@@ -5,7 +5,7 @@ import type { Run, Sport } from '@domain/generated/api';
 import { LIMITS, SPORTS } from '@domain/generated/catalog';
 import { findCoordinates, formatCoordinates } from '@domain/runs/coordinates';
 import { parseMapPin } from '@domain/runs/mapPin';
-import { suggestStartTime, type RunFields } from '@domain/runs/runFields';
+import type { RunFields } from '@domain/runs/runFields';
 import { createTextSchema } from '@ui/shared/forms/schemas';
 
 const fieldsSchema = v.object({
@@ -88,11 +88,11 @@ export function toFormValues(run: Run): RunFormValues {
 }
 
 /** Takes the sport, location, pin and capacity of `lastRun`, which rarely change from one run to the next. */
-export function buildNewRunValues(lastRun: Run | undefined, defaultSport: Sport, now: Date): RunFormValues {
+export function buildNewRunValues(lastRun: Run | undefined, defaultSport: Sport, start: Date): RunFormValues {
   const emptyValues = { sport: defaultSport, locationText: '', pinText: '', capacityText: '' };
   return {
     ...(lastRun ? toFormValues(lastRun) : emptyValues),
-    startsAt: suggestStartTime(lastRun, now).toISOString(),
+    startsAt: start.toISOString(),
     note: '',
     guestCount: 0,
     repeatsWeekly: false,

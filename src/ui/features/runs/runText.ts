@@ -33,7 +33,7 @@ export function formatDateTime(timestamp: string): string {
 }
 
 /** "Basketball · Tuesday Hoops". */
-export function formatSportAndSquad({ sport, squadName }: RunSummary): string {
+export function formatSportAndSquad({ sport, squadName }: Pick<RunSummary, 'sport' | 'squadName'>): string {
   return `${getSportConfig(sport).label} · ${squadName}`;
 }
 

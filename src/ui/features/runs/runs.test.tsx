@@ -58,6 +58,7 @@ describe('Schedule', () => {
     [{ viewerAnswer: null }, 'RSVP'],
     [{ viewerWaitlistPosition: 2 }, 'Waitlist #2'],
     [{ status: 'cancelled' }, 'Cancelled'],
+    [{ status: 'played', startsAt: addHours(new Date(), -1).toISOString() }, 'On now'],
   ])('badges a run with %j as %s', async (overrides, expected) => {
     await openSchedule({ upcoming: [buildRun(overrides)] });
 
@@ -103,6 +104,12 @@ describe('Run Detail', () => {
     await pressControl('radio', 'Going');
 
     await waitFor(() => expect(device.permissions.requestPermission).toHaveBeenCalledWith('notifications'));
+  });
+
+  test('counts the open spots of a run with a capacity', async () => {
+    await openRun({ capacity: 10, headcount: 8 });
+
+    expect(screen.getByText('2 of 10 spots left')).toBeOnTheScreen();
   });
 
   test('takes no answer after the start', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage } from '@testing/builders/pages';
+import { buildRun } from '@testing/builders/runs';
 import { buildSquad, buildSquadMember, CHANNEL_ID, SQUAD_ID } from '@testing/builders/squads';
 import { buildUserSummary } from '@testing/builders/users';
 import { createErrorResponse } from '@testing/fakeApi';
@@ -43,6 +44,23 @@ test('describes the last message, the unread count and the muted state of a squa
 
   const name = 'Tuesday Hoops, 3 unread messages, Muted, Jo Reyes: Photo, Jan 5, 2020';
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+test("lists a squad's next run that is not cancelled", async () => {
+  const runs = [
+    buildRun({ id: 'cancelled', status: 'cancelled' }),
+    buildRun({ headcount: 6, capacity: null, viewerAnswer: null }),
+  ];
+
+  await openSquadList({ 'GET /squads': buildPage(buildSquad()), 'GET /runs': buildPage(...runs) });
+
+  expect(await screen.findByRole('button', { name: /^Next run, Tuesday Hoops, .+, 6 going, RSVP$/ })).toBeOnTheScreen();
+});
+
+test('counts unread messages on the Chat tab while another tab is open', async () => {
+  await openSquad('members', { 'GET /channels': buildPage({ id: CHANNEL_ID, squadId: SQUAD_ID, unreadCount: 3 }) });
+
+  expect(await screen.findByRole('tab', { name: 'Chat (3)' })).toBeOnTheScreen();
 });
 
 test('rejects a squad name of one character', async () => {

@@ -4,12 +4,11 @@ import { useRuns } from '@data/runs/queries';
 import type { RunSummary } from '@domain/generated/api';
 import { findNextRun, hasStarted } from '@domain/runs/timing';
 import { AvatarStack, HeroCard, Icon, Row, Text, Touchable } from '../components';
-import { formatRelativeDay, formatTime, formatWeekdayDate } from '../format/dates';
 import { mdiCheck, mdiHelp, mdiMapMarker, mdiTimerSand } from '../generated/icons';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { createThemedStyles, radius, spacing } from '../theme';
-import { formatHeadcount, formatViewerAnswer } from './runLabels';
+import { formatHeadcount, formatRelativeStart, formatViewerAnswer } from './runLabels';
 
 function getAnswerIcon({ viewerAnswer, viewerWaitlistPosition }: RunSummary): string {
   if (viewerWaitlistPosition !== null) {
@@ -30,7 +29,7 @@ export function NextRunCard(): ReactNode {
   }
 
   const heading = t(hasStarted(run, now) ? 'runs.statuses.started' : 'runs.nextRun');
-  const startText = `${formatRelativeDay(run.startsAt, formatWeekdayDate)}, ${formatTime(run.startsAt)}`;
+  const startText = formatRelativeStart(run);
   const label = [heading, run.squadName, startText, run.locationText, formatHeadcount(run), formatViewerAnswer(run)];
   return (
     <Touchable

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import type { SquadPreview } from '@domain/generated/api';
-import { SPORT_ICONS } from '../artwork/sportIcons';
+import { getSportIcon } from '../artwork/sportIcons';
 import { Column, Icon } from '../components';
 import { mdiAccountGroup } from '../generated/icons';
-import { radius, SPORT_COLORS, useTheme } from '../theme';
+import { getSportColor, radius } from '../theme';
 
 interface SquadAvatarProps {
   squad: Pick<SquadPreview, 'photoUrl' | 'sport'>;
@@ -13,16 +13,14 @@ interface SquadAvatarProps {
 
 /** The tile of the squad's sport stays behind the photo, so it shows while the photo loads and when it cannot load. */
 export function SquadAvatar({ squad: { photoUrl, sport }, size = 40 }: SquadAvatarProps): ReactNode {
-  const { colors } = useTheme();
-  const backgroundColor = sport ? SPORT_COLORS[sport] : colors.brand;
   return (
     <Column
       aria-hidden
       align="center"
       justify="center"
-      style={[styles.tile, { width: size, height: size, backgroundColor }]}
+      style={[styles.tile, { width: size, height: size, backgroundColor: getSportColor(sport) }]}
     >
-      <Icon path={sport ? SPORT_ICONS[sport] : mdiAccountGroup} size={size * 0.6} color="onArtwork" />
+      <Icon path={sport ? getSportIcon(sport) : mdiAccountGroup} size={size * 0.6} color="onArtwork" />
       {photoUrl ? <Image source={{ uri: photoUrl }} style={StyleSheet.absoluteFill} /> : null}
     </Column>
   );

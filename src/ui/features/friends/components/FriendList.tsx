@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@data/currentUser/queries';
 import { useFriendRequests, useFriends } from '@data/people/queries';
 import { useDevice } from '@data/session/contexts';
-import { CardList, QueryList, SectionHeader, StateView, UserRow } from '@ui/shared/components';
+import { useLeaderboard } from '@data/stats/queries';
+import type { UserSummary, WinLossRecord } from '@domain/generated/api';
+import { CardList, Column, QueryList, SectionHeader, StateView, Text, UserRow } from '@ui/shared/components';
+import { formatPercentage, formatRecord } from '@ui/shared/format/stats';
 import { mdiAccountMultipleOutline, mdiExportVariant } from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
+import { describeRecord } from '@ui/shared/stats/recordText';
 import { RelationshipRow } from './RelationshipRow';
 
 const PREVIEW_REQUEST_COUNT = 3;
@@ -25,11 +29,32 @@ function EmptyFriendList(): ReactNode {
   );
 }
 
+function FriendRow({ user, record }: { user: UserSummary; record: WinLossRecord | undefined }): ReactNode {
+  if (!record?.gameCount) {
+    return <UserRow user={user} hasChevron />;
+  }
+  return (
+    <UserRow
+      user={user}
+      accessibilityLabel={`${user.displayName}, @${user.handle}, ${describeRecord(record)}`}
+      trailing={
+        <Column align="flex-end">
+          <Text variant="tableCellStrong">{formatPercentage(record.winPercentage)}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {formatRecord(record)}
+          </Text>
+        </Column>
+      }
+    />
+  );
+}
+
 /** Every friend, under the newest incoming requests. */
 export function FriendList({ onShowAllRequests }: { onShowAllRequests: () => void }): ReactNode {
   const { t } = useTranslation();
   const friendsQuery = useFriends();
   const requestsQuery = useFriendRequests('incoming');
+  const recordsQuery = useLeaderboard(null);
   const requests = requestsQuery.data ?? [];
   const friendCount = friendsQuery.data?.length ?? 0;
   const showAllAction = { label: t('common.seeAll'), onPress: onShowAllRequests };
@@ -56,10 +81,12 @@ export function FriendList({ onShowAllRequests }: { onShowAllRequests: () => voi
   return (
     <QueryList
       query={friendsQuery}
-      otherQueries={[requestsQuery]}
+      otherQueries={[requestsQuery, recordsQuery]}
       header={header}
       getKey={user => user.id}
-      renderItem={user => <UserRow user={user} hasChevron />}
+      renderItem={user => (
+        <FriendRow user={user} record={recordsQuery.data?.find(entry => entry.user.id === user.id)} />
+      )}
       emptyState={<EmptyFriendList />}
     />
   );

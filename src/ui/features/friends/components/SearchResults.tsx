@@ -4,7 +4,7 @@ import { isSearchable, useFriends, useUserSearch } from '@data/people/queries';
 import { LIMITS } from '@domain/generated/catalog';
 import { normalizeIdentifier } from '@domain/text';
 import { filterUsers } from '@domain/users';
-import { QueryList, StateView } from '@ui/shared/components';
+import { QueryFallback, QueryList, StateView } from '@ui/shared/components';
 import { mdiAccountSearchOutline } from '@ui/shared/generated/icons';
 import { useRelationships } from '../hooks/useRelationships';
 import { RelationshipRow } from './RelationshipRow';
@@ -16,16 +16,19 @@ export function SearchResults({ searchText }: { searchText: string }): ReactNode
   const search = useUserSearch(searchText);
   const friendsQuery = useFriends();
   const matchingFriends = filterUsers(friendsQuery.data ?? [], searchText);
-  const otherUsers = search.data?.filter(user => !matchingFriends.some(friend => friend.id === user.id)) ?? [];
+  // Until the response arrives, `search.data` holds the results for the previous text.
+  const foundUsers = filterUsers(search.data ?? [], searchText);
+  const otherUsers = foundUsers.filter(user => !matchingFriends.some(friend => friend.id === user.id));
   const users = [...matchingFriends, ...otherUsers];
 
   const isTooShort = !isSearchable(searchText);
-  const hasResult = users.length > 0 || isTooShort || (search.isSuccess && !search.isPlaceholderData);
+  const isComplete = isTooShort || (search.isSuccess && !search.isPlaceholderData);
   return (
     <QueryList
-      query={{ ...(isTooShort ? friendsQuery : search), data: hasResult ? users : undefined }}
+      query={{ ...(isTooShort ? friendsQuery : search), data: isComplete || users.length > 0 ? users : undefined }}
       getKey={user => user.id}
       renderItem={user => <RelationshipRow user={user} relationship={relationships.get(user.id) ?? 'none'} />}
+      footer={!isComplete && <QueryFallback query={search} skeleton={null} isCompact />}
       emptyState={
         <StateView
           isCompact

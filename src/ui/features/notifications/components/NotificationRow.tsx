@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Notification, NotificationKind } from '@domain/generated/api';
-import { Column, Icon, Text, Touchable } from '@ui/shared/components';
-import { formatRelativeDay, formatTime } from '@ui/shared/format/dates';
+import { Column, Icon, Row, Text, Touchable } from '@ui/shared/components';
+import { formatTime } from '@ui/shared/format/dates';
 import {
   mdiAccountGroup,
   mdiAccountPlus,
@@ -53,7 +53,7 @@ export function NotificationRow({ notification, isNew, onPress }: NotificationRo
   const styles = useStyles();
   const { title, body } = notificationFormatter.formatNotification(notification);
   const { icon, color } = KIND_STYLES[notification.kind] ?? UNKNOWN_KIND_STYLE;
-  const time = `${formatRelativeDay(notification.createdAt)}, ${formatTime(notification.createdAt)}`;
+  const time = formatTime(notification.createdAt);
   const label = [isNew && t('notifications.unread'), title, body, time].filter(Boolean).join(', ');
   return (
     <Touchable role="button" label={label} onPress={onPress} style={styles.row}>
@@ -61,15 +61,21 @@ export function NotificationRow({ notification, isNew, onPress }: NotificationRo
         <Icon path={icon} size={22} color={color} />
       </View>
       <Column fill gap="xxs">
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="secondary" color={isNew ? 'text' : 'textSecondary'} numberOfLines={3}>
-          {body}
-        </Text>
-        <Text variant="caption" color={isNew ? 'primary' : 'textSecondary'}>
-          {time}
-        </Text>
+        <Row wrap align="baseline" justify="space-between" style={styles.heading}>
+          <Text variant="bodyStrong" style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="caption" color={isNew ? 'primary' : 'textSecondary'}>
+            {time}
+          </Text>
+        </Row>
+        <Row gap="sm">
+          <Text variant="secondary" color={isNew ? 'text' : 'textSecondary'} numberOfLines={3} style={styles.body}>
+            {body}
+          </Text>
+          {isNew && <View style={styles.unreadMark} />}
+        </Row>
       </Column>
-      {isNew && <View style={styles.unreadMark} />}
     </Touchable>
   );
 }
@@ -77,11 +83,8 @@ export function NotificationRow({ notification, isNew, onPress }: NotificationRo
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   iconTile: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.chip },
-  unreadMark: {
-    alignSelf: 'center',
-    width: 10,
-    height: 10,
-    borderRadius: radius.round,
-    backgroundColor: colors.primary,
-  },
+  heading: { columnGap: spacing.sm },
+  title: { flexShrink: 1 },
+  body: { flex: 1 },
+  unreadMark: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.primary },
 }));

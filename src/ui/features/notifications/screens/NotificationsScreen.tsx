@@ -1,13 +1,17 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useNotifications } from '@data/notifications/queries';
-import { IconButton, QueryList, Screen, ScreenHeader, StateView } from '@ui/shared/components';
+import { CardRow, IconButton, QueryList, Screen, ScreenHeader, StateView, Text } from '@ui/shared/components';
+import { formatRelativeDay, formatWeekdayDate } from '@ui/shared/format/dates';
 import { mdiBellOutline, mdiCogOutline } from '@ui/shared/generated/icons';
 import type { ScreenProps } from '@ui/shared/navigation/types';
+import { spacing } from '@ui/shared/theme';
 import { NotificationRow } from '../components/NotificationRow';
 import { PermissionNotice } from '../components/PermissionNotice';
 import { useNewNotificationIds } from '../hooks/useNewNotificationIds';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { listNotificationItems, type NotificationItem } from '../notificationItems';
 import { getNotificationTarget } from '../notificationTarget';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactNode {
@@ -22,19 +26,37 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       onPress={() => navigation.navigate('NotificationSettings')}
     />
   );
-  return (
-    <Screen header={<ScreenHeader title={t('notifications.title')} actions={settingsButton} />}>
-      <QueryList
-        query={notificationsQuery}
-        header={permission.isMissing && <PermissionNotice onRequest={permission.requestPermission} />}
-        getKey={notification => notification.id}
-        renderItem={notification => (
+
+  function renderItem({ notification, index, rowCount }: NotificationItem): ReactElement {
+    return (
+      <View style={index === rowCount - 1 && styles.lastOfDay}>
+        {index === 0 && (
+          <Text role="heading" variant="sectionTitle" style={styles.dayTitle}>
+            {formatRelativeDay(notification.createdAt, formatWeekdayDate)}
+          </Text>
+        )}
+        <CardRow index={index} rowCount={rowCount}>
           <NotificationRow
             notification={notification}
             isNew={newIds.includes(notification.id)}
             onPress={() => getNotificationTarget(notification).openScreen(navigation)}
           />
-        )}
+        </CardRow>
+      </View>
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('notifications.title')} actions={settingsButton} />}>
+      <QueryList
+        query={{
+          ...notificationsQuery,
+          data: notificationsQuery.data && listNotificationItems(notificationsQuery.data),
+        }}
+        header={permission.isMissing && <PermissionNotice onRequest={permission.requestPermission} />}
+        layout="plain"
+        getKey={item => item.notification.id}
+        renderItem={renderItem}
         emptyState={
           <StateView
             icon={mdiBellOutline}
@@ -46,3 +68,5 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ dayTitle: { paddingBottom: spacing.md }, lastOfDay: { paddingBottom: spacing.lg } });

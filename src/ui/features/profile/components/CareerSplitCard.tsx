@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from 'i18next';
-import { FEATURED_STAT_KEYS, getStatAverage, POINTS_STAT_KEY } from '@domain/career';
+import { getStatAverage, listFeaturedStatKeys, POINTS_STAT_KEY } from '@domain/career';
 import { findStatType } from '@domain/games/statTypes';
 import type { CareerSplit } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
@@ -46,7 +46,7 @@ function AveragesSheet({ split, onClose }: { split: CareerSplit; onClose: () => 
 
 export function CareerSplitCard({ split }: { split: CareerSplit }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const averages = FEATURED_STAT_KEYS[split.sport].map(statKey => ({
+  const averages = listFeaturedStatKeys(split.sport).map(statKey => ({
     label: findStatType(split.sport, statKey)?.abbreviation ?? t('profile.career.pointsAbbreviation'),
     value: formatDecimal(getStatAverage(split, statKey)),
   }));

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@data/currentUser/queries';
 import { useUserProfile } from '@data/people/queries';
 import { IconButton } from '@ui/shared/components';
-import { mdiAccountMultipleOutline, mdiCogOutline, mdiPencilOutline } from '@ui/shared/generated/icons';
+import { mdiCogOutline, mdiPencilOutline } from '@ui/shared/generated/icons';
 import { HighlightReel } from '@ui/shared/highlights/HighlightReel';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { CareerSection } from './CareerSection';
 import { LeaderboardCard } from './LeaderboardCard';
-import { GuestOfferNotice, PeopleSection, UpgradeCard } from './OwnProfileLinks';
+import { FriendsButton, GuestOfferNotice, PeopleSection, UpgradeCard } from './OwnProfileLinks';
 import { ProfileLayout } from './ProfileLayout';
 import { SeasonTitles } from './SeasonTitles';
 import { TrendsSection } from './TrendsSection';
@@ -22,14 +22,7 @@ export function OwnProfile({ isPushed }: { isPushed: boolean }): ReactNode {
 
   const actions = (
     <>
-      {!isPushed && (
-        <IconButton
-          icon={mdiAccountMultipleOutline}
-          label={t('friends.title')}
-          color="onArtwork"
-          onPress={() => navigation.navigate('Friends')}
-        />
-      )}
+      {!isPushed && <FriendsButton />}
       <IconButton
         icon={mdiPencilOutline}
         label={t('profileEditor.editTitle')}
@@ -46,12 +39,7 @@ export function OwnProfile({ isPushed }: { isPushed: boolean }): ReactNode {
   );
 
   return (
-    <ProfileLayout
-      userId={user.id}
-      identity={{ ...user, friendCount: profile?.friendCount }}
-      hasBackButton={isPushed}
-      actions={actions}
-    >
+    <ProfileLayout userId={user.id} identity={{ ...profile, ...user }} hasBackButton={isPushed} actions={actions}>
       <GuestOfferNotice />
       <CareerSection userId={user.id} />
       <LeaderboardCard />

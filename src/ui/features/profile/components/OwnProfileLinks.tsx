@@ -4,6 +4,22 @@ import { useFriendRequests, useGuestLinks } from '@data/people/queries';
 import { Avatar, Badge, CardList, Icon, ListRow, SectionHeader } from '@ui/shared/components';
 import { mdiAccountMultipleOutline, mdiAccountSwitchOutline, mdiCrown } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { BadgedIconButton } from '@ui/shared/notifications/BadgedIconButton';
+
+export function FriendsButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requestCount = useFriendRequests('incoming').data?.length ?? 0;
+  return (
+    <BadgedIconButton
+      icon={mdiAccountMultipleOutline}
+      label={requestCount > 0 ? t('friends.titleWithRequestCount', { count: requestCount }) : t('friends.title')}
+      color="onArtwork"
+      badgeCount={requestCount}
+      onPress={() => navigation.navigate('Friends')}
+    />
+  );
+}
 
 /** The newest offer of a guest's games that waits for the user's answer. */
 export function GuestOfferNotice(): ReactNode {

@@ -5,8 +5,9 @@ import type { Sport, UserProfile } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
 import { CourtLines } from '@ui/shared/artwork/CourtLines';
 import { Gradient } from '@ui/shared/artwork/Gradient';
-import { SPORT_ICONS } from '@ui/shared/artwork/sportIcons';
+import { getSportIcon } from '@ui/shared/artwork/sportIcons';
 import { Avatar, Badge, Column, Icon, Row, Text } from '@ui/shared/components';
+import { mdiTrophy } from '@ui/shared/generated/icons';
 import { createThemedStyles, getTint, radius, spacing, ThemeContext, THEMES, useTheme } from '@ui/shared/theme';
 
 /** How far the record card extends into the banner. */
@@ -14,16 +15,17 @@ export const BANNER_OVERLAP = 48;
 const AVATAR_SIZE = 80;
 const MAX_LARGE_NAME_LENGTH = 14;
 
-export type ProfileIdentity = Omit<UserProfile, 'friendCount' | 'relationship' | 'titles'> & { friendCount?: number };
+export type ProfileIdentity = Omit<UserProfile, 'friendCount' | 'relationship' | 'titles'> &
+  Partial<Pick<UserProfile, 'friendCount' | 'titles'>>;
 
 function FavoriteSports({ sports }: { sports: Sport[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t('profile.favoriteSports', { sports: sports.map(sport => getSportConfig(sport).label).join(', ') });
   return (
-    <Row accessible role="img" aria-label={label} gap="sm" style={styles.sports}>
+    <Row accessible role="img" aria-label={label} gap="sm" style={styles.detail}>
       {sports.map(sport => (
-        <Icon key={sport} path={SPORT_ICONS[sport]} size={18} color="onArtwork" />
+        <Icon key={sport} path={getSportIcon(sport)} size={18} color="onArtwork" />
       ))}
     </Row>
   );
@@ -32,7 +34,8 @@ function FavoriteSports({ sports }: { sports: Sport[] }): ReactNode {
 function Identity({ identity }: { identity: ProfileIdentity }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { displayName, handle, avatarUrl, isPro, friendCount, sports } = identity;
+  const { displayName, handle, avatarUrl, isPro, friendCount, sports, titles = [] } = identity;
+  const subtitleParts = [`@${handle}`, friendCount !== undefined && t('profile.friendCount', { count: friendCount })];
   const nameVariant = displayName.length > MAX_LARGE_NAME_LENGTH ? 'cardTitle' : 'screenTitle';
   return (
     <Row gap="lg">
@@ -48,17 +51,18 @@ function Identity({ identity }: { identity: ProfileIdentity }): ReactNode {
             </ThemeContext>
           )}
         </Row>
+        <Text color="onArtwork">{subtitleParts.filter(Boolean).join(' · ')}</Text>
         <Row wrap style={styles.details}>
-          <Text color="onArtwork" style={styles.name}>
-            @{handle}
-          </Text>
-          {friendCount !== undefined && (
-            <Text variant="bodyStrong" color="onArtwork">
-              {t('profile.friendCount', { count: friendCount })}
-            </Text>
+          {sports.length > 0 && <FavoriteSports sports={sports} />}
+          {titles.length > 0 && (
+            <Row gap="xs" style={styles.detail}>
+              <Icon path={mdiTrophy} size={18} color="gold" />
+              <Text variant="secondaryStrong" color="onArtwork">
+                {t('profile.titles.count', { count: titles.length })}
+              </Text>
+            </Row>
           )}
         </Row>
-        {sports.length > 0 && <FavoriteSports sports={sports} />}
       </Column>
     </Row>
   );
@@ -96,7 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   banner: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: BANNER_OVERLAP + spacing.lg },
   name: { flexShrink: 1 },
   details: { columnGap: spacing.md },
-  sports: { marginTop: spacing.xs },
+  detail: { marginTop: spacing.xs },
   skeleton: { borderRadius: radius.round, backgroundColor: getTint(colors.onArtwork) },
   skeletonAvatar: { width: AVATAR_SIZE, height: AVATAR_SIZE },
   skeletonName: { width: '65%', height: 24 },

@@ -40,7 +40,13 @@ export function EditRunForm({ run }: { run: Run }): ReactNode {
   }
 
   return (
-    <RunFormLayout title={t('runs.editor.editTitle')} form={form} submitLabel={t('common.save')} submit={submit}>
+    <RunFormLayout
+      title={t('runs.editor.editTitle')}
+      squadName={run.squadName}
+      form={form}
+      submitLabel={t('common.save')}
+      submit={submit}
+    >
       {isChoosingScope && (
         <MenuSheet
           title={t('runs.editor.scopeTitle')}

@@ -7,7 +7,7 @@ import type { Coordinates } from '@domain/runs/coordinates';
 import { Button, Card, Column, Row, Text } from '@ui/shared/components';
 import { mdiDirections } from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
-import { spacing, SPORT_COLORS } from '@ui/shared/theme';
+import { getSportColor, spacing } from '@ui/shared/theme';
 import { formatPin } from '../runText';
 import { StaticMap } from './StaticMap';
 
@@ -20,7 +20,7 @@ export function LocationCard({ run, pin }: { run: RunSummary; pin: Coordinates |
       {pin && (
         <StaticMap
           {...pin}
-          pinColor={SPORT_COLORS[run.sport]}
+          pinColor={getSportColor(run.sport)}
           label={t('runs.detail.map', { location: run.locationText })}
         />
       )}

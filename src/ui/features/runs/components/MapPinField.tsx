@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { parseMapPin } from '@domain/runs/mapPin';
 import { Banner, Card, Field, IconButton, TextBox } from '@ui/shared/components';
 import { mdiCloseCircle, mdiMapMarkerAlertOutline, mdiMapMarkerOutline } from '@ui/shared/generated/icons';
-import { SPORT_COLORS } from '@ui/shared/theme';
+import { getSportColor } from '@ui/shared/theme';
 import type { RunFormState } from '../hooks/useRunForm';
 import { formatPin } from '../runText';
 import { StaticMap } from './StaticMap';
@@ -54,7 +54,7 @@ export function MapPinField({ form: { control, initialValues } }: { form: RunFor
         <Card style={styles.mapCard}>
           <StaticMap
             {...coordinates}
-            pinColor={SPORT_COLORS[sport]}
+            pinColor={getSportColor(sport)}
             label={t('runs.detail.map', { location: formatPin(coordinates) })}
           />
         </Card>

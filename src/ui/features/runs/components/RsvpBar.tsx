@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { t } from 'i18next';
 import { useCurrentUser } from '@data/currentUser/queries';
+import { requestNotificationPermissionOnce } from '@data/notifications/permission';
 import { setRsvp } from '@data/runs/mutations';
-import { requestNotificationPermissionOnce } from '@data/runs/notificationPermission';
 import { useSession } from '@data/session/contexts';
 import type { RsvpAnswer, Run } from '@domain/generated/api';
 import { hasContestedSpot, isFull } from '@domain/runs/rsvps';
@@ -69,7 +69,7 @@ export function RsvpBar({ run }: { run: Run }): ReactNode {
     session.device.haptics.playHaptic('selection');
     await setRsvp(session, { runId: run.id, viewer, answer });
     if (answer === 'going') {
-      void requestNotificationPermissionOnce(session);
+      requestNotificationPermissionOnce(session).catch(session.reportError);
     }
   }
 

@@ -2,40 +2,22 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { format } from 'date-fns/format';
 import { t } from 'i18next';
-import type { RsvpAnswer, RunSummary } from '@domain/generated/api';
+import type { RunSummary } from '@domain/generated/api';
 import { isFull } from '@domain/runs/rsvps';
-import { hasStarted, isActive, isOverdue } from '@domain/runs/timing';
-import { SPORT_ICONS } from '@ui/shared/artwork/sportIcons';
+import { isActive } from '@domain/runs/timing';
+import { getSportIcon } from '@ui/shared/artwork/sportIcons';
 import { AvatarStack, Badge, Card, Column, HeroCard, Icon, Row, Text, Touchable } from '@ui/shared/components';
 import { formatTime } from '@ui/shared/format/dates';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { formatHeadcount, formatViewerAnswer } from '@ui/shared/runs/runLabels';
-import { radius, spacing, type ColorName } from '@ui/shared/theme';
+import { formatHeadcount, getRunBadge } from '@ui/shared/runs/runLabels';
+import { radius, spacing } from '@ui/shared/theme';
 import { formatDateTime, formatSportAndSquad } from '../runText';
-
-const COLOR_BY_ANSWER: Record<RsvpAnswer, ColorName> = { going: 'primary', maybe: 'warning', out: 'textSecondary' };
-const COLOR_BY_STATUS = { played: 'primary', cancelled: 'danger', didnt_happen: 'textSecondary' } as const;
 
 interface RunCardProps {
   run: RunSummary;
   /** Follows the start time. */
   title: string;
   now: Date;
-}
-
-/** The viewer's answer while RSVPs are open, and the state of the run after that. */
-function getBadge(run: RunSummary, now: Date): { label: string; color: ColorName } {
-  if (run.status !== 'scheduled') {
-    return { label: t(`runs.statuses.${run.status}`), color: COLOR_BY_STATUS[run.status] };
-  }
-  if (isOverdue(run, now)) {
-    return { label: t('runs.statuses.overdue'), color: 'textSecondary' };
-  }
-  if (hasStarted(run, now)) {
-    return { label: t('runs.statuses.started'), color: 'primary' };
-  }
-  const answerColor = run.viewerAnswer ? COLOR_BY_ANSWER[run.viewerAnswer] : 'teamA';
-  return { label: formatViewerAnswer(run), color: run.viewerWaitlistPosition === null ? answerColor : 'warning' };
 }
 
 function formatShortHeadcount(run: RunSummary): string {
@@ -55,7 +37,7 @@ function DateTile({ run }: { run: RunSummary }): ReactNode {
       <Text variant="cardTitle" color="onArtwork">
         {format(run.startsAt, 'd')}
       </Text>
-      <Icon path={SPORT_ICONS[run.sport]} size={16} color="onArtwork" />
+      <Icon path={getSportIcon(run.sport)} size={16} color="onArtwork" />
     </HeroCard>
   );
 }
@@ -63,7 +45,7 @@ function DateTile({ run }: { run: RunSummary }): ReactNode {
 /** Opens the run. `children` are controls, drawn under the pressable area. */
 export function RunCard({ run, title, now, children }: PropsWithChildren<RunCardProps>): ReactNode {
   const navigation = useAppNavigation();
-  const badge = getBadge(run, now);
+  const badge = getRunBadge(run, now);
   const labelParts = [
     formatSportAndSquad(run),
     formatDateTime(run.startsAt),

@@ -7,7 +7,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS, SPORTS } from '@domain/generated/catalog';
 import { getSportConfig } from '@domain/sports';
-import { SPORT_ICONS } from '@ui/shared/artwork/sportIcons';
+import { getSportIcon } from '@ui/shared/artwork/sportIcons';
 import {
   CardList,
   Chip,
@@ -33,7 +33,7 @@ function SportField({ control }: { control: RunFormControl }): ReactNode {
         <Chip
           key={sport}
           label={getSportConfig(sport).label}
-          icon={SPORT_ICONS[sport]}
+          icon={getSportIcon(sport)}
           isSelected={sport === value}
           onPress={() => onChange(sport)}
         />

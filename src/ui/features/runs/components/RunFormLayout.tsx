@@ -4,9 +4,11 @@ import { Button, DiscardGuard, Screen, ScreenHeader, ScrollContent } from '@ui/s
 import type { Action } from '@ui/shared/hooks/useAction';
 import type { RunFormState } from '../hooks/useRunForm';
 import { RunFormFields } from './RunFormFields';
+import { RunPreview } from './RunPreview';
 
 interface RunFormLayoutProps {
   title: string;
+  squadName: string;
   form: RunFormState;
   submitLabel: string;
   submit: Action;
@@ -15,6 +17,7 @@ interface RunFormLayoutProps {
 /** The editor's screen. `children` come before the common fields. */
 export function RunFormLayout({
   title,
+  squadName,
   form,
   submitLabel,
   submit,
@@ -28,6 +31,7 @@ export function RunFormLayout({
       offlineMessage={t('common.states.offlineForm')}
     >
       <ScrollContent gap="lg">
+        <RunPreview control={form.control} squadName={squadName} />
         {children}
         <RunFormFields form={form} />
       </ScrollContent>

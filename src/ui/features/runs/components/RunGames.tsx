@@ -16,11 +16,15 @@ export function RunGames({ run, query }: { run: Run; query: QueryState<ListedGam
   if (gameCount === 0) {
     return null;
   }
+  const recapAction = {
+    label: t('runs.detail.seeRecap'),
+    onPress: () => navigation.push('RunRecap', { runId: run.id }),
+  };
   return (
     <>
       <SectionHeader
         title={t('common.gameCount', { count: Math.max(gameCount, run.gameCount) })}
-        action={{ label: t('runs.detail.seeRecap'), onPress: () => navigation.push('RunRecap', { runId: run.id }) }}
+        action={query.data?.some(game => game.status === 'final') ? recapAction : undefined}
       />
       <QueryContent query={query} isCompact skeleton={<Skeleton rowCount={Math.min(gameCount, MAX_GAME_COUNT)} />}>
         {games => (

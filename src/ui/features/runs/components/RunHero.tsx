@@ -3,13 +3,24 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { RunSummary } from '@domain/generated/api';
 import { Banner, HeroCard, Icon, Row, Text } from '@ui/shared/components';
-import { mdiCalendarRemoveOutline, mdiRepeat } from '@ui/shared/generated/icons';
+import { mdiAccountMultipleOutline, mdiCalendarRemoveOutline, mdiRepeat } from '@ui/shared/generated/icons';
 import { spacing } from '@ui/shared/theme';
 import { formatDateTime, formatSportAndSquad } from '../runText';
 
+function Detail({ icon, text }: { icon: string; text: string }): ReactNode {
+  return (
+    <Row gap="xs" style={styles.detail}>
+      <Icon path={icon} size={16} color="onArtwork" />
+      <Text variant="secondaryStrong" color="onArtwork">
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
 export function RunHero({ run, note }: { run: RunSummary; note?: string | null }): ReactNode {
   const { t } = useTranslation();
-  const { status, host } = run;
+  const { status, host, capacity } = run;
   const isInactive = status === 'cancelled' || status === 'didnt_happen';
   const description = [host && t('runs.detail.hostedBy', { name: host.displayName }), note].filter(Boolean).join(' ');
   return (
@@ -27,14 +38,15 @@ export function RunHero({ run, note }: { run: RunSummary; note?: string | null }
             {description}
           </Text>
         )}
-        {run.repeatsWeekly && (
-          <Row gap="xs" style={styles.weekly}>
-            <Icon path={mdiRepeat} size={16} color="onArtwork" />
-            <Text variant="secondaryStrong" color="onArtwork">
-              {t('runs.detail.repeatsWeekly')}
-            </Text>
-          </Row>
-        )}
+        <Row wrap style={styles.details}>
+          {status === 'scheduled' && capacity !== null && (
+            <Detail
+              icon={mdiAccountMultipleOutline}
+              text={t('runs.detail.openSpots', { count: capacity - run.headcount, capacity })}
+            />
+          )}
+          {run.repeatsWeekly && <Detail icon={mdiRepeat} text={t('runs.detail.repeatsWeekly')} />}
+        </Row>
       </HeroCard>
     </>
   );
@@ -42,5 +54,6 @@ export function RunHero({ run, note }: { run: RunSummary; note?: string | null }
 
 const styles = StyleSheet.create({
   inactiveTitle: { textDecorationLine: 'line-through' },
-  weekly: { marginTop: spacing.sm },
+  details: { columnGap: spacing.lg },
+  detail: { marginTop: spacing.sm },
 });

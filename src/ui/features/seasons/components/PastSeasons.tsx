@@ -14,6 +14,7 @@ import {
 } from '@ui/shared/components';
 import { formatRecord } from '@ui/shared/format/stats';
 import { mdiCrown, mdiTrophyOutline } from '@ui/shared/generated/icons';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { createThemedStyles, radius, spacing } from '@ui/shared/theme';
 import { getStandingName } from '../seasonText';
@@ -23,6 +24,7 @@ function PastSeasonRow({ season: { id, name, champion } }: { season: SeasonSumma
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
 
   function openSeason(): void {
     navigation.push('SeasonDetail', { seasonId: id });
@@ -44,7 +46,7 @@ function PastSeasonRow({ season: { id, name, champion } }: { season: SeasonSumma
       subtitle={`${championName} · ${formatRecord(champion)}`}
       accessibilityLabel={`${name}, ${t('seasons.championResult', { result: championName })}`}
       leading={<ChampionAvatar champion={champion} />}
-      trailing={<Badge label={t('seasons.championBadge')} icon={mdiCrown} color="warning" />}
+      trailing={!hasLargeText && <Badge label={t('seasons.championBadge')} icon={mdiCrown} color="warning" />}
       onPress={openSeason}
     />
   );

@@ -31,6 +31,10 @@ export function StandingsList({ season, query, otherQueries, notice, footer }: S
     label: t('seasons.gameLog'),
     onPress: () => navigation.push('GameLog', { seasonId: season.id }),
   };
+  const startGameAction = {
+    label: t('squads.menu.startGame'),
+    onPress: () => navigation.navigate('StartGame', { squadId: season.squadId }),
+  };
 
   return (
     <QueryList
@@ -71,6 +75,7 @@ export function StandingsList({ season, query, otherQueries, notice, footer }: S
             icon={mdiFormatListNumbered}
             title={t(`seasons.noGames.${season.status}.title`)}
             message={t(`seasons.noGames.${season.status}.message`)}
+            action={season.progress?.phase === 'in_progress' ? startGameAction : undefined}
           />
           {footer}
         </>

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { isSearchable, useFriends, useUserSearch } from '@data/people/queries';
 import { useSentInvites, useSquadMembers } from '@data/squads/queries';
 import { listInviteCandidates } from '@domain/squads/members';
-import { QueryList, SearchBox, SectionHeader, StateView } from '@ui/shared/components';
+import { filterUsers } from '@domain/users';
+import { QueryFallback, QueryList, SearchBox, SectionHeader, StateView } from '@ui/shared/components';
 import { mdiAccountSearchOutline } from '@ui/shared/generated/icons';
 import { spacing } from '@ui/shared/theme';
 import { InviteCandidateRow } from './InviteCandidateRow';
@@ -24,10 +25,12 @@ export function InvitePlayersTab({ squadId }: { squadId: string }): ReactNode {
   const candidates = listInviteCandidates({
     searchText,
     friends: friendsQuery.data ?? [],
-    searchResults: searchQuery.data ?? [],
+    searchResults: filterUsers(searchQuery.data ?? [], searchText),
     members: membersQuery.data ?? [],
     invites: invitesQuery.data ?? [],
   });
+  const isComplete = usersQuery.data !== undefined && !usersQuery.isPlaceholderData;
+  const hasResult = membersQuery.data !== undefined && (isComplete || candidates.length > 0);
 
   return (
     <>
@@ -35,12 +38,13 @@ export function InvitePlayersTab({ squadId }: { squadId: string }): ReactNode {
         <SearchBox label={t('squads.invite.search')} value={searchText} onChangeText={setSearchText} />
       </View>
       <QueryList
-        query={{ ...requiredQuery, data: requiredQuery.data && candidates }}
+        query={{ ...requiredQuery, data: hasResult ? candidates : undefined }}
         otherQueries={[invitesQuery]}
         getKey={({ user }) => user.id}
         // The key keeps a recycled row from showing another user's pending state.
         renderItem={candidate => <InviteCandidateRow key={candidate.user.id} squadId={squadId} {...candidate} />}
         header={!isSearching && candidates.length > 0 && <SectionHeader title={t('squads.invite.friends')} />}
+        footer={!isComplete && <QueryFallback query={usersQuery} skeleton={null} isCompact />}
         emptyState={
           <StateView
             icon={mdiAccountSearchOutline}

@@ -6,19 +6,21 @@ import { acceptInvite, declineInvite } from '@data/squads/inviteMutations';
 import type { ReceivedInvite } from '@domain/generated/api';
 import { Button, Card, Column, Row, Text } from '@ui/shared/components';
 import { useAction } from '@ui/shared/hooks/useAction';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { SquadAvatar } from '@ui/shared/squads/SquadAvatar';
 import { spacing } from '@ui/shared/theme';
-import { showSuccessToast } from '@ui/shared/toast/toastStore';
 
 export function ReceivedInviteCard({ invite: { squad, inviter } }: { invite: ReceivedInvite }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
+  const navigation = useAppNavigation();
   const { name } = squad;
   const inviterText = t('squads.receivedInvites.inviter', { name: inviter.displayName });
   const decline = useAction(() => declineInvite(session, squad.id));
   const accept = useAction(async () => {
     await acceptInvite(session, squad.id);
-    showSuccessToast(t('squads.joined', { name }));
+    session.device.haptics.playHaptic('success');
+    navigation.navigate('SquadDetail', { squadId: squad.id });
   });
 
   return (

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Sport, SquadContributor } from '@domain/generated/api';
 import { Avatar, Column, HeroCard, Row, Text, Touchable } from '@ui/shared/components';
 import { formatDecimal } from '@ui/shared/format/stats';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
-
-/** Below this window width, a smaller avatar and number leave room for the name. */
-const NARROW_WINDOW_WIDTH = 360;
 
 export function TopScorerCard({
   topScorer,
@@ -19,7 +17,7 @@ export function TopScorerCard({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const { user } = topScorer;
   const value = formatDecimal(topScorer.pointsPerGame);
   return (

@@ -1,7 +1,9 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useChannels } from '@data/chat/queries';
 import { Screen, Tabs } from '@ui/shared/components';
 import type { ScreenProps, SquadTab } from '@ui/shared/navigation/types';
+import { formatUnreadCount } from '@ui/shared/notifications/unreadCount';
 import { SquadBoundary } from '../components/SquadBoundary';
 import { SquadHeader } from '../components/SquadHeader';
 import { SquadMembersTab } from './SquadMembersTab';
@@ -19,6 +21,13 @@ export function SquadDetailScreen({ route, navigation, tabs }: SquadDetailScreen
   const { squadId, tab: selectedTab = 'chat' } = route.params;
   const componentByTab = { ...tabs, stats: SquadStatsTab, members: SquadMembersTab };
   const TabContent = componentByTab[selectedTab];
+  const unreadCount = useChannels().data?.find(channel => channel.squadId === squadId)?.unreadCount ?? 0;
+
+  function formatTabLabel(tab: SquadTab): string {
+    const name = t(`squads.tabs.${tab}`);
+    const hasUnread = tab === 'chat' && tab !== selectedTab && unreadCount > 0;
+    return hasUnread ? `${name} (${formatUnreadCount(unreadCount)})` : name;
+  }
   return (
     <SquadBoundary key={squadId} squadId={squadId}>
       {squad => (
@@ -28,7 +37,7 @@ export function SquadDetailScreen({ route, navigation, tabs }: SquadDetailScreen
             <>
               <SquadHeader squad={squad} />
               <Tabs
-                tabs={TAB_KEYS.map(key => ({ key, label: t(`squads.tabs.${key}`) }))}
+                tabs={TAB_KEYS.map(key => ({ key, label: formatTabLabel(key) }))}
                 selectedKey={selectedTab}
                 onSelect={tab => navigation.setParams({ tab })}
               />

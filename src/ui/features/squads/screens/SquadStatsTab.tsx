@@ -48,9 +48,15 @@ function StatsSummary({
       <Card>
         <StatRow
           stats={[
-            { label: t('squads.stats.games'), value: stats.gameCount.toLocaleString(i18n.language) },
+            {
+              label: t('squads.stats.games', { count: stats.gameCount }),
+              value: stats.gameCount.toLocaleString(i18n.language),
+            },
             { label: t('squads.stats.maxWinCount'), value: stats.maxWinCount.toLocaleString(i18n.language) },
-            { label: t('squads.stats.points'), value: stats.totalPoints.toLocaleString(i18n.language) },
+            {
+              label: t('squads.stats.points', { count: stats.totalPoints }),
+              value: stats.totalPoints.toLocaleString(i18n.language),
+            },
           ]}
         />
       </Card>

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChannels } from '@data/chat/queries';
+import { useRuns } from '@data/runs/queries';
 import { useReceivedInvites, useSquads } from '@data/squads/queries';
+import { isActive, isUpcoming } from '@domain/runs/timing';
 import { sortSquadsByActivity } from '@domain/squads/activity';
 import { Button, QueryList, Row, Screen, SectionHeader, StateView, TabHeader } from '@ui/shared/components';
 import { mdiAccountGroup, mdiPlus } from '@ui/shared/generated/icons';
+import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { ReceivedInviteCard } from '../components/ReceivedInviteCard';
-import { SquadRow } from '../components/SquadRow';
+import { SquadCard } from '../components/SquadCard';
 
 function CreateButton({ isCompact }: { isCompact?: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -42,6 +45,9 @@ export function SquadsScreen(): ReactNode {
   const squadsQuery = useSquads();
   const channelsQuery = useChannels();
   const invitesQuery = useReceivedInvites();
+  const runsQuery = useRuns({ filter: 'upcoming' });
+  const now = useCurrentTime();
+  const upcomingRuns = runsQuery.data?.filter(run => isActive(run) && isUpcoming(run, now)) ?? [];
   const activities = squadsQuery.data && sortSquadsByActivity(squadsQuery.data, channelsQuery.data ?? []);
   const invites = invitesQuery.data ?? [];
   const hasInvites = invites.length > 0;
@@ -67,9 +73,16 @@ export function SquadsScreen(): ReactNode {
     >
       <QueryList
         query={{ ...squadsQuery, data: activities }}
-        otherQueries={[channelsQuery, invitesQuery]}
+        otherQueries={[channelsQuery, invitesQuery, runsQuery]}
+        layout="plain"
         getKey={({ squad }) => squad.id}
-        renderItem={activity => <SquadRow {...activity} />}
+        renderItem={activity => (
+          <SquadCard
+            activity={activity}
+            nextRun={upcomingRuns.find(run => run.squadId === activity.squad.id)}
+            now={now}
+          />
+        )}
         header={
           hasInvites && (
             <>

@@ -1,5 +1,7 @@
 export const friends = {
   title: 'Friends',
+  titleWithRequestCount_one: 'Friends, {{count}} request',
+  titleWithRequestCount_other: 'Friends, {{count}} requests',
   accept: 'Accept',
   decline: 'Decline',
   tabs: { friends: 'Friends', incoming: 'Requests', outgoing: 'Sent' },

@@ -70,6 +70,8 @@ export const profile = {
   },
   titles: {
     title: 'Titles',
+    count_one: '{{count}} title',
+    count_other: '{{count}} titles',
     champion: '{{seasonName}} champion',
     privateSeason: 'Season champion',
   },
@@ -85,7 +87,6 @@ export const profile = {
   friendship: {
     add: 'Add friend',
     cancel: 'Cancel request',
-    sent: 'Friend request sent',
     received: '{{name}} wants to be friends',
     accepted: 'Friends',
     remove: 'Remove friend',

@@ -37,6 +37,9 @@ export const runs = {
     title: 'Run',
     hostedBy: 'Hosted by {{name}}.',
     repeatsWeekly: 'Repeats every week',
+    openSpots_zero: 'No spots left',
+    openSpots_one: '{{count}} spot left',
+    openSpots_other: '{{count}} of {{capacity}} spots left',
     directions: 'Directions',
     map: 'Map with a pin at {{location}}',
     mapCredit: 'Natural Earth · GeoNames',
@@ -128,6 +131,7 @@ export const runs = {
     location: {
       label: 'Location',
       placeholder: 'Park, gym or address',
+      preview: 'Where are you playing?',
       missing: "Say where you're playing.",
     },
     pin: {
@@ -158,7 +162,7 @@ export const runs = {
     guests: { label: 'Guests', hint: 'They count as going.' },
     weekly: {
       label: 'Repeat weekly',
-      hint: '{{weekday}}s, posted {{dayCount}} days ahead',
+      hint: 'Every {{weekday}}, posted {{dayCount}} days ahead',
       rejected: "This run can't repeat, because its host left the squad.",
     },
   },

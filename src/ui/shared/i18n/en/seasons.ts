@@ -8,6 +8,7 @@ export const seasons = {
   champion: 'Champion',
   championBadge: 'CHAMPION',
   noChampion: 'No champion',
+  share: 'Share champion',
   championResult: 'Champion: {{result}}',
   progress: {
     upcoming: 'Starts {{date}}',
