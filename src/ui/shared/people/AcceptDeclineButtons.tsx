@@ -4,13 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row } from '../components';
 import type { Action } from '../hooks/useAction';
 
+interface AcceptDeclineButtonsProps {
+  accept: Action;
+  decline: Action;
+  /** For screen readers, where a screen lists several requests. */
+  accessibilityLabels?: { accept: string; decline: string };
+}
+
 /** While one answer is pending, the other is disabled. */
-export function AcceptDeclineButtons({ accept, decline }: { accept: Action; decline: Action }): ReactNode {
+export function AcceptDeclineButtons({ accept, decline, accessibilityLabels }: AcceptDeclineButtonsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="sm">
       <Button
         label={t('friends.decline')}
+        accessibilityLabel={accessibilityLabels?.decline}
         variant="secondary"
         isCompact
         onPress={decline.run}
@@ -20,6 +28,7 @@ export function AcceptDeclineButtons({ accept, decline }: { accept: Action; decl
       />
       <Button
         label={t('friends.accept')}
+        accessibilityLabel={accessibilityLabels?.accept}
         isCompact
         onPress={accept.run}
         isPending={accept.isPending}

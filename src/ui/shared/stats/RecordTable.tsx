@@ -5,6 +5,7 @@ import { useSession } from '@data/session/contexts';
 import type { UserSummary, WinLossRecord } from '@domain/generated/api';
 import { Avatar, Row, Text, Touchable } from '../components';
 import { formatDecimal } from '../format/stats';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { createThemedStyles, getTint, spacing } from '../theme';
 import { describeRecord } from './recordText';
@@ -60,6 +61,7 @@ export function RecordTableRow({ rank, user, record, sortColumn }: RecordTableRo
   const navigation = useAppNavigation();
   const { userId } = useSession();
   const widthScale = useWidthScale();
+  const isNarrow = useIsNarrowLayout();
   const name = user?.displayName ?? t('games.formerPlayer');
   return (
     <Touchable
@@ -74,7 +76,7 @@ export function RecordTableRow({ rank, user, record, sortColumn }: RecordTableRo
           <Text variant="tableCell" color="textSecondary" align="center" style={styles.rank}>
             {rank}
           </Text>
-          <Avatar name={name} url={user?.avatarUrl} size={28} />
+          {!isNarrow && <Avatar name={name} url={user?.avatarUrl} size={28} />}
           <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {name}
           </Text>
@@ -108,6 +110,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   ownRow: { backgroundColor: getTint(colors.primary) },
   player: { flexGrow: 1 },
   rank: { minWidth: 18 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   cell: { paddingLeft: spacing.xs + spacing.xxs },
 }));

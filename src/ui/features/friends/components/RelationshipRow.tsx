@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import {
   acceptFriendRequest,
@@ -11,6 +12,9 @@ import type { Relationship, UserSummary } from '@domain/generated/api';
 import { Badge, Button, IconButton, UserRow } from '@ui/shared/components';
 import { mdiAccountPlusOutline, mdiClose } from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
+import { AcceptDeclineButtons } from '@ui/shared/people/AcceptDeclineButtons';
+import { spacing } from '@ui/shared/theme';
 import { showSuccessToast } from '@ui/shared/toast/toastStore';
 
 function AddButton({ user }: { user: UserSummary }): ReactNode {
@@ -49,28 +53,44 @@ function CancelButton({ user }: { user: UserSummary }): ReactNode {
   );
 }
 
-function AnswerButtons({ user }: { user: UserSummary }): ReactNode {
+function ReceivedRequestRow({ user }: { user: UserSummary }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const name = user.displayName;
+  const isNarrow = useIsNarrowLayout();
+  const labels = {
+    accept: t('friends.actions.acceptLabel', { name }),
+    decline: t('friends.actions.declineLabel', { name }),
+  };
   const declineRequest = useAction(() => declineFriendRequest(session, user.id));
   const acceptRequest = useAction(async () => {
     await acceptFriendRequest(session, user.id);
     showSuccessToast(t('friends.actions.accepted', { name }));
   });
-  return (
+
+  if (isNarrow) {
+    return (
+      <>
+        <UserRow user={user} />
+        <View style={styles.answers}>
+          <AcceptDeclineButtons accept={acceptRequest} decline={declineRequest} accessibilityLabels={labels} />
+        </View>
+      </>
+    );
+  }
+  const actions = (
     <>
       <IconButton
         icon={mdiClose}
         iconSize={20}
-        label={t('friends.actions.declineLabel', { name })}
+        label={labels.decline}
         isFilled
         onPress={declineRequest.run}
         isDisabled={declineRequest.isPending || acceptRequest.isPending}
       />
       <Button
         label={t('friends.accept')}
-        accessibilityLabel={t('friends.actions.acceptLabel', { name })}
+        accessibilityLabel={labels.accept}
         isCompact
         onPress={acceptRequest.run}
         isPending={acceptRequest.isPending}
@@ -78,6 +98,7 @@ function AnswerButtons({ user }: { user: UserSummary }): ReactNode {
       />
     </>
   );
+  return <UserRow user={user} actions={actions} />;
 }
 
 /** A user with the buttons that `relationship` allows. Their key keeps a recycled row from inheriting a pending state. */
@@ -89,8 +110,10 @@ export function RelationshipRow({ user, relationship }: { user: UserSummary; rel
     case 'request_sent':
       return <UserRow user={user} actions={<CancelButton key={user.id} user={user} />} />;
     case 'request_received':
-      return <UserRow user={user} actions={<AnswerButtons key={user.id} user={user} />} />;
+      return <ReceivedRequestRow key={user.id} user={user} />;
     default:
       return <UserRow user={user} actions={<Badge label={t(`friends.badges.${relationship}`)} />} />;
   }
 }
+
+const styles = StyleSheet.create({ answers: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });

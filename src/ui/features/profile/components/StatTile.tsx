@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Text } from '@ui/shared/components';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { spacing, type ColorName } from '@ui/shared/theme';
 
 interface StatTileProps {
@@ -13,13 +14,14 @@ interface StatTileProps {
 
 /** One of the equally wide cards of a row. */
 export function StatTile({ label, value, caption, icon, iconColor }: StatTileProps): ReactNode {
+  const valueVariant = useIsNarrowLayout() ? 'stat' : 'statLarge';
   return (
     <Card accessible style={styles.tile}>
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
       <Row wrap justify="space-between">
-        <Text variant="statLarge" style={styles.value}>
+        <Text variant={valueVariant} style={styles.value}>
           {value}
         </Text>
         <Icon path={icon} color={iconColor} />

@@ -76,5 +76,5 @@ export function RecapTableRow({ player }: { player: RunRecapPlayer }): ReactNode
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm + spacing.xxs },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -10,11 +10,11 @@ import {
   mdiCalendarPlus,
   mdiCalendarRemoveOutline,
   mdiDotsHorizontal,
+  mdiExportVariant,
   mdiLinkVariant,
   mdiPencilOutline,
   mdiPlayOutline,
   mdiRepeatOff,
-  mdiShareVariantOutline,
 } from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -44,7 +44,7 @@ export function RunActions({ run, now }: { run: Run; now: Date }): ReactNode {
       onPress: () => navigation.navigate('StartGame', { squadId, runId }),
     },
     canLinkGame && { icon: mdiLinkVariant, label: t('runs.overdue.linkGame'), onPress: () => setSheetName('linkGame') },
-    { icon: mdiShareVariantOutline, label: t('runs.detail.share'), onPress: shareRun.run },
+    { icon: mdiExportVariant, label: t('runs.detail.share'), onPress: shareRun.run },
     {
       icon: mdiAccountGroupOutline,
       label: t('runs.detail.openSquad'),

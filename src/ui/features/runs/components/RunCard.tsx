@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { t } from 'i18next';
 import type { RunSummary } from '@domain/generated/api';
 import { isFull } from '@domain/runs/rsvps';
-import { isActive } from '@domain/runs/timing';
+import { isActive, isUpcoming } from '@domain/runs/timing';
 import { getSportIcon } from '@ui/shared/artwork/sportIcons';
 import { AvatarStack, Badge, Card, Column, HeroCard, Icon, Row, Text, Touchable } from '@ui/shared/components';
 import { formatTime } from '@ui/shared/format/dates';
@@ -20,8 +20,11 @@ interface RunCardProps {
   now: Date;
 }
 
-function formatShortHeadcount(run: RunSummary): string {
+function formatShortHeadcount(run: RunSummary, now: Date): string {
   const { headcount, capacity } = run;
+  if (!isUpcoming(run, now)) {
+    return t('runs.headcount.past', { count: headcount });
+  }
   if (capacity === null) {
     return formatHeadcount(run);
   }
@@ -74,7 +77,7 @@ export function RunCard({ run, title, now, children }: PropsWithChildren<RunCard
                 <Row gap="sm">
                   {run.firstGoingUsers.length > 0 && <AvatarStack users={run.firstGoingUsers} />}
                   <Text variant="secondary" color="textSecondary">
-                    {formatShortHeadcount(run)}
+                    {formatShortHeadcount(run, now)}
                   </Text>
                 </Row>
               )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { RunSummary } from '@domain/generated/api';
 import { Banner, HeroCard, Icon, Row, Text } from '@ui/shared/components';
 import { mdiAccountMultipleOutline, mdiCalendarRemoveOutline, mdiRepeat } from '@ui/shared/generated/icons';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { spacing } from '@ui/shared/theme';
 import { formatDateTime, formatSportAndSquad } from '../runText';
 
@@ -20,6 +21,7 @@ function Detail({ icon, text }: { icon: string; text: string }): ReactNode {
 
 export function RunHero({ run, note }: { run: RunSummary; note?: string | null }): ReactNode {
   const { t } = useTranslation();
+  const titleVariant = useIsNarrowLayout() ? 'cardTitle' : 'screenTitle';
   const { status, host, capacity } = run;
   const isInactive = status === 'cancelled' || status === 'didnt_happen';
   const description = [host && t('runs.detail.hostedBy', { name: host.displayName }), note].filter(Boolean).join(' ');
@@ -30,7 +32,7 @@ export function RunHero({ run, note }: { run: RunSummary; note?: string | null }
         <Text variant="label" color="onArtwork">
           {formatSportAndSquad(run)}
         </Text>
-        <Text role="heading" variant="screenTitle" color="onArtwork" style={isInactive && styles.inactiveTitle}>
+        <Text role="heading" variant={titleVariant} color="onArtwork" style={isInactive && styles.inactiveTitle}>
           {formatDateTime(run.startsAt)}
         </Text>
         {description !== '' && (

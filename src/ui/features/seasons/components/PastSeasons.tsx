@@ -14,7 +14,7 @@ import {
 } from '@ui/shared/components';
 import { formatRecord } from '@ui/shared/format/stats';
 import { mdiCrown, mdiTrophyOutline } from '@ui/shared/generated/icons';
-import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { createThemedStyles, radius, spacing } from '@ui/shared/theme';
 import { getStandingName } from '../seasonText';
@@ -24,7 +24,7 @@ function PastSeasonRow({ season: { id, name, champion } }: { season: SeasonSumma
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowLayout();
 
   function openSeason(): void {
     navigation.push('SeasonDetail', { seasonId: id });
@@ -46,7 +46,7 @@ function PastSeasonRow({ season: { id, name, champion } }: { season: SeasonSumma
       subtitle={`${championName} · ${formatRecord(champion)}`}
       accessibilityLabel={`${name}, ${t('seasons.championResult', { result: championName })}`}
       leading={<ChampionAvatar champion={champion} />}
-      trailing={!hasLargeText && <Badge label={t('seasons.championBadge')} icon={mdiCrown} color="warning" />}
+      trailing={!isNarrow && <Badge label={t('seasons.championBadge')} icon={mdiCrown} color="warning" />}
       onPress={openSeason}
     />
   );

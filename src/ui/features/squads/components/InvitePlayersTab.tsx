@@ -47,6 +47,7 @@ export function InvitePlayersTab({ squadId }: { squadId: string }): ReactNode {
         footer={!isComplete && <QueryFallback query={usersQuery} skeleton={null} isCompact />}
         emptyState={
           <StateView
+            isCompact={isSearching}
             icon={mdiAccountSearchOutline}
             title={t(isSearching ? 'squads.invite.noResultsTitle' : 'squads.invite.noFriendsTitle')}
             message={t(isSearching ? 'squads.invite.noResultsMessage' : 'squads.invite.noFriendsMessage')}

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
 import { acceptInvite, declineInvite } from '@data/squads/inviteMutations';
 import type { ReceivedInvite } from '@domain/generated/api';
-import { Button, Card, Column, Row, Text } from '@ui/shared/components';
+import { Card, Column, Row, Text } from '@ui/shared/components';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { AcceptDeclineButtons } from '@ui/shared/people/AcceptDeclineButtons';
 import { SquadAvatar } from '@ui/shared/squads/SquadAvatar';
 import { spacing } from '@ui/shared/theme';
 
@@ -34,29 +35,16 @@ export function ReceivedInviteCard({ invite: { squad, inviter } }: { invite: Rec
           </Text>
         </Column>
       </Row>
-      <Row gap="sm">
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('squads.receivedInvites.decline')}
-          accessibilityLabel={t('squads.receivedInvites.declineLabel', { name })}
-          onPress={decline.run}
-          isPending={decline.isPending}
-          isDisabled={accept.isPending}
-          style={styles.button}
-        />
-        <Button
-          isCompact
-          label={t('squads.receivedInvites.accept')}
-          accessibilityLabel={t('squads.receivedInvites.acceptLabel', { name })}
-          onPress={accept.run}
-          isPending={accept.isPending}
-          isDisabled={decline.isPending}
-          style={styles.button}
-        />
-      </Row>
+      <AcceptDeclineButtons
+        accept={accept}
+        decline={decline}
+        accessibilityLabels={{
+          accept: t('squads.receivedInvites.acceptLabel', { name }),
+          decline: t('squads.receivedInvites.declineLabel', { name }),
+        }}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.md + spacing.xxs }, button: { flex: 1 } });
+const styles = StyleSheet.create({ card: { padding: spacing.md + spacing.xxs } });

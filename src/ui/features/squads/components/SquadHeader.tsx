@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Squad } from '@domain/generated/api';
 import { Column, IconButton, Row, Text } from '@ui/shared/components';
 import { mdiAccountPlusOutline, mdiChevronLeft } from '@ui/shared/generated/icons';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { SquadAvatar } from '@ui/shared/squads/SquadAvatar';
 import { sizes, spacing } from '@ui/shared/theme';
@@ -12,11 +13,12 @@ import { SquadMenu } from './SquadMenu';
 export function SquadHeader({ squad }: { squad: Squad }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <Row style={styles.header}>
       <IconButton icon={mdiChevronLeft} iconSize={32} label={t('common.back')} onPress={() => navigation.goBack()} />
       <Row fill gap="md">
-        <SquadAvatar squad={squad} />
+        {!hasLargeText && <SquadAvatar squad={squad} />}
         <Column fill>
           <Text role="heading" variant="sectionTitle" numberOfLines={1}>
             {squad.name}

@@ -54,6 +54,7 @@ function SquadForm({ squad }: { squad?: Squad }): ReactNode {
           label={t('squads.editor.name.label')}
           placeholder={t('squads.editor.name.placeholder')}
           maxLength={LIMITS.squad.maxNameLength}
+          autoFocus={!squad}
           autoCapitalize="words"
           returnKeyType="done"
         />

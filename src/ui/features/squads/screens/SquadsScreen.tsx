@@ -5,7 +5,7 @@ import { useRuns } from '@data/runs/queries';
 import { useReceivedInvites, useSquads } from '@data/squads/queries';
 import { isActive, isUpcoming } from '@domain/runs/timing';
 import { sortSquadsByActivity } from '@domain/squads/activity';
-import { Button, QueryList, Row, Screen, SectionHeader, StateView, TabHeader } from '@ui/shared/components';
+import { Button, QueryList, Row, Screen, SectionHeader, Skeleton, StateView, TabHeader } from '@ui/shared/components';
 import { mdiAccountGroup, mdiPlus } from '@ui/shared/generated/icons';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -94,6 +94,7 @@ export function SquadsScreen(): ReactNode {
             </>
           )
         }
+        skeleton={<Skeleton cardHeights={[196, 196, 196]} />}
         emptyState={
           <StateView
             icon={mdiAccountGroup}

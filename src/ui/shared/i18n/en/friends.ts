@@ -47,7 +47,7 @@ export const friends = {
   guests: {
     title: 'Guests',
     tabs: { guests: 'My guests', incoming: 'Received', outgoing: 'Sent' },
-    description: 'Has a guest joined Runback? Offer them the games they played, and those count in their career.',
+    description: 'Has a guest joined Runback? Offer them their games to add to their career.',
     summary_one: '{{count}} game · {{date}}',
     summary_other: '{{count}} games · {{date}}',
     emptyTitle: 'No guests yet',

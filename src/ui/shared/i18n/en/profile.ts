@@ -62,7 +62,7 @@ export const profile = {
     together: '{{record}} together',
   },
   headToHead: {
-    asTeammates: 'You together',
+    asTeammates: 'As teammates',
     asOpponents: 'You vs them',
     summary_zero: 'No games yet',
     summary_one: '{{percentage}} · {{count}} game',

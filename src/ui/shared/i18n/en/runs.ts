@@ -16,6 +16,8 @@ export const runs = {
     goingOfCapacity: '{{headcount}} of {{capacity}} going',
     ofCapacity: '{{headcount}} of {{capacity}}',
     full: 'Full',
+    past_one: '{{count}} player',
+    past_other: '{{count}} players',
   },
   nextRun: 'Next run',
   weeks: { last: 'Last week', current: 'This week', next: 'Next week' },
@@ -68,7 +70,7 @@ export const runs = {
   },
   rsvpBar: {
     full: 'This run is full. Going puts you on the waitlist.',
-    waitlisted: "You're #{{position}} on the waitlist, and move up when a spot opens.",
+    waitlisted: "You're #{{position}} on the waitlist. We'll tell you if you get in.",
     leaveTitle: 'Give up your spot?',
     leaveMessage:
       'It goes to the first player on the waitlist. If you change your mind, you join the back of the line.',

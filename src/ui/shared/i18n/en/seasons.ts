@@ -35,7 +35,7 @@ export const seasons = {
   start: {
     title: 'New season',
     action: 'Start Season',
-    name: { label: 'Season name', placeholder: 'Summer League', missing: 'Give the season a name.' },
+    name: { label: 'Season name', placeholder: 'e.g. Summer League', missing: 'Give the season a name.' },
     startsOn: {
       label: 'First day',
       hint: "Squad games since this day count too, unless they're in an earlier season.",

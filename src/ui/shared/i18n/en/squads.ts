@@ -21,9 +21,7 @@ export const squads = {
   receivedInvites: {
     title: 'Invites',
     inviter: '{{name}} invited you',
-    accept: 'Accept',
     acceptLabel: 'Accept the invite to {{name}}',
-    decline: 'Decline',
     declineLabel: 'Decline the invite to {{name}}',
   },
   editor: {
@@ -33,7 +31,7 @@ export const squads = {
     saved: 'Squad saved.',
     name: {
       label: 'Squad name',
-      placeholder: 'Tuesday Hoops',
+      placeholder: 'e.g. Tuesday Hoops',
       tooShort: 'Use at least {{minLength}} characters.',
     },
     adminTitle: "You'll be the admin",
