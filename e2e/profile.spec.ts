@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { createUser, generateHandle, signIn } from './support/api';
+import { startGame } from './support/draft';
 import { expect, test } from './support/fixtures';
-import { createFinalGame } from './support/games';
+import { createFinalGame, endGame } from './support/games';
 import { getProfileLink, getStat } from './support/people';
-import { getVisibleText, openTab, pressButton } from './support/phone';
+import { getVisibleText, openTab, pressButton, setOnline } from './support/phone';
 import { completeProfileSetup, signInWithCode } from './support/signIn';
 
 const AVATAR_PATH = 'android/app/src/main/res/mipmap-xhdpi/ic_launcher.png';
@@ -70,4 +71,16 @@ test('exported games keep a guest named =1+1 as text', async ({ openApp }) => {
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, /^Export my games/)]);
 
   expect(await readFile(await download.path(), 'utf8')).toContain(`,"'=1+1",`);
+});
+
+test('the profile says that a game ended offline counts once it syncs', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await startGame(page);
+  await setOnline(page, false);
+  await endGame(page);
+  await pressButton(page, 'Back');
+
+  await openTab(page, 'Profile');
+
+  await expect(getVisibleText(page, '1 finished game will count once it syncs.')).toBeVisible();
 });

@@ -119,6 +119,7 @@ test('retries a failed save with the same id', async () => {
 
 test('asks for notification permission after the first run is scheduled', async () => {
   const { api, device } = await openNewRun();
+  device.permissions.hasPermission.mockResolvedValue(false);
   await enterText('Location', 'The Cage');
 
   await scheduleRun(api);

@@ -100,6 +100,7 @@ describe('Run Detail', () => {
 
   test('asks for notification permission after the first Going', async () => {
     const { device } = await openRun({ viewerAnswer: null, rsvps: [] }, { [RSVP_ROUTE]: buildRun() });
+    device.permissions.hasPermission.mockResolvedValue(false);
 
     await pressControl('radio', 'Going');
 

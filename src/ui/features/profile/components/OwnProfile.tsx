@@ -12,6 +12,7 @@ import { FriendsButton, GuestOfferNotice, PeopleSection, UpgradeCard } from './O
 import { ProfileLayout } from './ProfileLayout';
 import { SeasonTitles } from './SeasonTitles';
 import { TrendsSection } from './TrendsSection';
+import { UnsyncedGamesNotice } from './UnsyncedGamesNotice';
 
 /** The signed-in user's profile, as the Profile tab or pushed from their own avatar. */
 export function OwnProfile({ isPushed }: { isPushed: boolean }): ReactNode {
@@ -40,6 +41,7 @@ export function OwnProfile({ isPushed }: { isPushed: boolean }): ReactNode {
 
   return (
     <ProfileLayout userId={user.id} identity={{ ...profile, ...user }} hasBackButton={isPushed} actions={actions}>
+      <UnsyncedGamesNotice />
       <GuestOfferNotice />
       <CareerSection userId={user.id} />
       <LeaderboardCard />

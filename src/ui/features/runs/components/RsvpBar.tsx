@@ -94,7 +94,7 @@ export function RsvpBar({ run }: { run: Run }): ReactNode {
           {waitlistNotice}
         </Text>
       )}
-      <Row role="radiogroup" aria-label={t('runs.rsvp')} gap="sm">
+      <Row role="radiogroup" aria-label={t('runs.rsvp')} gap="sm" align="stretch">
         {ANSWERS.map(answer => (
           <AnswerOption
             key={answer}

@@ -6,6 +6,8 @@ export const profile = {
   recentForm: 'Recent form, oldest first: {{outcomes}}',
   recordDescription_one: 'won {{winCount}}, lost {{lossCount}}, {{percentage}}, {{count}} game',
   recordDescription_other: 'won {{winCount}}, lost {{lossCount}}, {{percentage}}, {{count}} games',
+  unsyncedGames_one: '{{count}} finished game will count once it syncs.',
+  unsyncedGames_other: '{{count}} finished games will count once they sync.',
   goneTitle: 'This profile is gone',
   record: { games_one: 'Game', games_other: 'Games', record: 'Record', winRate: 'Win rate' },
   table: {
