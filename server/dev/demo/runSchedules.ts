@@ -65,7 +65,6 @@ export function listDemoRuns(now: Date): DemoRun[] {
       createdAt: getLocalTime(now, -1, 13, 40),
       note: 'Games to 21, winner stays.',
       capacity: 10,
-      repeatsWeekly: true,
       rsvps: { going: ['sam', 'joreyes'], maybe: ['maya'] },
     },
     {

@@ -16,3 +16,9 @@ test('skips each consecutive week that already has a run', () => {
 
   expect(skipScheduledWeeks(START, runs)).toEqual(new Date(2027, 0, 26, 18, 30));
 });
+
+test('finds no week when a weekly run has the start', () => {
+  const weeklyRun = buildRun({ startsAt: START.toISOString(), repeatsWeekly: true });
+
+  expect(skipScheduledWeeks(START, [weeklyRun])).toBeNull();
+});

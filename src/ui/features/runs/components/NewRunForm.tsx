@@ -29,7 +29,8 @@ export function NewRunForm({ squads, initialSquad }: { squads: Squad[]; initialS
   const lastRun = useLastRun(squad.id);
   // After a lost response the list holds this form's own run, which must not move the suggested start.
   const otherRuns = useRuns({ filter: 'upcoming', squadId: squad.id }).data?.filter(run => run.id !== runId) ?? [];
-  const suggestedStart = skipScheduledWeeks(suggestStartTime(lastRun, openedAt), otherRuns);
+  const suggestedStart =
+    skipScheduledWeeks(suggestStartTime(lastRun, openedAt), otherRuns) ?? suggestStartTime(undefined, openedAt);
   const form = useRunForm(buildNewRunValues(lastRun, squad.sport ?? user.sports[0] ?? 'basketball', suggestedStart));
 
   const submit = useAction(() =>
