@@ -125,7 +125,7 @@ export function SquadCard({ activity, nextRun, now }: SquadCardProps): ReactNode
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { padding: 0, gap: 0, marginBottom: spacing.md },
-  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md, borderRadius: 0 },
+  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   chat: { minHeight: sizes.row, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   message: { flex: 1 },
   nextRun: { borderTopWidth: sizes.border, borderColor: colors.border },
