@@ -1,5 +1,6 @@
 import { createUser, generateHandle, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
+import { startGame } from '../support/draft';
 import { test } from '../support/fixtures';
 import { openTab, pressButton, setOnline } from '../support/phone';
 import { completeProfileSetup, requestCode } from '../support/signIn';
@@ -57,6 +58,19 @@ test('settings', async ({ openApp }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Delete account');
   await checkScreen(page, 'settings-delete-account');
+});
+
+test('sign-out with an unsent game', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await page.getByRole('button', { name: 'Start Game' }).waitFor();
+  await setOnline(page, false);
+  await startGame(page);
+  await pressButton(page, 'Close');
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await page.getByText('1 unsent game').waitFor();
+  await checkScreen(page, 'settings-sign-out-unsent');
 });
 
 test('edit profile', async ({ openApp }) => {

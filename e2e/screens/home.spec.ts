@@ -14,7 +14,7 @@ test('home', async ({ openApp }) => {
   await checkScreen(page, 'game-log');
 
   await page.getByRole('radio', { name: 'Football' }).click();
-  await getVisibleText(page, 'No games yet').waitFor();
+  await getVisibleText(page, 'No football games yet').waitFor();
   await checkScreen(page, 'game-log-empty');
 
   await setOnline(page, false);

@@ -1,8 +1,9 @@
 import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
+import { startGame } from '../support/draft';
 import { test } from '../support/fixtures';
 import { createFinalGame } from '../support/games';
-import { getVisibleText, openTab, pressButton } from '../support/phone';
+import { getButton, getVisibleText, openTab, pressButton, stallRequests } from '../support/phone';
 
 async function openSummary(openApp, user, game) {
   const page = await openApp(user, { link: `runback://games/${game.id}` });
@@ -68,4 +69,39 @@ test('editor of players and details', async ({ openApp }) => {
     .first()
     .click();
   await checkScreen(page, 'editor-add-players');
+});
+
+test('editor of a live game', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await startGame(page, { targetScore: 21 });
+  await pressButton(page, 'More options');
+  await pressButton(page, /^Edit game/);
+  await getVisibleText(page, 'No plays yet').waitFor();
+  await checkScreen(page, 'editor-live-empty');
+
+  await openTab(page, 'Details');
+  await checkScreen(page, 'editor-live-details');
+});
+
+test('editor during a save', async ({ openApp }) => {
+  const host = await createUser();
+  const page = await openSummary(openApp, host, await createFinalGame(host));
+  await pressButton(page, 'Edit game');
+  await stallRequests(page, /\/api\/games/);
+  await pressButton(page, 'Add a play');
+  await pressButton(page, '+2 for Team B');
+  await getButton(page, 'Saving…').waitFor();
+  await checkScreen(page, 'editor-saving');
+});
+
+test('editor after the edit window', async ({ openApp }) => {
+  const host = await createUser();
+  const game = await createFinalGame(host);
+  const page = await openSummary(openApp, host, game);
+  await page.clock.install();
+  await pressButton(page, 'Edit game');
+  await getButton(page, 'Add a play').waitFor();
+  await page.clock.fastForward('25:00:00');
+  await getVisibleText(page, 'This game can no longer be edited.').waitFor();
+  await checkScreen(page, 'editor-locked');
 });

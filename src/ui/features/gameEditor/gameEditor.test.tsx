@@ -1,5 +1,13 @@
-import { screen } from '@testing-library/react-native';
-import { buildEvent, buildFinalGame, buildGuestPlayer, buildPlayer, GAME_ID } from '@testing/builders/games';
+import { act, screen } from '@testing-library/react-native';
+import { queryKeys } from '@data/query/queryKeys';
+import {
+  buildEvent,
+  buildFinalGame,
+  buildGameSetup,
+  buildGuestPlayer,
+  buildPlayer,
+  GAME_ID,
+} from '@testing/builders/games';
 import { pressButton, pressControl, renderApp } from '@testing/renderApp';
 
 function openSummary(overrides = {}) {
@@ -9,9 +17,10 @@ function openSummary(overrides = {}) {
 }
 
 async function openEditor(tabName) {
-  await openSummary();
+  const app = await openSummary();
   await pressButton('Edit game');
   await pressControl('tab', tabName);
+  return app;
 }
 
 function findScore(scoreA, scoreB) {
@@ -54,6 +63,53 @@ test("does not offer to remove a team's last player", async () => {
   await pressButton('Ben');
 
   expect(await screen.findByText(/^Each team needs a player/)).toBeOnTheScreen();
+});
+
+test('shows a pending state while the edit of a synced game waits for the server', async () => {
+  const { api } = await openEditor('Plays');
+  let sendResponse;
+  api.routes[`GET /games/${GAME_ID}`] = () => new Promise(resolve => (sendResponse = resolve));
+
+  await pressButton('Add a play');
+  await pressButton('+3 for Team B');
+
+  expect(screen.getByRole('button', { name: 'Saving…' })).toBeBusy();
+  await act(async () => sendResponse(buildFinalGame()));
+});
+
+test('applies a failed edit on Retry', async () => {
+  const { api } = await openEditor('Plays');
+  delete api.routes[`GET /games/${GAME_ID}`];
+  await pressButton('Add a play');
+  await pressButton('+3 for Team B');
+  api.routes[`GET /games/${GAME_ID}`] = buildFinalGame({ events: [buildEvent()] });
+
+  await pressButton('Retry');
+
+  expect(await findScore(2, 3)).toBeOnTheScreen();
+});
+
+test('locks an open editor once the edit window has expired', async () => {
+  const { api, session } = await openEditor('Plays');
+  api.routes[`GET /games/${GAME_ID}`] = buildFinalGame({ editableUntil: '2020-01-01T00:00:00.000Z' });
+
+  await act(() => session.queryClient.refetchQueries({ queryKey: queryKeys.games.detail(GAME_ID) }));
+
+  expect(await screen.findByText('This game can no longer be edited.')).toBeOnTheScreen();
+});
+
+test('sets the target score of a live game', async () => {
+  const { session } = await renderApp();
+  await act(async () => session.games.startGame(buildGameSetup()));
+  await pressButton(/^Resume: /);
+  await pressButton('More options');
+  await pressButton(/^Edit game/);
+  await pressControl('tab', 'Details');
+
+  await pressControl('radio', '11');
+  await pressButton('Done');
+
+  expect(await screen.findByText('First to 11')).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { buildGameSetup } from '@testing/builders/games';
 import { USER_ID } from '@testing/builders/users';
 import { openTab, pressButton, pressControl, renderApp } from '@testing/renderApp';
 
@@ -30,6 +31,15 @@ test('signs out without a connection', async () => {
 
   await screen.findByRole('button', { name: 'Email me a code' });
   expect(await device.secureStorage.readSecret()).toBeNull();
+});
+
+test('warns of an unsent game before sign-out', async () => {
+  const { session } = await openSettings();
+  await act(async () => session.games.startGame(buildGameSetup()));
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('1 unsent game')).toBeOnTheScreen();
 });
 
 test('shares the exported games with a byte order mark', async () => {

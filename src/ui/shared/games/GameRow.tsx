@@ -5,18 +5,18 @@ import type { ListedGame } from '@data/games/queries';
 import { getOpposingTeam, getTeamScore } from '@domain/games/score';
 import { Badge, Column, OutcomeBadge, Row, SportTile, Text, Touchable } from '../components';
 import { formatRelativeDay, formatTime } from '../format/dates';
+import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { spacing } from '../theme';
 import { formatGameTitle, listStatPhrases } from './gameText';
 import { SyncBadge } from './SyncBadge';
 
-const MAX_STAT_PHRASE_COUNT = 2;
-
-function formatSubtitle({ sport, startedAt, subject }: ListedGame): string {
+function formatSubtitle({ sport, startedAt, subject }: ListedGame, maxPhraseCount: number): string {
   const hasStats = subject !== null && Object.keys(subject.statCounts).length > 0;
   const detail = hasStats
     ? listStatPhrases(sport, subject.points ?? 0, subject.statCounts)
-        .slice(0, MAX_STAT_PHRASE_COUNT)
+        .slice(0, maxPhraseCount)
         .join(', ')
     : formatTime(startedAt);
   return `${formatRelativeDay(startedAt)} · ${detail}`;
@@ -26,10 +26,12 @@ function formatSubtitle({ sport, startedAt, subject }: ListedGame): string {
 export function GameRow({ game, onPress }: { game: ListedGame; onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
+  const isNarrowLayout = useIsNarrowLayout();
   const { team = 'A', outcome = null } = game.subject ?? {};
   const score = { first: getTeamScore(game, team), second: getTeamScore(game, getOpposingTeam(team)) };
   const title = formatGameTitle(game);
-  const subtitle = formatSubtitle(game);
+  const subtitle = formatSubtitle(game, isNarrowLayout ? 1 : 2);
   const labelParts = [
     title,
     subtitle,
@@ -45,7 +47,7 @@ export function GameRow({ game, onPress }: { game: ListedGame; onPress?: () => v
       onPress={onPress ?? (() => navigation.push('Game', { gameId: game.id }))}
       style={styles.row}
     >
-      <SportTile sport={game.sport} />
+      {!hasLargeText && <SportTile sport={game.sport} />}
       <Column fill align="flex-start">
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}

@@ -11,13 +11,13 @@ export function formatGameTitle({ sport, squadName, otherPlayerName }: GameListI
   );
 }
 
-/** ["7 pts", "3 reb", "2 ast"]. */
+/** ["7 pts", "3 rebounds", "1 assist"]. Zero points are omitted when there is another stat. */
 export function listStatPhrases(sport: Sport, points: number, statCounts: Record<string, number>): string[] {
   const countPhrases = getSportConfig(sport)
     .statTypes.filter(statType => statType.points === 0 && statType.key in statCounts)
-    .map(({ key, abbreviation }) => `${statCounts[key]} ${abbreviation.toLowerCase()}`);
-  return [
-    t(findStatType(sport, 'goal') ? 'home.gameRow.goals' : 'home.gameRow.points', { count: points }),
-    ...countPhrases,
-  ];
+    .map(({ key, abbreviation }) =>
+      t(`games.statCounts.${key}`, { count: statCounts[key], defaultValue: `${statCounts[key]} ${abbreviation}` }),
+    );
+  const pointsPhrase = t(findStatType(sport, 'goal') ? 'home.gameRow.goals' : 'home.gameRow.points', { count: points });
+  return points === 0 && countPhrases.length > 0 ? countPhrases : [pointsPhrase, ...countPhrases];
 }

@@ -4,66 +4,75 @@ import { useSession } from '@data/session/contexts';
 import type { GameChanges } from '@domain/games/lifecycle';
 import type { Game, Squad } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
-import { getSportConfig } from '@domain/sports';
-import { CardList, ConfirmationSheet, Icon, ListRow, ScrollContent, Stepper, SwitchRow } from '@ui/shared/components';
+import {
+  CardList,
+  ConfirmationSheet,
+  Field,
+  Icon,
+  ListRow,
+  ScrollContent,
+  Stepper,
+  SwitchRow,
+} from '@ui/shared/components';
+import { TargetScoreChips } from '@ui/shared/games/TargetScoreChips';
 import { mdiTrashCanOutline } from '@ui/shared/generated/icons';
-import { useAction } from '@ui/shared/hooks/useAction';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { RunPicker } from '@ui/shared/roster/RunPicker';
 import { SquadPicker } from '@ui/shared/roster/SquadPicker';
-
-/** For a sport that has no default target score. */
-const INITIAL_TARGET_SCORE = 21;
+import type { EditorTabProps } from '../editorTabProps';
 
 /** The editor, and the screen of the game below it. */
 const GAME_SCREEN_COUNT = 2;
 
-function RuleRows({ game, onChange }: { game: Game; onChange: (changes: GameChanges) => void }): ReactNode {
+function RulesEditor({ game, onChange }: { game: Game; onChange: (changes: GameChanges) => void }): ReactNode {
   const { t } = useTranslation();
   const { sport, targetScore, winByTwo } = game;
-  const initialTargetScore = getSportConfig(sport).defaultTargetScore ?? INITIAL_TARGET_SCORE;
+
+  function changeTargetScore(newTargetScore: number | null): void {
+    onChange({ targetScore: newTargetScore, winByTwo: winByTwo && newTargetScore !== null });
+  }
+
   return (
-    <CardList>
-      <SwitchRow
-        title={t('gameEditor.hasTargetScore')}
-        value={targetScore !== null}
-        onChange={hasTarget => onChange({ targetScore: hasTarget ? initialTargetScore : null, winByTwo: false })}
-      />
+    <Field label={t('startGame.options.targetScore')}>
+      <TargetScoreChips sport={sport} targetScore={targetScore} onSelect={changeTargetScore} />
       {targetScore !== null && (
-        <ListRow
-          title={t('startGame.options.targetScore')}
-          actions={
-            <Stepper
-              label={t('startGame.options.targetScore')}
-              value={targetScore}
-              min={1}
-              max={LIMITS.game.maxTargetScore}
-              onChange={value => onChange({ targetScore: value })}
-            />
-          }
-        />
+        <CardList>
+          <ListRow
+            title={t('gameEditor.firstTo')}
+            actions={
+              <Stepper
+                label={t('startGame.options.targetScore')}
+                value={targetScore}
+                min={1}
+                max={LIMITS.game.maxTargetScore}
+                onChange={changeTargetScore}
+              />
+            }
+          />
+          <SwitchRow
+            title={t('startGame.options.winByTwo')}
+            value={winByTwo}
+            onChange={value => onChange({ winByTwo: value })}
+          />
+        </CardList>
       )}
-      {targetScore !== null && (
-        <SwitchRow
-          title={t('startGame.options.winByTwo')}
-          value={winByTwo}
-          onChange={value => onChange({ winByTwo: value })}
-        />
-      )}
-    </CardList>
+    </Field>
   );
 }
 
-export function DetailsEditor({ game }: { game: Game }): ReactNode {
+export function DetailsEditor({ game, runEdit }: EditorTabProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { games } = useSession();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const updateGame = useAction((changes: GameChanges) => games.updateGame(game.id, changes));
+
+  function updateGame(changes: GameChanges): void {
+    runEdit(() => games.updateGame(game.id, changes));
+  }
 
   function changeSquad(squad: Squad | null): void {
     const { id: squadId = null, name: squadName = null } = squad ?? {};
-    updateGame.run({ squadId, squadName, runId: squadId === game.squadId ? game.runId : null });
+    updateGame({ squadId, squadName, runId: squadId === game.squadId ? game.runId : null });
   }
 
   async function deleteGame(): Promise<void> {
@@ -72,7 +81,8 @@ export function DetailsEditor({ game }: { game: Game }): ReactNode {
   }
 
   return (
-    <ScrollContent>
+    <ScrollContent gap="lg">
+      {game.status === 'live' && <RulesEditor game={game} onChange={updateGame} />}
       <CardList>
         <SquadPicker squadId={game.squadId} squadName={game.squadName} onChange={changeSquad} />
         {game.squadId !== null && (
@@ -80,11 +90,10 @@ export function DetailsEditor({ game }: { game: Game }): ReactNode {
             squadId={game.squadId}
             runId={game.runId}
             date={game.startedAt}
-            onChange={runId => updateGame.run({ runId })}
+            onChange={runId => updateGame({ runId })}
           />
         )}
       </CardList>
-      {game.status === 'live' && <RuleRows game={game} onChange={updateGame.run} />}
       <CardList>
         <ListRow
           title={t('gameEditor.deletion.action')}

@@ -8,12 +8,11 @@ import { Chip, Column, Row, Sheet, Text } from '@ui/shared/components';
 import { getShortPlayerName } from '@ui/shared/games/playerNames';
 import { StatButtons } from '@ui/shared/games/StatButtons';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
-import { useAction } from '@ui/shared/hooks/useAction';
 import { spacing } from '@ui/shared/theme';
 
 interface PlayPickerSheetProps {
   game: Game;
-  onSelect: (input: EventInput) => Promise<void>;
+  onSelect: (input: EventInput) => void;
   onClose: () => void;
 }
 
@@ -21,10 +20,11 @@ interface PlayPickerSheetProps {
 export function PlayPickerSheet({ game, onSelect, onClose }: PlayPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const [selectedPlayer, setSelectedPlayer] = useState<GamePlayer | null>(null);
-  const selectPlay = useAction(async (input: EventInput) => {
-    await onSelect(input);
+
+  function selectPlay(input: EventInput): void {
     onClose();
-  });
+    onSelect(input);
+  }
 
   if (selectedPlayer) {
     return (
@@ -35,7 +35,7 @@ export function PlayPickerSheet({ game, onSelect, onClose }: PlayPickerSheetProp
         <StatButtons
           sport={game.sport}
           team={selectedPlayer.team}
-          onSelect={statKey => selectPlay.run({ playerRef: selectedPlayer.id, statKey })}
+          onSelect={statKey => selectPlay({ playerRef: selectedPlayer.id, statKey })}
         />
       </Sheet>
     );
@@ -69,7 +69,7 @@ export function PlayPickerSheet({ game, onSelect, onClose }: PlayPickerSheetProp
                 role="button"
                 label={t('games.addedPoints', { points })}
                 accessibilityLabel={t('gameEditor.plays.teamPoints', { points, team: t(`common.teams.${team}`) })}
-                onPress={() => selectPlay.run({ team, points })}
+                onPress={() => selectPlay({ team, points })}
               />
             ))}
           </Row>

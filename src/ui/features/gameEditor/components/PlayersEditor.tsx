@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
 import { getOpposingTeam, TEAMS } from '@domain/games/score';
-import type { Game, GamePlayer } from '@domain/generated/api';
+import type { GamePlayer } from '@domain/generated/api';
 import {
   Avatar,
   Button,
@@ -17,15 +17,15 @@ import {
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
 import { mdiAccountMinusOutline, mdiAccountPlusOutline, mdiSwapHorizontal } from '@ui/shared/generated/icons';
-import { useAction } from '@ui/shared/hooks/useAction';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import type { EditorTabProps } from '../editorTabProps';
 
 interface OpenSheet {
   name: 'menu' | 'remove' | 'lastPlayer';
   player: GamePlayer;
 }
 
-export function PlayersEditor({ game }: { game: Game }): ReactNode {
+export function PlayersEditor({ game, runEdit }: EditorTabProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { games } = useSession();
@@ -42,11 +42,10 @@ export function PlayersEditor({ game }: { game: Game }): ReactNode {
     setSheet({ name: hasTeammate ? 'menu' : 'lastPlayer', player });
   }
 
-  const movePlayer = useAction((player: GamePlayer) =>
-    games.updateGame(game.id, {
-      players: [...listOtherPlayers(player), { ...player, team: getOpposingTeam(player.team) }],
-    }),
-  );
+  function movePlayer(player: GamePlayer): void {
+    const players = [...listOtherPlayers(player), { ...player, team: getOpposingTeam(player.team) }];
+    runEdit(() => games.updateGame(game.id, { players }));
+  }
 
   return (
     <ScrollContent gap="lg">
@@ -84,7 +83,7 @@ export function PlayersEditor({ game }: { game: Game }): ReactNode {
               icon: mdiSwapHorizontal,
               label: t('gameEditor.players.move', { team: t(`common.teams.${getOpposingTeam(sheet.player.team)}`) }),
               description: t('gameEditor.players.moveDescription'),
-              onPress: () => movePlayer.run(sheet.player),
+              onPress: () => movePlayer(sheet.player),
             },
             {
               icon: mdiAccountMinusOutline,

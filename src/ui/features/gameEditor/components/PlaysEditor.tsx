@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGame } from '@data/games/queries';
 import { useSession } from '@data/session/contexts';
 import { listPlays } from '@domain/games/gameFlow';
-import type { Game, StatEvent } from '@domain/generated/api';
+import type { StatEvent } from '@domain/generated/api';
 import { Button, ConfirmationSheet, MenuSheet, QueryList, StateView } from '@ui/shared/components';
 import { PlayRow } from '@ui/shared/games/PlayRow';
 import { formatPlay } from '@ui/shared/games/plays';
@@ -13,11 +13,12 @@ import {
   mdiPlus,
   mdiTrashCanOutline,
 } from '@ui/shared/generated/icons';
+import type { EditorTabProps } from '../editorTabProps';
 import { PlayPickerSheet } from './PlayPickerSheet';
 
 type OpenSheet = { name: 'add' } | { name: 'menu' | 'reassign' | 'delete'; event: StatEvent };
 
-export function PlaysEditor({ game }: { game: Game }): ReactNode {
+export function PlaysEditor({ game, runEdit }: EditorTabProps): ReactNode {
   const { t } = useTranslation();
   const { games } = useSession();
   const playsQuery = { ...useGame(game.id), data: listPlays(game.events).reverse() };
@@ -49,7 +50,11 @@ export function PlaysEditor({ game }: { game: Game }): ReactNode {
         }
       />
       {sheet?.name === 'add' && (
-        <PlayPickerSheet game={game} onSelect={input => games.addEvent(game.id, input)} onClose={closeSheet} />
+        <PlayPickerSheet
+          game={game}
+          onSelect={input => runEdit(() => games.addEvent(game.id, input))}
+          onClose={closeSheet}
+        />
       )}
       {sheet?.name === 'menu' && (
         <MenuSheet
@@ -73,7 +78,7 @@ export function PlaysEditor({ game }: { game: Game }): ReactNode {
       {sheet?.name === 'reassign' && (
         <PlayPickerSheet
           game={game}
-          onSelect={input => games.reassignEvent(game.id, sheet.event.id, input)}
+          onSelect={input => runEdit(() => games.reassignEvent(game.id, sheet.event.id, input))}
           onClose={closeSheet}
         />
       )}

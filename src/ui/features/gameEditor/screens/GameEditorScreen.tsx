@@ -1,39 +1,39 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useGame } from '@data/games/queries';
 import { useSession } from '@data/session/contexts';
 import { canEditGame } from '@domain/games/lifecycle';
-import type { Game } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
 import {
   Button,
   Column,
   getVisibleData,
   QueryFallback,
-  Row,
   Screen,
   ScreenHeader,
   ScrollContent,
   Skeleton,
   StateView,
   Tabs,
-  Text,
 } from '@ui/shared/components';
 import { mdiLockOutline } from '@ui/shared/generated/icons';
+import { useAction } from '@ui/shared/hooks/useAction';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { DetailsEditor } from '../components/DetailsEditor';
+import { EditorScore } from '../components/EditorScore';
 import { PlayersEditor } from '../components/PlayersEditor';
 import { PlaysEditor } from '../components/PlaysEditor';
+import type { EditorTabProps } from '../editorTabProps';
 
 const TAB_KEYS = ['plays', 'players', 'details'] as const;
 
-function GameEditor({ game }: { game: Game }): ReactNode {
+function GameEditor({ game, runEdit, isSaving }: EditorTabProps & { isSaving: boolean }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const canEdit = canEditGame(game, userId, useCurrentTime());
   const [tab, setTab] = useState<(typeof TAB_KEYS)[number]>('plays');
-  const { scoreA, scoreB } = game;
 
   if (!canEdit) {
     return (
@@ -49,32 +49,17 @@ function GameEditor({ game }: { game: Game }): ReactNode {
   }
   return (
     <Column fill>
-      <Row
-        accessible
-        role="heading"
-        aria-label={t('gameEditor.score', { scoreA, scoreB })}
-        aria-live="polite"
-        gap="md"
-        justify="center"
-      >
-        <Text variant="timer" color="teamA">
-          {scoreA}
-        </Text>
-        <Text variant="stat" color="textSecondary">
-          –
-        </Text>
-        <Text variant="timer" color="teamB">
-          {scoreB}
-        </Text>
-      </Row>
+      <EditorScore game={game} />
       <Tabs
         tabs={TAB_KEYS.map(key => ({ key, label: t(`gameEditor.tabs.${key}`) }))}
         selectedKey={tab}
         onSelect={setTab}
       />
-      {tab === 'plays' && <PlaysEditor game={game} />}
-      {tab === 'players' && <PlayersEditor game={game} />}
-      {tab === 'details' && <DetailsEditor game={game} />}
+      <Column fill style={isSaving && styles.saving}>
+        {tab === 'plays' && <PlaysEditor game={game} runEdit={runEdit} />}
+        {tab === 'players' && <PlayersEditor game={game} runEdit={runEdit} />}
+        {tab === 'details' && <DetailsEditor game={game} runEdit={runEdit} />}
+      </Column>
     </Column>
   );
 }
@@ -84,14 +69,25 @@ export function GameEditorScreen({ route, navigation }: ScreenProps<'GameEditor'
   const { t } = useTranslation();
   const query = useGame(route.params.gameId);
   const game = getVisibleData(query);
+  const edit = useAction((writeGame: () => Promise<void>) => writeGame());
+  // Only a write to a game that has no record on this phone waits for a request.
+  const isSaving = edit.isPending && !query.isLocal;
   return (
     <Screen
       header={<ScreenHeader title={t('gameEditor.title')} />}
-      footer={game && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+      footer={
+        game && (
+          <Button
+            label={t(isSaving ? 'gameEditor.saving' : 'common.done')}
+            isPending={isSaving}
+            onPress={() => navigation.goBack()}
+          />
+        )
+      }
       offlineMessage={query.isLocal ? null : t('gameEditor.offline')}
     >
       {game ? (
-        <GameEditor game={game} />
+        <GameEditor game={game} runEdit={edit.run} isSaving={isSaving} />
       ) : (
         <ScrollContent>
           <QueryFallback query={query} skeleton={<Skeleton cardHeights={[96]} rowCount={6} />} />
@@ -100,3 +96,5 @@ export function GameEditorScreen({ route, navigation }: ScreenProps<'GameEditor'
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ saving: { pointerEvents: 'none' } });

@@ -4,6 +4,7 @@ import { useGames } from '@data/games/queries';
 import { useSession } from '@data/session/contexts';
 import type { Sport } from '@domain/generated/api';
 import { SPORTS } from '@domain/generated/catalog';
+import { getSportConfig } from '@domain/sports';
 import { Column, QueryList, Screen, ScreenHeader, Skeleton, SportChips, StateView } from '@ui/shared/components';
 import { GameRow } from '@ui/shared/games/GameRow';
 import { mdiScoreboardOutline } from '@ui/shared/generated/icons';
@@ -17,6 +18,9 @@ export function GameLogScreen({ route, navigation }: ScreenProps<'GameLog'>): Re
   const [sport, setSport] = useState<Sport>();
   const gamesQuery = useGames({ ...filter, sport, status: 'final' });
   const isOtherPlayersLog = filter.userId !== undefined && filter.userId !== userId;
+  const emptyTitle = sport
+    ? t('home.gameLog.emptySportTitle', { sport: getSportConfig(sport).label.toLowerCase() })
+    : t('home.gameLog.emptyTitle');
   const startGame = {
     label: t('home.startGame'),
     onPress: () => navigation.navigate('StartGame', { squadId: filter.squadId }),
@@ -41,7 +45,7 @@ export function GameLogScreen({ route, navigation }: ScreenProps<'GameLog'>): Re
         emptyState={
           <StateView
             icon={mdiScoreboardOutline}
-            title={t('home.gameLog.emptyTitle')}
+            title={emptyTitle}
             message={t(isOtherPlayersLog ? 'home.gameLog.emptyVisibleMessage' : 'home.gameLog.emptyMessage')}
             action={isOtherPlayersLog ? undefined : startGame}
           />

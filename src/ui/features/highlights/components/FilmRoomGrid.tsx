@@ -11,18 +11,17 @@ import { formatRelativeDay } from '@ui/shared/format/dates';
 import { mdiFilterOffOutline, mdiMovieOpenOutline } from '@ui/shared/generated/icons';
 import { GridCell, GridSkeleton } from '@ui/shared/highlights/Grid';
 import { HighlightTile } from '@ui/shared/highlights/HighlightTile';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
-import { formatGameTitle } from '../gameLabels';
-
-const COLUMN_COUNT = 2;
+import { formatGameLabel } from '../gameLabels';
 
 function TileCaption({ highlight: { game, recordedAt, taggedUsers } }: { highlight: ListedHighlight }): ReactNode {
   const names = taggedUsers.map(user => user.displayName).join(', ');
   return (
     <Column gap="xxs" style={styles.caption}>
       <Text variant="secondaryStrong" numberOfLines={1} ellipsizeMode="middle">
-        {formatGameTitle(game)}
+        {formatGameLabel(game)}
       </Text>
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         {[formatRelativeDay(recordedAt), names].filter(Boolean).join(' · ')}
@@ -52,13 +51,14 @@ export function FilmRoomGrid({
   onClearFilter: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const columnCount = useHasLargeText() ? 1 : 2;
   const source: HighlightSource = { type: 'filmRoom', filter };
   const query = useHighlights(source);
   const filtersQuery = useFilmRoomFilters();
   const { refetch: refetchCurrentUser } = useCurrentUserQuery();
   const isProDenied = hasErrorCode(query.error, 'pro_required');
   const isFiltered = Object.values(filter).some(value => value !== undefined);
-  const skeleton = <GridSkeleton columnCount={COLUMN_COUNT} rowCount={3} />;
+  const skeleton = <GridSkeleton columnCount={columnCount} rowCount={3} />;
 
   // The cached user is still Pro after a revocation. Once refetched, it makes the Film Room open the paywall.
   useEffect(() => {
@@ -84,10 +84,10 @@ export function FilmRoomGrid({
       query={query}
       otherQueries={[filtersQuery]}
       layout="plain"
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       getKey={highlight => highlight.id}
       renderItem={(highlight, index) => (
-        <GridCell index={index} columnCount={COLUMN_COUNT}>
+        <GridCell index={index} columnCount={columnCount}>
           <HighlightTile highlight={highlight} source={source} />
           <TileCaption highlight={highlight} />
         </GridCell>

@@ -14,7 +14,7 @@ import {
 } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { mdiCheck, mdiTagOutline } from '@ui/shared/generated/icons';
-import { formatGameTitle } from '../gameLabels';
+import { formatGameLabel } from '../gameLabels';
 import { EmptyFilmRoom } from './FilmRoomGrid';
 
 interface OptionsProps<Option> {
@@ -24,7 +24,14 @@ interface OptionsProps<Option> {
 }
 
 function OptionRow({ isSelected, ...props }: ListRowProps & { isSelected: boolean }): ReactNode {
-  return <ListRow trailing={isSelected && <Icon path={mdiCheck} color="primary" />} {...props} />;
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      accessibilityLabel={isSelected ? t('startGame.selected', { title: props.title }) : undefined}
+      trailing={isSelected && <Icon path={mdiCheck} color="primary" />}
+      {...props}
+    />
+  );
 }
 
 function ClearOption({ title, selectedId, onSelect }: OptionsProps<never> & { title: string }): ReactNode {
@@ -45,7 +52,7 @@ export function GameOptions({ sport, ...props }: OptionsProps<FilmRoomGame> & { 
       getKey={game => game.id}
       renderItem={game => (
         <OptionRow
-          title={formatGameTitle(game)}
+          title={formatGameLabel(game)}
           subtitle={`${formatRelativeDay(game.startedAt)} · ${t('highlights.count', { count: game.highlightCount })}`}
           leading={<SportTile sport={game.sport} />}
           isSelected={game.id === props.selectedId}

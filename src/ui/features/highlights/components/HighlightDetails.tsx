@@ -7,7 +7,7 @@ import { formatRelativeDay } from '@ui/shared/format/dates';
 import { mdiChevronRight } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { createThemedStyles, radius, spacing } from '@ui/shared/theme';
-import { formatGameTitle } from '../gameLabels';
+import { formatGameLabel } from '../gameLabels';
 
 function TaggedUser({ user }: { user: UserSummary }): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function HighlightDetails({ highlight }: { highlight: ListedHighlight }):
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { game, uploader, recordedAt, taggedUsers } = highlight;
-  const title = formatGameTitle(game);
+  const title = formatGameLabel(game);
   const subtitle = `${formatRelativeDay(recordedAt)} · ${t('highlights.player.recordedBy', { name: uploader.displayName })}`;
   return (
     <Column gap="xs">

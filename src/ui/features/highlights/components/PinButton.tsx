@@ -6,7 +6,7 @@ import { useSession } from '@data/session/contexts';
 import { IconButton } from '@ui/shared/components';
 import { mdiPin, mdiPinOutline } from '@ui/shared/generated/icons';
 import { usePlan } from '@ui/shared/highlights/usePlan';
-import { useAction } from '@ui/shared/hooks/useAction';
+import { useOptimisticToggle } from '@ui/shared/hooks/useOptimisticToggle';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 
 export function PinButton({ highlightId, isPinned }: { highlightId: string; isPinned: boolean }): ReactNode {
@@ -15,8 +15,7 @@ export function PinButton({ highlightId, isPinned }: { highlightId: string; isPi
   const navigation = useAppNavigation();
   const { isPro } = usePlan();
 
-  const changePin = useAction(async (shouldPin: boolean) => {
-    session.device.haptics.playHaptic('selection');
+  const pin = useOptimisticToggle(isPinned, async shouldPin => {
     try {
       await setHighlightPinned(session, { highlightId, isPinned: shouldPin });
     } catch (error) {
@@ -27,13 +26,18 @@ export function PinButton({ highlightId, isPinned }: { highlightId: string; isPi
     }
   });
 
+  function togglePin(): void {
+    session.device.haptics.playHaptic('selection');
+    pin.setValue(!pin.value);
+  }
+
   return (
     <IconButton
-      icon={isPinned ? mdiPin : mdiPinOutline}
+      icon={pin.value ? mdiPin : mdiPinOutline}
       iconSize={26}
-      color={isPinned ? 'primary' : 'text'}
-      label={t(isPinned ? 'highlights.player.unpin' : 'highlights.player.pin')}
-      onPress={() => changePin.run(!isPinned)}
+      color={pin.value ? 'primary' : 'text'}
+      label={t(pin.value ? 'highlights.player.unpin' : 'highlights.player.pin')}
+      onPress={togglePin}
     />
   );
 }

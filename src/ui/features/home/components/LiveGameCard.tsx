@@ -5,6 +5,7 @@ import { Badge, Card, Column, Icon, Row, SportTile, Text, Touchable } from '@ui/
 import { formatGameTitle } from '@ui/shared/games/gameText';
 import { SyncBadge } from '@ui/shared/games/SyncBadge';
 import { mdiChevronRight } from '@ui/shared/generated/icons';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { createThemedStyles, spacing } from '@ui/shared/theme';
 
@@ -12,6 +13,7 @@ export function LiveGameCard({ game }: { game: ListedGame }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   const { scoreA, scoreB } = game;
   const title = formatGameTitle(game);
   const action = t(game.isLocal ? 'home.liveGame.resume' : 'home.liveGame.watch');
@@ -23,7 +25,7 @@ export function LiveGameCard({ game }: { game: ListedGame }): ReactNode {
     >
       <Card style={styles.card}>
         <Row gap="md">
-          <SportTile sport={game.sport} size={44} />
+          {!isNarrowLayout && <SportTile sport={game.sport} />}
           <Column fill gap="xs">
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}

@@ -71,7 +71,7 @@ export function HomeScreen(): ReactNode {
         ))}
         <NextRunCard />
         {record && record.gameCount > 0 && <RecordCard record={record} />}
-        <QueryContent query={gamesQuery} skeleton={<Skeleton cardHeights={[76]} rowCount={5} />}>
+        <QueryContent query={gamesQuery} skeleton={<Skeleton cardHeights={[76]} rowCount={5} />} isCompact>
           {renderRecentGames}
         </QueryContent>
       </ScrollContent>

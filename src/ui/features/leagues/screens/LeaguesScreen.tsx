@@ -12,6 +12,7 @@ import {
   QueryContent,
   Screen,
   ScrollContent,
+  SectionHeader,
   Skeleton,
   SwitchRow,
   TabHeader,
@@ -23,7 +24,7 @@ import {
   mdiShieldHalfFull,
   mdiTournament,
 } from '@ui/shared/generated/icons';
-import { useAction } from '@ui/shared/hooks/useAction';
+import { useOptimisticToggle } from '@ui/shared/hooks/useOptimisticToggle';
 import { BracketArtwork } from '../components/BracketArtwork';
 
 const FEATURES = [
@@ -32,11 +33,26 @@ const FEATURES = [
   { key: 'playoffs', icon: mdiTournament },
 ] as const;
 
-export function LeaguesScreen(): ReactNode {
+function NotifySwitch({ isInterested }: { isInterested: boolean }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
+  const toggle = useOptimisticToggle(isInterested, value => setLeagueInterest(session, value));
+  return (
+    <CardList>
+      <SwitchRow
+        title={t('leagues.notify.title')}
+        subtitle={t(toggle.value ? 'leagues.notify.on' : 'leagues.notify.off')}
+        leading={<Icon path={mdiBellRingOutline} color="warning" />}
+        value={toggle.value}
+        onChange={toggle.setValue}
+      />
+    </CardList>
+  );
+}
+
+export function LeaguesScreen(): ReactNode {
+  const { t } = useTranslation();
   const interestQuery = useLeagueInterest();
-  const saveInterest = useAction((isInterested: boolean) => setLeagueInterest(session, isInterested));
   return (
     <Screen header={<TabHeader title={t('common.tabs.Leagues')} />}>
       <ScrollContent queries={[interestQuery]}>
@@ -53,6 +69,10 @@ export function LeaguesScreen(): ReactNode {
             <BracketArtwork />
           </Column>
         </HeroCard>
+        <QueryContent query={interestQuery} skeleton={<Skeleton rowCount={1} />} isCompact>
+          {({ isInterested }) => <NotifySwitch isInterested={isInterested} />}
+        </QueryContent>
+        <SectionHeader title={t('leagues.featuresTitle')} />
         <CardList>
           {FEATURES.map(({ key, icon }) => (
             <ListRow
@@ -63,19 +83,6 @@ export function LeaguesScreen(): ReactNode {
             />
           ))}
         </CardList>
-        <QueryContent query={interestQuery} skeleton={<Skeleton rowCount={1} />} isCompact>
-          {({ isInterested }) => (
-            <CardList>
-              <SwitchRow
-                title={t('leagues.notify.title')}
-                subtitle={t(isInterested ? 'leagues.notify.on' : 'leagues.notify.off')}
-                leading={<Icon path={mdiBellRingOutline} color="warning" />}
-                value={isInterested}
-                onChange={saveInterest.run}
-              />
-            </CardList>
-          )}
-        </QueryContent>
       </ScrollContent>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Sport } from '@domain/generated/api';
 import { SPORTS } from '@domain/generated/catalog';
 import { getSportConfig } from '@domain/sports';
-import { SPORT_ICONS } from '@ui/shared/artwork/sportIcons';
+import { getSportIcon } from '@ui/shared/artwork/sportIcons';
 import { Chip, Field, PhotoField, Row, TextField } from '@ui/shared/components';
 import { mdiAt } from '@ui/shared/generated/icons';
 import { spacing } from '@ui/shared/theme';
@@ -57,7 +57,7 @@ export function ProfileFields({
               key={sport}
               role="checkbox"
               label={getSportConfig(sport).label}
-              icon={SPORT_ICONS[sport]}
+              icon={getSportIcon(sport)}
               isSelected={sportsField.value.includes(sport)}
               onPress={() => toggleSport(sport)}
             />

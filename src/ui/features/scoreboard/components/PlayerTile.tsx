@@ -18,7 +18,7 @@ interface PlayerTileProps {
 export const PlayerTile = memo(function PlayerTile({ player, shortName, points, onPress }: PlayerTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   const name = getPlayerName(player);
   const label = t('scoreboard.player', {
     // Only the short name tells two guests with the same name apart.
@@ -28,7 +28,7 @@ export const PlayerTile = memo(function PlayerTile({ player, shortName, points, 
   });
   const content = (
     <>
-      {!isNarrow && <Avatar name={name} url={player.user?.avatarUrl} size={32} />}
+      {!isNarrowLayout && <Avatar name={name} url={player.user?.avatarUrl} size={32} />}
       <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
         {shortName}
       </Text>

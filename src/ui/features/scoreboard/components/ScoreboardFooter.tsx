@@ -20,13 +20,13 @@ export const ScoreboardFooter = memo(function ScoreboardFooter({
   controls,
 }: ScoreboardFooterProps): ReactNode {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Row wrap gap="sm">
       <Button
         label={t('scoreboard.undo')}
         variant="secondary"
-        icon={isNarrow ? undefined : mdiUndoVariant}
+        icon={isNarrowLayout ? undefined : mdiUndoVariant}
         isDisabled={!canUndo}
         onPress={controls.undoLastEvent}
         style={styles.button}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Game } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
 import { Badge, Column, Row, ScreenHeader, Text } from '@ui/shared/components';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 
 interface ScoreboardHeaderProps extends Pick<Game, 'sport' | 'targetScore' | 'winByTwo'> {
   actions: ReactNode;
@@ -16,12 +17,13 @@ export const ScoreboardHeader = memo(function ScoreboardHeader({
   actions,
 }: ScoreboardHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <ScreenHeader
       backButton="minimize"
       title={
         <Row gap="sm">
-          <Badge label={t('scoreboard.live')} color="primary" isSolid />
+          {!hasLargeText && <Badge label={t('scoreboard.live')} color="primary" isSolid />}
           <Column style={styles.title}>
             <Text role="heading" variant="sectionTitle" numberOfLines={2}>
               {targetScore === null ? getSportConfig(sport).label : t('scoreboard.firstTo', { targetScore })}

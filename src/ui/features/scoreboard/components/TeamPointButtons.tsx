@@ -18,11 +18,11 @@ interface TeamPointButtonsProps {
 export const TeamPointButtons = memo(function TeamPointButtons({ sport, controls }: TeamPointButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Row gap="md" style={styles.teams}>
       {TEAMS.map(team => (
-        <Row key={team} fill gap={isNarrow ? 'xxs' : 'xs'}>
+        <Row key={team} fill gap={isNarrowLayout ? 'xxs' : 'xs'}>
           {getSportConfig(sport).teamPointValues.map(points => (
             <Touchable
               key={points}

@@ -19,6 +19,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
       title={t(hasUnsentItems ? 'settings.signOut.unsentTitle' : 'settings.signOut.title')}
       message={t(hasUnsentItems ? 'settings.signOut.unsentMessage' : 'settings.signOut.message')}
       confirmLabel={t(hasUnsentItems ? 'settings.signOut.unsentConfirm' : 'settings.signOut.action')}
+      variant={hasUnsentItems ? 'danger' : 'primary'}
       onConfirm={signOut}
       onClose={onClose}
     >

@@ -21,10 +21,12 @@ import {
   mdiCrown,
   mdiFileDocumentOutline,
   mdiLogout,
+  mdiOpenInNew,
   mdiShieldLockOutline,
   mdiTrashCanOutline,
   mdiTrayArrowDown,
 } from '@ui/shared/generated/icons';
+import { usePlan } from '@ui/shared/highlights/usePlan';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { useTheme } from '@ui/shared/theme';
@@ -35,7 +37,8 @@ import { ThemeChips } from '../components/ThemeChips';
 function AccountRows(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { displayName, email, avatarUrl, isPro, proExpiresAt } = useCurrentUser();
+  const { displayName, email, avatarUrl, proExpiresAt } = useCurrentUser();
+  const { isPro } = usePlan();
   return (
     <CardList>
       <ListRow
@@ -79,6 +82,7 @@ function DataRows(): ReactNode {
   const { config, links } = useDevice();
   const exportAction = useAction(() => exportGames(session));
   const openUrl = useAction((url: string) => links.openUrl(url));
+  const externalLinkIcon = <Icon path={mdiOpenInNew} size={18} color="textSecondary" />;
   return (
     <CardList>
       <ListRow
@@ -91,11 +95,13 @@ function DataRows(): ReactNode {
       <ListRow
         title={t('settings.privacyPolicy')}
         leading={<Icon path={mdiShieldLockOutline} color="textSecondary" />}
+        trailing={externalLinkIcon}
         onPress={() => openUrl.run(config.privacyPolicyUrl)}
       />
       <ListRow
         title={t('settings.termsOfUse')}
         leading={<Icon path={mdiFileDocumentOutline} color="textSecondary" />}
+        trailing={externalLinkIcon}
         onPress={() => openUrl.run(config.termsOfUseUrl)}
       />
     </CardList>

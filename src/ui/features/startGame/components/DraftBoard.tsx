@@ -56,17 +56,17 @@ export function DraftBoard(props: DraftBoardProps): ReactNode {
         {isQueueShown && <PlayerQueueCard onChange={onChange} {...listProps} />}
       </Column>
       <ChipRow>
+        <AddGuestChip
+          draft={draft}
+          destinations={stayingTeam ? NEXT_GAME_DESTINATIONS : FIRST_GAME_DESTINATIONS}
+          onAdd={onAdd}
+        />
         <Chip role="button" icon={mdiScaleBalance} label={t('startGame.draft.balance')} onPress={handleBalance} />
         <Chip
           role="button"
           icon={mdiShuffleVariant}
           label={t('startGame.draft.shuffle')}
           onPress={() => onChange(shuffleTeams(draft, Math.random))}
-        />
-        <AddGuestChip
-          draft={draft}
-          destinations={stayingTeam ? NEXT_GAME_DESTINATIONS : FIRST_GAME_DESTINATIONS}
-          onAdd={onAdd}
         />
         {!isQueueShown && (
           <Chip

@@ -51,12 +51,7 @@ export function TeamCard({
   const { draft } = props;
   return (
     <Column fill>
-      <GroupCard
-        draft={draft}
-        group={team}
-        emptyMessage={t('startGame.draft.emptyTeam', { team })}
-        isStaying={isStaying}
-      >
+      <GroupCard draft={draft} group={team} emptyMessage={t('startGame.draft.emptyTeam')} isStaying={isStaying}>
         {draft[team].map(participant => (
           <ParticipantRow key={participant.id} participant={participant} group={team} {...props} />
         ))}

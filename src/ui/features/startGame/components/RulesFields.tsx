@@ -3,18 +3,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Sport } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
-import { CardList, Chip, ChipRow, Column, SwitchRow, TextField } from '@ui/shared/components';
+import { CardList, Column, SwitchRow, TextField } from '@ui/shared/components';
+import { TargetScoreChips } from '@ui/shared/games/TargetScoreChips';
 import { mdiFlagCheckered } from '@ui/shared/generated/icons';
 import type { RulesForm } from '../hooks/useGameForms';
-
-const COMMON_TARGET_SCORES: Record<Sport, string[]> = {
-  basketball: ['7', '11', '15', '21'],
-  soccer: ['2', '3', '5', '10'],
-  volleyball: ['15', '21', '25'],
-  pickleball: ['11', '15', '21'],
-  football: ['21', '28', '35'],
-  ultimate: ['5', '7', '11', '15'],
-};
 
 export function RulesFields({ sport, form: { control } }: { sport: Sport; form: RulesForm }): ReactNode {
   const { t } = useTranslation();
@@ -35,16 +27,11 @@ export function RulesFields({ sport, form: { control } }: { sport: Sport; form: 
         returnKeyType="done"
         selectTextOnFocus
       />
-      <ChipRow>
-        {['', ...COMMON_TARGET_SCORES[sport]].map(value => (
-          <Chip
-            key={value}
-            label={value || t('startGame.options.noTargetScore')}
-            isSelected={value === targetField.value}
-            onPress={() => targetField.onChange(value)}
-          />
-        ))}
-      </ChipRow>
+      <TargetScoreChips
+        sport={sport}
+        targetScore={hasTarget ? Number(targetField.value) : null}
+        onSelect={targetScore => targetField.onChange(String(targetScore ?? ''))}
+      />
       {hasTarget && (
         <CardList>
           <SwitchRow

@@ -7,7 +7,7 @@ import { useCareer } from '@data/stats/queries';
 import type { Sport } from '@domain/generated/api';
 import { SPORTS } from '@domain/generated/catalog';
 import { getSportConfig } from '@domain/sports';
-import { SPORT_ICONS } from '@ui/shared/artwork/sportIcons';
+import { getSportIcon } from '@ui/shared/artwork/sportIcons';
 import {
   CardList,
   Column,
@@ -21,8 +21,8 @@ import {
   Text,
   Touchable,
 } from '@ui/shared/components';
+import { useRematch } from '@ui/shared/games/useRematch';
 import { mdiReplay } from '@ui/shared/generated/icons';
-import { useRematch } from '@ui/shared/nextGame/useRematch';
 import { spacing } from '@ui/shared/theme';
 import { StepHeader } from './StepHeader';
 
@@ -45,7 +45,7 @@ function SportCard({ sport, onPress }: { sport: Sport; onPress: () => void }): R
       style={styles.cell}
     >
       <HeroCard sport={sport} style={styles.card}>
-        <Icon path={SPORT_ICONS[sport]} size={40} color="onArtwork" />
+        <Icon path={getSportIcon(sport)} size={40} color="onArtwork" />
         <Column>
           <Text variant="cardTitle" color="onArtwork" numberOfLines={1} adjustsFontSizeToFit>
             {label}

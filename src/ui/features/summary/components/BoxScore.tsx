@@ -1,18 +1,22 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
 import { calculateBoxScore, type BoxScoreRow } from '@domain/games/boxScore';
 import { getTeamScore } from '@domain/games/score';
 import type { Game, Team } from '@domain/generated/api';
 import { getSportConfig, type StatType } from '@domain/sports';
-import { Avatar, Card, Text, Touchable } from '@ui/shared/components';
+import { Avatar, Card, Row, Text, Touchable } from '@ui/shared/components';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { applyOpacity, createThemedStyles, sizes, spacing, type TextVariant } from '@ui/shared/theme';
 
 const CELL_WIDTH = 38;
+const MIN_ROW_HEIGHT = 46;
+/** One line of text with its padding, at the default text size. */
+const TEXT_ROW_HEIGHT = 28;
 const MIN_STAT_COLUMN_COUNT = 3;
 
 /** The sport's leading non-scoring stats, and every other stat that occurred in `game`. */
@@ -32,7 +36,7 @@ function Cell({ variant, children }: { variant: TextVariant; children: ReactNode
     <Text
       variant={variant}
       color={variant === 'tableCellStrong' ? 'text' : 'textSecondary'}
-      align="right"
+      align="center"
       style={{ minWidth: CELL_WIDTH * fontScale }}
     >
       {children}
@@ -40,17 +44,18 @@ function Cell({ variant, children }: { variant: TextVariant; children: ReactNode
   );
 }
 
-function PlayerRow({
-  row: { player, points, statCounts },
-  columns,
-}: {
+interface NameCellProps {
   row: BoxScoreRow;
   columns: StatType[];
-}): ReactNode {
+  style: StyleProp<ViewStyle>;
+}
+
+/** Its label gives screen readers the whole row. */
+function NameCell({ row: { player, points, statCounts }, columns, style }: NameCellProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { userId } = useSession();
+  const isNarrowLayout = useIsNarrowLayout();
   const { user } = player;
   const name = getPlayerName(player);
   const statLabels = columns
@@ -60,58 +65,81 @@ function PlayerRow({
 
   const content = (
     <>
-      <View style={styles.name}>
-        <Avatar name={name} url={user?.avatarUrl} size={28} />
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.nameText}>
-          {name}
-        </Text>
-      </View>
-      <Cell variant="tableCellStrong">{points}</Cell>
-      {columns.map(({ key }) => (
-        <Cell key={key} variant="tableCell">
-          {statCounts[key] ?? 0}
-        </Cell>
-      ))}
+      {!isNarrowLayout && <Avatar name={name} url={user?.avatarUrl} size={28} />}
+      <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
     </>
   );
 
-  if (!user) {
-    return (
-      <View accessible role="group" aria-label={label} style={styles.row}>
-        {content}
-      </View>
-    );
-  }
-  return (
+  return user ? (
     <Touchable
       role="button"
       label={label}
       onPress={() => navigation.push('PlayerProfile', { userId: user.id })}
-      style={[styles.row, user.id === userId && styles.ownRow]}
+      style={style}
     >
       {content}
     </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label} style={style}>
+      {content}
+    </View>
   );
 }
 
-/** One team's table, highest scorer first. It scrolls sideways when the stats do not fit. */
-export function BoxScore({ game, team }: { game: Game; team: Team }): ReactNode {
+function useRowStyle(): (row?: BoxScoreRow) => StyleProp<ViewStyle> {
+  const styles = useStyles();
+  const { userId } = useSession();
+  const height = Math.max(MIN_ROW_HEIGHT, TEXT_ROW_HEIGHT * useWindowDimensions().fontScale);
+  return row => [styles.row, { height }, row?.player.user?.id === userId && styles.ownRow];
+}
+
+interface Table {
+  rows: BoxScoreRow[];
+  columns: StatType[];
+  uncreditedPoints: number;
+}
+
+function NameColumn({ team, rows, columns, uncreditedPoints }: Table & { team: Team }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const columns = listColumns(game);
-  const rows = calculateBoxScore(game)
-    .filter(row => row.player.team === team)
-    .sort((first, second) => second.points - first.points);
-  const uncreditedPoints = rows.reduce((remainder, row) => remainder - row.points, getTeamScore(game, team));
+  const getRowStyle = useRowStyle();
+  const uncreditedLabel = t('summary.boxScore.uncredited');
   return (
-    <Card style={styles.card}>
-      <ScrollView horizontal bounces={false} contentContainerStyle={styles.table}>
-        <View style={[styles.row, styles.headerRow]}>
-          <View style={styles.name}>
-            <Text role="heading" variant="label" color={TEAM_COLORS[team]}>
-              {t(`common.teams.${team}`)}
-            </Text>
-          </View>
+    <View style={styles.nameColumn}>
+      <View style={[getRowStyle(), styles.nameCell, styles.headerRow]}>
+        <Text role="heading" variant="label" color={TEAM_COLORS[team]}>
+          {t(`common.teams.${team}`)}
+        </Text>
+      </View>
+      {rows.map(row => (
+        <NameCell key={row.player.id} row={row} columns={columns} style={[getRowStyle(row), styles.nameCell]} />
+      ))}
+      {uncreditedPoints > 0 && (
+        <View
+          accessible
+          role="group"
+          aria-label={`${uncreditedLabel} ${uncreditedPoints}`}
+          style={[getRowStyle(), styles.nameCell]}
+        >
+          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            {uncreditedLabel}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function StatColumns({ rows, columns, uncreditedPoints }: Table): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const getRowStyle = useRowStyle();
+  return (
+    <ScrollView horizontal bounces={false} persistentScrollbar style={styles.statColumns}>
+      <View aria-hidden>
+        <View style={[getRowStyle(), styles.statCells, styles.headerRow]}>
           <Cell variant="label">{t('summary.boxScore.pointsAbbreviation')}</Cell>
           {columns.map(({ key, abbreviation }) => (
             <Cell key={key} variant="label">
@@ -120,41 +148,51 @@ export function BoxScore({ game, team }: { game: Game; team: Team }): ReactNode 
           ))}
         </View>
         {rows.map(row => (
-          <PlayerRow key={row.player.id} row={row} columns={columns} />
-        ))}
-        {uncreditedPoints > 0 && (
-          <View accessible style={styles.row}>
-            <View style={styles.name}>
-              <Text variant="secondary" color="textSecondary">
-                {t('summary.boxScore.uncredited')}
-              </Text>
-            </View>
-            <Cell variant="tableCellStrong">{uncreditedPoints}</Cell>
+          <View key={row.player.id} style={[getRowStyle(row), styles.statCells]}>
+            <Cell variant="tableCellStrong">{row.points}</Cell>
             {columns.map(({ key }) => (
               <Cell key={key} variant="tableCell">
-                {''}
+                {row.statCounts[key] ?? 0}
               </Cell>
             ))}
           </View>
+        ))}
+        {uncreditedPoints > 0 && (
+          <View style={getRowStyle()}>
+            <Cell variant="tableCellStrong">{uncreditedPoints}</Cell>
+          </View>
         )}
-      </ScrollView>
+      </View>
+    </ScrollView>
+  );
+}
+
+/** One team's table, highest scorer first. The names stay in place while the stats scroll sideways. */
+export function BoxScore({ game, team }: { game: Game; team: Team }): ReactNode {
+  const styles = useStyles();
+  const rows = calculateBoxScore(game)
+    .filter(row => row.player.team === team)
+    .sort((first, second) => second.points - first.points);
+  const uncreditedPoints = rows.reduce((remainder, row) => remainder - row.points, getTeamScore(game, team));
+  const table = { rows, columns: listColumns(game), uncreditedPoints };
+  return (
+    <Card style={styles.card}>
+      <Row align="flex-start">
+        <NameColumn team={team} {...table} />
+        <StatColumns {...table} />
+      </Row>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { padding: 0 },
-  table: { flexDirection: 'column', minWidth: '100%' },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 46,
-    paddingHorizontal: spacing.lg,
-    borderTopWidth: sizes.border,
-    borderColor: colors.border,
-  },
-  headerRow: { minHeight: 40, borderTopWidth: 0 },
+  nameColumn: { flex: 1 },
+  statColumns: { flexGrow: 0, maxWidth: '48%' },
+  row: { flexDirection: 'row', alignItems: 'center', borderTopWidth: sizes.border, borderColor: colors.border },
+  headerRow: { borderTopWidth: 0 },
   ownRow: { backgroundColor: applyOpacity(colors.primary, 0.08) },
-  name: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, width: 132, flexGrow: 1 },
-  nameText: { flexShrink: 1 },
+  nameCell: { gap: spacing.sm, paddingLeft: spacing.lg },
+  statCells: { paddingRight: spacing.sm },
+  name: { flex: 1 },
 }));

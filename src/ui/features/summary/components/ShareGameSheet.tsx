@@ -12,6 +12,7 @@ import { FinalScoreCard } from './FinalScoreCard';
 import { GameFlowCard } from './GameFlowCard';
 
 const TOP_SCORER_COUNT = 3;
+const MAX_STAT_PHRASE_COUNT = 3;
 
 export function ShareGameSheet({ game, onClose }: { game: Game; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ export function ShareGameSheet({ game, onClose }: { game: Game; onClose: () => v
             <ListRow
               key={player.id}
               title={getPlayerName(player)}
-              subtitle={listStatPhrases(game.sport, points, statCounts).join(' · ')}
+              subtitle={listStatPhrases(game.sport, points, statCounts).slice(0, MAX_STAT_PHRASE_COUNT).join(' · ')}
               leading={<Avatar name={getPlayerName(player)} url={player.user?.avatarUrl} size={36} />}
               trailing={<Badge label={player.team} color={TEAM_COLORS[player.team]} />}
             />

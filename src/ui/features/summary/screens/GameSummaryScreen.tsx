@@ -9,20 +9,21 @@ import { listPlays } from '@domain/games/gameFlow';
 import { canEditGame } from '@domain/games/lifecycle';
 import { TEAMS } from '@domain/games/score';
 import type { Game } from '@domain/generated/api';
-import { Banner, CardRow, Column, Screen, StateView, Tabs } from '@ui/shared/components';
+import { CardRow, Column, Screen, StateView, Tabs } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { PlayRow } from '@ui/shared/games/PlayRow';
 import { RejectedGameNotice } from '@ui/shared/games/RejectedGameNotice';
-import { mdiFormatListBulleted, mdiCloudClockOutline } from '@ui/shared/generated/icons';
+import { mdiFormatListBulleted } from '@ui/shared/generated/icons';
 import { GameHighlights } from '@ui/shared/highlights/GameHighlights';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import { useRefreshControl } from '@ui/shared/hooks/useRefreshControl';
-import { NextGameActions } from '@ui/shared/nextGame/NextGameActions';
 import { spacing } from '@ui/shared/theme';
 import { BoxScore } from '../components/BoxScore';
 import { FinalScoreCard } from '../components/FinalScoreCard';
 import { GameFlowCard } from '../components/GameFlowCard';
 import { GameFootnote } from '../components/GameFootnote';
+import { HostActions } from '../components/HostActions';
+import { PendingSyncBanner } from '../components/PendingSyncBanner';
 import { SummaryHeader } from '../components/SummaryHeader';
 
 const TAB_KEYS = ['boxScore', 'plays', 'highlights'] as const;
@@ -38,7 +39,7 @@ export function GameSummaryScreen({ game }: { game: Game }): ReactNode {
 
   const overview = (
     <Column gap="md" style={styles.overview}>
-      {syncStatus === 'pending' && <Banner icon={mdiCloudClockOutline} message={t('summary.pending')} />}
+      {syncStatus === 'pending' && <PendingSyncBanner />}
       <RejectedGameNotice gameId={game.id} />
       <FinalScoreCard game={game} dateText={formatRelativeDay(game.startedAt)} />
       <GameFlowCard events={game.events} />
@@ -70,7 +71,7 @@ export function GameSummaryScreen({ game }: { game: Game }): ReactNode {
   return (
     <Screen
       header={<SummaryHeader game={game} canEdit={canEdit} />}
-      footer={game.hostId === userId && <NextGameActions game={game} />}
+      footer={game.hostId === userId && <HostActions game={game} />}
       offlineMessage={syncStatus === 'synced' ? undefined : null}
     >
       <FlashList

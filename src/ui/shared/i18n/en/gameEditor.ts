@@ -3,7 +3,8 @@ export const gameEditor = {
   score: 'Score: Team A {{scoreA}}, Team B {{scoreB}}',
   offline: "You're offline. Editing this game needs a connection.",
   lockedMessage: 'The host can edit a game for {{hours}} hours after its result syncs.',
-  hasTargetScore: 'Play to a target score',
+  firstTo: 'First to',
+  saving: 'Saving…',
   tabs: { plays: 'Plays', players: 'Players', details: 'Details' },
   plays: {
     add: 'Add a play',

@@ -7,7 +7,7 @@ export const home = {
     title: 'Log your first game',
     message: 'Pick a sport, draft two teams and keep score. It works without signal.',
   },
-  record: { record: 'Record', winRate: 'Win rate', recentForm: 'Last {{count}}' },
+  record: { record: 'Record', winRate: 'Win rate', recentForm_one: 'Last game', recentForm_other: 'Last {{count}}' },
   liveGame: {
     live: 'LIVE',
     resume: 'Resume',
@@ -25,6 +25,7 @@ export const home = {
   gameLog: {
     title: 'Game log',
     emptyTitle: 'No games yet',
+    emptySportTitle: 'No {{sport}} games yet',
     emptyMessage: 'Finished games land here, newest first.',
     emptyVisibleMessage: "You'll see games here once they involve you, your friends or your squads.",
   },

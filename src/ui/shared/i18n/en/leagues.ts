@@ -1,6 +1,7 @@
 export const leagues = {
   comingSoon: 'Coming soon',
   headline: 'Your squad against the city',
+  featuresTitle: "What's coming",
   features: {
     fixtures: { title: 'Squad vs squad', description: 'Fixtures against other regular groups' },
     tables: { title: 'Tables that keep themselves', description: 'Every final score moves the standings' },

@@ -13,9 +13,9 @@ export const settings = {
     action: 'Sign out',
     title: 'Sign out?',
     message: "You'll need a new emailed code to sign back in.",
-    unsentTitle: "Some things haven't been sent",
+    unsentTitle: 'Not everything has been sent',
     unsentMessage:
-      'Only this phone has them. They send the next time you sign in here, and are lost if you delete the app first.',
+      'Anything unsent stays on this phone until you sign in here again. It is lost if you delete the app first.',
     unsentConfirm: 'Sign out anyway',
     games_one: '{{count}} unsent game',
     games_other: '{{count}} unsent games',

@@ -19,7 +19,7 @@ export const startGame = {
     balance: 'Balance',
     balanced: "Teams balanced by each player's record.",
     shuffle: 'Shuffle',
-    emptyTeam: 'Tap + {{team}} to add a player',
+    emptyTeam: 'Add a player or guest below',
     missingPlayer: 'Team {{team}} needs at least one player.',
     remove: 'Remove {{name}}',
     playerLabel: '{{name}}, {{group}}',

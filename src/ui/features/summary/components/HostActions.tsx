@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { isSamePlayDay } from '@domain/draft/playDay';
+import type { Game } from '@domain/generated/api';
+import { Button, Row } from '@ui/shared/components';
+import { useRematch } from '@ui/shared/games/useRematch';
+import { mdiReplay } from '@ui/shared/generated/icons';
+import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { spacing } from '@ui/shared/theme';
+
+/** The host's actions after the final `game`. The player queue lasts one play day, and so does team rotation. */
+export function HostActions({ game }: { game: Game }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
+  const canRotateTeams = isSamePlayDay(game.startedAt, useCurrentTime());
+  const startRematch = useRematch(gameId => navigation.replace('Game', { gameId }));
+  return (
+    <Row wrap gap="sm">
+      <Button label={t('common.done')} variant="secondary" style={styles.button} onPress={() => navigation.goBack()} />
+      {canRotateTeams && (
+        <Button
+          label={t('startGame.winnerStays')}
+          variant="secondary"
+          style={styles.button}
+          onPress={() => navigation.navigate('NextGame', { gameId: game.id })}
+        />
+      )}
+      <Button
+        label={t('startGame.rematch')}
+        icon={isNarrowLayout ? undefined : mdiReplay}
+        style={styles.button}
+        onPress={() => startRematch(game)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.xs } });

@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+import { buildEvent, buildFinalGame, buildTeamEvent, GAME_ID } from '@testing/builders/games';
+import { pressButton, renderApp } from '@testing/renderApp';
+
+async function openSummary(overrides = {}) {
+  await renderApp({
+    routes: { [`GET /games/${GAME_ID}`]: buildFinalGame(overrides) },
+    link: `runback://games/${GAME_ID}`,
+  });
+  await screen.findByText('Game summary');
+}
+
+test('Done returns the host to Home', async () => {
+  await openSummary();
+
+  await pressButton('Done');
+
+  expect(await screen.findByRole('button', { name: 'Start Game' })).toBeOnTheScreen();
+});
+
+test('does not offer team rotation after a game of an earlier day', async () => {
+  await openSummary({ startedAt: '2020-01-01T18:00:00.000Z' });
+
+  expect(screen.queryByRole('button', { name: 'Winner stays' })).toBeNull();
+});
+
+test("gives screen readers a player's whole row of the box score", async () => {
+  await openSummary({ events: [buildEvent(), buildEvent({ sequenceNumber: 2, statKey: 'rebound', points: 0 })] });
+
+  expect(screen.getByRole('button', { name: 'Ana Bell, Points 2, Rebound 1, 2-pointer 1' })).toBeOnTheScreen();
+});
+
+test('lists the points that no player is credited with', async () => {
+  await openSummary({ events: [buildEvent(), buildTeamEvent({ sequenceNumber: 2, points: 3 })] });
+
+  expect(screen.getByLabelText('Team points 3')).toBeOnTheScreen();
+});
