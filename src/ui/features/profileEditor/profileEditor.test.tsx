@@ -10,11 +10,32 @@ async function openEditor(routes = {}) {
   return app;
 }
 
+function openSetup() {
+  return renderApp({ routes: { 'GET /me': buildCurrentUser({ handle: null, displayName: null }) } });
+}
+
 async function saveProfile(api) {
   await pressButton('Save');
   await screen.findByText('Profile saved.');
   return api.listRequests('PATCH /me')[0].body;
 }
+
+test('suggests a handle from the name during setup', async () => {
+  await openSetup();
+
+  await enterText('Display name', 'Ana Bell');
+
+  expect(screen.getByLabelText('Handle')).toHaveDisplayValue('anabell');
+});
+
+test('keeps a typed handle when the name changes', async () => {
+  await openSetup();
+  await enterText('Handle', 'buckets');
+
+  await enterText('Display name', 'Ana Bell');
+
+  expect(screen.getByLabelText('Handle')).toHaveDisplayValue('buckets');
+});
 
 test('saves a handle as people type it', async () => {
   const { api } = await openEditor();

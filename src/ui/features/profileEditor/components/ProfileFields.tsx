@@ -8,13 +8,13 @@ import { getSportIcon } from '@ui/shared/artwork/sportIcons';
 import { Chip, Field, PhotoField, Row, TextField } from '@ui/shared/components';
 import { mdiAt } from '@ui/shared/generated/icons';
 import { spacing } from '@ui/shared/theme';
-import type { ProfileControl } from '../hooks/useProfileForm';
+import type { ProfileForm } from '../hooks/useProfileForm';
 
 export function ProfileFields({
-  control,
+  form: { control, changeDisplayName, focusHandle },
   avatarUrl,
 }: {
-  control: ProfileControl;
+  form: ProfileForm;
   avatarUrl: string | null;
 }): ReactNode {
   const { t } = useTranslation();
@@ -39,6 +39,10 @@ export function ProfileFields({
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onChangeText={changeDisplayName}
+        onSubmitEditing={focusHandle}
       />
       <TextField
         control={control}

@@ -11,6 +11,7 @@ import { normalizeIdentifier } from '@domain/text';
 import { formatError } from '@ui/shared/format/errors';
 import { createTextSchema } from '@ui/shared/forms/schemas';
 import { useAction, type Action } from '@ui/shared/hooks/useAction';
+import { suggestHandle } from '../suggestHandle';
 
 const formatHandleLengthError = (): string => t('profileEditor.handle.invalidLength', LIMITS.handle);
 
@@ -33,15 +34,18 @@ const profileSchema = v.object({
 
 export type ProfileControl = Control<v.InferOutput<typeof profileSchema>>;
 
-interface ProfileForm {
+export interface ProfileForm {
   control: ProfileControl;
   isDirty: boolean;
+  /** During setup, the handle follows the name until the user edits it. */
+  changeDisplayName: (displayName: string) => void;
+  focusHandle: () => void;
   submit: Action;
 }
 
 export function useProfileForm(user: CurrentUser, onSaved?: () => void): ProfileForm {
   const session = useSession();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, getValues, setValue, setError, setFocus } = useForm({
     resolver: standardSchemaResolver(profileSchema),
     defaultValues: {
       displayName: user.displayName ?? '',
@@ -51,6 +55,7 @@ export function useProfileForm(user: CurrentUser, onSaved?: () => void): Profile
       bannerColor: user.bannerColor,
     },
   });
+  const { isDirty, isSubmitted } = formState;
 
   const submit = useAction(
     handleSubmit(async values => {
@@ -67,5 +72,13 @@ export function useProfileForm(user: CurrentUser, onSaved?: () => void): Profile
     }),
   );
 
-  return { control, isDirty: formState.isDirty, submit };
+  function changeDisplayName(displayName: string): void {
+    const options = { shouldDirty: true, shouldValidate: isSubmitted };
+    if (user.handle === null && getValues('handle') === suggestHandle(getValues('displayName'))) {
+      setValue('handle', suggestHandle(displayName), options);
+    }
+    setValue('displayName', displayName, options);
+  }
+
+  return { control, isDirty, changeDisplayName, focusHandle: () => setFocus('handle'), submit };
 }

@@ -11,10 +11,11 @@ import { useProfileForm } from '../hooks/useProfileForm';
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { control, isDirty, submit } = useProfileForm(user, () => {
+  const form = useProfileForm(user, () => {
     showSuccessToast(t('profileEditor.saved'));
     navigation.goBack();
   });
+  const { control, isDirty, submit } = form;
   return (
     <Screen
       header={<ScreenHeader title={t('profileEditor.editTitle')} />}
@@ -22,7 +23,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       offlineMessage={t('common.states.offlineForm')}
     >
       <ScrollContent gap="xl">
-        <ProfileFields control={control} avatarUrl={user.avatarUrl} />
+        <ProfileFields form={form} avatarUrl={user.avatarUrl} />
         <BannerColorField control={control} isPro={user.isPro} />
       </ScrollContent>
       <DiscardGuard hasUnsavedChanges={isDirty && !submit.isPending} />

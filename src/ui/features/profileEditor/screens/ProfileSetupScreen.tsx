@@ -10,7 +10,7 @@ import { useProfileForm } from '../hooks/useProfileForm';
 export function ProfileSetupScreen({ user }: { user: CurrentUser }): ReactNode {
   const { t } = useTranslation();
   const signOut = useAction(useAuth().signOut);
-  const { control, submit } = useProfileForm(user);
+  const form = useProfileForm(user);
   return (
     <Screen
       header={
@@ -19,7 +19,9 @@ export function ProfileSetupScreen({ user }: { user: CurrentUser }): ReactNode {
           actions={<TextButton label={t('profileEditor.switchAccount')} color="textSecondary" onPress={signOut.run} />}
         />
       }
-      footer={<Button label={t('profileEditor.finishSetup')} onPress={submit.run} isPending={submit.isPending} />}
+      footer={
+        <Button label={t('profileEditor.finishSetup')} onPress={form.submit.run} isPending={form.submit.isPending} />
+      }
       offlineMessage={t('common.states.offlineForm')}
     >
       <ScrollContent gap="xl">
@@ -29,7 +31,7 @@ export function ProfileSetupScreen({ user }: { user: CurrentUser }): ReactNode {
           </Text>
           <Text color="textSecondary">{t('profileEditor.setupMessage')}</Text>
         </Column>
-        <ProfileFields control={control} avatarUrl={user.avatarUrl} />
+        <ProfileFields form={form} avatarUrl={user.avatarUrl} />
       </ScrollContent>
     </Screen>
   );
