@@ -1,5 +1,6 @@
 import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
+import { startGame } from '../support/draft';
 import { test } from '../support/fixtures';
 import { failRequests, getVisibleText, pressButton, restartApp, setOnline, stallRequests } from '../support/phone';
 import { signInWithCode } from '../support/signIn';
@@ -29,6 +30,14 @@ test('empty home', async ({ openApp }) => {
 
   await setOnline(page, false);
   await checkScreen(page, 'home-offline');
+});
+
+test('home during the first game', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await startGame(page);
+  await pressButton(page, 'Close');
+  await getVisibleText(page, 'Your first game is on').waitFor();
+  await checkScreen(page, 'home-first-game-live');
 });
 
 test('home before its games load', async ({ openApp }) => {

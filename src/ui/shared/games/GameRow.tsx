@@ -45,7 +45,7 @@ export function GameRow({ game, onPress }: { game: ListedGame; onPress?: () => v
       role="button"
       label={labelParts.filter(Boolean).join(', ')}
       onPress={onPress ?? (() => navigation.push('Game', { gameId: game.id }))}
-      style={styles.row}
+      style={[styles.row, isNarrowLayout && styles.narrowRow]}
     >
       {!hasLargeText && <SportTile sport={game.sport} />}
       <Column fill align="flex-start">
@@ -76,5 +76,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  narrowRow: { gap: spacing.sm, paddingHorizontal: spacing.md },
   syncStatus: { marginTop: spacing.xs },
 });

@@ -8,7 +8,7 @@ beforeAll(initializeI18n);
 test('lists the points and then the other stats in words', () => {
   const phrases = listStatPhrases('basketball', 7, { two_pointer: 2, turnover: 1, rebound: 3 });
 
-  expect(phrases).toEqual(['7 pts', '3 rebounds', '1 turnover']);
+  expect(phrases).toEqual(['7 pts', '3 reb', '1 turnover']);
 });
 
 test('omits zero points when there is another stat', () => {

@@ -11,7 +11,7 @@ export function formatGameTitle({ sport, squadName, otherPlayerName }: GameListI
   );
 }
 
-/** ["7 pts", "3 rebounds", "1 assist"]. Zero points are omitted when there is another stat. */
+/** ["7 pts", "3 reb", "1 assist"]. Zero points are omitted when there is another stat. */
 export function listStatPhrases(sport: Sport, points: number, statCounts: Record<string, number>): string[] {
   const countPhrases = getSportConfig(sport)
     .statTypes.filter(statType => statType.points === 0 && statType.key in statCounts)

@@ -1,11 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { Column, HeroCard, Text } from '@ui/shared/components';
+import { Column, HeroCard, StateView, Text } from '@ui/shared/components';
+import { mdiScoreboardOutline } from '@ui/shared/generated/icons';
 import { radius, spacing } from '@ui/shared/theme';
 
-export function FirstGamePrompt(): ReactNode {
+export function FirstGamePrompt({ isScoring }: { isScoring: boolean }): ReactNode {
   const { t } = useTranslation();
+  if (isScoring) {
+    return (
+      <StateView
+        isCompact
+        icon={mdiScoreboardOutline}
+        title={t('home.empty.scoringTitle')}
+        message={t('home.empty.scoringMessage')}
+      />
+    );
+  }
   return (
     <Column align="center" justify="center" gap="sm" style={styles.prompt}>
       <HeroCard aria-hidden courtPlacement="center" style={styles.artwork}>
@@ -24,7 +35,7 @@ export function FirstGamePrompt(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexGrow: 1, padding: spacing.xl },
+  prompt: { flexGrow: 1, paddingHorizontal: spacing.lg },
   artwork: {
     width: 240,
     height: 150,

@@ -42,7 +42,7 @@ export function HomeScreen(): ReactNode {
 
   function renderRecentGames(): ReactNode {
     if (recentGames.length === 0) {
-      return <FirstGamePrompt />;
+      return <FirstGamePrompt isScoring={liveGames.some(game => game.isLocal)} />;
     }
     return (
       <>

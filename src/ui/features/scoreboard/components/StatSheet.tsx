@@ -16,7 +16,7 @@ interface StatSheetProps {
   controls: ScoreboardControls;
 }
 
-/** "7 pts · 3 rebounds · 2 assists". */
+/** "7 pts · 3 reb · 2 assists". */
 function formatStatLine({ sport, events }: Game, player: GamePlayer): string {
   const [row] = calculateBoxScore({ players: [player], events });
   return listStatPhrases(sport, row?.points ?? 0, row?.statCounts ?? {}).join(' · ');

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { getOpposingTeam, getTeamScore, TEAMS } from '@domain/games/score';
 import type { Game, Team } from '@domain/generated/api';
@@ -8,6 +9,7 @@ import { Badge, Card, Column, Row, Text } from '@ui/shared/components';
 import { formatDuration } from '@ui/shared/format/dates';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
 import { mdiTrophy } from '@ui/shared/generated/icons';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { scaleTextStyle } from '@ui/shared/theme';
 
 const THREE_DIGIT_STYLE = scaleTextStyle('summaryScore', 0.75);
@@ -49,6 +51,7 @@ function TeamLabel({ game, team }: { game: Game; team: Team }): ReactNode {
 
 export function FinalScoreCard({ game, dateText }: { game: Game; dateText: string }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { sport, squadName, scoreA, scoreB, elapsedSec } = game;
   return (
     <Card>
@@ -71,9 +74,9 @@ export function FinalScoreCard({ game, dateText }: { game: Game; dateText: strin
           </Column>
           <TeamScore game={game} team="B" />
         </Row>
-        <Row wrap justify="space-between">
+        <Row justify="space-between">
           {TEAMS.map(team => (
-            <Column key={team} align="center" style={{ minWidth: '44%' }}>
+            <Column key={team} align="center" style={!hasLargeText && styles.teamLabel}>
               <TeamLabel game={game} team={team} />
             </Column>
           ))}
@@ -87,3 +90,5 @@ export function FinalScoreCard({ game, dateText }: { game: Game; dateText: strin
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ teamLabel: { minWidth: '44%' } });

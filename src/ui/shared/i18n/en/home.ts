@@ -6,6 +6,8 @@ export const home = {
   empty: {
     title: 'Log your first game',
     message: 'Pick a sport, draft two teams and keep score. It works without signal.',
+    scoringTitle: 'Your first game is on',
+    scoringMessage: 'End it from the scoreboard, and your record starts here.',
   },
   record: { record: 'Record', winRate: 'Win rate', recentForm_one: 'Last game', recentForm_other: 'Last {{count}}' },
   liveGame: {
