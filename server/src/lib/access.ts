@@ -34,6 +34,17 @@ export function buildMemberCondition(squadId: IdExpression, userId: IdExpression
   )`;
 }
 
+export function buildSquadIdsQuery(userId: string): Sql {
+  return sql`SELECT squad_id FROM squad_members WHERE user_id = ${userId}`;
+}
+
+/** The squad name of the `games` row in scope. Null unless `viewerId` is a member of that squad. */
+export function buildGameSquadName(viewerId: string): Sql {
+  return sql`CASE WHEN games.squad_id IN (${buildSquadIdsQuery(viewerId)})
+    THEN (SELECT name FROM squads WHERE squads.id = games.squad_id)
+  END`;
+}
+
 /**
  * A game and its highlights are visible to its host, its players, their friends and its squad.
  * The enclosing statement must have the `games` table in scope under that name.
@@ -43,7 +54,7 @@ export function buildGameVisibilityCondition(viewerId: string): Sql {
   const friendIds = buildFriendIdsQuery(viewerId);
   return sql`(
     games.host_id = ${viewerId}
-    OR games.squad_id IN (SELECT squad_id FROM squad_members WHERE user_id = ${viewerId})
+    OR games.squad_id IN (${buildSquadIdsQuery(viewerId)})
     OR games.host_id IN (${friendIds})
     OR EXISTS (
       SELECT FROM game_players access_player

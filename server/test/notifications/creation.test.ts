@@ -7,7 +7,7 @@ import { startGame } from '../support/games.ts';
 import { createRange } from '../support/messages.ts';
 import { listNotificationKinds, notifyUser } from '../support/notifications.ts';
 import { createRun, createSquadFixture } from '../support/runs.ts';
-import { createSquad } from '../support/squads.ts';
+import { createSquad, inviteUser } from '../support/squads.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -119,11 +119,12 @@ for (const [description, delayMs, expectedKinds] of [
 ]) {
   test(description, async () => {
     const [admin, invitee] = await createUsers(2);
-    const invite = { kind: 'squad_invite', actorId: admin.id, squadId: (await createSquad(admin)).id };
-    await notifyUser(server, invitee, invite);
+    const squad = await createSquad(admin);
+    await inviteUser(admin, squad, invitee);
+    await invitee.delete(`/me/invites/${squad.id}`);
     server.clock.advanceTime(delayMs);
 
-    await notifyUser(server, invitee, invite);
+    await inviteUser(admin, squad, invitee);
 
     assert.deepEqual(await listNotificationKinds(invitee), expectedKinds);
   });

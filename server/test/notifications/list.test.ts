@@ -7,6 +7,7 @@ import { blockUser, sendFriendRequest } from '../support/friends.ts';
 import { startGame } from '../support/games.ts';
 import { listNotifications, notifyUser } from '../support/notifications.ts';
 import { createRunFixture, createSquadFixture, RUN_START } from '../support/runs.ts';
+import { inviteUser } from '../support/squads.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -65,12 +66,22 @@ test('names a season and its champion', async () => {
 });
 
 test('names the squad of an invite to a non-member', async () => {
-  const { squad } = await createSquadFixture(server);
+  const { squad, admin } = await createSquadFixture(server);
   const invitee = await server.createUser();
 
-  await notifyUser(server, invitee, { kind: 'squad_invite', squadId: squad.id });
+  await inviteUser(admin, squad, invitee);
 
   assert.deepEqual((await listNotifications(invitee))[0].squad, { id: squad.id, name: 'Tuesday Hoops' });
+});
+
+test('hides the notification of a revoked invite', async () => {
+  const { squad, admin } = await createSquadFixture(server);
+  const invitee = await server.createUser();
+  await inviteUser(admin, squad, invitee);
+
+  await admin.delete(`/squads/${squad.id}/invites/${invitee.id}`);
+
+  assert.deepEqual(await listNotifications(invitee), []);
 });
 
 test("hides a squad's notifications from a removed member", async () => {

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Sport } from '../../catalog/sports.ts';
-import { buildMemberCondition } from '../../lib/access.ts';
+import { buildGameSquadName } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import type { Outcome, Team } from '../../lib/schemas.ts';
 
@@ -36,7 +36,7 @@ export function listExportedGames(database: Queryable, userId: string, timeZone:
       SELECT id AS game_id FROM games WHERE host_id = ${userId} AND status = 'final'
     )
     SELECT to_char(games.started_at AT TIME ZONE ${timeZone}::text, 'YYYY-MM-DD HH24:MI') AS "localStartTime",
-      games.sport, squads.name AS "squadName", hosted.game_id IS NOT NULL AS "isHost",
+      games.sport, ${buildGameSquadName(userId)} AS "squadName", hosted.game_id IS NOT NULL AS "isHost",
       json_build_object('A', games.score_a, 'B', games.score_b) AS scores, games.elapsed_sec AS "elapsedSec",
       played.result,
       (
@@ -51,6 +51,5 @@ export function listExportedGames(database: Queryable, userId: string, timeZone:
     FROM played
     FULL JOIN hosted USING (game_id)
     JOIN games ON games.id = game_id
-    LEFT JOIN squads ON squads.id = games.squad_id AND ${buildMemberCondition(sql`squads.id`, userId)}
     ORDER BY games.started_at DESC, games.id DESC`);
 }

@@ -4,7 +4,7 @@ import { buildGameVisibilityCondition } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { createNotFoundError } from '../../lib/errors.ts';
 import { buildUserSummaryJson, toUserSummary, type UserSummaryRow } from '../../lib/userSummary.ts';
-import { GAME_COLUMNS } from './expressions.ts';
+import { buildGameColumns } from './expressions.ts';
 import type { GameRequest } from './queries.ts';
 import type { Game, GamePlayer, GameTimer } from './schemas.ts';
 import { buildWithdrawalCondition } from './withdrawals.ts';
@@ -40,7 +40,7 @@ function findVisibleGame(
   now: Date,
 ): Promise<GameRow | undefined> {
   return database.queryOptionalRow(sql`
-    SELECT ${GAME_COLUMNS}, games.ended_at AS "endedAt", games.elapsed_sec AS "elapsedSec",
+    SELECT ${buildGameColumns(userId)}, games.ended_at AS "endedAt", games.elapsed_sec AS "elapsedSec",
       games.editable_until AS "editableUntil", games.revision,
       games.timer_accumulated_sec AS "accumulatedSec", games.timer_running_since AS "runningSince",
       ${buildUserSummaryJson('host')} AS host, ${PLAYERS_JSON} AS players, ${EVENTS_JSON} AS events,

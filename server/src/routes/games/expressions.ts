@@ -1,4 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
+import { buildGameSquadName } from '../../lib/access.ts';
 
 /** The winner of the `games` row in scope: 'A', 'B', 'tie', or null while it is live. */
 export const GAME_WINNER = sql`CASE
@@ -9,12 +10,14 @@ export const GAME_WINNER = sql`CASE
 END`;
 
 /** Selects the fields that a game and a list item share, from the `games` row in scope. */
-export const GAME_COLUMNS = sql`
-  games.id, games.sport, games.status, games.host_id AS "hostId", games.squad_id AS "squadId",
-  (SELECT name FROM squads WHERE squads.id = games.squad_id) AS "squadName",
-  games.run_id AS "runId", games.season_id AS "seasonId", games.score_a AS "scoreA", games.score_b AS "scoreB",
-  ${GAME_WINNER} AS winner,
-  games.target_score AS "targetScore", games.win_by_two AS "winByTwo", games.started_at AS "startedAt"`;
+export function buildGameColumns(viewerId: string): Sql {
+  return sql`
+    games.id, games.sport, games.status, games.host_id AS "hostId", games.squad_id AS "squadId",
+    ${buildGameSquadName(viewerId)} AS "squadName",
+    games.run_id AS "runId", games.season_id AS "seasonId", games.score_a AS "scoreA", games.score_b AS "scoreB",
+    ${GAME_WINNER} AS winner,
+    games.target_score AS "targetScore", games.win_by_two AS "winByTwo", games.started_at AS "startedAt"`;
+}
 
 /** Aggregates events into the `games` columns of the same names. */
 export const EVENT_TOTAL_COLUMNS = sql`

@@ -3,7 +3,7 @@ import { buildMemberCondition } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { createNotFoundError } from '../../lib/errors.ts';
 import { createPage, type Page } from '../../lib/pagination.ts';
-import { GAME_COLUMNS } from './expressions.ts';
+import { buildGameColumns } from './expressions.ts';
 import { buildPageIdsQuery } from './listScans.ts';
 import type { GameListQuery } from './requestSchemas.ts';
 import type { GameListItem } from './schemas.ts';
@@ -51,7 +51,7 @@ export async function listGames(
   const scope = getSquadScope(query);
   const isAllowed = scope ? buildMemberCondition(scope.squadId, viewerId) : sql`true`;
   const rows = await database.queryRows<GameListItem>(sql`
-    SELECT ${GAME_COLUMNS}, ${SUBJECT_JSON} AS subject, ${OTHER_PLAYER_NAME} AS "otherPlayerName"
+    SELECT ${buildGameColumns(viewerId)}, ${SUBJECT_JSON} AS subject, ${OTHER_PLAYER_NAME} AS "otherPlayerName"
     FROM games
     LEFT JOIN game_players subject ON subject.game_id = games.id AND subject.user_id = ${query.userId ?? viewerId}
     LEFT JOIN game_results result

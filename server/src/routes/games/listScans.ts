@@ -1,5 +1,5 @@
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
-import { buildGameVisibilityCondition } from '../../lib/access.ts';
+import { buildGameVisibilityCondition, buildSquadIdsQuery } from '../../lib/access.ts';
 import { DESCENDING_START_CURSOR } from '../../lib/pagination.ts';
 import type { GameListQuery } from './requestSchemas.ts';
 
@@ -59,7 +59,7 @@ function buildScans(viewerId: string, query: GameListQuery): Sql[] {
     buildGamesScan(sql`games.host_id = ${viewerId}`, query),
     ...buildPlayerScans(viewerId, viewerId, query),
   ];
-  const isSquadGame = sql`games.squad_id = ANY(ARRAY(SELECT squad_id FROM squad_members WHERE user_id = ${viewerId}))`;
+  const isSquadGame = sql`games.squad_id = ANY(ARRAY(${buildSquadIdsQuery(viewerId)}))`;
   return query.status === 'live' ? [...ownScans, buildGamesScan(isSquadGame, query)] : ownScans;
 }
 

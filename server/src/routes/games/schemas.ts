@@ -48,7 +48,7 @@ const gameFieldsSchema = z.object({
   status: gameStatusSchema,
   hostId: responseIdSchema.nullable().describe('Null once the host has deleted their account.'),
   squadId: responseIdSchema.nullable(),
-  squadName: z.string().nullable(),
+  squadName: z.string().nullable().describe('Null unless the viewer is a member of the squad.'),
   runId: responseIdSchema.nullable(),
   seasonId: responseIdSchema.nullable(),
   scoreA: z.int(),

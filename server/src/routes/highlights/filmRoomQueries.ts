@@ -3,7 +3,7 @@ import type { Queryable } from '../../lib/database.ts';
 import { DESCENDING_START_CURSOR } from '../../lib/pagination.ts';
 import { buildProCondition } from '../../lib/pro.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
-import { buildHighlightColumns, HIGHLIGHT_GAME_COLUMNS, type HighlightRow, type Viewer } from './highlightRow.ts';
+import { buildHighlightColumns, buildHighlightGameColumns, type HighlightRow, type Viewer } from './highlightRow.ts';
 import { buildReelPageStatement } from './queries.ts';
 import type { FilmRoomFilters, FilmRoomGame, FilmRoomQuery } from './schemas.ts';
 import { buildReelCondition, REEL_TABLES } from './visibility.ts';
@@ -48,7 +48,7 @@ export function listFilmRoomGameRows(
 ): Promise<FilmRoomGame[]> {
   const { limit, cursor = DESCENDING_START_CURSOR } = query;
   return database.queryRows(sql`
-    SELECT games.id, ${HIGHLIGHT_GAME_COLUMNS}, count(*) AS "highlightCount"
+    SELECT games.id, ${buildHighlightGameColumns(userId)}, count(*) AS "highlightCount"
     FROM ${REEL_TABLES}
     WHERE ${buildFilterCondition(userId, query)} AND (games.started_at, games.id) < (${cursor.timestamp}, ${cursor.id})
     GROUP BY games.id

@@ -1,4 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
+import { buildGameSquadName } from '../../lib/access.ts';
 import { getMediaUrl, type MediaKey } from '../../lib/mediaStore.ts';
 import { createPage, type Page } from '../../lib/pagination.ts';
 import type { UrlSigner } from '../../lib/urlSigner.ts';
@@ -24,15 +25,17 @@ export interface HighlightRow extends Omit<HighlightGame, 'id'> {
 }
 
 /** The fields of a HighlightGame except `id`, from the `games` row in scope. */
-export const HIGHLIGHT_GAME_COLUMNS = sql`
-  games.sport, games.status, games.started_at AS "startedAt", games.score_a AS "scoreA", games.score_b AS "scoreB",
-  (SELECT name FROM squads WHERE squads.id = games.squad_id) AS "squadName"`;
+export function buildHighlightGameColumns(viewerId: string): Sql {
+  return sql`
+    games.sport, games.status, games.started_at AS "startedAt", games.score_a AS "scoreA", games.score_b AS "scoreB",
+    ${buildGameSquadName(viewerId)} AS "squadName"`;
+}
 
 /** Selects a HighlightRow from the `highlights` and `games` rows in scope. */
 export function buildHighlightColumns({ viewerId, now }: Viewer): Sql {
   return sql`
     highlights.id, highlights.game_id AS "gameId", highlights.upload_state AS "uploadState",
-    highlights.duration_sec AS "durationSec", highlights.recorded_at AS "recordedAt", ${HIGHLIGHT_GAME_COLUMNS},
+    highlights.duration_sec AS "durationSec", highlights.recorded_at AS "recordedAt", ${buildHighlightGameColumns(viewerId)},
     (SELECT ${buildUserSummaryJson('users')} FROM users WHERE users.id = highlights.uploader_id) AS uploader,
     (
       SELECT coalesce(json_agg(${buildUserSummaryJson('users')} ORDER BY users.display_name, users.id), '[]')

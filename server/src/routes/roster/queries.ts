@@ -1,6 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { LIMITS } from '../../catalog/limits.ts';
-import { buildBlockCondition } from '../../lib/access.ts';
+import { buildBlockCondition, buildSquadIdsQuery } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { WIN_LOSS_RECORD_COLUMNS } from '../../lib/winLossRecord.ts';
@@ -74,9 +74,7 @@ const GUEST_CANDIDATES_QUERY = sql`
 
 export function listRosterRows(database: Queryable, viewerId: string): Promise<RosterRow[]> {
   return database.queryRows(sql`
-    WITH viewer_squads AS (
-      SELECT squad_id AS id FROM squad_members WHERE user_id = ${viewerId}
-    ), recent_games AS (${buildRecentGamesQuery(viewerId)})
+    WITH viewer_squads (id) AS (${buildSquadIdsQuery(viewerId)}), recent_games AS (${buildRecentGamesQuery(viewerId)})
     SELECT (SELECT ${buildUserSummaryJson('users')} FROM users WHERE id = entries.user_id) AS "user",
       guest_id AS "guestId", CASE WHEN guest_id IS NOT NULL THEN name END AS "guestName",
       squad_ids AS "squadIds", last_played_at AS "lastPlayedAt",
