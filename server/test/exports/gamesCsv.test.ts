@@ -123,6 +123,15 @@ test('writes start times in the requested time zone', async () => {
   assert.match(rows[0], /^"2026-06-30 21:00"/);
 });
 
+test('writes start times at the requested UTC offset', async () => {
+  const user = await server.createUser();
+  await playGame(user, { startedAt: '2026-07-01T04:00:00Z' });
+
+  const { rows } = await exportGames(user, 'timeZone=GMT%2B05:30');
+
+  assert.match(rows[0], /^"2026-07-01 09:30"/);
+});
+
 test('rejects an unknown time zone', async () => {
   const user = await server.createUser();
 

@@ -60,16 +60,32 @@ for (const [field, value] of [
   });
 }
 
+for (const [timeZone, expectedTimeZone] of [
+  ['GMT+05:30', 'Asia/Kolkata'],
+  ['GMT+0545', 'Asia/Kathmandu'],
+  ['GMT-08:00', 'Etc/GMT+8'],
+  ['UTC+3', 'Etc/GMT-3'],
+  ['+00:00', 'Etc/GMT-0'],
+  ['EST5EDT', 'America/New_York'],
+  ['CET', 'Europe/Brussels'],
+  ['PRC', 'Asia/Shanghai'],
+]) {
+  test(`stores timeZone ${timeZone} as ${expectedTimeZone}`, async () => {
+    const user = await server.createUser();
+
+    const response = await user.post('/squads', buildNewSquad({ timeZone }));
+
+    assert.equal(response.body.timeZone, expectedTimeZone);
+  });
+}
+
 for (const [field, value] of [
   ['name', ' x '],
   ['name', 'n'.repeat(41)],
   ['timeZone', ''],
   ['timeZone', 'Mars/Olympus'],
-  ['timeZone', 'EST'],
-  ['timeZone', 'cet'],
-  ['timeZone', 'EST5EDT'],
-  ['timeZone', 'UTC+3'],
-  ['timeZone', '+05:30'],
+  ['timeZone', 'GMT+15:00'],
+  ['timeZone', 'GMT+05:17'],
   ['timeZone', 'Europe/Paris5'],
   ['timeZone', 'SystemV/EST5EDT'],
   ['timeZone', 'posix/Europe/Paris'],

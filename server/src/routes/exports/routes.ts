@@ -1,6 +1,6 @@
 import type { App } from '../../app.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { requireDatabaseTimeZone } from '../squads/timeZones.ts';
+import { requireDatabaseTimeZone } from '../../lib/timeZones.ts';
 import { formatGamesCsv } from './gamesCsv.ts';
 import { listExportedGames } from './queries.ts';
 import { csvResponseSchema, exportQuerySchema } from './schemas.ts';

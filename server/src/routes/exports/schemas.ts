@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timeZoneSchema } from '../squads/timeZones.ts';
+import { timeZoneSchema } from '../../lib/timeZones.ts';
 
 export const exportQuerySchema = z.object({ timeZone: timeZoneSchema.default('UTC') });
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from '../../catalog/limits.ts';
 import { idSchema, lineSchema, responseIdSchema, responseTimestampSchema, sportSchema } from '../../lib/schemas.ts';
+import { timeZoneSchema } from '../../lib/timeZones.ts';
 import { userSummarySchema } from '../../lib/userSummary.ts';
 import { winLossRecordSchema } from '../../lib/winLossRecord.ts';
-import { timeZoneSchema } from './timeZones.ts';
 
 const squadNameSchema = lineSchema.min(LIMITS.squad.minNameLength).max(LIMITS.squad.maxNameLength);
 const squadRoleSchema = z.enum(['admin', 'member']).meta({ id: 'SquadRole' });

@@ -3,6 +3,7 @@ import { lockSquad, requireSquadAdmin } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { ApiError, createNotFoundError } from '../../lib/errors.ts';
 import { getImageUrl, requireOwnImage } from '../../lib/images.ts';
+import { requireDatabaseTimeZone } from '../../lib/timeZones.ts';
 import { refreshActiveSeason } from '../seasons/service.ts';
 import { publishSquadUpdate } from './events.ts';
 import { generateInviteCode } from './inviteCodes.ts';
@@ -17,7 +18,6 @@ import {
   type SquadRow,
 } from './queries.ts';
 import type { NewSquad, Squad, SquadUpdate } from './schemas.ts';
-import { requireDatabaseTimeZone } from './timeZones.ts';
 
 function toSquad({ config, urlSigner }: Dependencies, row: SquadRow): Squad {
   return {
