@@ -216,3 +216,12 @@ test('rejects a series for a host who left the squad', async () => {
 
   assert.deepEqual(Object.keys(response.body.fieldErrors), ['repeatsWeekly']);
 });
+
+test("rejects a capacity that fits one run and not its series' guests", async () => {
+  const { host, run } = await createSeriesFixture({ capacity: 10, guestCount: 5 });
+  await host.patch(`/runs/${run.id}`, { guestCount: 0 });
+
+  const response = await host.patch(`/runs/${run.id}`, { capacity: 4, scope: 'following' });
+
+  assert.deepEqual(response.body.fieldErrors, { capacity: 'headcount 6 exceeds capacity 4' });
+});

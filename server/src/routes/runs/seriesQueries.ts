@@ -12,6 +12,11 @@ interface DueSeries {
   hostId: string;
 }
 
+interface SeriesCapacity {
+  capacity: number | null;
+  guestCount: number;
+}
+
 interface LaterRun extends RunState {
   /** The start that the series assigns to the run's week. */
   seriesStartsAt: string;
@@ -71,13 +76,18 @@ export async function insertSeries(transaction: Transaction, runId: string): Pro
 }
 
 /** Applies `fields` to the series of `run`. A new start is read from the row of `run`, so update that row first. */
-export async function updateSeries(transaction: Transaction, run: RunState, fields: RunFields): Promise<void> {
-  await transaction.executeStatement(sql`
+export function updateSeries(
+  transaction: Transaction,
+  run: RunState,
+  fields: RunFields,
+): Promise<SeriesCapacity | undefined> {
+  return transaction.queryOptionalRow(sql`
     UPDATE run_series SET ${buildTemplateAssignments(fields)},
       first_local_start = CASE WHEN ${fields.startsAt === undefined} THEN first_local_start ELSE (
         SELECT ${FIRST_LOCAL_START} FROM runs JOIN squads ON squads.id = runs.squad_id WHERE runs.id = ${run.id}
       ) END
-    WHERE id = ${run.seriesId}`);
+    WHERE id = ${run.seriesId}
+    RETURNING capacity, guest_count AS "guestCount"`);
 }
 
 export async function deleteSeries(transaction: Transaction, run: RunState): Promise<void> {

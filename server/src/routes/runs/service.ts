@@ -56,7 +56,11 @@ async function applyFields(context: WriteContext, previousRun: RunState, fields:
 }
 
 async function applyFieldsToSeries(context: WriteContext, run: RunState, fields: RunFields): Promise<void> {
-  await updateSeries(context.transaction, run, fields);
+  const series = await updateSeries(context.transaction, run, fields);
+  // An earlier edit of `run` alone can have given it a capacity or a guest count that its series does not have.
+  if (series) {
+    requireCapacity(series.capacity, series.guestCount + 1, fields.capacity ? 'capacity' : 'guestCount');
+  }
   for (const laterRun of await listLaterRuns(context.transaction, run)) {
     const startsAt = fields.startsAt === undefined ? undefined : laterRun.seriesStartsAt;
     await applyFields(context, laterRun, { ...fields, startsAt });
