@@ -17,10 +17,15 @@ export interface Transaction extends Queryable {
   runAfterCommit(callback: () => void): void;
 }
 
+type TransactionCallback<Result> = (transaction: Transaction) => Promise<Result>;
+
 export interface Database extends Queryable {
-  runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Calls `callback` again when PostgreSQL aborts it to resolve a deadlock, so its side effects must be repeatable. */
+  runTransaction<Result>(callback: TransactionCallback<Result>): Promise<Result>;
   close(): Promise<void>;
 }
+
+const DEADLOCK_DETECTED = '40P01';
 
 const SESSION_SETTINGS = [
   'TimeZone=UTC',
@@ -98,7 +103,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
 
-  async function runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+  async function attemptTransaction<Result>(callback: TransactionCallback<Result>): Promise<Result> {
     const client = await pool.connect();
     const commitCallbacks: (() => void)[] = [];
     let result: Result;
@@ -119,9 +124,25 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     return result;
   }
 
+  /** A write that notifies a squad's members locks them after the squad, and an account deletion does the opposite. */
+  async function runTransaction<Result>(callback: TransactionCallback<Result>): Promise<Result> {
+    try {
+      return await attemptTransaction(callback);
+    } catch (error) {
+      if (isDeadlock(error)) {
+        return attemptTransaction(callback);
+      }
+      throw error;
+    }
+  }
+
   return { ...createQueryable(pool), runTransaction, close: () => pool.end() };
 }
 
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraintName;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
 }

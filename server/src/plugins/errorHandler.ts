@@ -3,12 +3,12 @@ import pg from 'pg';
 import type { App } from '../app.ts';
 import { LIMITS } from '../catalog/limits.ts';
 import { isConnectionError } from '../lib/connectionErrors.ts';
+import { isDeadlock } from '../lib/database.ts';
 import { ApiError } from '../lib/errors.ts';
 import { logFailedRequest } from './requestLog.ts';
 
 const MAX_FIELD_ERROR_COUNT = 20;
 const FOREIGN_KEY_VIOLATION = '23503';
-const DEADLOCK_DETECTED = '40P01';
 
 function createValidationError({ validation = [], validationContext = 'body' }: Partial<FastifyError>): ApiError {
   const entries = validation.slice(0, MAX_FIELD_ERROR_COUNT).map(({ instancePath, message = 'invalid value' }) => {
@@ -35,7 +35,7 @@ export function toApiError(error: Error & Partial<FastifyError>): ApiError {
   if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION) {
     return new ApiError('service_unavailable', 'a referenced row was deleted during the request; retry it');
   }
-  if (error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED) {
+  if (isDeadlock(error)) {
     return new ApiError('service_unavailable', 'the request deadlocked with another request; retry it');
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
