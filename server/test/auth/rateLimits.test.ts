@@ -25,6 +25,13 @@ test('issues at most 200 codes an hour to one IP address', async () => {
   assert.equal(await countAcceptedRequests(emails, '127.0.0.3'), 200);
 });
 
+test('counts the addresses of one IPv6 /64 network together', async () => {
+  const emails = Array.from({ length: 200 }, (_, index) => `network${index}@example.com`);
+  await countAcceptedRequests(emails, '2001:db8::1');
+
+  assert.equal(await countAcceptedRequests(['network@example.com'], '2001:db8::2'), 0);
+});
+
 test('issues codes again after an hour', async () => {
   await countAcceptedRequests(Array(10).fill('later@example.com'), '127.0.0.4');
 

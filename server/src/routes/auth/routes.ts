@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { App } from '../../app.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { noContentSchema } from '../../lib/schemas.ts';
@@ -13,7 +14,7 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
       schema: { summary: 'Email a sign-in code', body: startSignInBodySchema, response: { 204: noContentSchema } },
     },
     async (request, reply) => {
-      await requestSignInCode(dependencies, { email: request.body.email, ipAddress: request.ip });
+      await requestSignInCode(dependencies, { email: request.body.email, ipAddress: normalizeIP(request.ip) });
       return reply.code(204).send();
     },
   );
