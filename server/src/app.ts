@@ -14,6 +14,7 @@ import type { Dependencies } from './dependencies.ts';
 import { HOUR_MS, MINUTE_MS } from './lib/clock.ts';
 import { registerAuthentication } from './plugins/authentication.ts';
 import { registerErrorHandler, sendError } from './plugins/errorHandler.ts';
+import { registerJsonParser } from './plugins/jsonParser.ts';
 import { registerOpenApi } from './plugins/openApi.ts';
 import { registerRequestIdHeader, RequestLogController, setRequestIdHeader } from './plugins/requestLog.ts';
 import { registerSchemaCompilers } from './plugins/schemaCompilers.ts';
@@ -48,6 +49,7 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
     frameworkErrors: (error, request, reply) => sendError(error, request, setRequestIdHeader(reply)),
   }).withTypeProvider<ZodTypeProvider>();
 
+  registerJsonParser(app);
   registerSchemaCompilers(app);
   registerErrorHandler(app);
   registerRequestIdHeader(app);

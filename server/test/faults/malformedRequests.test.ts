@@ -87,3 +87,12 @@ for (const row of rows.filter(({ route }) => UPLOAD_ROUTES.includes(route))) {
     assert.deepEqual(await listMediaFiles(server), originalFiles);
   });
 }
+
+test('accepts a JSON content type on a request without a body', async () => {
+  const { token } = await server.createUser();
+  const headers = { authorization: `Bearer ${token}`, 'content-type': JSON_TYPE };
+
+  const response = await server.app.inject({ method: 'DELETE', url: '/me', headers });
+
+  assert.equal(response.statusCode, 204);
+});
