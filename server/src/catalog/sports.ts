@@ -10,6 +10,8 @@ export interface StatType {
   points: number;
   /** The points go to the other team and never to the player. */
   creditsOpponent?: boolean;
+  /** A lower count is better, so the stat has no personal best. */
+  isNegative?: boolean;
 }
 
 export interface SportConfig {
@@ -39,8 +41,8 @@ export const SPORT_CONFIGS: Record<Sport, SportConfig> = {
       { key: 'assist', label: 'Assist', abbreviation: 'AST', points: 0 },
       { key: 'steal', label: 'Steal', abbreviation: 'STL', points: 0 },
       { key: 'block', label: 'Block', abbreviation: 'BLK', points: 0 },
-      { key: 'turnover', label: 'Turnover', abbreviation: 'TO', points: 0 },
-      { key: 'foul', label: 'Foul', abbreviation: 'PF', points: 0 },
+      { key: 'turnover', label: 'Turnover', abbreviation: 'TO', points: 0, isNegative: true },
+      { key: 'foul', label: 'Foul', abbreviation: 'PF', points: 0, isNegative: true },
     ],
   },
   soccer: {
@@ -50,7 +52,7 @@ export const SPORT_CONFIGS: Record<Sport, SportConfig> = {
     teamPointValues: [1],
     statTypes: [
       { key: 'goal', label: 'Goal', abbreviation: 'G', points: 1 },
-      { key: 'own_goal', label: 'Own goal', abbreviation: 'OG', points: 1, creditsOpponent: true },
+      { key: 'own_goal', label: 'Own goal', abbreviation: 'OG', points: 1, creditsOpponent: true, isNegative: true },
       { key: 'assist', label: 'Assist', abbreviation: 'AST', points: 0 },
       { key: 'shot', label: 'Shot', abbreviation: 'SH', points: 0 },
       { key: 'save', label: 'Save', abbreviation: 'SV', points: 0 },
@@ -66,7 +68,14 @@ export const SPORT_CONFIGS: Record<Sport, SportConfig> = {
       { key: 'kill', label: 'Kill', abbreviation: 'K', points: 1 },
       { key: 'ace', label: 'Ace', abbreviation: 'ACE', points: 1 },
       { key: 'block', label: 'Block', abbreviation: 'BLK', points: 1 },
-      { key: 'unforced_error', label: 'Error', abbreviation: 'ERR', points: 1, creditsOpponent: true },
+      {
+        key: 'unforced_error',
+        label: 'Error',
+        abbreviation: 'ERR',
+        points: 1,
+        creditsOpponent: true,
+        isNegative: true,
+      },
       { key: 'assist', label: 'Assist', abbreviation: 'AST', points: 0 },
       { key: 'dig', label: 'Dig', abbreviation: 'DIG', points: 0 },
     ],
@@ -80,7 +89,7 @@ export const SPORT_CONFIGS: Record<Sport, SportConfig> = {
       { key: 'point', label: 'Point', abbreviation: 'PT', points: 1 },
       { key: 'ace', label: 'Ace', abbreviation: 'ACE', points: 1 },
       { key: 'side_out_won', label: 'Side out won', abbreviation: 'SO', points: 0 },
-      { key: 'service_fault', label: 'Service fault', abbreviation: 'FLT', points: 0 },
+      { key: 'service_fault', label: 'Service fault', abbreviation: 'FLT', points: 0, isNegative: true },
     ],
   },
   football: {
@@ -110,8 +119,8 @@ export const SPORT_CONFIGS: Record<Sport, SportConfig> = {
       { key: 'callahan', label: 'Callahan', abbreviation: 'CAL', points: 1 },
       { key: 'assist', label: 'Assist', abbreviation: 'AST', points: 0 },
       { key: 'block', label: 'Block', abbreviation: 'BLK', points: 0 },
-      { key: 'drop', label: 'Drop', abbreviation: 'DRP', points: 0 },
-      { key: 'throwaway', label: 'Throwaway', abbreviation: 'TA', points: 0 },
+      { key: 'drop', label: 'Drop', abbreviation: 'DRP', points: 0, isNegative: true },
+      { key: 'throwaway', label: 'Throwaway', abbreviation: 'TA', points: 0, isNegative: true },
     ],
   },
 };

@@ -22,9 +22,6 @@ export interface GameResult {
 
 type PersonalBestWithGame = PersonalBest & { gameId: string };
 
-/** A high count of these stats is not an achievement. */
-const NEGATIVE_STAT_KEYS = ['turnover', 'foul', 'own_goal', 'unforced_error', 'service_fault', 'drop', 'throwaway'];
-
 function extendStreak(streak: Streak | null, outcome: Outcome): Streak {
   return { outcome, gameCount: streak?.outcome === outcome ? streak.gameCount + 1 : 1 };
 }
@@ -56,8 +53,8 @@ function findPersonalBest(results: GameResult[], statKey: string): PersonalBestW
 export function computePersonalBests(results: GameResult[]): PersonalBestWithGame[] {
   return SPORTS.flatMap(sport => {
     const sportResults = results.filter(result => result.sport === sport);
-    return [POINTS_STAT_KEY, ...SPORT_CONFIGS[sport].statTypes.map(statType => statType.key)]
-      .filter(statKey => !NEGATIVE_STAT_KEYS.includes(statKey))
+    const statTypes = SPORT_CONFIGS[sport].statTypes.filter(statType => !statType.isNegative);
+    return [POINTS_STAT_KEY, ...statTypes.map(statType => statType.key)]
       .map(statKey => findPersonalBest(sportResults, statKey))
       .filter(best => best !== undefined);
   });
