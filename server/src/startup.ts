@@ -29,8 +29,8 @@ export async function checkDatabaseConnection(database: Queryable): Promise<void
 }
 
 async function listAppliedMigrations(database: Queryable): Promise<string[]> {
-  const table = await database.queryOptionalRow(sql`SELECT WHERE to_regclass('schema_migrations') IS NOT NULL`);
-  const rows = table ? await database.queryRows<{ name: string }>(sql`SELECT name FROM schema_migrations`) : [];
+  const hasTable = await database.hasRow(sql`SELECT WHERE to_regclass('schema_migrations') IS NOT NULL`);
+  const rows = hasTable ? await database.queryRows<{ name: string }>(sql`SELECT name FROM schema_migrations`) : [];
   return rows.map(row => row.name);
 }
 

@@ -5,6 +5,12 @@ import { ApiError, createNotFoundError } from './errors.ts';
 /** An id to bind as a parameter, or a column such as sql`games.host_id`. */
 type IdExpression = string | Sql;
 
+/** The signed-in user of a read, and the time at which it is evaluated. */
+export interface Viewer {
+  viewerId: string;
+  now: Date;
+}
+
 export type SquadRole = 'admin' | 'member';
 
 export function buildFriendCondition(userId: IdExpression, otherUserId: IdExpression): Sql {

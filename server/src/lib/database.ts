@@ -8,6 +8,9 @@ export interface Queryable {
   queryOptionalRow<Row>(statement: Sql): Promise<Row | undefined>;
   /** Throws when `statement` returns no row. */
   queryRow<Row>(statement: Sql): Promise<Row>;
+  /** Returns the `id` column of each row. */
+  queryIds(statement: Sql): Promise<string[]>;
+  hasRow(statement: Sql): Promise<boolean>;
   /** Returns the number of affected rows. */
   executeStatement(statement: Sql): Promise<number>;
 }
@@ -80,12 +83,22 @@ function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
     return row;
   }
 
+  async function queryIds(statement: Sql): Promise<string[]> {
+    const rows = await queryRows<{ id: string }>(statement);
+    return rows.map(row => row.id);
+  }
+
+  async function hasRow(statement: Sql): Promise<boolean> {
+    const rows = await queryRows(statement);
+    return rows.length > 0;
+  }
+
   async function executeStatement(statement: Sql): Promise<number> {
     const result = await runQuery(statement);
     return result.rowCount ?? 0;
   }
 
-  return { queryRows, queryOptionalRow, queryRow, executeStatement };
+  return { queryRows, queryOptionalRow, queryRow, queryIds, hasRow, executeStatement };
 }
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {

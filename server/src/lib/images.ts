@@ -52,10 +52,8 @@ export async function requireOwnImage(
   database: Queryable,
   { imageId, ownerId, fieldName }: { imageId: string; ownerId: string; fieldName: string },
 ): Promise<void> {
-  const image = await database.queryOptionalRow(
-    sql`SELECT id FROM images WHERE id = ${imageId} AND owner_id = ${ownerId}`,
-  );
-  if (!image) {
+  const isOwnImage = await database.hasRow(sql`SELECT FROM images WHERE id = ${imageId} AND owner_id = ${ownerId}`);
+  if (!isOwnImage) {
     throw createFieldError(fieldName, `image ${imageId} was not uploaded by user ${ownerId}`);
   }
 }

@@ -19,7 +19,7 @@ export interface MediaStore {
   rootDirectory: string;
   temporaryDirectory: string;
   /** Calls `callback` with an unused path and afterwards deletes whatever is left at that path. */
-  withTemporaryFile<Result>(callback: (temporaryPath: string) => Promise<Result>): Promise<Result>;
+  runWithTemporaryFile<Result>(callback: (temporaryPath: string) => Promise<Result>): Promise<Result>;
   /** Moves a complete file into the store atomically, so that a partial file is never served. */
   commitFile(temporaryPath: string, key: MediaKey): Promise<void>;
   storeFile(key: MediaKey, content: Buffer): Promise<void>;
@@ -37,7 +37,7 @@ export function getMediaUrl(urlSigner: UrlSigner, key: MediaKey): string {
 export function createMediaStore(rootDirectory: string): MediaStore {
   const temporaryDirectory = path.join(rootDirectory, 'tmp');
 
-  async function withTemporaryFile<Result>(callback: (temporaryPath: string) => Promise<Result>): Promise<Result> {
+  async function runWithTemporaryFile<Result>(callback: (temporaryPath: string) => Promise<Result>): Promise<Result> {
     await mkdir(temporaryDirectory, { recursive: true });
     const temporaryPath = path.join(temporaryDirectory, randomUUID());
     try {
@@ -54,7 +54,7 @@ export function createMediaStore(rootDirectory: string): MediaStore {
   }
 
   function storeFile(key: MediaKey, content: Buffer): Promise<void> {
-    return withTemporaryFile(async temporaryPath => {
+    return runWithTemporaryFile(async temporaryPath => {
       await writeFile(temporaryPath, content, { flush: true });
       await commitFile(temporaryPath, key);
     });
@@ -64,5 +64,5 @@ export function createMediaStore(rootDirectory: string): MediaStore {
     return rm(path.join(rootDirectory, tableName, id), { recursive: true, force: true });
   }
 
-  return { rootDirectory, temporaryDirectory, withTemporaryFile, commitFile, storeFile, deleteFiles };
+  return { rootDirectory, temporaryDirectory, runWithTemporaryFile, commitFile, storeFile, deleteFiles };
 }

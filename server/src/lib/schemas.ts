@@ -29,6 +29,8 @@ export const sportSchema = z.enum(SPORTS).meta({ id: 'Sport' });
 export const teamSchema = z.enum(['A', 'B']).meta({ id: 'Team' });
 export const outcomeSchema = z.enum(['win', 'loss', 'tie']).meta({ id: 'Outcome' });
 
+export const sportFilterSchema = z.object({ sport: sportSchema.optional().describe('Every sport when omitted.') });
+
 export type Team = z.infer<typeof teamSchema>;
 export type Outcome = z.infer<typeof outcomeSchema>;
 

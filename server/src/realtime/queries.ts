@@ -24,8 +24,5 @@ export function listChannelPositions(
 }
 
 export async function findExistingTokenIds(database: Queryable, authTokenIds: string[]): Promise<Set<string>> {
-  const rows = await database.queryRows<{ id: string }>(
-    sql`SELECT id FROM auth_tokens WHERE id = ANY(${authTokenIds})`,
-  );
-  return new Set(rows.map(row => row.id));
+  return new Set(await database.queryIds(sql`SELECT id FROM auth_tokens WHERE id = ANY(${authTokenIds})`));
 }

@@ -15,8 +15,8 @@ interface HostedLiveGame {
 }
 
 /** FOR UPDATE also blocks every insert that references the user. Returns false when the user does not exist. */
-export async function lockUserForDeletion(transaction: Transaction, userId: string): Promise<boolean> {
-  return (await transaction.executeStatement(sql`SELECT FROM users WHERE id = ${userId} FOR UPDATE`)) > 0;
+export function lockUserForDeletion(transaction: Transaction, userId: string): Promise<boolean> {
+  return transaction.hasRow(sql`SELECT FROM users WHERE id = ${userId} FOR UPDATE`);
 }
 
 /** `friendIds` includes the other user of each pending request. */

@@ -73,13 +73,8 @@ export function findTeammateRecords(database: Queryable, scope: InsightScope): P
     WHERE users.id = ${scope.userId}`);
 }
 
-export async function filterVisibleGameIds(
-  database: Queryable,
-  gameIds: string[],
-  viewerId: string,
-): Promise<string[]> {
-  const games = await database.queryRows<{ id: string }>(
+export function filterVisibleGameIds(database: Queryable, gameIds: string[], viewerId: string): Promise<string[]> {
+  return database.queryIds(
     sql`SELECT id FROM games WHERE id = ANY(${gameIds}) AND ${buildGameVisibilityCondition(viewerId)}`,
   );
-  return games.map(game => game.id);
 }

@@ -1,7 +1,7 @@
 import type { App } from '../../app.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { idParamsSchema } from '../../lib/schemas.ts';
-import { careerInsightsSchema, careerSchema, sportFilterSchema } from './schemas.ts';
+import { idParamsSchema, sportFilterSchema } from '../../lib/schemas.ts';
+import { careerInsightsSchema, careerSchema } from './schemas.ts';
 import { getCareer, getCareerInsights } from './service.ts';
 
 export function registerCareerRoutes(app: App, dependencies: Dependencies): void {

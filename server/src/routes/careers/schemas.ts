@@ -8,8 +8,6 @@ export const RECENT_OUTCOME_COUNT = 5;
 export const MAX_HISTORY_POINT_COUNT = 30;
 export const POINTS_STAT_KEY = 'points';
 
-export const sportFilterSchema = z.object({ sport: sportSchema.optional().describe('Every sport when omitted.') });
-
 const careerRecordSchema = winLossRecordSchema
   .extend({ recentOutcomes: z.array(outcomeSchema).describe(`The last ${RECENT_OUTCOME_COUNT}, newest first.`) })
   .meta({ id: 'CareerRecord' });

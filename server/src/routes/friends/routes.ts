@@ -1,9 +1,8 @@
 import type { App } from '../../app.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createPageSchema } from '../../lib/pagination.ts';
-import { noContentSchema } from '../../lib/schemas.ts';
+import { noContentSchema, sportFilterSchema } from '../../lib/schemas.ts';
 import { toUserSummary, userSummarySchema } from '../../lib/userSummary.ts';
-import { sportFilterSchema } from '../careers/schemas.ts';
 import { userIdParamsSchema } from '../users/schemas.ts';
 import { listLeaderboardRows } from './leaderboard.ts';
 import { listFriends } from './queries.ts';

@@ -59,7 +59,7 @@ export async function listGames(
     WHERE ${isAllowed} AND games.id = ANY(ARRAY(${buildPageIdsQuery(viewerId, query)}))
     ORDER BY games.started_at DESC, games.id DESC`);
 
-  if (scope && rows.length === 0 && !(await database.queryOptionalRow(sql`SELECT WHERE ${isAllowed}`))) {
+  if (scope && rows.length === 0 && !(await database.hasRow(sql`SELECT WHERE ${isAllowed}`))) {
     throw createNotFoundError(scope.resourceName, scope.id);
   }
   return createPage(rows, query.limit, game => ({ timestamp: game.startedAt, id: game.id }));

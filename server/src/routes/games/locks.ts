@@ -26,8 +26,8 @@ export async function lockParticipants(
     ORDER BY id FOR KEY SHARE`);
 }
 
-function isLocked(lockedRows: { id: string }[], id: string | null): boolean {
-  return id === null || lockedRows.some(row => row.id === id);
+function isLocked(lockedIds: string[], id: string | null): boolean {
+  return id === null || lockedIds.includes(id);
 }
 
 /** Locks squads, then runs, then games, each in id order. `newParents` are the rows that a game is moving to. */
@@ -36,18 +36,18 @@ export async function lockGames(
   gameIds: string[],
   newParents = NO_PARENTS,
 ): Promise<GameState[]> {
-  const squads = await transaction.queryRows<{ id: string }>(sql`
+  const squadIds = await transaction.queryIds(sql`
     SELECT id FROM squads
     WHERE id = ANY(ARRAY(SELECT squad_id FROM games WHERE id = ANY(${gameIds})) || ${newParents.squadId}::uuid)
     ORDER BY id FOR NO KEY UPDATE`);
-  const runs = await transaction.queryRows<{ id: string }>(sql`
+  const runIds = await transaction.queryIds(sql`
     SELECT id FROM runs
     WHERE id = ANY(ARRAY(SELECT run_id FROM games WHERE id = ANY(${gameIds})) || ${newParents.runId}::uuid)
     ORDER BY id FOR NO KEY UPDATE`);
   await transaction.executeStatement(sql`SELECT FROM games WHERE id = ANY(${gameIds}) ORDER BY id FOR NO KEY UPDATE`);
 
   const games = await listGameStates(transaction, gameIds);
-  const movedGame = games.find(game => !isLocked(squads, game.squadId) || !isLocked(runs, game.runId));
+  const movedGame = games.find(game => !isLocked(squadIds, game.squadId) || !isLocked(runIds, game.runId));
   if (movedGame) {
     throw new ApiError('service_unavailable', `game ${movedGame.id} changed squad or run during the request; retry it`);
   }

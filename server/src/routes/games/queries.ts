@@ -38,11 +38,8 @@ export function listGameStates(database: Queryable, gameIds: string[]): Promise<
     WHERE id = ANY(${gameIds})`);
 }
 
-export async function isGameVisible(database: Queryable, { gameId, userId }: GameRequest): Promise<boolean> {
-  const game = await database.queryOptionalRow(
-    sql`SELECT id FROM games WHERE id = ${gameId} AND ${buildGameVisibilityCondition(userId)}`,
-  );
-  return game !== undefined;
+export function isGameVisible(database: Queryable, { gameId, userId }: GameRequest): Promise<boolean> {
+  return database.hasRow(sql`SELECT FROM games WHERE id = ${gameId} AND ${buildGameVisibilityCondition(userId)}`);
 }
 
 /** Replaces a squad that `hostId` is not a member of, and a run outside the squad, with null. */
@@ -125,11 +122,8 @@ export async function replaceGameWithTombstone(
   );
 }
 
-export async function hasGameTombstone(database: Queryable, { gameId, userId }: GameRequest): Promise<boolean> {
-  const tombstone = await database.queryOptionalRow(
-    sql`SELECT game_id FROM game_tombstones WHERE host_id = ${userId} AND game_id = ${gameId}`,
-  );
-  return tombstone !== undefined;
+export function hasGameTombstone(database: Queryable, { gameId, userId }: GameRequest): Promise<boolean> {
+  return database.hasRow(sql`SELECT FROM game_tombstones WHERE host_id = ${userId} AND game_id = ${gameId}`);
 }
 
 export async function reopenRunWithoutFinalGame(transaction: Transaction, runId: string): Promise<void> {

@@ -57,12 +57,11 @@ export async function findHostedGuestName(
   return guest?.guestName;
 }
 
-export async function listLinkableGameIds(database: Queryable, linkId: string): Promise<string[]> {
-  const games = await database.queryRows<{ id: string }>(sql`
+export function listLinkableGameIds(database: Queryable, linkId: string): Promise<string[]> {
+  return database.queryIds(sql`
     SELECT linkable_games.id
     FROM guest_links, LATERAL (${LINKABLE_GAMES_QUERY}) linkable_games
     WHERE guest_links.id = ${linkId}`);
-  return games.map(game => game.id);
 }
 
 /** Changes those of `lockedGameIds` that are still linkable, and returns their number. */

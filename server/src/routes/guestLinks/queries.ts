@@ -39,13 +39,12 @@ export function listPendingGuestLinks(
     LIMIT ${limit + 1}`);
 }
 
-export async function isFriendOrSquadMember(database: Queryable, hostId: string, userId: string): Promise<boolean> {
-  const match = await database.queryOptionalRow(sql`
+export function isFriendOrSquadMember(database: Queryable, hostId: string, userId: string): Promise<boolean> {
+  return database.hasRow(sql`
     SELECT WHERE ${buildFriendCondition(hostId, userId)} OR EXISTS (
       SELECT FROM squad_members
       WHERE user_id = ${hostId} AND ${buildMemberCondition(sql`squad_members.squad_id`, userId)}
     )`);
-  return match !== undefined;
 }
 
 /** Cancels the host's other pending offer of the same guest. Returns false when the id of `link` is stored. */

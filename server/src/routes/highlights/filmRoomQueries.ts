@@ -1,9 +1,10 @@
 import sql, { type Sql } from 'sql-template-tag';
+import type { Viewer } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { DESCENDING_START_CURSOR } from '../../lib/pagination.ts';
 import { buildProCondition } from '../../lib/pro.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
-import { buildHighlightColumns, buildHighlightGameColumns, type HighlightRow, type Viewer } from './highlightRow.ts';
+import { buildHighlightColumns, buildHighlightGameColumns, type HighlightRow } from './highlightRow.ts';
 import { buildReelPageStatement } from './queries.ts';
 import type { FilmRoomFilters, FilmRoomGame, FilmRoomQuery } from './schemas.ts';
 import { buildReelCondition, REEL_TABLES } from './visibility.ts';
@@ -26,11 +27,8 @@ function buildFilterCondition(userId: string, { sport, gameId, taggedUserId }: F
     AND ${taggedUserId ? buildTagCondition(taggedUserId) : sql`true`}`;
 }
 
-export async function isPro(database: Queryable, { viewerId, now }: Viewer): Promise<boolean> {
-  const rowCount = await database.executeStatement(
-    sql`SELECT FROM users WHERE id = ${viewerId} AND ${buildProCondition(now)}`,
-  );
-  return rowCount > 0;
+export function isPro(database: Queryable, { viewerId, now }: Viewer): Promise<boolean> {
+  return database.hasRow(sql`SELECT FROM users WHERE id = ${viewerId} AND ${buildProCondition(now)}`);
 }
 
 export function listFilmRoomRows(database: Queryable, viewer: Viewer, query: FilmRoomQuery): Promise<HighlightRow[]> {

@@ -1,17 +1,11 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { buildGameSquadName } from '../../lib/access.ts';
+import { buildGameSquadName, type Viewer } from '../../lib/access.ts';
 import { getMediaUrl, type MediaKey } from '../../lib/mediaStore.ts';
 import { createPage, type Page } from '../../lib/pagination.ts';
 import type { UrlSigner } from '../../lib/urlSigner.ts';
 import { buildUserSummaryJson, toUserSummary, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { buildVisiblePinIds } from './pinQueries.ts';
 import type { Highlight, HighlightGame, UploadState } from './schemas.ts';
-
-/** The signed-in user, and the time that decides which of their pins are visible. */
-export interface Viewer {
-  viewerId: string;
-  now: Date;
-}
 
 export interface HighlightRow extends Omit<HighlightGame, 'id'> {
   id: string;

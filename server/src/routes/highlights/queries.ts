@@ -1,8 +1,8 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { buildGameVisibilityCondition } from '../../lib/access.ts';
+import { buildGameVisibilityCondition, type Viewer } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { ASCENDING_START_CURSOR, DESCENDING_START_CURSOR, type PageQuery } from '../../lib/pagination.ts';
-import { buildHighlightColumns, type HighlightRow, type Viewer } from './highlightRow.ts';
+import { buildHighlightColumns, type HighlightRow } from './highlightRow.ts';
 import { buildVisiblePinIds, type ReelEntryKey } from './pinQueries.ts';
 import { buildListedCondition, buildReelCondition, buildVisibilityCondition, REEL_TABLES } from './visibility.ts';
 
@@ -68,8 +68,8 @@ export function listReelRows(
     ORDER BY ${pinPosition} NULLS LAST, highlights.recorded_at DESC, highlights.id DESC`);
 }
 
-export async function hasProfile(database: Queryable, userId: string): Promise<boolean> {
-  return (await database.executeStatement(sql`SELECT FROM users WHERE id = ${userId} AND handle IS NOT NULL`)) > 0;
+export function hasProfile(database: Queryable, userId: string): Promise<boolean> {
+  return database.hasRow(sql`SELECT FROM users WHERE id = ${userId} AND handle IS NOT NULL`);
 }
 
 export function deleteHighlightRow(database: Queryable, highlightId: string): Promise<{ gameId: string } | undefined> {

@@ -28,10 +28,10 @@ export async function getPlanLimits(
   const minExpiresAt = addMilliseconds(now, -LIMITS.highlight.proGracePeriodDays * DAY_MS);
   const isInGracePeriod = sql`users.pro_expires_at > ${minExpiresAt}
     AND games.started_at >= users.pro_started_at AND games.started_at < users.pro_expires_at`;
-  const rowCount = await database.executeStatement(sql`
+  const hasProLimits = await database.hasRow(sql`
     SELECT FROM users, games
     WHERE users.id = ${uploaderId} AND games.id = ${gameId} AND (${buildProCondition(now)} OR (${isInGracePeriod}))`);
-  return rowCount > 0 ? LIMITS.plans.pro : LIMITS.plans.free;
+  return hasProLimits ? LIMITS.plans.pro : LIMITS.plans.free;
 }
 
 export async function countActiveHighlights(database: Queryable, { gameId, uploaderId }: UploadScope): Promise<number> {

@@ -140,7 +140,7 @@ export async function storeUpload(
 
   const limits = await getPlanLimits(database, upload, clock.getCurrentTime());
   try {
-    await mediaStore.withTemporaryFile(async clipPath => {
+    await mediaStore.runWithTemporaryFile(async clipPath => {
       const thumbnailInput = await readBody({ clipPath, maxClipBytes: limits.maxClipBytes });
       const durationSec = await measureClipDuration(clipPath);
       requireDurationWithinLimit('clip', durationSec, limits);

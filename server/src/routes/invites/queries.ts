@@ -77,14 +77,14 @@ export async function findInviterId(
   return invite?.inviterId;
 }
 
-export function findSquadInvites(database: Queryable, squadId: string): Promise<InviteRow[]> {
+export function listSquadInviteRows(database: Queryable, squadId: string): Promise<InviteRow[]> {
   return database.queryRows(sql`
     ${INVITES_QUERY}
     WHERE squad_invites.squad_id = ${squadId}
     ORDER BY squad_invites.created_at DESC, invitee.handle`);
 }
 
-export function findReceivedInvites(
+export function listReceivedInviteRows(
   database: Queryable,
   userId: string,
 ): Promise<(SquadPreviewRow & Omit<InviteRow, 'user'>)[]> {

@@ -14,11 +14,11 @@ import {
   deleteInvite,
   findInvitee,
   findInviterId,
-  findReceivedInvites,
   findSquadByInviteCode,
-  findSquadInvites,
   getInvite,
   insertInvite,
+  listReceivedInviteRows,
+  listSquadInviteRows,
   type InviteRow,
   type SquadPreviewRow,
 } from './queries.ts';
@@ -50,7 +50,7 @@ export async function listSquadInvites(
   { squadId, userId }: SquadUserKey,
 ): Promise<SquadInvite[]> {
   await requireSquadMember(database, squadId, userId);
-  const rows = await findSquadInvites(database, squadId);
+  const rows = await listSquadInviteRows(database, squadId);
   return rows.map(row => toSquadInvite(urlSigner, row));
 }
 
@@ -58,7 +58,7 @@ export async function listReceivedInvites(
   { database, urlSigner }: Dependencies,
   userId: string,
 ): Promise<ReceivedInvite[]> {
-  const rows = await findReceivedInvites(database, userId);
+  const rows = await listReceivedInviteRows(database, userId);
   return rows.map(({ inviter, createdAt, ...squad }) => ({
     squad: toSquadPreview(urlSigner, squad),
     inviter: toUserSummary(urlSigner, inviter),

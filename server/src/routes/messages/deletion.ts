@@ -5,13 +5,13 @@ import type { Queryable, Transaction } from '../../lib/database.ts';
 import { createNotFoundError } from '../../lib/errors.ts';
 import type { RealtimeEvent } from '../../realtime/events.ts';
 import { findChannel, incrementChannelRevisions, type ChannelReference } from './channelQueries.ts';
-import { deleteUnusedImages, findMessage, markMessagesDeleted } from './queries.ts';
+import { deleteImagesIfUnreferenced, findMessage, markMessagesDeleted } from './queries.ts';
 
 /** Returns the channels in which a message changed. */
 async function replaceWithTombstones(transaction: Transaction, messageCondition: Sql): Promise<ChannelReference[]> {
   const channels = await incrementChannelRevisions(transaction, messageCondition);
   const imageIds = await markMessagesDeleted(transaction, messageCondition);
-  await deleteUnusedImages(transaction, imageIds);
+  await deleteImagesIfUnreferenced(transaction, imageIds);
   return channels;
 }
 

@@ -71,17 +71,17 @@ export function insertMessage(
 
 /** Empties the messages that match `condition`, and returns the ids of the images that they had. */
 export async function markMessagesDeleted(transaction: Transaction, condition: Sql): Promise<string[]> {
-  const images = await transaction.queryRows<{ id: string }>(
+  const imageIds = await transaction.queryIds(
     sql`SELECT image_id AS id FROM messages WHERE ${condition} AND image_id IS NOT NULL`,
   );
   await transaction.executeStatement(
     sql`UPDATE messages SET is_deleted = true, text = '', image_id = NULL WHERE ${condition} AND NOT is_deleted`,
   );
-  return images.map(image => image.id);
+  return imageIds;
 }
 
 /** Keeps an image that is also an avatar, a squad photo or part of another message. */
-export async function deleteUnusedImages(transaction: Transaction, imageIds: string[]): Promise<void> {
+export async function deleteImagesIfUnreferenced(transaction: Transaction, imageIds: string[]): Promise<void> {
   await transaction.executeStatement(
     sql`DELETE FROM images WHERE id = ANY(${imageIds}) AND ${UNREFERENCED_IMAGE_CONDITION}`,
   );

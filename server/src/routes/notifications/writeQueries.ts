@@ -5,12 +5,11 @@ import type { NewNotification } from './service.ts';
 import { buildBlockedActorCondition } from './visibility.ts';
 
 /** The members who have not muted the squad's channel and have no unread chat notification for it. */
-export async function listChatRecipientIds(database: Queryable, squadId: string): Promise<string[]> {
-  const members = await database.queryRows<{ userId: string }>(sql`
-    SELECT user_id AS "userId" FROM channel_members WHERE squad_id = ${squadId} AND NOT is_muted
+export function listChatRecipientIds(database: Queryable, squadId: string): Promise<string[]> {
+  return database.queryIds(sql`
+    SELECT user_id AS id FROM channel_members WHERE squad_id = ${squadId} AND NOT is_muted
     EXCEPT
     SELECT user_id FROM notifications WHERE squad_id = ${squadId} AND kind = 'chat' AND NOT is_read`);
-  return members.map(member => member.userId);
 }
 
 export async function releaseDeduplicationKey(
@@ -32,13 +31,13 @@ export async function releaseDeduplicationKey(
  * Rows are written in user order, so that concurrent transactions cannot deadlock on those indexes.
  * The lock skips a user whose account a concurrent transaction deletes.
  */
-export async function insertNotifications(
+export function insertNotifications(
   transaction: Transaction,
   notification: NewNotification,
   deduplicationKey: string | undefined,
 ): Promise<string[]> {
   const { kind, userIds, actorId, squadId, runId, gameId, seasonId, createdAt } = notification;
-  const rows = await transaction.queryRows<{ id: string }>(sql`
+  return transaction.queryIds(sql`
     INSERT INTO notifications (user_id, kind, actor_id, squad_id, run_id, game_id, season_id, deduplication_key, created_at)
     SELECT id, ${kind}, ${actorId}, ${squadId}, ${runId}, ${gameId}, ${seasonId}, ${deduplicationKey}, ${createdAt}
     FROM users
@@ -49,7 +48,6 @@ export async function insertNotifications(
     FOR KEY SHARE
     ON CONFLICT DO NOTHING
     RETURNING id`);
-  return rows.map(row => row.id);
 }
 
 /** The lock skips a device that a concurrent sign-out deletes, which would otherwise violate the foreign key. */

@@ -7,7 +7,7 @@ import { listFutureRunsOfHost, updateRunStatus, type RunState } from './queries.
 import type { RunScope } from './schemas.ts';
 import { deleteSeries, listLaterRuns } from './seriesQueries.ts';
 import { isUpcoming } from './timing.ts';
-import { withWriteContext, type WriteContext } from './writeContext.ts';
+import { runWriteTransaction, type WriteContext } from './writeContext.ts';
 
 async function applyCancellation(context: WriteContext, run: RunState): Promise<void> {
   const wasScheduled = await updateRunStatus(context.transaction, run.id, 'cancelled');
@@ -19,7 +19,7 @@ async function applyCancellation(context: WriteContext, run: RunState): Promise<
 
 /** Accepts a run that is already cancelled, so that a retry succeeds and the run's series can still be stopped. */
 export function cancelRun(dependencies: Dependencies, userId: string, runId: string, scope: RunScope): Promise<void> {
-  return withWriteContext(dependencies, userId, async context => {
+  return runWriteTransaction(dependencies, userId, async context => {
     const run = await lockManagedRun(context.transaction, runId, userId);
     requireRunStatus(run, ['scheduled', 'cancelled']);
 

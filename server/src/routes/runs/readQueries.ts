@@ -1,4 +1,5 @@
 import sql, { empty, type Sql } from 'sql-template-tag';
+import type { Viewer } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { ASCENDING_START_CURSOR, DESCENDING_START_CURSOR } from '../../lib/pagination.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
@@ -14,11 +15,6 @@ export interface RunSummaryRow extends Omit<RunSummary, 'host' | 'firstGoingUser
 interface RunRow extends RunSummaryRow, Omit<Run, keyof RunSummary | 'rsvps' | 'membersWithoutRsvp'> {
   rsvps: { user: UserSummaryRow; answer: RsvpAnswer; waitlistPosition: number | null }[];
   membersWithoutRsvp: UserSummaryRow[];
-}
-
-interface Viewer {
-  viewerId: string;
-  now: Date;
 }
 
 const ASCENDING_ORDER = { direction: sql`ASC`, cursorOperator: sql`>`, startCursor: ASCENDING_START_CURSOR };

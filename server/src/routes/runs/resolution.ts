@@ -10,7 +10,7 @@ import { publishRunUpdate } from './notifications.ts';
 import { moveGameToRun, updateRunStatus, type RunState } from './queries.ts';
 import type { RunResolution } from './schemas.ts';
 import { hasStarted } from './timing.ts';
-import { withWriteContext, type WriteContext } from './writeContext.ts';
+import { runWriteTransaction, type WriteContext } from './writeContext.ts';
 
 /** Throws not_found unless `userId` hosts the game or the game belongs to the run's squad. */
 async function lockLinkableGame(
@@ -53,7 +53,7 @@ export function resolveRun(
   resolution: RunResolution,
 ): Promise<void> {
   const gameId = resolution.status === 'played' ? resolution.gameId : undefined;
-  return withWriteContext(dependencies, userId, async context => {
+  return runWriteTransaction(dependencies, userId, async context => {
     const { transaction, now } = context;
     // The game comes first, because lockGame locks its squad and the run's squad in a fixed order.
     const game = gameId ? await lockLinkableGame(transaction, runId, { gameId, userId }) : undefined;

@@ -1,4 +1,4 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Queryable, Transaction } from '../../lib/database.ts';
 import { HEADCOUNT, type RunReference } from './queries.ts';
 import type { RsvpAnswer } from './schemas.ts';
@@ -10,15 +10,9 @@ interface NewRsvp {
   isWaitlisted: boolean;
 }
 
-async function queryUserIds(database: Queryable, statement: Sql): Promise<string[]> {
-  const rows = await database.queryRows<{ userId: string }>(statement);
-  return rows.map(row => row.userId);
-}
-
 export function listAttendeeIds(database: Queryable, runId: string): Promise<string[]> {
-  return queryUserIds(
-    database,
-    sql`SELECT user_id AS "userId" FROM rsvps WHERE run_id = ${runId} AND answer IN ('going', 'maybe')`,
+  return database.queryIds(
+    sql`SELECT user_id AS id FROM rsvps WHERE run_id = ${runId} AND answer IN ('going', 'maybe')`,
   );
 }
 
@@ -35,16 +29,13 @@ export async function upsertRsvp(transaction: Transaction, rsvp: NewRsvp, now: D
 
 /** Fills the free capacity from the waitlist and returns the promoted users. A null capacity gives a null LIMIT: no limit. */
 export function promoteWaitlistedRsvps(transaction: Transaction, runId: string): Promise<string[]> {
-  return queryUserIds(
-    transaction,
-    sql`
-      UPDATE rsvps SET is_waitlisted = false
-      WHERE run_id = ${runId} AND user_id IN (
-        SELECT user_id FROM rsvps
-        WHERE run_id = ${runId} AND is_waitlisted
-        ORDER BY sequence_number
-        LIMIT (SELECT runs.capacity - ${HEADCOUNT} FROM runs WHERE runs.id = ${runId})
-      )
-      RETURNING user_id AS "userId"`,
-  );
+  return transaction.queryIds(sql`
+    UPDATE rsvps SET is_waitlisted = false
+    WHERE run_id = ${runId} AND user_id IN (
+      SELECT user_id FROM rsvps
+      WHERE run_id = ${runId} AND is_waitlisted
+      ORDER BY sequence_number
+      LIMIT (SELECT runs.capacity - ${HEADCOUNT} FROM runs WHERE runs.id = ${runId})
+    )
+    RETURNING user_id AS id`);
 }

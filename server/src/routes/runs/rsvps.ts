@@ -1,13 +1,13 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../lib/errors.ts';
-import { findMemberIds } from '../squads/memberQueries.ts';
+import { listMemberIds } from '../squads/memberQueries.ts';
 import { getMemberRun, lockSquadOfRun, requireRunStatus } from './access.ts';
 import { notifyUsers, publishRunUpdate } from './notifications.ts';
 import { findRunState, type RunReference, type RunState } from './queries.ts';
 import { promoteWaitlistedRsvps, upsertRsvp } from './rsvpQueries.ts';
 import type { RsvpAnswer } from './schemas.ts';
 import { hasStarted, isUpcoming } from './timing.ts';
-import { withWriteContext, type WriteContext } from './writeContext.ts';
+import { runWriteTransaction, type WriteContext } from './writeContext.ts';
 
 /** Answers `going` for the host of a new run, and broadcasts the run to its squad unless it has already started. */
 export async function openRsvps(
@@ -18,7 +18,7 @@ export async function openRsvps(
   const { transaction, now } = context;
   await upsertRsvp(transaction, { run, userId: hostId, answer: 'going', isWaitlisted: false }, now);
   if (!hasStarted(run, now)) {
-    await notifyUsers(context, run, 'run_created', await findMemberIds(transaction, run.squadId));
+    await notifyUsers(context, run, 'run_created', await listMemberIds(transaction, run.squadId));
   }
   publishRunUpdate(context, run);
 }
@@ -30,7 +30,7 @@ export async function promoteWaitlist(context: WriteContext, run: RunState): Pro
 }
 
 export function setRsvp(dependencies: Dependencies, userId: string, runId: string, answer: RsvpAnswer): Promise<void> {
-  return withWriteContext(dependencies, userId, async context => {
+  return runWriteTransaction(dependencies, userId, async context => {
     const { transaction, now } = context;
     await lockSquadOfRun(transaction, runId);
     const run = await getMemberRun(transaction, runId, userId);
@@ -48,7 +48,7 @@ export function setRsvp(dependencies: Dependencies, userId: string, runId: strin
 
 /** Enqueued by the `handle_rsvp_deletion` trigger when a member leaves, is removed or deletes their account. */
 export function handleRsvpDeletion(dependencies: Dependencies, { runId }: { runId: string }): Promise<void> {
-  return withWriteContext(dependencies, null, async context => {
+  return runWriteTransaction(dependencies, null, async context => {
     await lockSquadOfRun(context.transaction, runId);
     const run = await findRunState(context.transaction, runId);
     if (run) {

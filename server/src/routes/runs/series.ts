@@ -4,7 +4,7 @@ import type { Transaction } from '../../lib/database.ts';
 import { createFieldError } from '../../lib/errors.ts';
 import { openRsvps } from './rsvps.ts';
 import { insertDueRuns, insertSeries, listDueSeries } from './seriesQueries.ts';
-import { withWriteContext } from './writeContext.ts';
+import { runWriteTransaction } from './writeContext.ts';
 
 export async function startSeries(transaction: Transaction, runId: string): Promise<void> {
   if (!(await insertSeries(transaction, runId))) {
@@ -16,7 +16,7 @@ export async function startSeries(transaction: Transaction, runId: string): Prom
 export async function openWeeklyRuns(dependencies: Dependencies): Promise<void> {
   const { database, clock } = dependencies;
   for (const series of await listDueSeries(database, clock.getCurrentTime())) {
-    await withWriteContext(dependencies, series.hostId, async context => {
+    await runWriteTransaction(dependencies, series.hostId, async context => {
       await lockSquad(context.transaction, series.squadId);
       for (const run of await insertDueRuns(context.transaction, series.id, context.now)) {
         await openRsvps(context, run, series.hostId);

@@ -9,7 +9,7 @@ import type { NewRun, RunFields, RunUpdate } from './schemas.ts';
 import { startSeries } from './series.ts';
 import { deleteSeries, listLaterRuns, updateSeries } from './seriesQueries.ts';
 import { isUpcoming } from './timing.ts';
-import { withWriteContext, type WriteContext } from './writeContext.ts';
+import { runWriteTransaction, type WriteContext } from './writeContext.ts';
 
 const NOTIFIED_FIELD_NAMES = ['startsAt', 'locationText', 'lat', 'lng'] as const;
 
@@ -21,7 +21,7 @@ function requireCapacity(capacity: number | null, headcount: number, fieldName: 
 
 /** A repeated request by the same host changes nothing. */
 export function createRun(dependencies: Dependencies, hostId: string, run: NewRun): Promise<void> {
-  return withWriteContext(dependencies, hostId, async context => {
+  return runWriteTransaction(dependencies, hostId, async context => {
     const { transaction, now } = context;
     const { capacity = null, guestCount = 0 } = run;
     requireCapacity(capacity, guestCount + 1, 'capacity');
@@ -69,7 +69,7 @@ async function applyFieldsToSeries(context: WriteContext, run: RunState, fields:
 
 export function updateRun(dependencies: Dependencies, userId: string, runId: string, update: RunUpdate): Promise<void> {
   const { scope, repeatsWeekly, ...fields } = update;
-  return withWriteContext(dependencies, userId, async context => {
+  return runWriteTransaction(dependencies, userId, async context => {
     const run = await lockManagedRun(context.transaction, runId, userId);
     requireRunStatus(run, ['scheduled']);
 

@@ -10,7 +10,7 @@ export interface WriteContext {
   now: Date;
 }
 
-export function withWriteContext(
+export function runWriteTransaction(
   { database, eventPublisher, clock }: Dependencies,
   actorId: string | null,
   callback: (context: WriteContext) => Promise<void>,

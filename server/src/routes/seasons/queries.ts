@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { buildMemberCondition } from '../../lib/access.ts';
+import { buildMemberCondition, type Viewer } from '../../lib/access.ts';
 import type { Queryable, Transaction } from '../../lib/database.ts';
 import { SEASON_MATCH_CONDITION } from '../games/expressions.ts';
 import type { NewSeason, SeasonSummary } from './schemas.ts';
@@ -12,12 +12,6 @@ export type SeasonSummaryRow = Omit<SeasonSummary, 'progress' | 'champion'> & {
 };
 
 export type SeasonRow = SeasonSummaryRow & { standings: StandingRow[]; liveGameCount: number };
-
-/** A read returns only the seasons of squads that have `viewerId` as a member. */
-interface ReadOptions {
-  viewerId: string;
-  now: Date;
-}
 
 function buildSummaryColumns(now: Date): Sql {
   return sql`
@@ -32,7 +26,7 @@ function buildVisibleSeasonsJoin(viewerId: string): Sql {
   return sql`seasons JOIN squads ON squads.id = seasons.squad_id AND ${buildMemberCondition(sql`squads.id`, viewerId)}`;
 }
 
-function buildSeasonQuery({ viewerId, now }: ReadOptions): Sql {
+function buildSeasonQuery({ viewerId, now }: Viewer): Sql {
   return sql`
     SELECT ${buildSummaryColumns(now)}, ${STANDINGS_EXPRESSION} AS standings,
       (
@@ -42,28 +36,20 @@ function buildSeasonQuery({ viewerId, now }: ReadOptions): Sql {
     FROM ${buildVisibleSeasonsJoin(viewerId)}`;
 }
 
-export function findSeason(
-  database: Queryable,
-  seasonId: string,
-  options: ReadOptions,
-): Promise<SeasonRow | undefined> {
-  return database.queryOptionalRow(sql`${buildSeasonQuery(options)} WHERE seasons.id = ${seasonId}`);
+export function findSeason(database: Queryable, seasonId: string, viewer: Viewer): Promise<SeasonRow | undefined> {
+  return database.queryOptionalRow(sql`${buildSeasonQuery(viewer)} WHERE seasons.id = ${seasonId}`);
 }
 
-export function findActiveSeason(
-  database: Queryable,
-  squadId: string,
-  options: ReadOptions,
-): Promise<SeasonRow | undefined> {
+export function findActiveSeason(database: Queryable, squadId: string, viewer: Viewer): Promise<SeasonRow | undefined> {
   return database.queryOptionalRow(
-    sql`${buildSeasonQuery(options)} WHERE seasons.squad_id = ${squadId} AND seasons.status = 'active'`,
+    sql`${buildSeasonQuery(viewer)} WHERE seasons.squad_id = ${squadId} AND seasons.status = 'active'`,
   );
 }
 
-export function findSquadSeasons(
+export function listSeasonRows(
   database: Queryable,
   squadId: string,
-  { viewerId, now }: ReadOptions,
+  { viewerId, now }: Viewer,
 ): Promise<SeasonSummaryRow[]> {
   return database.queryRows(sql`
     SELECT ${buildSummaryColumns(now)}

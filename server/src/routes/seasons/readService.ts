@@ -4,7 +4,7 @@ import { createNotFoundError } from '../../lib/errors.ts';
 import type { UrlSigner } from '../../lib/urlSigner.ts';
 import { toUserSummary } from '../../lib/userSummary.ts';
 import { computeSeasonProgress } from './progress.ts';
-import { findActiveSeason, findSeason, findSquadSeasons, type SeasonRow, type SeasonSummaryRow } from './queries.ts';
+import { findActiveSeason, findSeason, listSeasonRows, type SeasonRow, type SeasonSummaryRow } from './queries.ts';
 import type { Season, SeasonSummary, Standing } from './schemas.ts';
 import type { StandingRow } from './standingQueries.ts';
 
@@ -58,7 +58,7 @@ export async function listSeasons(
   viewerId: string,
   squadId: string,
 ): Promise<SeasonSummary[]> {
-  const rows = await findSquadSeasons(database, squadId, { viewerId, now: clock.getCurrentTime() });
+  const rows = await listSeasonRows(database, squadId, { viewerId, now: clock.getCurrentTime() });
   if (rows.length === 0) {
     await requireSquadMember(database, squadId, viewerId);
   }

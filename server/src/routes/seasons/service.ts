@@ -4,7 +4,7 @@ import type { Transaction } from '../../lib/database.ts';
 import { ApiError, createFieldError } from '../../lib/errors.ts';
 import type { EventPublisher } from '../../realtime/publisher.ts';
 import { createNotifications } from '../notifications/service.ts';
-import { findMemberIds } from '../squads/memberQueries.ts';
+import { listMemberIds } from '../squads/memberQueries.ts';
 import {
   assignSeasonGames,
   findActiveSeasonId,
@@ -87,7 +87,7 @@ export async function endSeason(dependencies: Dependencies, userId: string, resu
     }
     await storeSeasonResult(transaction, result);
     if (championUserId) {
-      const userIds = await findMemberIds(transaction, squadId);
+      const userIds = await listMemberIds(transaction, squadId);
       await createNotifications(transaction, {
         kind: 'champion',
         squadId,

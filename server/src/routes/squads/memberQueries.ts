@@ -17,7 +17,7 @@ const MEMBER_COLUMNS = sql`
   ${buildUserSummaryJson('users')} AS "user", squad_members.role, squad_members.joined_at AS "joinedAt"`;
 
 /** Returns no row unless `viewer.userId` is a member. */
-export function findMembers(database: Queryable, viewer: SquadUserKey): Promise<MemberRow[]> {
+export function listMemberRows(database: Queryable, viewer: SquadUserKey): Promise<MemberRow[]> {
   return database.queryRows(sql`
     SELECT ${MEMBER_COLUMNS}
     FROM squad_members
@@ -26,11 +26,8 @@ export function findMembers(database: Queryable, viewer: SquadUserKey): Promise<
     ORDER BY squad_members.role = 'admin' DESC, lower(users.display_name), users.id`);
 }
 
-export async function findMemberIds(database: Queryable, squadId: string): Promise<string[]> {
-  const rows = await database.queryRows<{ userId: string }>(
-    sql`SELECT user_id AS "userId" FROM squad_members WHERE squad_id = ${squadId}`,
-  );
-  return rows.map(row => row.userId);
+export function listMemberIds(database: Queryable, squadId: string): Promise<string[]> {
+  return database.queryIds(sql`SELECT user_id AS id FROM squad_members WHERE squad_id = ${squadId}`);
 }
 
 export function countMembers(
@@ -82,11 +79,8 @@ export async function insertRemoval(database: Queryable, { squadId, userId }: Sq
   await database.executeStatement(sql`INSERT INTO squad_removals (squad_id, user_id) VALUES (${squadId}, ${userId})`);
 }
 
-export async function hasRemoval(database: Queryable, { squadId, userId }: SquadUserKey): Promise<boolean> {
-  const rowCount = await database.executeStatement(
-    sql`SELECT FROM squad_removals WHERE squad_id = ${squadId} AND user_id = ${userId}`,
-  );
-  return rowCount > 0;
+export function hasRemoval(database: Queryable, { squadId, userId }: SquadUserKey): Promise<boolean> {
+  return database.hasRow(sql`SELECT FROM squad_removals WHERE squad_id = ${squadId} AND user_id = ${userId}`);
 }
 
 export async function deleteRemoval(database: Queryable, { squadId, userId }: SquadUserKey): Promise<void> {

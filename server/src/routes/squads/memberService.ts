@@ -8,8 +8,8 @@ import { publishSquadUpdate } from './events.ts';
 import {
   countMembers,
   deleteMember,
-  findMembers,
   insertRemoval,
+  listMemberRows,
   promoteEarliestMember,
   updateMemberRole,
   type MemberRow,
@@ -37,7 +37,7 @@ async function requireRemainingAdmin(transaction: Transaction, squadId: string):
 }
 
 export async function listMembers({ database, urlSigner }: Dependencies, viewer: SquadUserKey): Promise<SquadMember[]> {
-  const rows = await findMembers(database, viewer);
+  const rows = await listMemberRows(database, viewer);
   if (rows.length === 0) {
     throw createNotFoundError('squad', viewer.squadId);
   }

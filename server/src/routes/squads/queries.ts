@@ -19,7 +19,7 @@ function buildUserSquadsQuery(userId: string): Sql {
     JOIN squad_members ON squad_members.squad_id = squads.id AND squad_members.user_id = ${userId}`;
 }
 
-export function findUserSquads(database: Queryable, userId: string): Promise<SquadRow[]> {
+export function listUserSquadRows(database: Queryable, userId: string): Promise<SquadRow[]> {
   return database.queryRows(sql`${buildUserSquadsQuery(userId)} ORDER BY lower(squads.name), squads.id`);
 }
 
@@ -61,17 +61,13 @@ export async function deleteSquadRow(database: Queryable, squadId: string): Prom
   await database.executeStatement(sql`DELETE FROM squads WHERE id = ${squadId}`);
 }
 
-export async function isSquadCreator(database: Queryable, squadId: string, userId: string): Promise<boolean> {
-  const rowCount = await database.executeStatement(
-    sql`SELECT FROM squads WHERE id = ${squadId} AND created_by = ${userId}`,
-  );
-  return rowCount > 0;
+export function isSquadCreator(database: Queryable, squadId: string, userId: string): Promise<boolean> {
+  return database.hasRow(sql`SELECT FROM squads WHERE id = ${squadId} AND created_by = ${userId}`);
 }
 
 /** Locks every squad of `userId` and returns their ids. The id order prevents a deadlock between two callers. */
-export async function lockUserSquads(transaction: Transaction, userId: string): Promise<string[]> {
-  const rows = await transaction.queryRows<{ id: string }>(
+export function lockUserSquads(transaction: Transaction, userId: string): Promise<string[]> {
+  return transaction.queryIds(
     sql`SELECT id FROM squads WHERE ${buildMemberCondition(sql`squads.id`, userId)} ORDER BY id FOR NO KEY UPDATE`,
   );
-  return rows.map(row => row.id);
 }

@@ -1,10 +1,10 @@
 import type { App } from '../../app.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createPageSchema } from '../../lib/pagination.ts';
-import { idParamsSchema, noContentSchema } from '../../lib/schemas.ts';
+import { idParamsSchema, noContentSchema, sportFilterSchema } from '../../lib/schemas.ts';
 import { generateInviteCode } from './inviteCodes.ts';
 import { registerMemberRoutes } from './memberRoutes.ts';
-import { newSquadSchema, squadSchema, squadStatsQuerySchema, squadStatsSchema, squadUpdateSchema } from './schemas.ts';
+import { newSquadSchema, squadSchema, squadStatsSchema, squadUpdateSchema } from './schemas.ts';
 import { createSquad, deleteSquad, getSquad, listSquads, updateSquad } from './service.ts';
 import { getSquadStats } from './statsService.ts';
 
@@ -79,7 +79,7 @@ export function registerSquadRoutes(app: App, dependencies: Dependencies): void 
       schema: {
         summary: "Get a squad's totals and contributors, for one sport or for all",
         params: idParamsSchema,
-        querystring: squadStatsQuerySchema,
+        querystring: sportFilterSchema,
         response: { 200: squadStatsSchema },
       },
     },

@@ -52,8 +52,6 @@ const squadContributorSchema = winLossRecordSchema
   })
   .meta({ id: 'SquadContributor' });
 
-export const squadStatsQuerySchema = z.object({ sport: sportSchema.optional() });
-
 export const squadStatsSchema = z
   .object({
     sports: z.array(sportSchema).describe('Every sport with a final game, most played first. Ignores the filter.'),

@@ -7,13 +7,13 @@ import { requireDatabaseTimeZone } from '../../lib/timeZones.ts';
 import { refreshActiveSeason } from '../seasons/service.ts';
 import { publishSquadUpdate } from './events.ts';
 import { generateInviteCode } from './inviteCodes.ts';
-import { findMemberIds, insertMember, type SquadUserKey } from './memberQueries.ts';
+import { insertMember, listMemberIds, type SquadUserKey } from './memberQueries.ts';
 import {
   deleteSquadRow,
   findUserSquad,
-  findUserSquads,
   insertSquad,
   isSquadCreator,
+  listUserSquadRows,
   updateSquadRow,
   type SquadRow,
 } from './queries.ts';
@@ -37,7 +37,7 @@ async function validateSquadFields(database: Queryable, userId: string, fields: 
 }
 
 export async function listSquads(dependencies: Dependencies, userId: string): Promise<Squad[]> {
-  const rows = await findUserSquads(dependencies.database, userId);
+  const rows = await listUserSquadRows(dependencies.database, userId);
   return rows.map(row => toSquad(dependencies, row));
 }
 
@@ -88,7 +88,7 @@ export async function deleteSquad(dependencies: Dependencies, { squadId, userId 
   const formerMemberIds = await dependencies.database.runTransaction(async transaction => {
     await lockSquad(transaction, squadId);
     await requireSquadAdmin(transaction, squadId, userId);
-    const memberIds = await findMemberIds(transaction, squadId);
+    const memberIds = await listMemberIds(transaction, squadId);
     await deleteSquadRow(transaction, squadId);
     return memberIds;
   });
