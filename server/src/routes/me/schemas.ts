@@ -45,6 +45,5 @@ export const profileUpdateSchema = z
   })
   .partial();
 
-export type BannerColor = z.infer<typeof bannerColorSchema>;
 export type CurrentUser = z.infer<typeof currentUserSchema>;
 export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;

@@ -55,6 +55,5 @@ export const notificationSettingsSchema = z
   })
   .meta({ id: 'NotificationSettings' });
 
-export type NotificationKind = z.infer<typeof notificationKindSchema>;
 export type Notification = z.infer<typeof notificationSchema>;
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
