@@ -32,7 +32,7 @@ export async function startTestRealtime({ routes = {}, device = undefined } = {}
   }
 
   async function synchronizeRealtime() {
-    void Promise.allSettled([realtime.synchronize()]);
+    await realtime.synchronize();
     await advanceTime(0);
   }
 

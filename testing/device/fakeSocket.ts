@@ -1,4 +1,4 @@
-const READY_STATE = { connecting: 0, open: 1, closed: 3 };
+export const READY_STATE = { connecting: 0, open: 1, closed: 3 };
 
 /** A WebSocket whose server side is the test. It stays connecting until `emitOpen` is called. */
 export class FakeSocket extends EventTarget {

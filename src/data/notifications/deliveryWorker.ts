@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import type { Notification } from '@domain/generated/api';
 import type { Realtime } from '../realtime/realtime';
 import type { SessionContext, SessionService } from '../session/sessionContext';
@@ -23,8 +24,10 @@ export function startDeliveryWorker(
 
   async function serveRequests(): Promise<void> {
     await registerDevice();
-    // After a handshake in progress, one fetch also serves its `ready` frame. Delivery works without a socket too.
-    await Promise.allSettled([realtime.waitUntilReady()]);
+    // After a handshake, one fetch also serves its `ready` frame. In the background, Android starts no handshake.
+    if (focusManager.isFocused()) {
+      await Promise.allSettled([realtime.waitUntilReady()]);
+    }
     const coveredRequestCount = requestCount;
     const hasNextPage = await deliverPendingPage(context, deliver);
     if (!hasNextPage) {

@@ -23,7 +23,9 @@ export function startReminderSync(
   notifications: SessionNotifications,
   formatter: NotificationFormatter,
 ): SessionService {
-  const observer = new InfiniteQueryObserver(queryClient, createRunListOptions(api, { filter: 'mine' }));
+  // A retry waits for the foreground, and would keep a background fetch from finishing.
+  const options = { ...createRunListOptions(api, { filter: 'mine' }), retry: false };
+  const observer = new InfiniteQueryObserver(queryClient, options);
   let scheduledJson: string | null = null;
   let lastScheduling: Promise<unknown> = Promise.resolve();
 

@@ -86,11 +86,11 @@ export function startRealtime(context: SessionContext, games: Pick<GameSync, 're
       connection.sendFrame(frame);
       return emitter.waitForFrame(isReply);
     },
-    async synchronize() {
+    synchronize() {
       if (!isStopped) {
         connection.ensureConnection();
-        await waitUntilReady();
       }
+      return Promise.resolve();
     },
     stop() {
       isStopped = true;

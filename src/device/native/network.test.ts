@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { mockAppState } from '@testing/device/appState';
+import { FakeSocket, READY_STATE } from '@testing/device/fakeSocket';
 import { createNetwork } from './network';
 
 jest.mock('@react-native-community/netinfo', () => ({
@@ -42,4 +43,15 @@ it('sends the token in the handshake of a socket', () => {
   expect(WebSocket).toHaveBeenCalledWith('wss://api.runback.test/ws', null, {
     headers: { Authorization: 'Bearer token-1' },
   });
+});
+
+it('closes a socket that opens after it was closed', () => {
+  globalThis.WebSocket = FakeSocket;
+  const Socket = createNetwork().createSocketClass('token-1');
+  const socket = new Socket('wss://api.runback.test/ws');
+  socket.close();
+
+  socket.emitOpen();
+
+  expect(socket.readyState).toBe(READY_STATE.closed);
 });

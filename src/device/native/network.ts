@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import type { Network } from '../network';
+import { sendRequest } from './sendRequest';
 
 function subscribeToStatus(listener: (isOnline: boolean) => void): () => void {
   let wasOnline: boolean | undefined;
@@ -25,12 +26,18 @@ export function createNetwork(): Network {
   });
 
   return {
-    sendRequest: (request, signal) => fetch(request, { signal }),
+    sendRequest,
     subscribeToStatus,
     createSocketClass: token =>
       class extends WebSocket {
         constructor(url: string) {
           super(url, null, { headers: { Authorization: `Bearer ${token}` } });
+        }
+
+        // Android ignores `close` during the handshake, and would leave the socket open.
+        override close(code?: number, reason?: string): void {
+          this.addEventListener('open', () => super.close(code, reason));
+          super.close(code, reason);
         }
       },
   };

@@ -1,6 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
-import { AppState } from 'react-native';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -18,14 +16,6 @@ interface AppProps {
 }
 
 export function App({ deviceServices, authStore }: AppProps): ReactNode {
-  useEffect(() => {
-    onlineManager.setEventListener(setOnline => deviceServices.network.subscribeToStatus(setOnline));
-    focusManager.setEventListener(setFocused => {
-      const subscription = AppState.addEventListener('change', state => setFocused(state !== 'background'));
-      return () => subscription.remove();
-    });
-  }, [deviceServices]);
-
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

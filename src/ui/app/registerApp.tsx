@@ -1,4 +1,5 @@
 import { AppRegistry } from 'react-native';
+import { observeDeviceState } from '@data/query/deviceState';
 import { createAuthStore, type AuthStore } from '@data/session/authStore';
 import type { DeviceServices } from '@device/deviceServices';
 import { notificationFormatter } from '@ui/features/notifications/notificationFormatter';
@@ -10,6 +11,7 @@ import { App } from './App';
 /** Starts the parts of the app that have no screen. Android runs the background task without mounting any. */
 export function startAppServices(device: DeviceServices): AuthStore {
   initializeI18n();
+  observeDeviceState(device.network);
   const authStore = createAuthStore({ device, reportError: showErrorToast, notificationFormatter });
   device.pushRegistrar.registerBackgroundTask(async () => {
     await authStore.restoration;
