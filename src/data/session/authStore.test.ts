@@ -22,3 +22,15 @@ test("keeps the current user signed in when an earlier user's token is rejected 
 
   expect(authStore.store.getState().session.userId).toBe('ben');
 });
+
+test('revokes the token at sign-out when the keychain cannot delete it', async () => {
+  const device = createFakeDeviceServices();
+  const api = connectFakeApi(device, { 'POST /auth/verify': { userId: 'ana', token: 'token-of-ana' } });
+  authStore = createAuthStore({ device, reportError: jest.fn(), notificationFormatter: {} });
+  await authStore.verifyCode('ana', '123456');
+  jest.spyOn(device.secureStorage, 'deleteSecret').mockRejectedValue(new Error('injected failure'));
+
+  await authStore.signOut();
+
+  expect(api.listRequests('POST /auth/sign-out')).toMatchObject([{ token: 'token-of-ana' }]);
+});

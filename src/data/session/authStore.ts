@@ -27,18 +27,18 @@ export function createAuthStore(dependencies: SessionDependencies): AuthStore {
   const anonymousApi = createApiClient(device);
   const store = createStore<AuthState>(() => ({ isRestoring: true, session: null }));
 
+  /** Never rejects, so that a storage failure does not skip the revocation or the deletion that follows. */
   async function closeSession(session: Session): Promise<void> {
     session.stop();
     store.setState({ session: null });
-    await device.secureStorage.deleteSecret();
-    await session.deleteCache();
+    await Promise.all([device.secureStorage.deleteSecret(), session.deleteCache()]).catch(reportError);
   }
 
   /** A late 401 for an earlier user's token does not sign the current user out. */
   function handleTokenRejected(token: string): void {
     const { session } = store.getState();
     if (session?.token === token) {
-      closeSession(session).catch(reportError);
+      void closeSession(session);
       reportError(new RequestError('unauthenticated', `the token of user ${session.userId} was rejected`, 401));
     }
   }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CurrentUserProvider, hasProfile, useCurrentUserQuery } from '@data/currentUser/queries';
+import { useFallbackUser } from '@data/currentUser/useFallbackUser';
 import { DraftDataLoader } from '@data/draft/DraftDataLoader';
 import { useAuth } from '@data/session/contexts';
 import { ProfileSetupScreen } from '@ui/features/profileEditor/screens/ProfileSetupScreen';
@@ -12,7 +13,8 @@ export function SignedInApp(props: PendingDestinationProps): ReactNode {
   const { t } = useTranslation();
   const signOut = useAction(useAuth().signOut);
   const userQuery = useCurrentUserQuery();
-  const user = userQuery.data;
+  const fallbackUser = useFallbackUser();
+  const user = userQuery.data ?? fallbackUser;
 
   if (!user) {
     return (

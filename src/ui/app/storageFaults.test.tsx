@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildGameSetup, GAME_ID } from '@testing/builders/games';
+import { createErrorResponse } from '@testing/fakeApi';
 import { pressButton, renderApp } from '@testing/renderApp';
 import { dismissToast } from '@ui/shared/toast/toastStore';
 
@@ -9,6 +10,7 @@ const CORRUPT_RECORD_TEXT = /^Something saved on this phone is damaged/;
 
 async function startOfflineGame() {
   const app = await renderApp();
+  await screen.findByRole('button', { name: /^Home, tab/ });
   await act(async () => {
     app.session.games.startGame(buildGameSetup());
     await app.session.games.synchronize();
@@ -17,11 +19,11 @@ async function startOfflineGame() {
   return app;
 }
 
-async function restartApp({ device, session }) {
+async function restartApp({ device, session }, routes = {}) {
   screen.unmount();
   await act(async () => session.stop());
   dismissToast();
-  return renderApp({ device, link: GAME_LINK });
+  return renderApp({ device, routes, link: GAME_LINK });
 }
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
@@ -89,4 +91,14 @@ describe('with a corrupt record', () => {
     await screen.findByLabelText('Team B: 3');
     expect(screen.queryByText(CORRUPT_RECORD_TEXT)).toBeNull();
   });
+});
+
+test('opens a live game when the query cache is lost and the server is unavailable', async () => {
+  const app = await startOfflineGame();
+  await pressButton('Add 3 to Team B');
+  await app.session.deleteCache();
+
+  await restartApp(app, { 'GET /me': createErrorResponse(503, 'service_unavailable') });
+
+  expect(await screen.findByLabelText('Team B: 3')).toBeOnTheScreen();
 });
