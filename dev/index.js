@@ -1,5 +1,5 @@
 import '../src/device/native/polyfills';
-import { DevSettings, NativeModules } from 'react-native';
+import { DevSettings, LogBox, NativeModules } from 'react-native';
 import { createNativeDeviceServices } from '../src/device/native';
 import { createNetwork } from '../src/device/native/network';
 import { installationStorage } from '../src/device/native/storage';
@@ -8,6 +8,9 @@ import { BILLING_OUTCOMES, createFakeBilling } from './fakes/billing';
 import { FAKE_LEGAL_URLS } from './fakes/legalUrls';
 
 const SERVER_PORT = 4000;
+
+// @gorhom/bottom-sheet passes dependency arrays to Reanimated's hooks, which warn at each call site.
+LogBox.ignoreLogs(['Dependencies should only be used on the web']);
 
 // The development server runs on the machine that Metro served this bundle from.
 const { scriptURL } = NativeModules.SourceCode.getConstants();

@@ -32,6 +32,7 @@ import { StartGameScreen } from '@ui/features/startGame/screens/StartGameScreen'
 import { GameRoute } from './GameRoute';
 import { SquadDetailRoute } from './SquadDetailRoute';
 import { DEFAULT_SCREEN_OPTIONS, Stack } from './stack';
+import { ignoreClosedScreens } from './stackRouter';
 import { TabNavigator } from './TabNavigator';
 
 // A native modal presentation would cover sheets and toasts, so these differ only in their animation.
@@ -45,7 +46,7 @@ const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
 /** With Metro's inline requires, `getComponent` loads a screen's module when the screen first opens. */
 export const SignedInStack = memo(function SignedInStack(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS} UNSTABLE_router={ignoreClosedScreens}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="StartGame" getComponent={() => StartGameScreen} options={MODAL_OPTIONS} />
       <Stack.Screen name="NextGame" getComponent={() => NextGameScreen} />

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Column } from './Stack';
 import { Text } from './Text';
 
@@ -10,6 +11,13 @@ export interface FieldProps {
 
 /** A labelled form control. `error` replaces `hint` under it. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
+
   return (
     <Column gap="sm">
       <Text variant="label" color="textSecondary">
@@ -17,7 +25,7 @@ export function Field({ label, hint, error, children }: PropsWithChildren<FieldP
       </Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="secondaryStrong" color="danger">
+        <Text role="alert" variant="secondaryStrong" color="danger">
           {error}
         </Text>
       ) : null}

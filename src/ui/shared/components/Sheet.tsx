@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import {
   BottomSheetBackdrop,
@@ -22,6 +22,16 @@ interface SheetProps {
   title: string;
   isTitleHidden?: boolean;
   onClose: () => void;
+}
+
+/** VoiceOver skips only the siblings of a modal view, and this view is the sibling of the screens. */
+function SheetContainer({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -50,25 +60,34 @@ export function Sheet({ title, isTitleHidden, onClose, children }: PropsWithChil
   const { height } = useWindowDimensions();
   const navigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
+  const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    // Otherwise the modal stays on screen when it unmounts before it has opened, or a drag interrupts its closing.
+    return () => modal?.dismiss();
   }, []);
 
-  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+  useEffect(() => navigation?.addListener('blur', () => closeSheet()), [navigation]);
 
+  // The latest subscription gets the press, so subscribing only once gives it to the topmost sheet.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
-  // The modal also reports a dismissal when its closing animation ends after unmount, when another sheet may be open.
+  /** The modal keeps its content on screen after unmount, until the closing animation ends. */
+  function isUnmounted(): boolean {
+    return modalRef.current === null;
+  }
+
   function handleDismiss(): void {
-    if (modalRef.current) {
+    if (!isUnmounted()) {
       onClose();
     }
   }
@@ -85,6 +104,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }: PropsWithChil
       topInset={insets.top}
       maxDynamicContentSize={height - insets.top - spacing.xl}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       backgroundStyle={styles.background}
@@ -95,6 +115,8 @@ export function Sheet({ title, isTitleHidden, onClose, children }: PropsWithChil
           role="dialog"
           aria-label={title}
           aria-modal
+          // Takes the second tap of a double tap, which would repeat the action that closed the sheet.
+          onStartShouldSetResponderCapture={isUnmounted}
           onAccessibilityEscape={onClose}
           style={[
             styles.content,
@@ -120,6 +142,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }: PropsWithChil
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

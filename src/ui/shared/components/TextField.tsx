@@ -28,6 +28,8 @@ export function TextField<Values extends FieldValues, Output>({
             onChangeText={field.onChange}
             onBlur={field.onBlur}
             isInvalid={fieldState.invalid}
+            // iOS scrolls the form to a multiline input only when the input does not scroll itself.
+            scrollEnabled={false}
             {...props}
           />
         </Field>

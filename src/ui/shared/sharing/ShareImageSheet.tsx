@@ -1,15 +1,30 @@
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '@data/session/contexts';
 import { Button, Sheet, Wordmark } from '../components';
 import { mdiExportVariant } from '../generated/icons';
 import { useAction } from '../hooks/useAction';
 import { createThemedStyles, radius, spacing } from '../theme';
 
+/** The sheet's title, button and spacing, at the largest text size. */
+const RESERVED_HEIGHT = 200;
+
 interface ShareImageSheetProps {
   title: string;
   onClose: () => void;
+}
+
+/** Scales the preview down until the button fits under it. The shared picture keeps its size. */
+function usePreviewStyle(pictureHeight: number): ViewStyle {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const maxHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  if (pictureHeight <= maxHeight) {
+    return {};
+  }
+  return { transform: [{ scale: maxHeight / pictureHeight }], marginVertical: (maxHeight - pictureHeight) / 2 };
 }
 
 /** Previews `children` under the wordmark, and shares that picture through the system share sheet. */
@@ -18,6 +33,8 @@ export function ShareImageSheet({ title, onClose, children }: PropsWithChildren<
   const styles = useStyles();
   const { sharing } = useDevice();
   const pictureRef = useRef<View>(null);
+  const [pictureHeight, setPictureHeight] = useState(0);
+  const previewStyle = usePreviewStyle(pictureHeight);
   const share = useAction(async () => {
     if (pictureRef.current) {
       await sharing.shareViewImage(pictureRef.current);
@@ -26,7 +43,7 @@ export function ShareImageSheet({ title, onClose, children }: PropsWithChildren<
   });
   return (
     <Sheet title={title} onClose={onClose}>
-      <View style={styles.frame}>
+      <View style={[styles.frame, previewStyle]} onLayout={event => setPictureHeight(Math.round(event.nativeEvent.layout.height))}>
         <View ref={pictureRef} collapsable={false} style={styles.picture}>
           <Wordmark />
           {children}
