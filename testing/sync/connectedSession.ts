@@ -47,6 +47,7 @@ export async function startConnectedSession(server) {
   sessions.push(session);
   await session.api.PATCH('/me', { body: { handle, displayName: handle } });
   await session.synchronize();
+  await session.realtime.waitUntilReady();
   return session;
 }
 

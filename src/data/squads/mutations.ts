@@ -1,4 +1,4 @@
-import type { Squad, SquadMember, SquadRole } from '@domain/generated/api';
+import type { SquadMember, SquadRole } from '@domain/generated/api';
 import { readBody } from '../api/client';
 import { uploadAvatarChange, type AvatarChange } from '../api/uploads';
 import { invalidateQueries } from '../query/cacheUpdates';
