@@ -1,12 +1,14 @@
 import * as v from 'valibot';
-import type { Game } from '@domain/generated/api';
-import { SPORTS } from '@domain/generated/catalog';
+import type { Game, Sport } from '@domain/generated/api';
 import type { RequestErrorCode } from '../api/errors';
 import type { GameRecord } from './gameRecord';
 
 const teamSchema = v.picklist(['A', 'B']);
 const statusSchema = v.picklist(['live', 'final']);
 const nullableStringSchema = v.nullable(v.string());
+
+/** A newer server can send a sport that this version of the app does not know. */
+export const sportSchema = v.custom<Sport>(value => typeof value === 'string');
 
 export const rejectionCodeSchema = v.nullable(v.custom<RequestErrorCode>(value => typeof value === 'string'));
 
@@ -38,7 +40,7 @@ const eventSchema = v.object({
 
 const gameSchema: v.GenericSchema<Game> = v.object({
   id: v.string(),
-  sport: v.picklist(SPORTS),
+  sport: sportSchema,
   status: statusSchema,
   hostId: nullableStringSchema,
   host: v.nullable(userSchema),

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
 import type { Highlight } from '@domain/generated/api';
-import { SPORTS } from '@domain/generated/catalog';
 import type { RequestErrorCode } from '../api/errors';
-import { rejectionCodeSchema, userSchema } from '../games/recordSchema';
+import { rejectionCodeSchema, sportSchema, userSchema } from '../games/recordSchema';
 
 /** A highlight that only this phone has. `game` is a snapshot, so that the clip outlives a discarded game. */
 export interface ClipRecord extends Pick<Highlight, 'id' | 'game' | 'taggedUsers' | 'durationSec' | 'recordedAt'> {
@@ -20,7 +19,7 @@ export const clipRecordSchema: v.GenericSchema<ClipRecord> = v.object({
   id: v.string(),
   game: v.object({
     id: v.string(),
-    sport: v.picklist(SPORTS),
+    sport: sportSchema,
     status: v.picklist(['live', 'final']),
     startedAt: v.string(),
     scoreA: v.number(),

@@ -5,14 +5,18 @@ type StackRouter<Action extends NavigationAction> = Router<StackNavigationState<
 
 const CLOSING_ACTION_TYPES = ['GO_BACK', 'REPLACE'];
 
+/** A route's key starts with its name, which tells this stack's routes from those of a nested navigator. */
+function isClosedRoute({ routeNames, routes }: StackNavigationState<StackParams>, routeKey = ''): boolean {
+  return routeNames.some(name => routeKey.startsWith(`${name}-`)) && !routes.some(({ key }) => key === routeKey);
+}
+
 /** A save can finish after the user has left its screen. Its `goBack` or `replace` would then close another screen. */
 export function ignoreClosedScreens<Action extends NavigationAction>(
   router: StackRouter<Action>,
 ): Partial<StackRouter<Action>> {
   return {
     getStateForAction(state, action, options) {
-      const isFromClosedScreen = action.source !== undefined && !state.routes.some(({ key }) => key === action.source);
-      return isFromClosedScreen && CLOSING_ACTION_TYPES.includes(action.type)
+      return CLOSING_ACTION_TYPES.includes(action.type) && isClosedRoute(state, action.source)
         ? state
         : router.getStateForAction(state, action, options);
     },

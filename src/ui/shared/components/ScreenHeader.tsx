@@ -8,6 +8,9 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
+/** A title has one line, between the buttons. */
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 const BACK_BUTTONS = {
   back: { icon: mdiChevronLeft, iconSize: 32, labelKey: 'common.back' },
   close: { icon: mdiClose, iconSize: 26, labelKey: 'common.close' },
@@ -40,7 +43,7 @@ export function ScreenHeader({ title, backButton = 'back', actions, color }: Scr
       </Row>
       <Column style={styles.title}>
         {typeof title === 'string' ? (
-          <Text role="heading" variant="sectionTitle" color={color} numberOfLines={1}>
+          <Text role="heading" variant="sectionTitle" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {title}
           </Text>
         ) : (
