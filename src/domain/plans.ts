@@ -8,8 +8,12 @@ export interface Plan {
 }
 
 /** `user` can come from the cache, where `isPro` stays true after `proExpiresAt`. */
+export function hasProExpired(user: Pick<CurrentUser, 'proExpiresAt'>, now: Date): boolean {
+  return user.proExpiresAt !== null && Date.parse(user.proExpiresAt) <= now.getTime();
+}
+
 export function getPlan(user: Pick<CurrentUser, 'isPro' | 'proExpiresAt'>, now: Date): Plan {
-  const isPro = user.isPro && user.proExpiresAt !== null && Date.parse(user.proExpiresAt) > now.getTime();
+  const isPro = user.isPro && !hasProExpired(user, now);
   const { maxHighlightsPerGame, maxClipDurationSec } = isPro ? LIMITS.plans.pro : LIMITS.plans.free;
   return { isPro, maxHighlightsPerGame, maxClipDurationSec };
 }

@@ -36,3 +36,12 @@ test('keeps the current screen open when the save of a closed screen finishes', 
 
   expect(screen.getByRole('heading', { name: 'Guests' })).toBeOnTheScreen();
 });
+
+test('offers Pro to a user who is cached as Pro past its expiry', async () => {
+  const user = buildCurrentUser({ isPro: true, proExpiresAt: '2020-01-01T00:00:00.000Z' });
+  await renderApp({ routes: { 'GET /me': user } });
+
+  await openTab('Profile');
+
+  expect(await screen.findByText('Upgrade to Pro')).toBeOnTheScreen();
+});

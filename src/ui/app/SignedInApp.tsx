@@ -1,13 +1,22 @@
-import type { ReactNode } from 'react';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CurrentUserProvider, hasProfile, useCurrentUserQuery } from '@data/currentUser/queries';
+import { CurrentUserProvider, hasProfile, useCurrentUserQuery, type UserWithProfile } from '@data/currentUser/queries';
 import { useFallbackUser } from '@data/currentUser/useFallbackUser';
 import { DraftDataLoader } from '@data/draft/DraftDataLoader';
 import { useAuth } from '@data/session/contexts';
+import { hasProExpired } from '@domain/plans';
 import { ProfileSetupScreen } from '@ui/features/profileEditor/screens/ProfileSetupScreen';
 import { QueryFallback, Screen, ScrollContent, Skeleton, TabHeader, TextButton, Wordmark } from '@ui/shared/components';
 import { useAction } from '@ui/shared/hooks/useAction';
+import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import { SignedInNavigator, type PendingDestinationProps } from './navigation/SignedInNavigator';
+
+/** Ends Pro on every screen at `proExpiresAt`, also without a connection. */
+function UserProvider({ user, children }: PropsWithChildren<{ user: UserWithProfile }>): ReactNode {
+  const isExpired = hasProExpired(user, useCurrentTime());
+  const value = useMemo(() => (isExpired ? { ...user, isPro: false, bannerColor: null } : user), [user, isExpired]);
+  return <CurrentUserProvider value={value}>{children}</CurrentUserProvider>;
+}
 
 export function SignedInApp(props: PendingDestinationProps): ReactNode {
   const { t } = useTranslation();
@@ -33,9 +42,9 @@ export function SignedInApp(props: PendingDestinationProps): ReactNode {
     return <ProfileSetupScreen user={user} />;
   }
   return (
-    <CurrentUserProvider value={user}>
+    <UserProvider user={user}>
       <DraftDataLoader />
       <SignedInNavigator {...props} />
-    </CurrentUserProvider>
+    </UserProvider>
   );
 }
