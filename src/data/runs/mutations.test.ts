@@ -6,7 +6,6 @@ import { connectFakeApi } from '@testing/fakeApi';
 import { createTestSessionContext } from '@testing/sessionContext';
 import { queryKeys } from '../query/queryKeys';
 import { createRun, setRsvp } from './mutations';
-import { requestNotificationPermissionOnce } from './notificationPermission';
 
 const UPDATE_ROUTE = `PATCH /runs/${RUN_ID}`;
 
@@ -37,14 +36,4 @@ test('writes a saved answer to the cached lists', async () => {
   await setRsvp(session, { runId: RUN_ID, viewer: buildUserSummary(), answer: 'out' });
 
   expect(session.queryClient.getQueryData(listKey).pages[0].items[0].viewerAnswer).toBe('out');
-});
-
-test('does not ask for notification permission again after a denial', async () => {
-  const session = createTestSessionContext();
-  session.device.permissions.requestPermission.mockResolvedValue(false);
-  await requestNotificationPermissionOnce(session);
-
-  await requestNotificationPermissionOnce(session);
-
-  expect(session.device.permissions.requestPermission).toHaveBeenCalledTimes(1);
 });

@@ -14,7 +14,7 @@ const FLYING_DISC =
   'M18 7.6A6.2 2 -20 1 1 6.3 11.8A6.2 2 -20 1 1 18 7.6z' +
   'M3 19.3l8-1 .2 1.4-8 1zM13.5 18.6l6-2.4.5 1.3-6 2.4z';
 
-export const SPORT_ICONS: Record<Sport, string> = {
+const SPORT_ICONS: Record<Sport, string> = {
   basketball: mdiBasketball,
   soccer: mdiSoccer,
   volleyball: mdiVolleyball,

@@ -43,7 +43,13 @@ export function ScreenHeader({ title, backButton = 'back', actions, color }: Scr
       </Row>
       <Column style={styles.title}>
         {typeof title === 'string' ? (
-          <Text role="heading" variant="sectionTitle" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          <Text
+            role="heading"
+            variant="sectionTitle"
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : (

@@ -1,4 +1,12 @@
-import { createContext, useContext, useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import {
   BottomSheetBackdrop,

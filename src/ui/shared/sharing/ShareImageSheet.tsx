@@ -43,7 +43,10 @@ export function ShareImageSheet({ title, onClose, children }: PropsWithChildren<
   });
   return (
     <Sheet title={title} onClose={onClose}>
-      <View style={[styles.frame, previewStyle]} onLayout={event => setPictureHeight(Math.round(event.nativeEvent.layout.height))}>
+      <View
+        style={[styles.frame, previewStyle]}
+        onLayout={event => setPictureHeight(Math.round(event.nativeEvent.layout.height))}
+      >
         <View ref={pictureRef} collapsable={false} style={styles.picture}>
           <Wordmark />
           {children}

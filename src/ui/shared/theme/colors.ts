@@ -56,7 +56,7 @@ export const LIGHT_COLORS: Record<ColorName, string> = {
   mapOutline: '#A9C4DC',
 };
 
-export const SPORT_COLORS: Record<Sport, string> = {
+const SPORT_COLORS: Record<Sport, string> = {
   basketball: '#C2410C',
   soccer: '#15803D',
   volleyball: '#1D4ED8',
