@@ -1,5 +1,15 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      {
+        // Without a version, Babel copies its newer helpers into each module instead of importing them.
+        enableBabelRuntime: require('@babel/runtime/package.json').version,
+        // Hermes runs classes natively, and their ES5 form takes more bytecode.
+        unstable_transformProfile: 'hermes-stable',
+      },
+    ],
+  ],
   plugins: [
     [
       'module-resolver',
@@ -13,8 +23,6 @@ module.exports = {
         },
       },
     ],
-    // zod uses `export * as`, which the React Native preset does not transform.
-    '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
 };

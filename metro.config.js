@@ -9,5 +9,9 @@ function createDirectoryPattern(directoryName) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  resolver: { blockList: EXCLUDED_DIRECTORIES.map(createDirectoryPattern) },
+  resolver: {
+    blockList: EXCLUDED_DIRECTORIES.map(createDirectoryPattern),
+    // Without 'module', the CommonJS build of @hookform/resolvers adds a second copy of react-hook-form.
+    resolverMainFields: ['react-native', 'browser', 'module', 'main'],
+  },
 });

@@ -9,6 +9,8 @@ const BILLING_SPEC_BY_PLATFORM = { ios: 'StoreBillingSpec.h', android: 'NativeSt
 const FORBIDDEN_SOURCE_PATTERN = /^(dev|e2e|server|testing)\/|node_modules\/(react-dom|react-native-web)\//;
 const REQUIRED_SOURCE = 'src/device/native/index.ts';
 
+const MAX_ANDROID_BYTECODE_BYTES = 5_000_000;
+
 const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -45,6 +47,8 @@ function createBundle(platform: TargetPlatform, bundlePath: string): void {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=true',
+    // Metro keeps its cache when babel.config.js changes.
+    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
@@ -83,6 +87,11 @@ for (const platform of ['ios', 'android'] as const) {
     checkSources(platform, `${bundlePath}.map`);
     const byteCount = compileBundle(bundlePath);
     console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of Hermes bytecode`);
+    if (platform === 'android' && byteCount > MAX_ANDROID_BYTECODE_BYTES) {
+      throw new Error(
+        `the ${platform} bytecode has ${byteCount} bytes: expected at most ${MAX_ANDROID_BYTECODE_BYTES}`,
+      );
+    }
   } finally {
     rmSync(outputDirectory, { recursive: true });
   }
