@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecentRuns } from '@data/draft/queries';
 import { listAttachableRuns } from '@domain/draft/preselection';
-import type { Game, RunSummary } from '@domain/generated/api';
+import type { Game } from '@domain/generated/api';
 import { SportTile } from '../components';
-import { formatRelativeDay, formatTime, formatWeekdayDate } from '../format/dates';
 import { mdiCalendarBlankOutline } from '../generated/icons';
+import { formatRelativeStart } from '../runs/runLabels';
 import { OptionPicker } from './OptionPicker';
 
 const MAX_OPTION_COUNT = 6;
@@ -14,10 +14,6 @@ interface RunPickerProps extends Pick<Game, 'squadId' | 'runId'> {
   /** The start of the game. The squad's runs nearest to it are offered. */
   date: Date | string;
   onChange: (runId: string | null) => void;
-}
-
-function formatStart({ startsAt }: RunSummary): string {
-  return `${formatRelativeDay(startsAt, formatWeekdayDate)}, ${formatTime(startsAt)}`;
 }
 
 export function RunPicker({ squadId, runId, date, onChange }: RunPickerProps): ReactNode {
@@ -32,11 +28,11 @@ export function RunPicker({ squadId, runId, date, onChange }: RunPickerProps): R
       icon={mdiCalendarBlankOutline}
       label={t('startGame.run.label')}
       selectedId={runId}
-      selectedTitle={selectedRun ? formatStart(selectedRun) : t('startGame.run.unlisted')}
+      selectedTitle={selectedRun ? formatRelativeStart(selectedRun) : t('startGame.run.unlisted')}
       noneTitle={t('startGame.run.none')}
       options={nearestRuns.map(run => ({
         id: run.id,
-        title: formatStart(run),
+        title: formatRelativeStart(run),
         subtitle: run.locationText,
         leading: <SportTile sport={run.sport} />,
       }))}
