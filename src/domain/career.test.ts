@@ -1,5 +1,5 @@
 import { buildCareerSplit, buildPersonalBest } from '@testing/builders/people';
-import { FEATURED_STAT_KEYS, getStatAverage, selectPersonalBests } from './career';
+import { getStatAverage, listFeaturedStatKeys, selectPersonalBests } from './career';
 import { findStatType } from './games/statTypes';
 import { SPORTS } from './generated/catalog';
 
@@ -9,7 +9,7 @@ function selectStatKeys(sportStatPairs) {
 }
 
 test.each(SPORTS)('features only stats that %s has', sport => {
-  const unknownKeys = FEATURED_STAT_KEYS[sport].filter(key => key !== 'points' && !findStatType(sport, key));
+  const unknownKeys = listFeaturedStatKeys(sport).filter(key => key !== 'points' && !findStatType(sport, key));
 
   expect(unknownKeys).toEqual([]);
 });

@@ -4,7 +4,7 @@ import type { CareerSplit, PersonalBest, Sport } from './generated/api';
 export const POINTS_STAT_KEY = 'points';
 
 /** The stats by which players of each sport compare themselves, the most important first. */
-export const FEATURED_STAT_KEYS: Record<Sport, string[]> = {
+const FEATURED_STAT_KEYS: Record<Sport, string[]> = {
   basketball: [POINTS_STAT_KEY, 'rebound', 'assist', 'steal'],
   soccer: ['goal', 'assist', 'shot', 'save'],
   volleyball: ['kill', 'ace', 'block', 'dig'],
