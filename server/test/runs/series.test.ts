@@ -199,6 +199,17 @@ test('stops a series and keeps its open run', async () => {
   assert.deepEqual(await listFieldValues(host, 'status'), ['scheduled']);
 });
 
+test('does not open a week twice when a series is stopped and started again', async () => {
+  const { run, host } = await createSeriesFixture();
+  await openWeeklyRunsAt(FIRST_START);
+  await host.patch(`/runs/${run.id}`, { repeatsWeekly: false });
+
+  await host.patch(`/runs/${run.id}`, { repeatsWeekly: true });
+  await openWeeklyRunsAt(FIRST_START);
+
+  assert.deepEqual(await listFieldValues(host, 'startsAt'), [FIRST_START, SECOND_START]);
+});
+
 test('stops a series when its host leaves the squad', async () => {
   const { squad, host, admin } = await createSeriesFixture();
 

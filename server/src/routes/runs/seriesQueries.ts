@@ -75,6 +75,25 @@ export async function insertSeries(transaction: Transaction, runId: string): Pro
   return rowCount > 0;
 }
 
+/** Adds the later weeks that a stopped series had already opened to the new series of `runId`, so that none opens twice. */
+export async function attachOpenedRuns(transaction: Transaction, runId: string): Promise<void> {
+  const weekOffset = sql`extract(
+    epoch FROM (runs.starts_at AT TIME ZONE squads.time_zone) - run_series.first_local_start
+  ) / extract(epoch FROM interval '1 week')`;
+  await transaction.executeStatement(sql`
+    UPDATE runs SET series_id = opened_runs.series_id, week_index = opened_runs.week_index
+    FROM (
+      SELECT DISTINCT ON (${weekOffset}) runs.id, run_series.id AS series_id, ${weekOffset} AS week_index
+      FROM runs first_run
+      JOIN run_series ON run_series.id = first_run.series_id
+      JOIN squads ON squads.id = first_run.squad_id
+      JOIN runs ON (runs.squad_id, runs.host_id, runs.sport) = (first_run.squad_id, first_run.host_id, first_run.sport)
+      WHERE first_run.id = ${runId} AND runs.series_id IS NULL AND runs.status = 'scheduled'
+        AND ${weekOffset} > first_run.week_index AND ${weekOffset} % 1 = 0
+    ) opened_runs
+    WHERE runs.id = opened_runs.id`);
+}
+
 /** Applies `fields` to the series of `run`. A new start is read from the row of `run`, so update that row first. */
 export function updateSeries(
   transaction: Transaction,
