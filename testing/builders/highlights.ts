@@ -11,7 +11,7 @@ export function buildProUser(overrides = {}) {
   return buildCurrentUser({ isPro: true, proExpiresAt: '2100-01-01T12:00:00.000Z', ...overrides });
 }
 
-export function buildHighlightGame(overrides = {}) {
+function buildHighlightGame(overrides = {}) {
   return {
     id: GAME_ID,
     sport: 'basketball',
