@@ -46,7 +46,7 @@ const nativeImports = {
   message: 'Use DeviceServices. Only src/device/native/ imports a native-only library.',
 };
 const barrelImports = {
-  regex: '^(date-fns|date-fns-tz|@mdi/js)$',
+  regex: '^(date-fns|@mdi/js)$',
   message: 'Metro does not tree-shake. Import a subpath or a generated subset.',
 };
 

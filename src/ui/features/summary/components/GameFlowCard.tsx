@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Svg, { Line, Path } from 'react-native-svg';
 import { calculateGameFlow } from '@domain/games/gameFlow';
+import { TEAMS } from '@domain/games/score';
 import type { StatEvent } from '@domain/generated/api';
-import { Card, Row, Text } from '@ui/shared/components';
+import { Card, Column, Row, Text } from '@ui/shared/components';
+import { TEAM_COLORS } from '@ui/shared/games/teamColors';
 import { useTheme } from '@ui/shared/theme';
 
 const CHART_WIDTH = 326;
@@ -73,9 +74,16 @@ export function GameFlowCard({ events }: { events: StatEvent[] }): ReactNode {
           {t('summary.flow.biggestLead', biggestLead)}
         </Text>
       </Row>
-      <View accessible role="img" aria-label={t('summary.flow.label', { count: leadChangeCount })}>
-        <MarginChart margins={margins} />
-      </View>
+      <Row accessible role="img" aria-label={t('summary.flow.label', { count: leadChangeCount })} gap="sm" align="stretch">
+        <Column justify="space-between">
+          {TEAMS.map(team => (
+            <Text key={team} variant="label" color={TEAM_COLORS[team]}>{team}</Text>
+          ))}
+        </Column>
+        <Column fill>
+          <MarginChart margins={margins} />
+        </Column>
+      </Row>
     </Card>
   );
 }
