@@ -27,7 +27,7 @@ import { createProUser } from '../support/pro';
 const PORTRAIT = { width: 390, height: 844 };
 const LANDSCAPE = { width: 844, height: 390 };
 const UPLOAD_URL = '**/highlights/*/upload?*';
-const REEL_URL = '**/users/*/highlights';
+const REEL_URL = '**/users/*/highlights*';
 
 async function openLiveGame(openApp) {
   const ana = await createProUser();

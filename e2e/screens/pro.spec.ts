@@ -76,7 +76,7 @@ test('Film Room', async ({ openApp }) => {
 
 test('Film Room states', async ({ openApp }) => {
   const page = await openApp(await createProUser());
-  await failRequests(page, '**/film-room');
+  await failRequests(page, '**/film-room*');
   await openFilmRoom(page);
   await getButton(page, 'Retry').waitFor();
   await checkScreen(page, 'film-room-error');
@@ -85,7 +85,7 @@ test('Film Room states', async ({ openApp }) => {
   await pressButton(page, 'Retry');
   await checkScreen(page, 'film-room-offline');
 
-  await page.unroute('**/film-room');
+  await page.unroute('**/film-room*');
   await setOnline(page, true);
   await getButton(page, 'Start Game').waitFor();
   await checkScreen(page, 'film-room-empty');
@@ -93,7 +93,7 @@ test('Film Room states', async ({ openApp }) => {
 
 test('Film Room while loading', async ({ openApp }) => {
   const page = await openApp(await signIn('maya@example.com'));
-  await stallRequests(page, '**/film-room');
+  await stallRequests(page, '**/film-room*');
   await openFilmRoom(page);
   await checkScreen(page, 'film-room-loading');
 });

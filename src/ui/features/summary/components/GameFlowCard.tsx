@@ -74,10 +74,18 @@ export function GameFlowCard({ events }: { events: StatEvent[] }): ReactNode {
           {t('summary.flow.biggestLead', biggestLead)}
         </Text>
       </Row>
-      <Row accessible role="img" aria-label={t('summary.flow.label', { count: leadChangeCount })} gap="sm" align="stretch">
+      <Row
+        accessible
+        role="img"
+        aria-label={t('summary.flow.label', { count: leadChangeCount })}
+        gap="sm"
+        align="stretch"
+      >
         <Column justify="space-between">
           {TEAMS.map(team => (
-            <Text key={team} variant="label" color={TEAM_COLORS[team]}>{team}</Text>
+            <Text key={team} variant="label" color={TEAM_COLORS[team]}>
+              {team}
+            </Text>
           ))}
         </Column>
         <Column fill>
