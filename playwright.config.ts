@@ -10,6 +10,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  workers: '75%',
   use: {
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
