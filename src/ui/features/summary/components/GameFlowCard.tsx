@@ -64,6 +64,7 @@ export function GameFlowCard({ events }: { events: StatEvent[] }): ReactNode {
   if (!biggestLead || margins.length < MIN_SCORING_EVENT_COUNT) {
     return null;
   }
+  const leadingTeams = TEAMS.filter(team => margins.some(margin => (team === 'A' ? margin > 0 : margin < 0)));
   return (
     <Card>
       <Row wrap justify="space-between">
@@ -82,7 +83,7 @@ export function GameFlowCard({ events }: { events: StatEvent[] }): ReactNode {
         align="stretch"
       >
         <Column justify="space-between">
-          {TEAMS.map(team => (
+          {leadingTeams.map(team => (
             <Text key={team} variant="label" color={TEAM_COLORS[team]}>
               {team}
             </Text>
