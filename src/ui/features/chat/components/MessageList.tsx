@@ -1,5 +1,11 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ActivityIndicator, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  ActivityIndicator,
+  View,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
@@ -58,6 +64,11 @@ function JumpToLatestButton({ unreadCount, onPress }: { unreadCount: number; onP
   );
 }
 
+/** `remainingHeight` is the height of the content from the top of the list to its end. */
+function isNearEnd(remainingHeight: number, listHeight: number): boolean {
+  return remainingHeight - listHeight <= LATEST_THRESHOLD * listHeight;
+}
+
 interface MessageListProps {
   chat: ChatState;
   onSelect: (selection: MessageSelection) => void;
@@ -68,6 +79,7 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
   const { userId } = useSession();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
 
+  const measurementsRef = useRef({ remainingHeight: 0, listHeight: 0 });
   const lastMessage = messages.at(-1);
   const lastUnsentMessageId = lastMessage?.status === 'unsent' ? lastMessage.id : null;
   useEffect(() => {
@@ -78,12 +90,22 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    chat.setIsAtLatest(distanceFromEnd <= LATEST_THRESHOLD * layoutMeasurement.height);
+    const remainingHeight = contentSize.height - contentOffset.y;
+    measurementsRef.current.remainingHeight = remainingHeight;
+    chat.setIsAtLatest(isNearEnd(remainingHeight, layoutMeasurement.height));
+  }
+
+  /** FlashList loses its anchor when the keyboard shrinks the list just after a scroll. */
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const { remainingHeight, listHeight } = measurementsRef.current;
+    measurementsRef.current.listHeight = layout.height;
+    if (layout.height < listHeight && isNearEnd(remainingHeight, listHeight)) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
   }
 
   return (
-    <Column fill>
+    <Column fill onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         data={messages}
