@@ -1,6 +1,6 @@
 import { skipToken, useInfiniteQuery, useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
 import type { Run, RunFilter, RunRecap, RunSummary } from '@domain/generated/api';
-import { isActive } from '@domain/runs/timing';
+import { findNextSquadRun, isActive } from '@domain/runs/timing';
 import { readBody, type ApiClient } from '../api/client';
 import { queryKeys } from '../query/queryKeys';
 import { createPagedQueryOptions, type Page, type PagedQuery, type PagedQueryOptions } from '../query/usePagedQuery';
@@ -41,7 +41,20 @@ export function useListedRun(runId: string): RunSummary | undefined {
     .find(run => run.id === runId);
 }
 
-/** The squad's latest past run that was not called off. A squad without one falls back to its next run. */
+/** Reads the list of all squads' runs, and requests the squad's own list only when its run can be on an unloaded page. */
+export function useNextSquadRun(squadId: string, now: Date): RunSummary | undefined {
+  const { api } = useSession();
+  const allRunsQuery = useRuns({ filter: 'upcoming' });
+  const listedRun = findNextSquadRun(allRunsQuery.data ?? [], squadId, now);
+  const needsSquadRuns = !listedRun && allRunsQuery.hasNextPage;
+  const squadRunsQuery = useInfiniteQuery({
+    ...createRunListOptions(api, { filter: 'upcoming', squadId }),
+    enabled: needsSquadRuns,
+  });
+  return needsSquadRuns ? findNextSquadRun(squadRunsQuery.data ?? [], squadId, now) : listedRun;
+}
+
+/** The squad's latest past run that is active. A squad without one falls back to its next run. */
 export function useLastRun(squadId: string): Run | undefined {
   const pastRuns = useRuns({ filter: 'past', squadId }).data;
   const upcomingRuns = useRuns({ filter: 'upcoming', squadId }).data ?? [];

@@ -35,6 +35,11 @@ export function findNextRun(runs: RunSummary[], now: Date): RunSummary | undefin
   );
 }
 
+/** Returns the first upcoming active run of `squadId`. `runs` is ordered earliest first. */
+export function findNextSquadRun(runs: RunSummary[], squadId: string, now: Date): RunSummary | undefined {
+  return runs.find(run => run.squadId === squadId && isActive(run) && isUpcoming(run, now));
+}
+
 /** False for a run that a cached list still holds after time passed or the run was resolved. */
 export function matchesRunFilter(run: RunSummary, filter: RunFilter, now: Date): boolean {
   return filter === 'overdue' ? isOverdue(run, now) : filter === 'past' || isUpcoming(run, now);
