@@ -41,6 +41,37 @@ test('stores a squad that the host has left, and its run, as null', async () => 
   assert.deepEqual([game.squadId, game.runId], [null, null]);
 });
 
+async function playGameAndLeaveSquad(selectParents) {
+  const { host, squad, run } = await createRunFixture(server);
+  const game = await playGame(host, selectParents(run));
+  await host.delete(`/squads/${squad.id}/members/${host.id}`);
+  return { host, run, game };
+}
+
+test('keeps the squad and the run of a game that its host edits after leaving the squad', async () => {
+  const { host, run, game } = await playGameAndLeaveSquad(({ id, squadId }) => ({ squadId, runId: id }));
+
+  const { body } = await updateGame(host, game);
+
+  assert.deepEqual([body.revision, body.squadId, body.runId], [1, run.squadId, run.id]);
+});
+
+test('stores a squad that the host has left as null when an update is the first to name it', async () => {
+  const { host, run, game } = await playGameAndLeaveSquad(() => ({}));
+
+  const { body } = await updateGame(host, game, { squadId: run.squadId });
+
+  assert.equal(body.squadId, null);
+});
+
+test('stores a newly named run of a squad that the host has left as null', async () => {
+  const { host, run, game } = await playGameAndLeaveSquad(({ squadId }) => ({ squadId }));
+
+  const { body } = await updateGame(host, game, { runId: run.id });
+
+  assert.deepEqual([body.squadId, body.runId], [run.squadId, null]);
+});
+
 test('stores an unknown run as null and keeps the squad', async () => {
   const host = await server.createUser();
   const squad = await createSquad(host);

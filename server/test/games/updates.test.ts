@@ -58,6 +58,27 @@ for (const revision of [1, 2]) {
   });
 }
 
+test('applies an update whose baseRevision is the stored revision', async () => {
+  const host = await server.createUser();
+  const game = await startGame(host);
+
+  const { body } = await updateGame(host, game, { baseRevision: 0, targetScore: 11 });
+
+  assert.equal(body.targetScore, 11);
+});
+
+for (const revision of [1, 2]) {
+  test(`rejects revision ${revision} when its baseRevision was replaced`, async () => {
+    const host = await server.createUser();
+    const game = await startGame(host);
+    await updateGame(host, game, { baseRevision: 0, targetScore: 15 });
+
+    const { status, body } = await updateGame(host, game, { baseRevision: 0, revision, targetScore: 11 });
+
+    assert.deepEqual([status, body.code, (await getGame(host, game)).targetScore], [409, 'conflict', 15]);
+  });
+}
+
 test('keeps the timer of a final game stopped', async () => {
   const host = await server.createUser();
   const game = await playGame(host);

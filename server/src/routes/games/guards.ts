@@ -31,6 +31,12 @@ export function requireOpenEditWindow({ id, editableUntil }: GameState, now: Dat
   }
 }
 
+export function requireBaseRevision({ id, revision }: GameState, baseRevision: number | undefined): void {
+  if (baseRevision !== undefined && baseRevision !== revision) {
+    throw new ApiError('conflict', `game ${id} has revision ${revision}, expected baseRevision ${baseRevision}`);
+  }
+}
+
 /** Locks a game that the requesting user hosts. Throws not_found, host_required or game_deleted. */
 export async function lockHostedGame(
   transaction: Transaction,

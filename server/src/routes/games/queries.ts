@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { buildGameVisibilityCondition } from '../../lib/access.ts';
+import { buildGameVisibilityCondition, buildMemberCondition } from '../../lib/access.ts';
 import type { Queryable, Transaction } from '../../lib/database.ts';
 import type { Sport } from '../../catalog/sports.ts';
 import { PARTICIPANT_IDS } from './expressions.ts';
@@ -42,18 +42,23 @@ export function isGameVisible(database: Queryable, { gameId, userId }: GameReque
   return database.hasRow(sql`SELECT FROM games WHERE id = ${gameId} AND ${buildGameVisibilityCondition(userId)}`);
 }
 
-/** Replaces a squad that `hostId` is not a member of, and a run outside the squad, with null. */
+/**
+ * Replaces a run outside the squad with null. A host who is not a member of the squad can keep the squad and the run
+ * that the stored game has, and any other becomes null.
+ */
 export async function resolveParents(
   database: Queryable,
-  hostId: string,
+  { gameId, userId }: GameRequest,
   { squadId, runId }: GameSettings,
 ): Promise<GameParents> {
   const requestedSquadId = squadId === undefined ? sql`(SELECT squad_id FROM runs WHERE id = ${runId})` : squadId;
+  const isMember = buildMemberCondition(sql`squads.id`, userId);
   const parents = await database.queryOptionalRow<GameParents>(sql`
-    SELECT squad_members.squad_id AS "squadId", runs.id AS "runId"
-    FROM squad_members
-    LEFT JOIN runs ON runs.id = ${runId} AND runs.squad_id = squad_members.squad_id
-    WHERE squad_members.squad_id = ${requestedSquadId} AND squad_members.user_id = ${hostId}`);
+    SELECT squads.id AS "squadId", runs.id AS "runId"
+    FROM squads
+    LEFT JOIN games stored ON stored.id = ${gameId} AND stored.squad_id = squads.id
+    LEFT JOIN runs ON runs.id = ${runId} AND runs.squad_id = squads.id AND (${isMember} OR runs.id = stored.run_id)
+    WHERE squads.id = ${requestedSquadId} AND (${isMember} OR stored.host_id = ${userId})`);
   return parents ?? NO_PARENTS;
 }
 

@@ -47,7 +47,7 @@ function hasBothTeams(players: DraftedPlayer[]): boolean {
 const gameSettingsSchema = z.object({
   sport: sportSchema,
   startedAt: pastTimestampSchema,
-  squadId: idSchema.nullish().describe("Stored as null unless the host is a member. Defaults to the run's squad."),
+  squadId: idSchema.nullish().describe("Stored as null unless the host is a member or the game already has it. Defaults to the run's squad."),
   runId: idSchema.nullish().describe("Stored as null unless the run belongs to the game's squad."),
   targetScore: z.int().min(1).max(LIMITS.game.maxTargetScore).nullish(),
   winByTwo: z.boolean().optional(),
@@ -68,6 +68,9 @@ export const newGameSchema = gameSettingsSchema.extend({
 
 export const gameUpdateSchema = gameSettingsSchema.extend({
   revision: counterSchema.describe('A new game has revision 0. An update that does not raise it is ignored.'),
+  baseRevision: counterSchema
+    .optional()
+    .describe('The revision that the update was made from. When the game has another, the answer is `conflict`.'),
   timer: timerSchema.describe('Ignored for a final game.'),
 });
 

@@ -2,7 +2,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds } from '../../lib/clock.ts';
 import { ApiError, createFieldError } from '../../lib/errors.ts';
 import { propagateGameChanges } from './changes.ts';
-import { EDIT_WINDOW_MS, lockHostedGame, requireHost, requireNoTombstone, requireOpenEditWindow } from './guards.ts';
+import { EDIT_WINDOW_MS, lockHostedGame, requireBaseRevision, requireHost, requireNoTombstone, requireOpenEditWindow } from './guards.ts';
 import { lockGame } from './locks.ts';
 import { replacePlayers } from './players.ts';
 import {
@@ -27,7 +27,7 @@ export function createGame(
 ): Promise<void> {
   const now = clock.getCurrentTime();
   return database.runTransaction(async transaction => {
-    const parents = await resolveParents(transaction, hostId, game);
+    const parents = await resolveParents(transaction, { gameId: game.id, userId: hostId }, game);
     const existingGame = await lockGame(transaction, game.id, { ...parents, userIds: getParticipantIds(hostId, game) });
     if (existingGame?.hostId === hostId) {
       return;
@@ -50,9 +50,10 @@ export function updateGame(
 ): Promise<void> {
   const now = clock.getCurrentTime();
   return database.runTransaction(async transaction => {
-    const parents = await resolveParents(transaction, request.userId, update);
+    const parents = await resolveParents(transaction, request, update);
     const userIds = getParticipantIds(request.userId, update);
     const game = await lockHostedGame(transaction, request, { ...parents, userIds });
+    requireBaseRevision(game, update.baseRevision);
     if (update.revision <= game.revision) {
       return;
     }
