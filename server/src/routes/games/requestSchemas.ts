@@ -47,7 +47,9 @@ function hasBothTeams(players: DraftedPlayer[]): boolean {
 const gameSettingsSchema = z.object({
   sport: sportSchema,
   startedAt: pastTimestampSchema,
-  squadId: idSchema.nullish().describe("Stored as null unless the host is a member or the game already has it. Defaults to the run's squad."),
+  squadId: idSchema
+    .nullish()
+    .describe("Stored as null unless the host is a member or the game already has it. Defaults to the run's squad."),
   runId: idSchema.nullish().describe("Stored as null unless the run belongs to the game's squad."),
   targetScore: z.int().min(1).max(LIMITS.game.maxTargetScore).nullish(),
   winByTwo: z.boolean().optional(),

@@ -2,7 +2,14 @@ import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds } from '../../lib/clock.ts';
 import { ApiError, createFieldError } from '../../lib/errors.ts';
 import { propagateGameChanges } from './changes.ts';
-import { EDIT_WINDOW_MS, lockHostedGame, requireBaseRevision, requireHost, requireNoTombstone, requireOpenEditWindow } from './guards.ts';
+import {
+  EDIT_WINDOW_MS,
+  lockHostedGame,
+  requireBaseRevision,
+  requireHost,
+  requireNoTombstone,
+  requireOpenEditWindow,
+} from './guards.ts';
 import { lockGame } from './locks.ts';
 import { replacePlayers } from './players.ts';
 import {

@@ -12,26 +12,36 @@ import { spacing } from '../theme';
 import { formatGameTitle, listStatPhrases } from './gameText';
 import { SyncBadge } from './SyncBadge';
 
-function formatSubtitle({ sport, startedAt, subject }: ListedGame, maxPhraseCount: number): string {
-  const hasStats = subject !== null && Object.keys(subject.statCounts).length > 0;
-  const detail = hasStats
-    ? listStatPhrases(sport, subject.points ?? 0, subject.statCounts)
-        .slice(0, maxPhraseCount)
-        .join(', ')
-    : formatTime(startedAt);
-  return `${formatRelativeDay(startedAt)} · ${detail}`;
+interface GameRowProps {
+  game: ListedGame;
+  /** For a list in which the default, the name of the squad, would be the same on every row. */
+  title?: string;
+  /** For a list that already names the day. */
+  isDayHidden?: boolean;
 }
 
-/** The score of the list's subject comes first. By default the row opens the game. */
-export function GameRow({ game, onPress }: { game: ListedGame; onPress?: () => void }): ReactNode {
+function formatSubtitle(
+  { sport, startedAt, subject }: ListedGame,
+  isDayHidden: boolean,
+  maxPhraseCount: number,
+): string {
+  const hasStats = subject !== null && Object.keys(subject.statCounts).length > 0;
+  const phrases = hasStats ? listStatPhrases(sport, subject.points ?? 0, subject.statCounts) : [];
+  const stats = phrases.slice(0, maxPhraseCount).join(', ');
+  const time = formatTime(startedAt);
+  const parts = isDayHidden ? [time, stats] : [formatRelativeDay(startedAt), stats || time];
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** The score of the list's subject comes first. */
+export function GameRow({ game, title = formatGameTitle(game), isDayHidden = false }: GameRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const hasLargeText = useHasLargeText();
   const isNarrowLayout = useIsNarrowLayout();
   const { team = 'A', outcome = null } = game.subject ?? {};
   const score = { first: getTeamScore(game, team), second: getTeamScore(game, getOpposingTeam(team)) };
-  const title = formatGameTitle(game);
-  const subtitle = formatSubtitle(game, isNarrowLayout ? 1 : 2);
+  const subtitle = formatSubtitle(game, isDayHidden, isNarrowLayout ? 1 : 2);
   const labelParts = [
     title,
     subtitle,
@@ -44,7 +54,7 @@ export function GameRow({ game, onPress }: { game: ListedGame; onPress?: () => v
     <Touchable
       role="button"
       label={labelParts.filter(Boolean).join(', ')}
-      onPress={onPress ?? (() => navigation.push('Game', { gameId: game.id }))}
+      onPress={() => navigation.push('Game', { gameId: game.id })}
       style={[styles.row, isNarrowLayout && styles.narrowRow]}
     >
       {!hasLargeText && <SportTile sport={game.sport} />}
@@ -66,6 +76,12 @@ export function GameRow({ game, onPress }: { game: ListedGame; onPress?: () => v
       {game.status === 'live' && <Badge label={t('home.liveGame.live')} color="primary" isSolid />}
     </Touchable>
   );
+}
+
+/** A row among the games of one run. The first game that was played has `gameNumber` 1. */
+export function RunGameRow({ game, gameNumber }: { game: ListedGame; gameNumber: number }): ReactNode {
+  const { t } = useTranslation();
+  return <GameRow game={game} title={t('home.gameRow.numberedTitle', { gameNumber })} isDayHidden />;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { t } from 'i18next';
 import type { GameListItem, RunRecap, RunRecapPlayer, RunSummary } from '@domain/generated/api';
 import { CardRow, QueryList, StateView, Text, type QueryState } from '@ui/shared/components';
-import { GameRow } from '@ui/shared/games/GameRow';
+import { RunGameRow } from '@ui/shared/games/GameRow';
 import { mdiScoreboardOutline } from '@ui/shared/generated/icons';
 import { spacing } from '@ui/shared/theme';
 import { RecapSummary } from './RecapSummary';
@@ -57,7 +57,7 @@ function renderRecapItem(item: RecapItem, { players, games }: RunRecap): ReactEl
     case 'game':
       return (
         <CardRow index={item.index} rowCount={games.length}>
-          <GameRow game={{ ...item.game, syncStatus: 'synced', isLocal: false }} />
+          <RunGameRow game={{ ...item.game, syncStatus: 'synced', isLocal: false }} gameNumber={item.index + 1} />
         </CardRow>
       );
   }

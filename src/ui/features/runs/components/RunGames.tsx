@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ListedGame } from '@data/games/queries';
 import type { Run } from '@domain/generated/api';
 import { CardList, QueryContent, SectionHeader, Skeleton, type QueryState } from '@ui/shared/components';
-import { GameRow } from '@ui/shared/games/GameRow';
+import { RunGameRow } from '@ui/shared/games/GameRow';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 
 const MAX_GAME_COUNT = 3;
@@ -29,8 +29,8 @@ export function RunGames({ run, query }: { run: Run; query: QueryState<ListedGam
       <QueryContent query={query} isCompact skeleton={<Skeleton rowCount={Math.min(gameCount, MAX_GAME_COUNT)} />}>
         {games => (
           <CardList>
-            {games.slice(0, MAX_GAME_COUNT).map(game => (
-              <GameRow key={game.id} game={game} />
+            {games.slice(0, MAX_GAME_COUNT).map((game, index) => (
+              <RunGameRow key={game.id} game={game} gameNumber={games.length - index} />
             ))}
           </CardList>
         )}

@@ -18,6 +18,7 @@ export const home = {
   },
   gameRow: {
     titleWithPlayer: '{{sport}} with {{name}}',
+    numberedTitle: 'Game {{gameNumber}}',
     score: '{{first}} to {{second}}',
     points_one: '{{count}} pt',
     points_other: '{{count}} pts',
