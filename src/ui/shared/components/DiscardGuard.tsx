@@ -8,15 +8,27 @@ interface DiscardGuardProps {
   title?: string;
   message?: string;
   cancelLabel?: string;
+  onDiscard?: () => void;
 }
 
 /** Asks before the screen closes while `hasUnsavedChanges` is true. Pass false while a save is in progress. */
-export function DiscardGuard({ hasUnsavedChanges, title, message, cancelLabel }: DiscardGuardProps): ReactNode {
+export function DiscardGuard({
+  hasUnsavedChanges,
+  title,
+  message,
+  cancelLabel,
+  onDiscard,
+}: DiscardGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+
+  function discardChanges(action: NavigationAction): void {
+    onDiscard?.();
+    navigation.dispatch(action);
+  }
 
   return (
     blockedAction && (
@@ -25,7 +37,7 @@ export function DiscardGuard({ hasUnsavedChanges, title, message, cancelLabel }:
         message={message ?? t('common.discard.message')}
         confirmLabel={t('common.discard.confirm')}
         cancelLabel={cancelLabel ?? t('common.discard.cancel')}
-        onConfirm={() => navigation.dispatch(blockedAction)}
+        onConfirm={() => discardChanges(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />
     )

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { CardList } from './Card';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -20,7 +20,7 @@ interface MenuSheetProps {
 }
 
 /** A list of actions. The sheet closes before the chosen action runs, so that the action can open another sheet. */
-export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode {
+export function MenuSheet({ title, items, onClose, children }: PropsWithChildren<MenuSheetProps>): ReactNode {
   function selectItem(item: MenuItem): void {
     onClose();
     item.onPress();
@@ -28,6 +28,7 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode 
 
   return (
     <Sheet title={title} onClose={onClose}>
+      {children}
       <CardList>
         {items
           .filter(item => item !== false)

@@ -19,6 +19,7 @@ const BACK_BUTTONS = {
 
 interface ScreenHeaderProps {
   title?: ReactNode;
+  subtitle?: string;
   backButton?: keyof typeof BACK_BUTTONS;
   /** At most two icon buttons. */
   actions?: ReactNode;
@@ -26,7 +27,7 @@ interface ScreenHeaderProps {
 }
 
 /** The header of a pushed screen. */
-export function ScreenHeader({ title, backButton = 'back', actions, color }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, subtitle, backButton = 'back', actions, color }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { icon, iconSize, labelKey } = BACK_BUTTONS[backButton];
@@ -47,6 +48,7 @@ export function ScreenHeader({ title, backButton = 'back', actions, color }: Scr
             role="heading"
             variant="sectionTitle"
             color={color}
+            align="center"
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           >
@@ -55,6 +57,18 @@ export function ScreenHeader({ title, backButton = 'back', actions, color }: Scr
         ) : (
           title
         )}
+        {subtitle ? (
+          <Text
+            aria-live="polite"
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
       <Row justify="flex-end" style={[styles.rightSide, !actions && styles.leftSide]}>
         {actions}
