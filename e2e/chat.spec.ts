@@ -139,13 +139,12 @@ test('blocking a sender hides their messages', async ({ openApp }) => {
   await expectMessages(page, []);
 });
 
-test('a half-typed message survives switching tabs', async ({ openApp }) => {
+test('a half-typed message survives a restart', async ({ openApp }) => {
   const { ana, link } = await createChat();
   const page = await openApp(ana, { link });
   await getComposer(page).fill('Who is in for');
 
-  await openTab(page, 'Members');
-  await openTab(page, 'Chat');
+  await page.reload();
 
   await expect(getComposer(page)).toHaveValue('Who is in for');
 });

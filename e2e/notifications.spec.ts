@@ -13,6 +13,7 @@ import {
   getButton,
   getVisibleText,
   openLink,
+  openTab,
   pressButton,
   restartApp,
   setOnline,
@@ -56,6 +57,20 @@ test('a message that was missed while offline is displayed once and opens its ch
 
   await restartApp(page);
   await createRun(ana, squad);
+  await expect.poll(() => listDisplayedTitles(page)).toEqual([NEW_RUN_TITLE]);
+});
+
+test('opening a chat from the squad list removes only its notification', async ({ openApp }) => {
+  const { ana, squad, page } = await openConnectedApp(openApp);
+  await createRun(ana, squad);
+  await postMessage(ana, squad, 'Court 2 at seven');
+  await waitForNotification(page, 'Tuesday Hoops');
+  // The server would otherwise report the notification as deleted.
+  await stallRequests(page, /\/read-position/);
+
+  await openTab(page, 'Squads');
+  await page.getByRole('button', { name: /^Tuesday Hoops, / }).click();
+
   await expect.poll(() => listDisplayedTitles(page)).toEqual([NEW_RUN_TITLE]);
 });
 

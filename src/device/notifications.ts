@@ -13,6 +13,8 @@ export interface Reminder extends LocalNotification {
 
 export interface LocalNotifications {
   displayNotification(notification: LocalNotification): Promise<void>;
+  /** Removes the displayed notification with `id`, if there is one. */
+  cancelNotification(id: string): Promise<void>;
   /** Cancels every scheduled reminder that is not in `reminders`, and schedules those whose time is in the future. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
   /** Removes displayed notifications and scheduled reminders. */

@@ -25,6 +25,7 @@ export function createFakeHeadlessServices() {
     },
     notifications: {
       displayNotification: createAsyncMock(),
+      cancelNotification: createAsyncMock(),
       replaceReminders: createAsyncMock(),
       clearNotifications: createAsyncMock(),
     },

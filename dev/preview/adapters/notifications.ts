@@ -23,6 +23,10 @@ export const notifications: LocalNotifications = {
     }
     return Promise.resolve();
   },
+  cancelNotification(id) {
+    removeNotification(id);
+    return Promise.resolve();
+  },
   replaceReminders(reminders) {
     activityStore.setState({
       reminders: reminders

@@ -1,19 +1,18 @@
-import { createStore, type StoreApi } from 'zustand';
 import type { Realtime } from '../realtime/realtime';
 import type { SessionContext } from '../session/sessionContext';
+import { openDraftStore, type DraftStore } from './draftStore';
 import { startHistorySync } from './historySync';
-import { openOutbox, type MessageDraft, type Outbox } from './outbox';
+import { openOutbox, type Outbox } from './outbox';
 import { startReadPositionSync, type ReadPositionSync } from './readPositions';
 
 export interface ChatSync extends Outbox, ReadPositionSync {
-  /** What the user has typed and not sent, by channel id. */
-  drafts: StoreApi<Record<string, MessageDraft>>;
+  drafts: DraftStore;
   /** The squads whose chat the user is looking at. Their messages are not displayed as notifications. */
   visibleSquadIds: Set<string>;
 }
 
 export async function startChatSync(context: SessionContext, realtime: Realtime): Promise<ChatSync> {
-  const outbox = await openOutbox(context, realtime);
+  const [outbox, drafts] = await Promise.all([openOutbox(context, realtime), openDraftStore(context)]);
   const readPositions = startReadPositionSync(context);
   const stopHistorySync = startHistorySync(context, realtime);
 
@@ -30,7 +29,7 @@ export async function startChatSync(context: SessionContext, realtime: Realtime)
   return {
     ...outbox,
     markChannelRead: readPositions.markChannelRead,
-    drafts: createStore(() => ({})),
+    drafts,
     visibleSquadIds: new Set(),
     synchronize,
     stop() {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
@@ -10,7 +10,7 @@ import { queryKeys } from '../query/queryKeys';
 import { useSession } from '../session/contexts';
 import { getImageFileName } from './delivery';
 import { createHistoryOptions } from './history';
-import { listUnsentMessages } from './outbox';
+import { listUnsentMessages, type MessageDraft } from './outbox';
 
 /** The channel of each of the user's squads, latest message first. */
 export function useChannels(): UseQueryResult<Channel[]> {
@@ -26,6 +26,11 @@ export function useUnreadMessageCount(): number {
 
 export function useMessageHistory(channelId: string): UseQueryResult<MessageHistory> {
   return useQuery(createHistoryOptions(useSession(), channelId));
+}
+
+export function useMessageDraft(channelId: string): MessageDraft {
+  const { drafts } = useSession().chat;
+  return useSyncExternalStore(drafts.subscribe, () => drafts.getDraft(channelId));
 }
 
 /** In sending order. */

@@ -1,15 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { NotificationKind, NotificationSettings } from '@domain/generated/api';
 import { readBody } from '../api/client';
-import { invalidateQueries } from '../query/cacheUpdates';
 import { queryKeys } from '../query/queryKeys';
 import { useSession } from '../session/contexts';
-import type { SessionContext } from '../session/sessionContext';
-
-export async function markAllNotificationsRead({ api, queryClient }: SessionContext): Promise<void> {
-  await api.POST('/notifications/read', { body: {} });
-  invalidateQueries(queryClient, queryKeys.notifications.list, queryKeys.notifications.unreadCount);
-}
 
 /** A request carries every disabled kind, so the changes of all kinds run one at a time, each on the last response. */
 export function useKindEnabledMutation(kind: NotificationKind): UseMutationResult<void, Error, boolean> {

@@ -7,6 +7,7 @@ import { advanceTime, startTestRealtime } from '@testing/realtime';
 import { startNotificationSync } from './notificationSync';
 
 const ACKNOWLEDGE_ROUTE = 'POST /notifications/acknowledge';
+const READ_ROUTE = 'POST /notifications/read';
 const CHAT_NOTIFICATION = buildNotification({ kind: 'chat', squad: NOTIFICATION_SQUAD });
 const CONTENT = { title: 'Title', body: 'Body', url: 'runback://friends' };
 const FORMATTER = { formatNotification: () => CONTENT, formatReminder: () => CONTENT };
@@ -25,12 +26,13 @@ async function startNotifications({ pending = [], runs = [], routes = {}, device
       [ACKNOWLEDGE_ROUTE]: ({ body }) => {
         server.pending = server.pending.filter(({ id }) => !body.ids.includes(id));
       },
+      [READ_ROUTE]: undefined,
       'GET /runs': () => buildPage(...server.runs),
       ...routes,
     },
   });
   const visibleSquadIds = new Set();
-  const sync = startNotificationSync(phone.context, phone.realtime, FORMATTER, { visibleSquadIds });
+  const sync = await startNotificationSync(phone.context, phone.realtime, FORMATTER, { visibleSquadIds });
   const { notifications, permissions } = phone.context.device;
   await Promise.all([sync.synchronize(), phone.completeHandshake()]);
 
@@ -42,6 +44,7 @@ async function startNotifications({ pending = [], runs = [], routes = {}, device
     notifications,
     permissions,
     listDisplayedIds: () => notifications.displayNotification.mock.calls.map(([{ id }]) => id),
+    listCancelledIds: () => notifications.cancelNotification.mock.calls.flat(),
     listReminders: () => notifications.replaceReminders.mock.lastCall[0],
     pushNotification(notification) {
       server.pending = [...server.pending, notification];
@@ -108,6 +111,51 @@ test('acknowledges without displaying when the permission is missing', async () 
   await pushNotification(buildNotification());
 
   expect([listDisplayedIds(), server.pending]).toEqual([[], []]);
+});
+
+test('cancels a notification of an earlier launch when its link is opened offline', async () => {
+  const earlierLaunch = await startNotifications({ pending: [CHAT_NOTIFICATION] });
+  const { sync, api, listCancelledIds } = await startNotifications({ device: earlierLaunch.context.device });
+  delete api.routes[READ_ROUTE];
+
+  await Promise.allSettled([sync.markOpenedNotificationsRead(url => url === CONTENT.url)]);
+
+  expect(listCancelledIds()).toEqual([`chat:${SQUAD_ID}`]);
+});
+
+test('marks a notification read on the server when its link is opened', async () => {
+  const { sync, api } = await startNotifications({ pending: [buildNotification()] });
+
+  await sync.markOpenedNotificationsRead(url => url === CONTENT.url);
+
+  expect(api.listRequests(READ_ROUTE)).toMatchObject([{ body: { ids: ['notification-1'] } }]);
+});
+
+test('keeps a notification when another link is opened', async () => {
+  const { sync, listCancelledIds } = await startNotifications({ pending: [buildNotification()] });
+
+  await sync.markOpenedNotificationsRead(url => url === 'runback://guests');
+
+  expect(listCancelledIds()).toEqual([]);
+});
+
+test('cancels every notification when all are marked read', async () => {
+  const pending = [buildNotification({ id: 'first' }), buildNotification({ id: 'second' })];
+  const { sync, listCancelledIds } = await startNotifications({ pending });
+
+  await sync.markAllNotificationsRead();
+
+  expect(listCancelledIds()).toEqual(['first', 'second']);
+});
+
+test('cancels only the notifications that were read or deleted elsewhere', async () => {
+  const [read, deleted, unread] = ['read', 'deleted', 'unread'].map(id => buildNotification({ id }));
+  const { api, emitFrame, listCancelledIds } = await startNotifications({ pending: [read, deleted, unread] });
+  api.routes['GET /notifications'] = buildPage(unread, { ...read, isRead: true });
+
+  await emitFrame({ type: 'notifications.updated' });
+
+  expect(listCancelledIds()).toEqual(['read', 'deleted']);
 });
 
 test('clears notifications and reminders when it stops', async () => {

@@ -6,35 +6,44 @@ import type { SessionContext, SessionService } from '../session/sessionContext';
 import { startDeliveryWorker } from './deliveryWorker';
 import { startReminderSync } from './reminderSync';
 import { createSessionNotifications } from './sessionNotifications';
+import { openUnreadTracker, type UnreadTracker } from './unreadTracker';
 
 export type NotificationContent = Omit<LocalNotification, 'id'>;
 
 /** The UI layer supplies the user's words and the deep links. */
 export interface NotificationFormatter {
-  formatNotification: (notification: Notification) => NotificationContent;
+  formatNotification: (notification: Notification, recipientId: string) => NotificationContent;
   formatReminder: (run: RunSummary) => NotificationContent;
 }
 
-/** Displays the server's notifications and schedules run reminders. Stopping it clears both. */
-export function startNotificationSync(
+export type NotificationSync = SessionService &
+  Pick<UnreadTracker, 'markOpenedNotificationsRead' | 'markAllNotificationsRead'>;
+
+/** Displays the server's notifications until they are read, and schedules run reminders. Stopping it clears both. */
+export async function startNotificationSync(
   context: SessionContext,
   realtime: Realtime,
   formatter: NotificationFormatter,
   chat: Pick<ChatSync, 'visibleSquadIds'>,
-): SessionService {
-  const { device, reportError } = context;
+): Promise<NotificationSync> {
+  const { device, reportError, userId } = context;
   const notifications = createSessionNotifications(device.notifications);
+  const unreadTracker = await openUnreadTracker(context, notifications);
   const deliveryWorker = startDeliveryWorker(context, realtime, handleNotification);
   const reminderSync = startReminderSync(context, notifications, formatter);
 
   async function displayNotification(notification: Notification): Promise<void> {
     const chatSquadId = notification.kind === 'chat' ? notification.squad?.id : undefined;
-    const isOnScreen = chatSquadId !== undefined && chat.visibleSquadIds.has(chatSquadId);
-    if (!isOnScreen && (await device.permissions.hasPermission('notifications'))) {
-      // A squad's chat notification replaces its earlier one.
-      const id = chatSquadId ? `chat:${chatSquadId}` : notification.id;
-      await notifications.displayNotification({ id, ...formatter.formatNotification(notification) });
+    if (chatSquadId && chat.visibleSquadIds.has(chatSquadId)) {
+      return;
     }
+    // A squad's chat notification replaces its earlier one.
+    const trayId = chatSquadId ? `chat:${chatSquadId}` : notification.id;
+    const content = formatter.formatNotification(notification, userId);
+    if (await device.permissions.hasPermission('notifications')) {
+      await notifications.displayNotification({ id: trayId, ...content });
+    }
+    await unreadTracker.trackNotification({ id: notification.id, trayId, url: content.url });
   }
 
   function handleNotification(notification: Notification): Promise<void> {
@@ -45,11 +54,21 @@ export function startNotificationSync(
     return displayNotification(notification);
   }
 
+  const unsubscribe = realtime.subscribeToFrames(({ type }) => {
+    if (type === 'ready' || type === 'notifications.updated') {
+      // After a failure, the next of these frames repeats it.
+      void Promise.allSettled([unreadTracker.removeStaleNotifications()]);
+    }
+  });
+
   return {
+    markOpenedNotificationsRead: unreadTracker.markOpenedNotificationsRead,
+    markAllNotificationsRead: unreadTracker.markAllNotificationsRead,
     async synchronize() {
       await Promise.all([deliveryWorker.synchronize(), reminderSync.synchronize()]);
     },
     stop() {
+      unsubscribe();
       deliveryWorker.stop();
       reminderSync.stop();
       notifications.closeNotifications().catch(reportError);

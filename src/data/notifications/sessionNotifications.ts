@@ -21,6 +21,7 @@ export function createSessionNotifications(notifications: LocalNotifications): S
 
   return {
     displayNotification: notification => enqueueCall(() => notifications.displayNotification(notification)),
+    cancelNotification: id => enqueueCall(() => notifications.cancelNotification(id)),
     replaceReminders: reminders => enqueueCall(() => notifications.replaceReminders(reminders)),
     closeNotifications() {
       const call = enqueueCall(() => notifications.clearNotifications());

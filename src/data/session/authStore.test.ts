@@ -34,3 +34,16 @@ test('revokes the token at sign-out when the keychain cannot delete it', async (
 
   expect(api.listRequests('POST /auth/sign-out')).toMatchObject([{ token: 'token-of-ana' }]);
 });
+
+test('deletes chat drafts at sign-out', async () => {
+  const device = createFakeDeviceServices();
+  connectFakeApi(device, { 'POST /auth/verify': { userId: 'ana', token: 'token-of-ana' } });
+  authStore = createAuthStore({ device, reportError: jest.fn(), notificationFormatter: {} });
+  await authStore.verifyCode('ana', '123456');
+  authStore.store.getState().session.chat.drafts.updateDraft('channel', { text: 'Who is in for' });
+
+  await authStore.signOut();
+  await authStore.verifyCode('ana', '123456');
+
+  expect(authStore.store.getState().session.chat.drafts.getDraft('channel').text).toBe('');
+});

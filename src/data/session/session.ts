@@ -7,7 +7,11 @@ import { startChatSync, type ChatSync } from '../chat/chatSync';
 import { openPlayerQueueStore, type PlayerQueueStore } from '../draft/playerQueueStore';
 import { startGameSync, type GameSync } from '../games/gameSync';
 import { startClipSync, type ClipSync } from '../highlights/clipSync';
-import { startNotificationSync, type NotificationFormatter } from '../notifications/notificationSync';
+import {
+  startNotificationSync,
+  type NotificationFormatter,
+  type NotificationSync,
+} from '../notifications/notificationSync';
 import { openPersistedCache } from '../query/persistedCache';
 import { createQueryClient } from '../query/queryClient';
 import { startRealtime, type Realtime } from '../realtime/realtime';
@@ -25,7 +29,9 @@ export interface Session extends SessionContext, SessionService {
   games: GameSync;
   chat: ChatSync;
   clips: ClipSync;
+  notifications: NotificationSync;
   playerQueue: PlayerQueueStore;
+  /** Deletes the stored responses and the chat drafts. The queues of unsent items stay. */
   deleteCache(): Promise<void>;
 }
 
@@ -46,7 +52,7 @@ export async function startSession(
   const realtime = startRealtime(context, games);
   const chat = await startChatSync(context, realtime);
   const clips = await startClipSync(context, games);
-  const notifications = startNotificationSync(context, realtime, notificationFormatter, chat);
+  const notifications = await startNotificationSync(context, realtime, notificationFormatter, chat);
   const services: SessionService[] = [realtime, games, chat, clips, notifications, startEntitlementSync(context)];
 
   async function synchronize(): Promise<void> {
@@ -77,9 +83,12 @@ export async function startSession(
     games,
     chat,
     clips,
+    notifications,
     playerQueue,
     synchronize,
     stop,
-    deleteCache: () => cache.deleteCache(),
+    async deleteCache() {
+      await Promise.all([cache.deleteCache(), chat.drafts.deleteDrafts()]);
+    },
   };
 }

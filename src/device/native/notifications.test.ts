@@ -9,6 +9,7 @@ jest.mock('@notifee/react-native', () => ({
   AndroidNotificationSetting: { ENABLED: 1 },
   TriggerType: {},
   default: {
+    cancelDisplayedNotification: jest.fn(),
     cancelTriggerNotification: jest.fn(),
     createChannel: jest.fn(),
     createTriggerNotification: jest.fn(),
@@ -43,6 +44,12 @@ it.each([
   await notifications.displayNotification({ ...NOTIFICATION, body: '<b>A & B</b>\n<3' });
 
   expect(notifee.displayNotification.mock.lastCall[0].body).toBe(expectedBody);
+});
+
+it('removes a displayed notification by its id', async () => {
+  await notifications.cancelNotification('run-1');
+
+  expect(notifee.cancelDisplayedNotification.mock.calls).toEqual([['run-1']]);
 });
 
 it('cancels only the reminders that are no longer listed', async () => {

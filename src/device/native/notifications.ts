@@ -54,6 +54,7 @@ export const notifications: LocalNotifications = {
     await notifee.createChannel(UPDATES_CHANNEL);
     await notifee.displayNotification(toNativeNotification(notification, UPDATES_CHANNEL.id));
   },
+  cancelNotification: id => notifee.cancelDisplayedNotification(id),
   async replaceReminders(reminders) {
     const reminderIds = new Set(reminders.map(reminder => reminder.id));
     const scheduledIds = await notifee.getTriggerNotificationIds();

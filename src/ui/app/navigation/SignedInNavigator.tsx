@@ -10,6 +10,7 @@ import { shallow } from 'zustand/shallow';
 import { AppNavigationContainer } from './AppNavigationContainer';
 import type { Destination } from './deepLinks';
 import { SignedInStack } from './SignedInStack';
+import { useNotificationReadTracking } from './useNotificationReadTracking';
 
 export interface PendingDestinationProps {
   pendingDestination: Destination | null;
@@ -30,6 +31,7 @@ function createNavigationAction(
 export function SignedInNavigator({ pendingDestination, onDestinationOpened }: PendingDestinationProps): ReactNode {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+  useNotificationReadTracking(navigationRef);
 
   useEffect(() => {
     if (isReady && pendingDestination) {

@@ -2,6 +2,7 @@ import { SENDER } from '@testing/builders/chat';
 import { buildNotification, NOTIFICATION_SQUAD } from '@testing/builders/notifications';
 import { buildRun, RUN_ID } from '@testing/builders/runs';
 import { SQUAD_ID } from '@testing/builders/squads';
+import { buildUserSummary, USER_ID } from '@testing/builders/users';
 import { parseDeepLink } from '@ui/app/navigation/deepLinks';
 import { initializeI18n } from '@ui/shared/i18n';
 import { notificationFormatter } from './notificationFormatter';
@@ -27,6 +28,10 @@ function buildNotificationOfKind(kind) {
   return buildNotification({ kind, ...SUBJECTS_BY_KIND[kind] });
 }
 
+function formatNotification(notification) {
+  return notificationFormatter.formatNotification(notification, USER_ID);
+}
+
 beforeAll(initializeI18n);
 
 test.each([
@@ -42,7 +47,7 @@ test.each([
   ['chat', 'Tuesday Hoops', 'Ben Cole sent a message.'],
   ['league_started', 'Runback', 'Something new happened in your squads.'],
 ])('formats %s', (kind, title, body) => {
-  expect(notificationFormatter.formatNotification(buildNotificationOfKind(kind))).toMatchObject({ title, body });
+  expect(formatNotification(buildNotificationOfKind(kind))).toMatchObject({ title, body });
 });
 
 test.each([
@@ -64,8 +69,17 @@ test.each([
   expect(parseDeepLink(target.url)).toEqual({ name, params });
 });
 
+test('addresses the champion in the second person', () => {
+  const season = { id: SUBJECT_ID, name: 'Fall 2026', champion: buildUserSummary() };
+
+  expect(formatNotification(buildNotification({ kind: 'champion', squad, season }))).toMatchObject({
+    title: "You're the champion!",
+    body: 'You won Fall 2026 in Tuesday Hoops.',
+  });
+});
+
 test('names a deleted actor "Former player"', () => {
-  const { body } = notificationFormatter.formatNotification(buildNotification({ kind: 'chat', squad, actor: null }));
+  const { body } = formatNotification(buildNotification({ kind: 'chat', squad, actor: null }));
 
   expect(body).toBe('Former player sent a message.');
 });

@@ -17,7 +17,9 @@ function formatRunValues(run: RunFields): Record<'sport' | 'date' | 'time' | 'lo
   };
 }
 
-function formatText({ kind, actor, squad, run, season }: Notification): Omit<NotificationContent, 'url'> {
+function formatText(notification: Notification, recipientId: string): Omit<NotificationContent, 'url'> {
+  const { kind, actor, squad, run, season } = notification;
+  const contentKey = kind === 'champion' && season?.champion?.id === recipientId ? 'ownChampionship' : kind;
   const unknownPlayer = t('notifications.content.unknownPlayer');
   const values = {
     name: actor?.displayName ?? unknownPlayer,
@@ -25,26 +27,29 @@ function formatText({ kind, actor, squad, run, season }: Notification): Omit<Not
     seasonName: season?.name ?? '',
     championName: season?.champion?.displayName ?? unknownPlayer,
   };
-  switch (kind) {
+  switch (contentKey) {
     case 'run_created':
     case 'run_changed':
     case 'run_cancelled':
     case 'waitlist_promoted':
       return {
-        title: t(`notifications.content.runTitles.${kind}`, values),
+        title: t(`notifications.content.runTitles.${contentKey}`, values),
         body: run ? t('notifications.content.runBody', formatRunValues(run)) : '',
       };
     default:
       // A newer server can send a kind that this version of the app does not know.
       return {
-        title: t([`notifications.content.${kind}.title`, 'notifications.content.unknown.title'], values),
-        body: t([`notifications.content.${kind}.body`, 'notifications.content.unknown.body'], values),
+        title: t([`notifications.content.${contentKey}.title`, 'notifications.content.unknown.title'], values),
+        body: t([`notifications.content.${contentKey}.body`, 'notifications.content.unknown.body'], values),
       };
   }
 }
 
 export const notificationFormatter: NotificationFormatter = {
-  formatNotification: notification => ({ ...formatText(notification), url: getNotificationTarget(notification).url }),
+  formatNotification: (notification, recipientId) => ({
+    ...formatText(notification, recipientId),
+    url: getNotificationTarget(notification).url,
+  }),
   formatReminder(run) {
     const values = { ...formatRunValues(run), squadName: run.squadName };
     return {

@@ -1,10 +1,9 @@
-import { useStore } from 'zustand';
+import { EMPTY_DRAFT } from '@data/chat/draftStore';
 import type { MessageDraft } from '@data/chat/outbox';
+import { useMessageDraft } from '@data/chat/queries';
 import { useSession } from '@data/session/contexts';
 import { countRemainingCharacters } from '@domain/chat/messages';
 import { useAction } from '@ui/shared/hooks/useAction';
-
-const EMPTY_DRAFT: MessageDraft = { text: '', image: null };
 
 interface DraftState extends MessageDraft {
   remainingCharacterCount: number;
@@ -15,17 +14,12 @@ interface DraftState extends MessageDraft {
   sendDraft: () => void;
 }
 
-/** The draft belongs to the session, so it outlives the chat's screen. */
 export function useDraft(channelId: string): DraftState {
   const { chat, device } = useSession();
-  const draft = useStore(chat.drafts, drafts => drafts[channelId] ?? EMPTY_DRAFT);
-
-  function getDraft(): MessageDraft {
-    return chat.drafts.getState()[channelId] ?? EMPTY_DRAFT;
-  }
+  const draft = useMessageDraft(channelId);
 
   function updateDraft(change: Partial<MessageDraft>): void {
-    chat.drafts.setState({ [channelId]: { ...getDraft(), ...change } });
+    chat.drafts.updateDraft(channelId, change);
   }
 
   const pickImage = useAction(async () => {
@@ -36,7 +30,7 @@ export function useDraft(channelId: string): DraftState {
   });
 
   const sendDraft = useAction(async () => {
-    const sentDraft = getDraft();
+    const sentDraft = chat.drafts.getDraft(channelId);
     if (!isSendable(sentDraft)) {
       return;
     }

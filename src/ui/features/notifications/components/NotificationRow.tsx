@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '@data/session/contexts';
 import type { Notification, NotificationKind } from '@domain/generated/api';
 import { Column, Icon, Row, Text, Touchable } from '@ui/shared/components';
 import { formatTime } from '@ui/shared/format/dates';
@@ -51,7 +52,8 @@ export function NotificationRow({ notification, isNew, onPress }: NotificationRo
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { title, body } = notificationFormatter.formatNotification(notification);
+  const { userId } = useSession();
+  const { title, body } = notificationFormatter.formatNotification(notification, userId);
   const { icon, color } = KIND_STYLES[notification.kind] ?? UNKNOWN_KIND_STYLE;
   const time = formatTime(notification.createdAt);
   const label = [isNew && t('notifications.unread'), title, body, time].filter(Boolean).join(', ');

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
-import { markAllNotificationsRead } from '@data/notifications/mutations';
 import { useIsForeground } from '@data/query/useIsForeground';
 import type { PagedQuery } from '@data/query/usePagedQuery';
 import { useSession } from '@data/session/contexts';
@@ -8,7 +7,7 @@ import type { Notification } from '@domain/generated/api';
 
 /** Marks the notifications read while the list is on screen. Returns the ids that were unread since it opened. */
 export function useNewNotificationIds({ data = [], error, fetchStatus }: PagedQuery<Notification>): string[] {
-  const session = useSession();
+  const { notifications } = useSession();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const [newIds, setNewIds] = useState<string[]>([]);
@@ -24,9 +23,9 @@ export function useNewNotificationIds({ data = [], error, fetchStatus }: PagedQu
   useEffect(() => {
     if (shouldMarkRead) {
       // After a failure they stay unread until the next refetch of the list.
-      void Promise.allSettled([markAllNotificationsRead(session)]);
+      void Promise.allSettled([notifications.markAllNotificationsRead()]);
     }
-  }, [shouldMarkRead, session]);
+  }, [shouldMarkRead, notifications]);
 
   return newIds;
 }

@@ -23,6 +23,7 @@ export const notifications = {
     drafted: { title: 'You were drafted', body: '{{name}} added you to a game.' },
     guest_link: { title: 'Are these your games?', body: '{{name}} wants to add your guest games to your career.' },
     champion: { title: '{{seasonName}} has a champion', body: '{{championName}} took the crown in {{squadName}}.' },
+    ownChampionship: { title: "You're the champion!", body: 'You won {{seasonName}} in {{squadName}}.' },
     chat: { title: '{{squadName}}', body: '{{name}} sent a message.' },
     unknown: { title: 'Runback', body: 'Something new happened in your squads.' },
     reminder: {
