@@ -2,6 +2,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { isConstraintViolation } from '../../lib/database.ts';
 import { ApiError, createFieldError } from '../../lib/errors.ts';
 import { getImageUrl, requireOwnImage } from '../../lib/images.ts';
+import { invalidateMessagesOfSender } from '../messages/senderChanges.ts';
 import { findCurrentUser, updateUser } from './queries.ts';
 import type { CurrentUser, ProfileUpdate } from './schemas.ts';
 
@@ -18,10 +19,11 @@ export async function getCurrentUser(
 
 export async function updateProfile(dependencies: Dependencies, userId: string, update: ProfileUpdate): Promise<void> {
   const { database } = dependencies;
+  const storedUser = await getCurrentUser(dependencies, userId);
   if (update.avatarImageId) {
     await requireOwnImage(database, { imageId: update.avatarImageId, ownerId: userId, fieldName: 'avatarImageId' });
   }
-  if (update.bannerColor && !(await getCurrentUser(dependencies, userId)).isPro) {
+  if (update.bannerColor && !storedUser.isPro) {
     throw createFieldError('bannerColor', 'requires an active Pro subscription', 'pro_required');
   }
 
@@ -35,5 +37,10 @@ export async function updateProfile(dependencies: Dependencies, userId: string, 
       throw createFieldError(update.handle ? 'displayName' : 'handle', 'required in the first profile update');
     }
     throw error;
+  }
+
+  const hasNewName = update.displayName !== undefined && update.displayName !== storedUser.displayName;
+  if (hasNewName || update.avatarImageId !== undefined) {
+    await invalidateMessagesOfSender(dependencies, userId);
   }
 }

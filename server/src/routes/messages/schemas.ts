@@ -44,8 +44,9 @@ export const messagePageSchema = createPageSchema(messageSchema)
     historyVersion: z
       .string()
       .describe(
-        'Changes when messages fetched earlier may be stale: after a deletion, a block, an unblock or a renewal of ' +
-          'image URLs. A client that holds messages of another version replaces them with the latest page.',
+        'Changes when messages fetched earlier may be stale: after a deletion, a block, an unblock, a change of ' +
+          "a sender's name or avatar, or a renewal of image URLs. A client that holds messages of another version " +
+          'replaces them with the latest page.',
       ),
   })
   .meta({ id: 'MessagePage' });
