@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { applyTextScale } from './textScale';
 
 const { SCREENSHOT_DIRECTORY, SCREENSHOT_PHONES = 'regular,small,large-text' } = process.env;
 
@@ -26,29 +27,6 @@ async function waitForStableLayout(page) {
   });
 }
 
-/** A browser has no system text size, so this applies `textScale` within the limits of `getMaxFontScale`. */
-function applyTextScale(textScale) {
-  for (const element of document.querySelectorAll('[data-text-scaled]')) {
-    Object.assign(element.style, JSON.parse(element.dataset.textScaled));
-    delete element.dataset.textScaled;
-  }
-  for (const element of textScale === 1
-    ? []
-    : document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')) {
-    if (element.closest('[aria-hidden=true], a[role=tab]')) {
-      continue;
-    }
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    const size = parseFloat(fontSize);
-    const scale = size >= 48 ? 1 : Math.min(textScale, size >= 24 ? 1.4 : 2);
-    element.dataset.textScaled = JSON.stringify({
-      fontSize: element.style.fontSize,
-      lineHeight: element.style.lineHeight,
-    });
-    Object.assign(element.style, { fontSize: `${size * scale}px`, lineHeight: `${parseFloat(lineHeight) * scale}px` });
-  }
-}
-
 async function setTextScale(page, textScale) {
   await page.evaluate(fontScale => {
     document.body.dataset.fontScale = fontScale;
@@ -56,6 +34,11 @@ async function setTextScale(page, textScale) {
   }, textScale);
   await waitForStableLayout(page);
   await page.evaluate(applyTextScale, textScale);
+  if (textScale !== 1) {
+    // Larger text changes the layout, and a list can then mount other rows.
+    await waitForStableLayout(page);
+    await page.evaluate(applyTextScale, textScale);
+  }
 }
 
 async function saveScreenshots(page, fileName) {
