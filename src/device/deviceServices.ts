@@ -22,6 +22,11 @@ export interface Haptics {
   playHaptic(kind: 'selection' | 'impact' | 'success' | 'alarm'): void;
 }
 
+export interface Assets {
+  /** Returns the text of a file that ships with the app. `path` is relative to the project's assets directory. */
+  readAsset(path: string): Promise<string>;
+}
+
 export interface KeepAwake {
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock(): () => void;
@@ -34,6 +39,7 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
   network: Network;
   files: Files;
+  assets: Assets;
   imagePicker: ImagePicker;
   CameraView: ComponentType<CameraViewProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { DeviceServices } from '@device/deviceServices';
 import { createLinkEmitter } from '@device/native/linkEmitter';
 import { FAKE_LEGAL_URLS } from '../../dev/fakes/legalUrls';
@@ -16,6 +17,7 @@ export function createFakeHeadlessServices() {
     storage: createMemoryStorage(),
     secureStorage: createMemorySecureStorage(),
     network: createFakeNetwork(),
+    assets: { readAsset: (path: string) => readFile(`assets/${path}`, 'utf8') },
     files: createMemoryFiles(),
     imagePicker: { pickImage: createAsyncMock({ uri: 'file:///tmp/image.jpg', width: 800, height: 600 }) },
     permissions: {

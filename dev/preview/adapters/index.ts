@@ -1,6 +1,7 @@
 import type { DeviceServices } from '@device/deviceServices';
 import { createFakeBilling } from '../../fakes/billing';
 import { FAKE_LEGAL_URLS } from '../../fakes/legalUrls';
+import { assets } from './assets';
 import { CameraView } from './CameraView';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
@@ -25,6 +26,7 @@ export function createPreviewDeviceServices(): DeviceServices {
     secureStorage,
     network,
     files,
+    assets,
     imagePicker,
     CameraView,
     VideoPlayer,

@@ -6,6 +6,7 @@ export const queryKeys = {
   leagueInterest: ['leagueInterest'],
   roster: ['roster'],
   channels: ['channels'],
+  mapRegions: ['mapRegions'],
   product: ['product'],
   userSearch: (handle: string) => ['userSearch', handle],
   invitePreview: (inviteCode: string) => ['invitePreview', inviteCode],

@@ -1,5 +1,6 @@
 import Config from 'react-native-config';
 import type { DeviceServices } from '../deviceServices';
+import { assets } from './assets';
 import { createBilling } from './billing';
 import { CameraView } from './CameraView';
 import { DateTimePicker } from './DateTimePicker';
@@ -37,6 +38,7 @@ export function createNativeDeviceServices(backendServices = createReleaseBacken
     storage,
     secureStorage: createSecureStorage(installationStorage),
     files,
+    assets,
     imagePicker,
     CameraView,
     VideoPlayer,

@@ -1,3 +1,4 @@
+import { regions } from '../../../assets/generated/map.json';
 import { placeCityLabels } from './mapLabels';
 import { buildMapScene } from './mapScene';
 import { formatPath } from './mapViewport';
@@ -25,18 +26,18 @@ test.each([
   ['Rovaniemi', 66.5, 25.73],
   ['Chukotka, east of the antimeridian', 66.5, -176],
 ])('draws land under a pin in %s', (_, lat, lng) => {
-  expect(isCenterInside(buildMapScene({ lat, lng }, SIZE).land)).toBe(true);
+  expect(isCenterInside(buildMapScene(regions, { lat, lng }, SIZE).land)).toBe(true);
 });
 
 test.each([
   ['the Norwegian Sea', 67, 0],
   ['the North Pole', 90, 0],
 ])('draws water under a pin at %s', (_, lat, lng) => {
-  expect(isCenterInside(buildMapScene({ lat, lng }, SIZE).land)).toBe(false);
+  expect(isCenterInside(buildMapScene(regions, { lat, lng }, SIZE).land)).toBe(false);
 });
 
 test('names the city at an inland pin', () => {
-  const { cities } = buildMapScene({ lat: 39.74, lng: -104.99 }, SIZE);
+  const { cities } = buildMapScene(regions, { lat: 39.74, lng: -104.99 }, SIZE);
 
   expect(cities.map(city => city.name)).toContain('Denver');
 });

@@ -1,6 +1,5 @@
 import { decode } from '@googlemaps/polyline-codec';
 import type { Coordinates } from './coordinates';
-import { MAP_REGIONS } from './generated/mapData';
 import { createViewport, formatPath, type Point, type Size, type Viewport } from './mapViewport';
 
 const ARCMINUTES_PER_DEGREE = 60;
@@ -11,7 +10,10 @@ const LONGITUDE_OFFSETS = [0, -360, 360];
 type Layer = 'land' | 'lakes' | 'rivers' | 'borders';
 
 /** A layer holds encoded polylines in whole arcminutes, separated by spaces. The bounds are in degrees. */
-type MapRegion = (typeof MAP_REGIONS)[number];
+export interface MapRegion extends Record<Layer, string>, Record<'west' | 'south' | 'east' | 'north', number> {
+  cityPositions: string;
+  cityNames: string[];
+}
 
 export interface MapCity extends Point {
   name: string;
@@ -46,10 +48,10 @@ function formatGrid({ west, south, east, north, width, height, projectPoint }: V
   return [...meridians, ...parallels].join('');
 }
 
-export function buildMapScene(center: Coordinates, size: Size): MapScene {
+export function buildMapScene(regions: MapRegion[], center: Coordinates, size: Size): MapScene {
   const visibleRegions = LONGITUDE_OFFSETS.flatMap(offset => {
     const viewport = createViewport({ lat: center.lat, lng: center.lng + offset }, size);
-    return MAP_REGIONS.filter(region => isRegionVisible(region, viewport)).map(region => ({ region, viewport }));
+    return regions.filter(region => isRegionVisible(region, viewport)).map(region => ({ region, viewport }));
   });
 
   function formatLayer(layer: Layer): string {

@@ -2,6 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useMapRegions } from '@data/runs/useMapRegions';
 import type { Coordinates } from '@domain/runs/coordinates';
 import { placeCityLabels, type Rectangle } from '@domain/runs/mapLabels';
 import { buildMapScene } from '@domain/runs/mapScene';
@@ -29,8 +30,9 @@ function listObstacles(mapWidth: number): Rectangle[] {
 const MapDrawing = memo(function MapDrawing({ lat, lng, pinColor, width }: MapProps & { width: number }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const regions = useMapRegions();
   const size = { width, height: MAP_HEIGHT };
-  const scene = buildMapScene({ lat, lng }, size);
+  const scene = buildMapScene(regions, { lat, lng }, size);
   const labels = placeCityLabels(scene.cities, size, listObstacles(width));
   return (
     <View aria-hidden>
