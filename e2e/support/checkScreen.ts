@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { applyTextScale } from './textScale';
+import { applyTextScale, restoreTextSizes } from './textScale';
 
 const { SCREENSHOT_DIRECTORY, SCREENSHOT_PHONES = 'regular,small,large-text' } = process.env;
 
@@ -27,17 +27,19 @@ async function waitForStableLayout(page) {
   });
 }
 
-async function setTextScale(page, textScale) {
+async function setFontScale(page, textScale) {
   await page.evaluate(fontScale => {
     document.body.dataset.fontScale = fontScale;
     visualViewport.dispatchEvent(new Event('resize'));
   }, textScale);
   await waitForStableLayout(page);
-  await page.evaluate(applyTextScale, textScale);
-  if (textScale !== 1) {
-    // Larger text changes the layout, and a list can then mount other rows.
-    await waitForStableLayout(page);
+}
+
+async function resizeTexts(page, textScale) {
+  // Larger text changes the layout, and a list can then mount other rows, which take a second pass.
+  for (let passCount = textScale === 1 ? 1 : 2; passCount > 0; passCount -= 1) {
     await page.evaluate(applyTextScale, textScale);
+    await waitForStableLayout(page);
   }
 }
 
@@ -50,11 +52,12 @@ async function saveScreenshots(page, fileName) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
       insets: isLandscape ? { left: insets.top, right: insets.top } : insets,
     });
-    await setTextScale(page, textScale);
-    await waitForStableLayout(page);
+    await setFontScale(page, textScale);
+    await resizeTexts(page, textScale);
     await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}/${fileName}` });
+    await page.evaluate(restoreTextSizes);
   }
-  await setTextScale(page, 1);
+  await setFontScale(page, 1);
   await page.setViewportSize(originalViewport);
 }
 

@@ -13,7 +13,8 @@ export function applyTextScale(textScale) {
   }
 
   function getScaledStyle(element) {
-    const maxScale = getTextProp(element, 'allowFontScaling') === false ? 1 : getTextProp(element, 'maxFontSizeMultiplier');
+    const maxScale =
+      getTextProp(element, 'allowFontScaling') === false ? 1 : getTextProp(element, 'maxFontSizeMultiplier');
     const scale = Math.min(textScale, maxScale ?? Infinity);
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { fontSize: `${parseFloat(fontSize) * scale}px`, lineHeight: `${parseFloat(lineHeight) * scale}px` };
@@ -24,12 +25,8 @@ export function applyTextScale(textScale) {
     element.style.fontSize = `${Math.floor((parseFloat(fontSize) * element.clientWidth) / element.scrollWidth)}px`;
   }
 
-  for (const element of document.querySelectorAll('[data-original-text-style]')) {
-    Object.assign(element.style, JSON.parse(element.dataset.originalTextStyle));
-    delete element.dataset.originalTextStyle;
-  }
-
-  const texts = [...document.querySelectorAll('#root :is([dir=auto], [dir=auto] span, input, textarea)')];
+  const selector = '#root :is([dir=auto], [dir=auto] span, input, textarea):not([data-original-text-style])';
+  const texts = [...document.querySelectorAll(selector)];
   const fittedTexts = texts.filter(element => getTextProp(element, 'adjustsFontSizeToFit'));
   const resizedTexts = textScale === 1 ? fittedTexts : texts;
   // Nested text inherits its size, so every size is read before the first one changes.
@@ -39,4 +36,12 @@ export function applyTextScale(textScale) {
     Object.assign(style, scaledStyles[index]);
   });
   fittedTexts.forEach(shrinkToFit);
+}
+
+/** Runs in the page. Call it before React renders another size, which the stored style would overwrite. */
+export function restoreTextSizes() {
+  for (const element of document.querySelectorAll('[data-original-text-style]')) {
+    Object.assign(element.style, JSON.parse(element.dataset.originalTextStyle));
+    delete element.dataset.originalTextStyle;
+  }
 }
