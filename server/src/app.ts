@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, {
   type FastifyBaseLogger,
@@ -18,6 +17,7 @@ import { registerJsonParser } from './plugins/jsonParser.ts';
 import { registerOpenApi } from './plugins/openApi.ts';
 import { registerRequestIdHeader, RequestLogController, setRequestIdHeader } from './plugins/requestLog.ts';
 import { registerSchemaCompilers } from './plugins/schemaCompilers.ts';
+import { registerSecurityHeaders } from './plugins/securityHeaders.ts';
 import { registerWebsocket } from './plugins/websocket.ts';
 import { registerRoutes } from './routes/index.ts';
 
@@ -53,8 +53,7 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   registerSchemaCompilers(app);
   registerErrorHandler(app);
   registerRequestIdHeader(app);
-  // Media URLs are signed, so any origin that holds one may load it.
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  registerSecurityHeaders(app);
   await app.register(multipart);
   await registerOpenApi(app);
   // The plugin closes the connection of a rejected handshake only if its hook ran before the rejection.

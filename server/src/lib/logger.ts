@@ -1,5 +1,7 @@
-import { pino, stdSerializers, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import { destination as createDestination, pino, stdSerializers, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
+const BUFFER_SIZE_BYTES = 8192;
+const FLUSH_INTERVAL_MS = 100;
 const EMAIL_ADDRESS_PATTERN = /[\w.+'-]+@[\w-]+(\.[\w-]+)+/g;
 
 /** An SMTP server's rejection quotes the recipient. */
@@ -17,7 +19,12 @@ function serializeError(error: unknown): object {
   return { type, code, message: redactEmailAddresses(message), stack: redactEmailAddresses(stack) };
 }
 
-/** Writes one JSON object per line, by default to standard output. */
-export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+/** One system call for each request's line is slow. The buffer is also flushed when the process exits. */
+function createBufferedStandardOutput(): DestinationStream {
+  return createDestination({ sync: false, minLength: BUFFER_SIZE_BYTES, periodicFlush: FLUSH_INTERVAL_MS });
+}
+
+/** Writes one JSON object per line. */
+export function createLogger(level: LevelWithSilent, destination = createBufferedStandardOutput()): Logger {
   return pino({ level, serializers: { err: serializeError, msg: redactEmailAddresses } }, destination);
 }

@@ -1,0 +1,9 @@
+import helmet from 'helmet';
+import type { App } from '../app.ts';
+
+/** Uses helmet directly, because @fastify/helmet parses its configuration again for every request. */
+export function registerSecurityHeaders(app: App): void {
+  // Media URLs are signed, so any origin that holds one may load it.
+  const setSecurityHeaders = helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
+}
