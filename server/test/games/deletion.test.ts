@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import sql from 'sql-template-tag';
 import { buildNewGame, deleteEvent, playGame, sendEvents, updateGame } from '../support/games.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
 
@@ -18,6 +19,14 @@ test('answers 404 for a deleted game', async () => {
   const response = await host.get(`/games/${game.id}`);
 
   assert.equal(response.status, 404);
+});
+
+test('deletes the events with their game', async () => {
+  const { game } = await createDeletedGame();
+
+  const hasEvent = await server.dependencies.database.hasRow(sql`SELECT FROM stat_events WHERE game_id = ${game.id}`);
+
+  assert.equal(hasEvent, false);
 });
 
 test('accepts a repeated deletion', async () => {
