@@ -114,7 +114,6 @@ test('gives an item everything that its card shows to a waitlisted viewer', asyn
     id: run.id,
     squadId: squad.id,
     squadName: 'Tuesday Hoops',
-    host: run.host,
     sport: 'basketball',
     startsAt: '2027-01-12T23:30:00.000Z',
     locationText: 'Riverside Park',

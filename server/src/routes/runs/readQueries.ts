@@ -7,12 +7,12 @@ import { CAN_MANAGE, HEADCOUNT, IS_IN_HEADCOUNT } from './queries.ts';
 import type { RsvpAnswer, Run, RunFilter, RunListQuery, RunSummary } from './schemas.ts';
 import { getUpcomingCutoff } from './timing.ts';
 
-export interface RunSummaryRow extends Omit<RunSummary, 'host' | 'firstGoingUsers'> {
-  host: UserSummaryRow | null;
+export interface RunSummaryRow extends Omit<RunSummary, 'firstGoingUsers'> {
   firstGoingUsers: UserSummaryRow[];
 }
 
-interface RunRow extends RunSummaryRow, Omit<Run, keyof RunSummary | 'rsvps' | 'membersWithoutRsvp'> {
+interface RunRow extends RunSummaryRow, Omit<Run, keyof RunSummary | 'host' | 'rsvps' | 'membersWithoutRsvp'> {
+  host: UserSummaryRow | null;
   rsvps: { user: UserSummaryRow; answer: RsvpAnswer; waitlistPosition: number | null }[];
   membersWithoutRsvp: UserSummaryRow[];
 }
@@ -33,7 +33,6 @@ function buildSummaryColumns({ viewerId, now }: Viewer): Sql {
     runs.location_text AS "locationText", runs.status, runs.capacity, ${HEADCOUNT} AS headcount,
     runs.series_id IS NOT NULL AS "repeatsWeekly", ${buildOverdueCondition(now)} AS "isOverdue",
     (SELECT name FROM squads WHERE squads.id = runs.squad_id) AS "squadName",
-    (SELECT ${buildUserSummaryJson('users')} FROM users WHERE users.id = runs.host_id) AS host,
     (SELECT answer FROM rsvps WHERE run_id = runs.id AND user_id = ${viewerId}) AS "viewerAnswer",
     (SELECT position FROM ${WAITLIST} WHERE user_id = ${viewerId}) AS "viewerWaitlistPosition",
     to_json(ARRAY(
@@ -91,6 +90,7 @@ export function findRunRow(database: Queryable, viewer: Viewer, runId: string): 
   return database.queryOptionalRow(sql`
     SELECT ${buildSummaryColumns(viewer)},
       runs.lat, runs.lng, runs.note, runs.guest_count AS "guestCount", ${CAN_MANAGE} AS "canManage",
+      (SELECT ${buildUserSummaryJson('users')} FROM users WHERE users.id = runs.host_id) AS host,
       (SELECT id FROM games WHERE run_id = runs.id ORDER BY started_at, id LIMIT 1) AS "gameId",
       (SELECT count(*) FROM games WHERE run_id = runs.id) AS "gameCount",
       to_json(ARRAY(

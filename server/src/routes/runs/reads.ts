@@ -10,7 +10,6 @@ import type { Run, RunListQuery, RunSummary } from './schemas.ts';
 function toRunSummary(urlSigner: UrlSigner, row: RunSummaryRow): RunSummary {
   return {
     ...row,
-    host: row.host && toUserSummary(urlSigner, row.host),
     firstGoingUsers: row.firstGoingUsers.map(user => toUserSummary(urlSigner, user)),
   };
 }
@@ -41,6 +40,7 @@ export async function getRun(
   return {
     ...row,
     ...toRunSummary(urlSigner, row),
+    host: row.host && toUserSummary(urlSigner, row.host),
     rsvps: row.rsvps.map(rsvp => ({ ...rsvp, user: toUserSummary(urlSigner, rsvp.user) })),
     membersWithoutRsvp: row.membersWithoutRsvp.map(user => toUserSummary(urlSigner, user)),
   };

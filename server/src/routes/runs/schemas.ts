@@ -26,7 +26,6 @@ export const runSummarySchema = z
     id: responseIdSchema,
     squadId: responseIdSchema,
     squadName: z.string(),
-    host: userSummarySchema.nullable().describe('Null after the host deleted their account.'),
     sport: sportSchema,
     startsAt: responseTimestampSchema,
     locationText: z.string(),
@@ -43,6 +42,7 @@ export const runSummarySchema = z
 
 export const runSchema = runSummarySchema
   .extend({
+    host: userSummarySchema.nullable().describe('Null after the host deleted their account.'),
     lat: z.number().nullable(),
     lng: z.number().nullable(),
     note: z.string().nullable(),
