@@ -46,12 +46,17 @@ export function listFilmRoomGameRows(
 ): Promise<FilmRoomGame[]> {
   const { limit, cursor = DESCENDING_START_CURSOR } = query;
   return database.queryRows(sql`
-    SELECT games.id, ${buildHighlightGameColumns(userId)}, count(*) AS "highlightCount"
-    FROM ${REEL_TABLES}
-    WHERE ${buildFilterCondition(userId, query)} AND (games.started_at, games.id) < (${cursor.timestamp}, ${cursor.id})
-    GROUP BY games.id
-    ORDER BY games.started_at DESC, games.id DESC
-    LIMIT ${limit + 1}`);
+    WITH page AS (
+      SELECT games.id, count(*) AS highlight_count
+      FROM ${REEL_TABLES}
+      WHERE ${buildFilterCondition(userId, query)} AND (games.started_at, games.id) < (${cursor.timestamp}, ${cursor.id})
+      GROUP BY games.id
+      ORDER BY games.started_at DESC, games.id DESC
+      LIMIT ${limit + 1}
+    )
+    SELECT games.id, ${buildHighlightGameColumns(userId)}, highlight_count AS "highlightCount"
+    FROM page JOIN games USING (id)
+    ORDER BY games.started_at DESC, games.id DESC`);
 }
 
 export function getFilmRoomFiltersRow(database: Queryable, userId: string): Promise<FilmRoomFiltersRow> {
