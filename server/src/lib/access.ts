@@ -46,9 +46,10 @@ export function buildSquadIdsQuery(userId: string): Sql {
 
 /** The squad name of the `games` row in scope. Null unless `viewerId` is a member of that squad. */
 export function buildGameSquadName(viewerId: string): Sql {
-  return sql`CASE WHEN games.squad_id IN (${buildSquadIdsQuery(viewerId)})
-    THEN (SELECT name FROM squads WHERE squads.id = games.squad_id)
-  END`;
+  // The subquery runs once however many games a list has.
+  return sql`(
+    (SELECT jsonb_object_agg(id, name) FROM squads WHERE id IN (${buildSquadIdsQuery(viewerId)})) ->> games.squad_id::text
+  )`;
 }
 
 /**
@@ -57,15 +58,11 @@ export function buildGameSquadName(viewerId: string): Sql {
  */
 export function buildGameVisibilityCondition(viewerId: string): Sql {
   // Unlike a correlated EXISTS, each IN subquery runs once however many games a list checks.
-  const friendIds = buildFriendIdsQuery(viewerId);
   return sql`(
-    games.host_id = ${viewerId}
-    OR games.squad_id IN (${buildSquadIdsQuery(viewerId)})
-    OR games.host_id IN (${friendIds})
+    games.squad_id IN (${buildSquadIdsQuery(viewerId)})
     OR EXISTS (
-      SELECT FROM game_players access_player
-      WHERE access_player.game_id = games.id
-        AND (access_player.user_id = ${viewerId} OR access_player.user_id IN (${friendIds}))
+      SELECT FROM unnest(games.participant_ids) AS participant_id
+      WHERE participant_id = ${viewerId} OR participant_id IN (${buildFriendIdsQuery(viewerId)})
     )
   )`;
 }

@@ -1,4 +1,11 @@
-import { destination as createDestination, pino, stdSerializers, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import {
+  destination as createDestination,
+  pino,
+  stdSerializers,
+  type DestinationStream,
+  type LevelWithSilent,
+  type Logger,
+} from 'pino';
 
 const BUFFER_SIZE_BYTES = 8192;
 const FLUSH_INTERVAL_MS = 100;

@@ -58,7 +58,7 @@ async function createActiveUser() {
   await createRun(user, squad);
 
   const season = await startSeason(user, squad);
-  const game = await playGame(user, { teamB: [friend], squadId: squad.id, stats: [[user, 'two_pointer']] });
+  const game = await playGame(user, { teamA: [user, friend], squadId: squad.id, stats: [[user, 'two_pointer']] });
   await requireSuccess(endSeason(user, season, user));
   await createHighlight(user, game, { taggedUsers: [user, friend] });
   await startGame(user, { teamB: [friend] });

@@ -36,9 +36,18 @@ test('describes a final game from the side of the viewer', async () => {
       winByTwo: false,
       startedAt: START_TIME,
       subject: { team: 'B', outcome: 'loss', points: 4, statCounts: { two_pointer: 2 } },
-      otherPlayerName: 'Ben',
+      otherPlayerName: null,
     },
   ]);
+});
+
+test("names the subject's teammate in a game without a squad", async () => {
+  const host = await server.createUser();
+  await playGame(host, { teamA: ['Big Mike'], teamB: [host, 'Ben'] });
+
+  const [item] = await listGames(host);
+
+  assert.equal(item.otherPlayerName, 'Ben');
 });
 
 test('names an opponent when the subject has no teammate', async () => {

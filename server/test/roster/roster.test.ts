@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { playOutcomes } from '../support/careers.ts';
 import { blockUser, createFriendship, sendFriendRequest } from '../support/friends.ts';
-import { buildGuest, playGame, startGame, withdrawFromGame } from '../support/games.ts';
+import { buildGuest, buildTeamEvent, playGame, sendEvents, startGame, withdrawFromGame } from '../support/games.ts';
 import { createSquadFixture } from '../support/runs.ts';
 import { createSquad } from '../support/squads.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
@@ -112,6 +112,16 @@ test("describes a guest from the viewer's and their squads' games only", async (
     lastPlayedAt: START_TIME,
     records: [{ sport: 'basketball', winCount: 1, lossCount: 1 }],
   });
+});
+
+test("follows an edit in a guest's record", async () => {
+  const [maya] = await createUsers('Maya');
+  const game = await playGame(maya, { teamB: ['Mike'], scoreA: 1 });
+
+  await sendEvents(maya, game, [buildTeamEvent('B', 2)]);
+
+  const [, entry] = await getRoster(maya);
+  assert.deepEqual(entry.records, [{ sport: 'basketball', winCount: 1, lossCount: 0 }]);
 });
 
 test('lists two guests of the same name separately', async () => {

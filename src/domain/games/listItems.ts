@@ -58,6 +58,6 @@ export function toGameListItem(game: Game, subjectUserId: string): GameListItem 
     winByTwo: game.winByTwo,
     startedAt: game.startedAt,
     subject: createSubject(game, subjectUserId),
-    otherPlayerName: getOtherPlayerName(game, findPlayerByUserId(game, subjectUserId)),
+    otherPlayerName: game.squadName === null ? getOtherPlayerName(game, findPlayerByUserId(game, subjectUserId)) : null,
   };
 }

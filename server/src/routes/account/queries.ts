@@ -54,6 +54,21 @@ export async function deleteRequestNotifications(transaction: Transaction, sende
     WHERE actor_id = ${senderId} AND kind IN ('friend_request', 'guest_link', 'squad_invite')`);
 }
 
+/** No foreign key covers the arrays `games.participant_ids` and `game_results.teammate_ids`. */
+export async function removeUserFromIdArrays(transaction: Transaction, userId: string): Promise<void> {
+  const gameIds = await transaction.queryIds(sql`
+    SELECT id FROM games
+    WHERE host_id = ${userId} OR id = ANY(ARRAY(SELECT game_id FROM game_players WHERE user_id = ${userId}))
+    ORDER BY id
+    FOR NO KEY UPDATE`);
+  await transaction.executeStatement(
+    sql`UPDATE games SET participant_ids = array_remove(participant_ids, ${userId}) WHERE id = ANY(${gameIds})`,
+  );
+  await transaction.executeStatement(sql`
+    UPDATE game_results SET teammate_ids = array_remove(teammate_ids, ${userId})
+    WHERE game_id = ANY(${gameIds}) AND ${userId} = ANY(teammate_ids)`);
+}
+
 /** Foreign keys delete or anonymize the user's other rows. Sign-in codes have none, because they precede the user. */
 export async function deleteUser(transaction: Transaction, userId: string): Promise<void> {
   await transaction.executeStatement(sql`

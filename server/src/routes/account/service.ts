@@ -17,6 +17,7 @@ import {
   getAccountRelations,
   listHostedLiveGames,
   lockUserForDeletion,
+  removeUserFromIdArrays,
   type AccountRelations,
 } from './queries.ts';
 
@@ -64,6 +65,7 @@ async function deleteAccountRows(
   await endHostedLiveGames(transaction, dependencies, userId);
   const messageEvents = await deleteMessagesOfUser(transaction, userId);
   await deleteRequestNotifications(transaction, userId);
+  await removeUserFromIdArrays(transaction, userId);
   await deleteUser(transaction, userId);
   return { ...relations, squadIds, messageEvents };
 }

@@ -3,6 +3,7 @@ import { LIMITS } from '../../catalog/limits.ts';
 import type { Sport } from '../../catalog/sports.ts';
 import { buildBlockCondition, buildGameVisibilityCondition } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
+import { buildJsonArray } from '../../lib/sqlJson.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { WIN_LOSS_RECORD_COLUMNS, type WinLossRecord } from '../../lib/winLossRecord.ts';
 import type { GameResult } from './insights.ts';
@@ -15,14 +16,15 @@ export interface InsightScope {
   sport?: Sport;
 }
 
-interface TeammateRecords {
+interface InsightRow {
+  results: GameResult[];
   bestTeammate: { user: UserSummaryRow; record: WinLossRecord } | null;
   headToHead: CareerInsights['headToHead'];
 }
 
-export function listGameResults(database: Queryable, { userId, sport }: InsightScope): Promise<GameResult[]> {
-  return database.queryRows(sql`
-    SELECT game_id AS "gameId", sport, round(1000 * date_part('epoch', started_at)) AS "startedAtMs",
+function buildGameResultsJson({ userId, sport }: InsightScope): Sql {
+  return buildJsonArray(sql`
+    SELECT game_id AS "gameId", sport, (1000 * date_part('epoch', started_at))::bigint AS "startedAtMs",
       outcome, points, stat_counts AS "statCounts"
     FROM game_results
     WHERE user_id = ${userId} AND ${buildSportCondition(sport)}
@@ -34,13 +36,15 @@ function buildBestTeammateJson({ userId, viewerId, sport }: InsightScope): Sql {
   return sql`(
     SELECT json_build_object('user', ${buildUserSummaryJson('teammate')}, 'record', record)
     FROM (
-      SELECT game_players.user_id, ${WIN_LOSS_RECORD_COLUMNS}
-      FROM game_results
-      JOIN game_players USING (game_id, team)
-      WHERE game_results.user_id = ${userId} AND ${buildSportCondition(sport)} AND game_players.user_id <> ${userId}
-      GROUP BY game_players.user_id
+      SELECT teammate_id, ${WIN_LOSS_RECORD_COLUMNS}
+      FROM (
+        SELECT unnest(teammate_ids) AS teammate_id, outcome
+        FROM game_results
+        WHERE user_id = ${userId} AND ${buildSportCondition(sport)}
+      ) game_results
+      GROUP BY teammate_id
     ) record
-    JOIN users teammate ON teammate.id = record.user_id
+    JOIN users teammate ON teammate.id = record.teammate_id
     WHERE record."gameCount" >= ${LIMITS.friends.minRankedGameCount} AND record."winCount" > 0
       AND NOT ${buildBlockCondition(userId, sql`teammate.id`)}
       AND NOT ${buildBlockCondition(sql`teammate.id`, viewerId)}
@@ -65,10 +69,11 @@ function buildHeadToHeadJson({ userId, viewerId, sport }: InsightScope): Sql {
 }
 
 /** Returns undefined when `scope.userId` does not exist. */
-export function findTeammateRecords(database: Queryable, scope: InsightScope): Promise<TeammateRecords | undefined> {
+export function findInsightRow(database: Queryable, scope: InsightScope): Promise<InsightRow | undefined> {
   const headToHeadJson = scope.userId === scope.viewerId ? sql`NULL` : buildHeadToHeadJson(scope);
   return database.queryOptionalRow(sql`
-    SELECT ${buildBestTeammateJson(scope)} AS "bestTeammate", ${headToHeadJson} AS "headToHead"
+    SELECT ${buildGameResultsJson(scope)} AS results,
+      ${buildBestTeammateJson(scope)} AS "bestTeammate", ${headToHeadJson} AS "headToHead"
     FROM users
     WHERE users.id = ${scope.userId}`);
 }

@@ -2,7 +2,7 @@ import { SPORT_CONFIGS } from '../../catalog/sports.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../lib/errors.ts';
 import { toUserSummary } from '../../lib/userSummary.ts';
-import { filterVisibleGameIds, findTeammateRecords, listGameResults, type InsightScope } from './insightQueries.ts';
+import { filterVisibleGameIds, findInsightRow, type InsightScope } from './insightQueries.ts';
 import { computePersonalBests, computeStreaks, computeWinPercentageHistory } from './insights.ts';
 import { findCareer, type CareerSplitRow } from './queries.ts';
 import type { Career, CareerInsights, CareerSplit } from './schemas.ts';
@@ -32,17 +32,15 @@ export async function getCareerInsights(
   { database, urlSigner }: Dependencies,
   scope: InsightScope,
 ): Promise<CareerInsights> {
-  const [results, teammateRecords] = await Promise.all([
-    listGameResults(database, scope),
-    findTeammateRecords(database, scope),
-  ]);
-  if (!teammateRecords) {
+  const row = await findInsightRow(database, scope);
+  if (!row) {
     throw createNotFoundError('user', scope.userId);
   }
-  const { bestTeammate, headToHead } = teammateRecords;
+  const { results, bestTeammate, headToHead } = row;
   const personalBests = computePersonalBests(results);
   const gameIds = personalBests.map(best => best.gameId);
-  const visibleGameIds = await filterVisibleGameIds(database, gameIds, scope.viewerId);
+  const visibleGameIds =
+    scope.userId === scope.viewerId ? gameIds : await filterVisibleGameIds(database, gameIds, scope.viewerId);
   return {
     ...computeStreaks(results),
     personalBests: personalBests.map(best => (visibleGameIds.includes(best.gameId) ? best : { ...best, gameId: null })),

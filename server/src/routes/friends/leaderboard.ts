@@ -1,11 +1,10 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { LIMITS } from '../../catalog/limits.ts';
 import type { Sport } from '../../catalog/sports.ts';
 import { buildFriendIdsQuery } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
-import { WIN_LOSS_RECORD_COLUMNS } from '../../lib/winLossRecord.ts';
-import { buildSportCondition } from '../careers/queries.ts';
+import { TOTAL_RECORD_COLUMNS } from '../../lib/winLossRecord.ts';
 import type { LeaderboardEntry } from './schemas.ts';
 
 type LeaderboardRow = Omit<LeaderboardEntry, 'user'> & { user: UserSummaryRow };
@@ -23,9 +22,9 @@ export function listLeaderboardRows(database: Queryable, userId: string, sport?:
       FROM players
       JOIN users ON users.id = players.id AND users.handle IS NOT NULL
       CROSS JOIN LATERAL (
-        SELECT ${WIN_LOSS_RECORD_COLUMNS}
-        FROM game_results
-        WHERE game_results.user_id = players.id AND ${buildSportCondition(sport)}
+        SELECT ${TOTAL_RECORD_COLUMNS}
+        FROM user_totals
+        WHERE user_id = players.id ${sport ? sql`AND sport = ${sport}` : empty}
       ) record
     )
     SELECT *,

@@ -3,6 +3,7 @@ import type { ChangeFrame, RealtimeEvent } from '../../realtime/events.ts';
 import type { EventPublisher } from '../../realtime/publisher.ts';
 import { listGameStates, reopenRunWithoutFinalGame, type GameState } from './queries.ts';
 import { rewriteGameResults } from './results.ts';
+import { recountUserTotals } from './userTotals.ts';
 
 /** Addresses everyone who had the game before the change or has it now. `current` is undefined for a deleted game. */
 function createGameEvents(previous: GameState, current: GameState | undefined): RealtimeEvent[] {
@@ -41,6 +42,7 @@ export async function propagateGameChanges(
   const gameIds = previousGames.map(game => game.id);
   await rewriteGameResults(transaction, gameIds);
   const currentGames = await listGameStates(transaction, gameIds);
+  await recountUserTotals(transaction, [...previousGames, ...currentGames]);
 
   const events: RealtimeEvent[] = [];
   for (const previous of previousGames) {

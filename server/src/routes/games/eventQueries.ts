@@ -2,7 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { LIMITS } from '../../catalog/limits.ts';
 import { SPORT_CONFIGS, SPORTS } from '../../catalog/sports.ts';
 import type { Queryable, Transaction } from '../../lib/database.ts';
-import { buildOpposingTeam, EVENT_TOTAL_COLUMNS, PARTICIPANT_IDS } from './expressions.ts';
+import { buildOpposingTeam, EVENT_TOTAL_COLUMNS } from './expressions.ts';
 import type { GameRequest } from './queries.ts';
 import type { NewEvent } from './requestSchemas.ts';
 import type { GameStatus } from './schemas.ts';
@@ -65,7 +65,7 @@ export function insertEvents(
   const { gameId, userId, expectedStatus, events } = batch;
   return database.queryOptionalRow(sql`
     WITH locked_game AS (
-      SELECT id, sport, squad_id, event_count, ${PARTICIPANT_IDS} AS participant_ids
+      SELECT id, sport, squad_id, event_count, participant_ids
       FROM games
       WHERE id = ${gameId} AND host_id = ${userId} AND status = ${expectedStatus}
         AND revision = (SELECT revision FROM games WHERE id = ${gameId})
@@ -93,7 +93,7 @@ export function insertEvents(
       WHERE games.id = ${gameId} AND added.event_count > 0
     )
     SELECT validation.*, added.event_count AS "insertedCount",
-      squad_id AS "squadId", participant_ids AS "participantIds"
+      squad_id AS "squadId", to_json(participant_ids) AS "participantIds"
     FROM locked_game, validation, added`);
 }
 

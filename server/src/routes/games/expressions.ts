@@ -25,12 +25,6 @@ export const EVENT_TOTAL_COLUMNS = sql`
   coalesce(sum(points) FILTER (WHERE team = 'B'), 0) AS score_b,
   count(*) AS event_count`;
 
-/** The ids of the host and the players of the `games` row in scope. */
-export const PARTICIPANT_IDS = sql`ARRAY(
-  SELECT user_id FROM game_players WHERE game_id = games.id AND user_id IS NOT NULL
-  UNION SELECT games.host_id WHERE games.host_id IS NOT NULL
-)`;
-
 /** True when the `games` row has the sport of the `seasons` row and, in the zone of the `squads` row, one of its dates. */
 export const SEASON_MATCH_CONDITION = sql`(seasons.sport IS NULL OR seasons.sport = games.sport)
   AND (games.started_at AT TIME ZONE squads.time_zone)::date BETWEEN seasons.starts_on AND seasons.ends_on`;

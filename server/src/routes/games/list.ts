@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { buildMemberCondition } from '../../lib/access.ts';
+import { buildGameSquadName, buildMemberCondition } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { createNotFoundError } from '../../lib/errors.ts';
 import { createPage, type Page } from '../../lib/pagination.ts';
@@ -29,19 +29,25 @@ function getSquadScope({ squadId, seasonId, runId }: GameListQuery): SquadScope 
   return squadId ? { resourceName: 'squad', id: squadId, squadId } : undefined;
 }
 
-const SUBJECT_JSON = sql`CASE WHEN subject.id IS NOT NULL THEN json_build_object(
-  'team', subject.team, 'outcome', result.outcome, 'points', result.points,
-  'statCounts', coalesce(result.stat_counts, '{}')
-) END`;
-
-const OTHER_PLAYER_NAME = sql`(
-  SELECT coalesce(guest_name, (SELECT display_name FROM users WHERE users.id = other.user_id))
-  FROM game_players other
-  WHERE other.game_id = games.id AND other.id IS DISTINCT FROM subject.id
-    AND (other.user_id IS NOT NULL OR other.guest_name IS NOT NULL)
-  ORDER BY other.team <> subject.team, other.draft_index
-  LIMIT 1
-)`;
+/** Selects `subject` and `otherPlayerName`, from the `games` row in scope and the `result` row of `subjectId`. */
+function buildSubjectColumns(subjectId: string, viewerId: string): Sql {
+  const team = sql`CASE games.status
+    WHEN 'final' THEN result.team
+    ELSE (SELECT team FROM game_players WHERE user_id = ${subjectId} AND game_id = games.id)
+  END`;
+  return sql`
+    CASE WHEN ${team} IS NOT NULL THEN json_build_object(
+      'team', ${team}, 'outcome', result.outcome, 'points', result.points,
+      'statCounts', coalesce(result.stat_counts, '{}')
+    ) END AS subject,
+    CASE WHEN ${buildGameSquadName(viewerId)} IS NULL THEN (
+      SELECT coalesce(guest_name, (SELECT display_name FROM users WHERE users.id = other.user_id))
+      FROM game_players other
+      WHERE other.game_id = games.id AND (other.user_id <> ${subjectId} OR other.guest_name IS NOT NULL)
+      ORDER BY other.team <> ${team}, other.draft_index
+      LIMIT 1
+    ) END AS "otherPlayerName"`;
+}
 
 export async function listGames(
   database: Queryable,
@@ -50,12 +56,12 @@ export async function listGames(
 ): Promise<Page<GameListItem>> {
   const scope = getSquadScope(query);
   const isAllowed = scope ? buildMemberCondition(scope.squadId, viewerId) : sql`true`;
+  const subjectId = query.userId ?? viewerId;
   const rows = await database.queryRows<GameListItem>(sql`
-    SELECT ${buildGameColumns(viewerId)}, ${SUBJECT_JSON} AS subject, ${OTHER_PLAYER_NAME} AS "otherPlayerName"
+    SELECT ${buildGameColumns(viewerId)}, ${buildSubjectColumns(subjectId, viewerId)}
     FROM games
-    LEFT JOIN game_players subject ON subject.game_id = games.id AND subject.user_id = ${query.userId ?? viewerId}
     LEFT JOIN game_results result
-      ON (result.user_id, result.started_at, result.game_id) = (subject.user_id, games.started_at, games.id)
+      ON (result.user_id, result.started_at, result.game_id) = (${subjectId}, games.started_at, games.id)
     WHERE ${isAllowed} AND games.id = ANY(ARRAY(${buildPageIdsQuery(viewerId, query)}))
     ORDER BY games.started_at DESC, games.id DESC`);
 

@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Transaction } from '../../lib/database.ts';
 import { ApiError } from '../../lib/errors.ts';
-import { PARTICIPANT_IDS } from './expressions.ts';
 import { listGameStates, NO_PARENTS, type GameParents, type GameState } from './queries.ts';
 
 /** The rows that a request makes a game refer to. */
@@ -21,7 +20,7 @@ export async function lockParticipants(
   await transaction.executeStatement(sql`
     SELECT FROM users
     WHERE id = ANY(
-      ARRAY(SELECT unnest(${PARTICIPANT_IDS}) FROM games WHERE id = ANY(${gameIds})) || ${newUserIds}::uuid[]
+      ARRAY(SELECT unnest(participant_ids) FROM games WHERE id = ANY(${gameIds})) || ${newUserIds}::uuid[]
     )
     ORDER BY id FOR KEY SHARE`);
 }

@@ -2,7 +2,6 @@ import sql, { type Sql } from 'sql-template-tag';
 import { buildGameVisibilityCondition, buildMemberCondition } from '../../lib/access.ts';
 import type { Queryable, Transaction } from '../../lib/database.ts';
 import type { Sport } from '../../catalog/sports.ts';
-import { PARTICIPANT_IDS } from './expressions.ts';
 import type { GameEnd, GameSettings, GameUpdate, NewGame } from './requestSchemas.ts';
 import type { GameStatus } from './schemas.ts';
 
@@ -33,7 +32,7 @@ export const NO_PARENTS: GameParents = { squadId: null, runId: null };
 export function listGameStates(database: Queryable, gameIds: string[]): Promise<GameState[]> {
   return database.queryRows(sql`
     SELECT id, sport, status, host_id AS "hostId", squad_id AS "squadId", run_id AS "runId", season_id AS "seasonId",
-      revision, editable_until AS "editableUntil", ${PARTICIPANT_IDS} AS "participantIds"
+      revision, editable_until AS "editableUntil", to_json(participant_ids) AS "participantIds"
     FROM games
     WHERE id = ANY(${gameIds})`);
 }

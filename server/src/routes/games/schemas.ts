@@ -90,7 +90,7 @@ export const gameListItemSchema = gameFieldsSchema
     otherPlayerName: z
       .string()
       .nullable()
-      .describe('The name of a teammate of the subject, or else of another player.'),
+      .describe('The name of a teammate of the subject, or else of another player. Null when `squadName` is set.'),
   })
   .meta({ id: 'GameListItem' });
 

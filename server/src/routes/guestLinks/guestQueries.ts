@@ -7,25 +7,23 @@ import type { Guest } from './schemas.ts';
 /** Selects the `id` of each game of `guestId` that `hostId` hosted or that belongs to a squad of `hostId`. */
 function buildOfferedGamesQuery(hostId: string | Sql, guestId: Sql): Sql {
   return sql`
-    SELECT games.id
-    FROM game_players guest
-    JOIN games ON games.id = guest.game_id
-    WHERE guest.guest_id = ${guestId} AND guest.guest_name IS NOT NULL
-      AND (games.host_id = ${hostId} OR ${buildMemberCondition(sql`games.squad_id`, hostId)})`;
+    SELECT appearance.game_id AS id
+    FROM guest_appearances appearance
+    WHERE appearance.guest_id = ${guestId}
+      AND (appearance.host_id = ${hostId} OR ${buildMemberCondition(sql`appearance.squad_id`, hostId)})`;
 }
 
 /** Selects the `id` of each game that the `guest_links` row in scope moves. A game that has its user is skipped. */
 export const LINKABLE_GAMES_QUERY = sql`
   ${buildOfferedGamesQuery(sql`guest_links.host_id`, sql`guest_links.guest_id`)}
-    AND NOT EXISTS (SELECT FROM game_players WHERE game_id = games.id AND user_id = guest_links.user_id)`;
+    AND NOT EXISTS (SELECT FROM game_players WHERE game_id = appearance.game_id AND user_id = guest_links.user_id)`;
 
 /** Selects each named guest of the games that `hostId` hosted, with the name and the start of the latest one. */
 function buildHostedGuestsQuery(hostId: string): Sql {
   return sql`
     SELECT DISTINCT ON (guest_id) guest_id AS "guestId", guest_name AS "guestName", started_at AS "lastPlayedAt"
-    FROM games
-    JOIN game_players ON game_players.game_id = games.id
-    WHERE games.host_id = ${hostId} AND guest_name IS NOT NULL
+    FROM guest_appearances
+    WHERE host_id = ${hostId}
     ORDER BY guest_id, started_at DESC`;
 }
 
@@ -74,5 +72,6 @@ export function replaceGuestWithUser(
     UPDATE game_players player SET user_id = guest_links.user_id, guest_id = NULL, guest_name = NULL
     FROM guest_links
     WHERE guest_links.id = ${linkId} AND player.guest_id = guest_links.guest_id
-      AND player.game_id = ANY(${lockedGameIds}) AND EXISTS (${LINKABLE_GAMES_QUERY} AND games.id = player.game_id)`);
+      AND player.game_id = ANY(${lockedGameIds})
+      AND EXISTS (${LINKABLE_GAMES_QUERY} AND appearance.game_id = player.game_id)`);
 }

@@ -16,8 +16,10 @@ export const rosterEntrySchema = z
       .describe("The viewer's squads that the user is in, or that the guest played for."),
     lastPlayedAt: responseTimestampSchema
       .nullable()
-      .describe("The start of their latest game among the recent games of the viewer and the viewer's squads."),
-    records: z.array(rosterRecordSchema).describe("One per sport played. A guest's covers those recent games only."),
+      .describe("The start of a user's latest recent game with the viewer, or of a guest's latest recent appearance."),
+    records: z
+      .array(rosterRecordSchema)
+      .describe("One per sport played. A guest's covers the recent appearances only."),
   })
   .meta({ id: 'RosterEntry' });
 
