@@ -30,6 +30,8 @@ function createFileSchema<Content>(
   });
 }
 
+const baseUrlSchema = createUrlSchema('https', 'http').overwrite(url => url.replace(/\/+$/, ''));
+
 const proxyAddressSchema = z
   .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], {
     error: 'expected IP addresses, CIDR ranges or "loopback", separated by commas',
@@ -42,7 +44,7 @@ const configSchema = databaseConfigSchema
   .extend({
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number('expected an integer from 0 to 65535').int().min(0).max(65_535).default(4000),
-    PUBLIC_URL: createUrlSchema('https', 'http').overwrite(url => url.replace(/\/+$/, '')),
+    PUBLIC_URL: baseUrlSchema,
     SMTP_URL: createUrlSchema('smtps', 'smtp'),
     MAIL_FROM: z.string().includes('@', 'expected an address such as "Runback <no-reply@example.com>"'),
     MEDIA_DIRECTORY: z.string(),
@@ -61,6 +63,7 @@ const configSchema = databaseConfigSchema
       'DER or PEM certificate',
       content => new X509Certificate(content),
     ).optional(),
+    GOOGLE_PLAY_API_URL: baseUrlSchema.default('https://androidpublisher.googleapis.com'),
     GOOGLE_PLAY_SERVICE_ACCOUNT_FILE: createFileSchema('JSON service account key', parseServiceAccount).optional(),
   })
   .transform(({ APP_STORE_ROOT_CERTIFICATE_FILE, GOOGLE_PLAY_SERVICE_ACCOUNT_FILE, ...settings }) => ({

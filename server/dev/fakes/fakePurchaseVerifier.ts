@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { idSchema, textSchema, timestampSchema } from '../../src/lib/schemas.ts';
 import {
   createInvalidProofError,
-  type PurchaseVerifier,
+  type AppStoreVerifier,
+  type GooglePlayVerifier,
   type VerifiedPurchase,
 } from '../../src/stores/purchaseVerifier.ts';
 
@@ -25,12 +26,16 @@ function parseFakeProof(proof: string): VerifiedPurchase {
  * Accepts the unsigned JSON text `{ purchaseId, userId, purchasedAt, expiresAt, revokedAt? }`, with ISO 8601 times.
  * A revocation repeats the `purchaseId` and `purchasedAt` of the period that it ends; a renewal has a new `purchasedAt`.
  */
-export const fakePurchaseVerifier: PurchaseVerifier = {
-  verifyProof(proof) {
-    try {
-      return Promise.resolve(parseFakeProof(proof));
-    } catch {
-      return Promise.reject(createInvalidProofError('expected the JSON text of a fake purchase'));
-    }
-  },
+function verifyProof(proof: string): Promise<VerifiedPurchase> {
+  try {
+    return Promise.resolve(parseFakeProof(proof));
+  } catch {
+    return Promise.reject(createInvalidProofError('expected the JSON text of a fake purchase'));
+  }
+}
+
+export const fakePurchaseVerifier: AppStoreVerifier & GooglePlayVerifier = {
+  verifyProof,
+  verifyNotification: verifyProof,
+  listVoidedTokens: () => Promise.resolve([]),
 };

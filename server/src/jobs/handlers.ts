@@ -1,5 +1,6 @@
 import { cleanupJobHandlers } from './cleanupJobs.ts';
 import { deleteMedia } from './deleteMedia.ts';
+import { purchaseJobHandlers } from './purchaseJobs.ts';
 import { pushJobHandlers } from './pushJobs.ts';
 import { runJobHandlers } from './runJobs.ts';
 import { sendSignInCode } from './sendSignInCode.ts';
@@ -10,6 +11,7 @@ export const jobHandlers = {
   deleteMedia,
   ...pushJobHandlers,
   ...runJobHandlers,
+  ...purchaseJobHandlers,
   ...cleanupJobHandlers,
 };
 

@@ -3,6 +3,7 @@ import type { Dependencies } from '../dependencies.ts';
 import { abandonedJobSchedule, unlockAbandonedJobs } from './abandonedJobs.ts';
 import { cleanupJobSchedules } from './cleanupJobs.ts';
 import { jobHandlers, type JobName } from './handlers.ts';
+import { purchaseJobSchedule } from './purchaseJobs.ts';
 import { runJobSchedules } from './runJobs.ts';
 import { createWorkerLogger } from './workerLogger.ts';
 
@@ -31,7 +32,7 @@ function startRunner(options: RunnerOptions, isIncluded: (jobName: string) => bo
 /** Mail has a runner of its own, so that a slow SMTP server does not delay the other jobs. */
 export async function startWorker(dependencies: Dependencies): Promise<Pick<Runner, 'stop'>> {
   const options = createWorkerOptions(dependencies);
-  const crontab = [...runJobSchedules, ...cleanupJobSchedules, abandonedJobSchedule].join('\n');
+  const crontab = [...runJobSchedules, ...cleanupJobSchedules, purchaseJobSchedule, abandonedJobSchedule].join('\n');
   const runners = await Promise.all([
     startRunner({ ...options, parsedCronItems: [] }, jobName => MAIL_JOB_NAMES.includes(jobName)),
     startRunner({ ...options, crontab }, jobName => !MAIL_JOB_NAMES.includes(jobName)),

@@ -27,8 +27,21 @@ export interface PurchaseVerifier {
   verifyProof(proof: string): Promise<VerifiedPurchase>;
 }
 
+export interface AppStoreVerifier extends PurchaseVerifier {
+  /** Throws as `verifyProof` does. Returns undefined for a notification without a transaction, such as TEST. */
+  verifyNotification(signedPayload: string): Promise<VerifiedPurchase | undefined>;
+}
+
+export interface GooglePlayVerifier extends PurchaseVerifier {
+  /** Returns the purchase tokens of the orders that were revoked or charged back in the last 30 days. */
+  listVoidedTokens(): Promise<string[]>;
+}
+
 /** A store that is not configured has no verifier. */
-export type PurchaseVerifiers = Record<Store, PurchaseVerifier | undefined>;
+export interface PurchaseVerifiers {
+  app_store: AppStoreVerifier | undefined;
+  google_play: GooglePlayVerifier | undefined;
+}
 
 export function createInvalidProofError(reason: string): ApiError {
   return createFieldError('proof', reason, 'invalid_purchase');

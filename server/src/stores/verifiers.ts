@@ -4,14 +4,13 @@ import { createAppStoreVerifier } from './appStore/verifier.ts';
 import { createGooglePlayVerifier } from './googlePlay/verifier.ts';
 import type { PurchaseVerifiers } from './purchaseVerifier.ts';
 
-const GOOGLE_PLAY_API_URL = 'https://androidpublisher.googleapis.com';
-
 export function createPurchaseVerifiers(config: Config, clock: Clock): PurchaseVerifiers {
   const { APP_STORE_ROOT_CERTIFICATE: rootCertificate, GOOGLE_PLAY_SERVICE_ACCOUNT: serviceAccount } = config;
   const options = { applicationId: config.APPLICATION_ID, acceptsTestPurchases: config.ACCEPT_TEST_PURCHASES };
   return {
     app_store: rootCertificate && createAppStoreVerifier({ ...options, rootCertificate }),
     google_play:
-      serviceAccount && createGooglePlayVerifier({ ...options, serviceAccount, clock, apiUrl: GOOGLE_PLAY_API_URL }),
+      serviceAccount &&
+      createGooglePlayVerifier({ ...options, serviceAccount, clock, apiUrl: config.GOOGLE_PLAY_API_URL }),
   };
 }

@@ -13,7 +13,7 @@ const server = await startTestServer({ purchaseVerifiers: { app_store: verifier 
 const UNTRUSTED = 'x5c does not chain to the configured root certificate';
 const NOT_APP_STORE = 'x5c is not an App Store signing chain';
 const OUT_OF_DATE = 'a certificate of the chain was not valid at signedDate';
-const MALFORMED = 'expected a subscription transaction with a valid ES256 signature';
+const MALFORMED = 'expected a subscription payload with a valid ES256 signature';
 
 function assertRejected(proof, reason) {
   return assert.rejects(verifier.verifyProof(proof), { code: 'invalid_purchase', fieldErrors: { proof: reason } });

@@ -71,8 +71,14 @@ export function createChain(root, { intermediate: intermediateFields = {}, leaf:
   return [leaf, intermediate, root];
 }
 
+function signPayload(chain, payload) {
+  return new SignJWT(payload)
+    .setProtectedHeader({ alg: 'ES256', x5c: chain.map(({ certificate }) => certificate.raw.toString('base64')) })
+    .sign(chain[0].privateKey);
+}
+
 export function signTransaction(chain, fields = {}) {
-  return new SignJWT({
+  return signPayload(chain, {
     originalTransactionId: randomUUID(),
     bundleId: 'app.runback',
     productId: 'app.runback.pro.monthly',
@@ -82,7 +88,15 @@ export function signTransaction(chain, fields = {}) {
     expiresDate: Date.parse('2027-02-01'),
     signedDate: Date.parse('2027-01-02'),
     ...fields,
-  })
-    .setProtectedHeader({ alg: 'ES256', x5c: chain.map(({ certificate }) => certificate.raw.toString('base64')) })
-    .sign(chain[0].privateKey);
+  });
+}
+
+export function signNotification(chain, notificationType, signedTransactionInfo?) {
+  return signPayload(chain, {
+    notificationType,
+    notificationUUID: randomUUID(),
+    version: '2.0',
+    signedDate: Date.parse('2027-01-08'),
+    data: { bundleId: 'app.runback', environment: 'Production', signedTransactionInfo },
+  });
 }

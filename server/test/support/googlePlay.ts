@@ -35,9 +35,10 @@ export function buildSubscription({
   };
 }
 
-/** Serves Google's token endpoint and the two Play Developer API methods on a loopback port. */
+/** Serves Google's token endpoint and the three Play Developer API methods on a loopback port. */
 export async function startGooglePlayMock(clock) {
   const subscriptionsByToken = new Map();
+  const voidedTokens = [];
   const accessTokens = new Set();
   const failuresByOperation = new Map();
   const app = Fastify({ forceCloseConnections: true });
@@ -89,6 +90,16 @@ export async function startGooglePlayMock(clock) {
     },
   );
 
+  // A page holds one purchase, and its token is the index of the next.
+  app.get(`${PURCHASES_PATH}/voidedpurchases`, { config: { operation: 'listVoided' } }, ({ query }) => {
+    const tokens = query.type === '1' ? voidedTokens : [];
+    const index = Number(query.token ?? 0);
+    return {
+      voidedPurchases: index < tokens.length ? [{ purchaseToken: tokens[index] }] : undefined,
+      tokenPagination: index + 1 < tokens.length ? { nextPageToken: String(index + 1) } : undefined,
+    };
+  });
+
   const apiUrl = await app.listen({ host: '127.0.0.1', port: 0 });
   after(() => app.close());
 
@@ -96,8 +107,9 @@ export async function startGooglePlayMock(clock) {
     apiUrl,
     serviceAccount: parseServiceAccount(Buffer.from(createServiceAccountKey(`${apiUrl}/token`))),
     subscriptionsByToken,
+    voidedTokens,
     accessTokens,
-    /** `operation` is 'token', 'get' or 'acknowledge'. `sendFailure` receives the reply to its next request. */
+    /** `operation` is a route's `config.operation`. `sendFailure` receives the reply to its next request. */
     failNextRequest: (operation, sendFailure) => failuresByOperation.set(operation, sendFailure),
   };
 }

@@ -17,3 +17,7 @@ export function buildPurchase(
 export function subscribeToPro(user, fields = {}) {
   return user.post('/purchases', buildPurchase(user, fields));
 }
+
+export async function getProExpiry(user) {
+  return (await user.get('/me')).body.proExpiresAt;
+}

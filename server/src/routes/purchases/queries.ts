@@ -19,6 +19,18 @@ export async function claimPurchase(
   return row?.id;
 }
 
+/** Stores a purchase without claiming it. `holderId` is null while no account holds it. */
+export function upsertPurchase(
+  transaction: Transaction,
+  store: Store,
+  storePurchaseId: string,
+): Promise<{ id: string; holderId: string | null }> {
+  return transaction.queryRow(sql`
+    INSERT INTO purchases (store, store_purchase_id) VALUES (${store}, ${storePurchaseId})
+    ON CONFLICT (store, store_purchase_id) DO UPDATE SET store = excluded.store
+    RETURNING id, user_id AS "holderId"`);
+}
+
 export async function upsertPurchasePeriod(
   transaction: Transaction,
   purchaseId: string,

@@ -13,3 +13,5 @@ export const purchaseProofSchema = z.object({
 });
 
 export type PurchaseProof = z.infer<typeof purchaseProofSchema>;
+
+export const appStoreNotificationSchema = z.object({ signedPayload: textSchema.min(1) });

@@ -1,10 +1,27 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { lockUser } from '../../lib/access.ts';
-import type { Transaction } from '../../lib/database.ts';
+import type { Database, Transaction } from '../../lib/database.ts';
 import { ApiError, createFieldError } from '../../lib/errors.ts';
 import type { Store, VerifiedPurchase } from '../../stores/purchaseVerifier.ts';
-import { claimPurchase, markPurchaseReplaced, updateProRange, upsertPurchasePeriod } from './queries.ts';
+import {
+  claimPurchase,
+  markPurchaseReplaced,
+  updateProRange,
+  upsertPurchase,
+  upsertPurchasePeriod,
+} from './queries.ts';
 import type { PurchaseProof } from './schemas.ts';
+
+function createUnconfiguredStoreError(store: Store): ApiError {
+  return createFieldError('store', `${store} is not configured on this server`, 'invalid_purchase');
+}
+
+async function updateHolder(transaction: Transaction, holderId: string | null): Promise<void> {
+  if (holderId !== null) {
+    await lockUser(transaction, holderId);
+    await updateProRange(transaction, holderId);
+  }
+}
 
 /** Without this, one payment would keep two accounts Pro: the holders of the old purchase and of the new one. */
 async function endReplacedPurchase(transaction: Transaction, store: Store, purchase: VerifiedPurchase): Promise<void> {
@@ -17,10 +34,7 @@ async function endReplacedPurchase(transaction: Transaction, store: Store, purch
     purchase.replacedStorePurchaseId,
     purchase.purchasedAt,
   );
-  if (holderId !== null) {
-    await lockUser(transaction, holderId);
-    await updateProRange(transaction, holderId);
-  }
+  await updateHolder(transaction, holderId);
 }
 
 export async function recordPurchase(
@@ -30,7 +44,7 @@ export async function recordPurchase(
 ): Promise<void> {
   const verifier = purchaseVerifiers[store];
   if (!verifier) {
-    throw createFieldError('store', `${store} is not configured on this server`, 'invalid_purchase');
+    throw createUnconfiguredStoreError(store);
   }
   const purchase = await verifier.verifyProof(proof);
 
@@ -45,4 +59,29 @@ export async function recordPurchase(
     await updateProRange(transaction, userId);
   });
   await purchase.acknowledgePurchase?.();
+}
+
+/** Applies a period that came from its store. It is also stored without a holder, so that it overrides older proofs. */
+export async function applyStoreUpdate(database: Database, store: Store, purchase: VerifiedPurchase): Promise<void> {
+  const { holderId } = await database.runTransaction(async transaction => {
+    const row = await upsertPurchase(transaction, store, purchase.storePurchaseId);
+    await upsertPurchasePeriod(transaction, row.id, purchase);
+    return row;
+  });
+  // recordPurchase locks the user before the purchase, so a single transaction here could deadlock with it.
+  await database.runTransaction(transaction => updateHolder(transaction, holderId));
+}
+
+export async function applyAppStoreNotification(
+  { database, purchaseVerifiers }: Dependencies,
+  signedPayload: string,
+): Promise<void> {
+  const verifier = purchaseVerifiers.app_store;
+  if (!verifier) {
+    throw createUnconfiguredStoreError('app_store');
+  }
+  const purchase = await verifier.verifyNotification(signedPayload);
+  if (purchase) {
+    await applyStoreUpdate(database, 'app_store', purchase);
+  }
 }

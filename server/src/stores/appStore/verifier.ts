@@ -5,7 +5,7 @@ import { ApiError } from '../../lib/errors.ts';
 import {
   createInvalidProofError,
   PRO_PRODUCT_ID,
-  type PurchaseVerifier,
+  type AppStoreVerifier,
   type VerifiedPurchase,
 } from '../purchaseVerifier.ts';
 import { verifyCertificateChain } from './certificateChain.ts';
@@ -33,18 +33,28 @@ const transactionSchema = z.object({
 
 type AppStoreTransaction = z.infer<typeof transactionSchema>;
 
-async function verifySignedTransaction(proof: string, rootCertificate: X509Certificate): Promise<AppStoreTransaction> {
+/** The fields of Apple's ResponseBodyV2DecodedPayload. Its transaction states the result of every notificationType. */
+const notificationSchema = z.object({
+  data: z.object({ signedTransactionInfo: z.string().optional() }).optional(),
+  signedDate: epochMillisecondsSchema,
+});
+
+async function verifySignedPayload<Payload extends { signedDate: Date }>(
+  jws: string,
+  schema: z.ZodType<Payload>,
+  rootCertificate: X509Certificate,
+): Promise<Payload> {
   try {
-    const transaction = transactionSchema.parse(decodeJwt(proof));
-    const { x5c = [] } = decodeProtectedHeader(proof);
+    const payload = schema.parse(decodeJwt(jws));
+    const { x5c = [] } = decodeProtectedHeader(jws);
     // A phone keeps a transaction after its signing certificate expires, so validity is checked at signedDate.
-    const publicKey = verifyCertificateChain(x5c, rootCertificate, transaction.signedDate);
-    await compactVerify(proof, publicKey, { algorithms: ['ES256'] });
-    return transaction;
+    const publicKey = verifyCertificateChain(x5c, rootCertificate, payload.signedDate);
+    await compactVerify(jws, publicKey, { algorithms: ['ES256'] });
+    return payload;
   } catch (error) {
     throw error instanceof ApiError
       ? error
-      : createInvalidProofError('expected a subscription transaction with a valid ES256 signature');
+      : createInvalidProofError('expected a subscription payload with a valid ES256 signature');
   }
 }
 
@@ -66,16 +76,22 @@ function toVerifiedPurchase(transaction: AppStoreTransaction): VerifiedPurchase 
   };
 }
 
-/** Verifies the `jwsRepresentation` of a StoreKit 2 transaction, with no request to Apple. */
-export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifier {
+/** Verifies StoreKit 2 transactions and App Store Server Notifications V2, with no request to Apple. */
+export function createAppStoreVerifier(options: AppStoreOptions): AppStoreVerifier {
   const environments = options.acceptsTestPurchases ? ['Production', 'Sandbox'] : ['Production'];
-  return {
-    async verifyProof(proof) {
-      const transaction = await verifySignedTransaction(proof, options.rootCertificate);
-      requireFieldValue('bundleId', transaction.bundleId, [options.applicationId]);
-      requireFieldValue('productId', transaction.productId, [PRO_PRODUCT_ID]);
-      requireFieldValue('environment', transaction.environment, environments);
-      return toVerifiedPurchase(transaction);
-    },
-  };
+
+  async function verifyProof(proof: string): Promise<VerifiedPurchase> {
+    const transaction = await verifySignedPayload(proof, transactionSchema, options.rootCertificate);
+    requireFieldValue('bundleId', transaction.bundleId, [options.applicationId]);
+    requireFieldValue('productId', transaction.productId, [PRO_PRODUCT_ID]);
+    requireFieldValue('environment', transaction.environment, environments);
+    return toVerifiedPurchase(transaction);
+  }
+
+  async function verifyNotification(signedPayload: string): Promise<VerifiedPurchase | undefined> {
+    const { data } = await verifySignedPayload(signedPayload, notificationSchema, options.rootCertificate);
+    return data?.signedTransactionInfo === undefined ? undefined : verifyProof(data.signedTransactionInfo);
+  }
+
+  return { verifyProof, verifyNotification };
 }

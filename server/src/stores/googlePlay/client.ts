@@ -7,6 +7,8 @@ import { createTokenRequestBody, type ServiceAccount } from './serviceAccount.ts
 const REQUEST_TIMEOUT_MS = 4000;
 /** The statuses for a purchase token that is malformed, unknown, or more than 60 days past its expiry. */
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
+/** With the default `type`, voidedpurchases.list omits subscriptions. */
+const VOIDED_TYPE_WITH_SUBSCRIPTIONS = '1';
 
 const accessTokenSchema = z.object({ access_token: z.string(), expires_in: z.number() });
 
@@ -23,6 +25,12 @@ const subscriptionSchema = z.object({
 
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
+/** Google omits an empty list. */
+const voidedPurchasesSchema = z.object({
+  voidedPurchases: z.array(z.object({ purchaseToken: z.string() })).default([]),
+  tokenPagination: z.object({ nextPageToken: z.string().optional() }).optional(),
+});
+
 export interface GooglePlayClientOptions {
   apiUrl: string;
   applicationId: string;
@@ -34,6 +42,7 @@ export interface GooglePlayClientOptions {
 interface GooglePlayClient {
   findSubscription(purchaseToken: string): Promise<Subscription | undefined>;
   acknowledgeSubscription(productId: string, purchaseToken: string): Promise<void>;
+  listVoidedTokens(): Promise<string[]>;
 }
 
 interface StoreResponse {
@@ -93,7 +102,17 @@ export function createGooglePlayClient(options: GooglePlayClientOptions): Google
     return response;
   }
 
+  async function listVoidedTokens(pageToken?: string): Promise<string[]> {
+    const query = new URLSearchParams({ type: VOIDED_TYPE_WITH_SUBSCRIPTIONS, ...(pageToken && { token: pageToken }) });
+    const response = await sendApiRequest('voidedpurchases.list', 'GET', `voidedpurchases?${query.toString()}`);
+    const { voidedPurchases, tokenPagination } = parseResponse(response, voidedPurchasesSchema);
+    const laterTokens = tokenPagination?.nextPageToken ? await listVoidedTokens(tokenPagination.nextPageToken) : [];
+    return [...voidedPurchases.map(purchase => purchase.purchaseToken), ...laterTokens];
+  }
+
   return {
+    listVoidedTokens,
+
     async findSubscription(purchaseToken) {
       const path = `subscriptionsv2/tokens/${encodeURIComponent(purchaseToken)}`;
       const response = await sendApiRequest('subscriptionsv2.get', 'GET', path);

@@ -2,7 +2,7 @@ import { idSchema } from '../../lib/schemas.ts';
 import {
   createInvalidProofError,
   PRO_PRODUCT_ID,
-  type PurchaseVerifier,
+  type GooglePlayVerifier,
   type VerifiedPurchase,
 } from '../purchaseVerifier.ts';
 import { createGooglePlayClient, type GooglePlayClientOptions, type Subscription } from './client.ts';
@@ -56,9 +56,11 @@ function needsAcknowledgement({ subscriptionState, acknowledgementState }: Subsc
 }
 
 /** Looks a purchase token up in the Google Play Developer API. */
-export function createGooglePlayVerifier(options: GooglePlayOptions): PurchaseVerifier {
+export function createGooglePlayVerifier(options: GooglePlayOptions): GooglePlayVerifier {
   const client = createGooglePlayClient(options);
   return {
+    listVoidedTokens: () => client.listVoidedTokens(),
+
     async verifyProof(purchaseToken) {
       const subscription = await client.findSubscription(purchaseToken);
       if (!subscription) {
