@@ -45,6 +45,7 @@ test('season without games', async ({ openApp }) => {
   await pressButton(page, 'Start Season');
   await checkScreen(page, 'season-start');
 
+  await page.getByLabel('Season name').clear();
   await page.getByRole('button', { name: 'Last day' }).click();
   await page.getByLabel('Last day', { exact: true }).fill('2020-01-01');
   await page.getByRole('button', { name: 'Last day' }).click();

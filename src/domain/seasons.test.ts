@@ -6,6 +6,7 @@ import {
   canCountTowardSeason,
   countLeaders,
   findChampion,
+  listTopStandings,
   parseCalendarDate,
   toCalendarDate,
 } from './seasons';
@@ -26,6 +27,16 @@ test.each([
   ['2027-12-20', '2028-01-16'],
 ])('four weeks from %s end on %s', (startsOn, expected) => {
   expect(calculateEndDate(startsOn, 4)).toBe(expected);
+});
+
+test.each([
+  [8, 'a', [1, 2, 3, 4, 5]],
+  [8, 'h', [1, 2, 3, 4, 5, 8]],
+  [6, 'a', [1, 2, 3, 4, 5, 6]],
+])('shortens %i standings for the viewer %s to the ranks %j', (playerCount, viewerId, expectedRanks) => {
+  const allStandings = Array.from('ABCDEFGH'.slice(0, playerCount), (name, index) => buildStanding(name, index + 1));
+
+  expect(listTopStandings(allStandings, viewerId).map(({ rank }) => rank)).toEqual(expectedRanks);
 });
 
 test('counts every player with rank 1 as a leader', () => {

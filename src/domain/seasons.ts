@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Game, SeasonSummary, Standing, UserSummary } from './generated/api';
 
 const DAYS_PER_WEEK = 7;
+const TOP_STANDING_COUNT = 5;
 
 /** Returns local midnight of an ISO 8601 date. `new Date(calendarDate)` is UTC, which is the day before in the Americas. */
 export function parseCalendarDate(calendarDate: string): Date {
@@ -18,6 +19,12 @@ export function toCalendarDate(date: Date): string {
 /** A season includes both its first and its last day. */
 export function calculateEndDate(startsOn: string, weekCount: number): string {
   return toCalendarDate(addDays(parseCalendarDate(startsOn), weekCount * DAYS_PER_WEEK - 1));
+}
+
+/** The first five standings and that of `viewerId`. A table that this would shorten by one row stays whole. */
+export function listTopStandings(standings: Standing[], viewerId: string): Standing[] {
+  const topStandings = standings.filter(({ user }, index) => index < TOP_STANDING_COUNT || user?.id === viewerId);
+  return standings.length - topStandings.length > 1 ? topStandings : standings;
 }
 
 export function countLeaders(standings: Standing[]): number {

@@ -8,7 +8,7 @@ import { formatDate } from '@ui/shared/format/dates';
 import { formatPercentage, formatRecord } from '@ui/shared/format/stats';
 
 /** In a range shorter than a year, `endsOn` implies the year of `startsOn`. */
-function formatDateRange(startsOn: string, endsOn: string): string {
+export function formatDateRange(startsOn: string, endsOn: string): string {
   const startDate = parseCalendarDate(startsOn);
   const isUnderOneYear = differenceInYears(parseCalendarDate(endsOn), startDate) === 0;
   return `${format(startDate, isUnderOneYear ? 'MMM d' : 'MMM d, yyyy')} – ${formatDate(endsOn)}`;
@@ -18,7 +18,8 @@ function formatDateRange(startsOn: string, endsOn: string): string {
 export function formatSeasonDetails({ startsOn, endsOn, gameCount, sport }: SeasonSummary): string {
   const dateRange = formatDateRange(startsOn, endsOn);
   const sportLabel = sport && getSportConfig(sport).label;
-  return [dateRange, t('common.gameCount', { count: gameCount }), sportLabel].filter(Boolean).join(' · ');
+  const gameCountText = t('common.gameCount', { count: gameCount }).replace(' ', '\u00a0');
+  return [dateRange, gameCountText, sportLabel].filter(Boolean).join(' · ');
 }
 
 export function formatProgress({ phase, remainingDayCount }: SeasonProgress, startsOn: string): string {

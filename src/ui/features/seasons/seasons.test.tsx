@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createRange } from '@testing/builders/chat';
 import { buildGameSetup } from '@testing/builders/games';
 import { buildPage } from '@testing/builders/pages';
 import { buildSeason, buildStanding, SEASON_ID } from '@testing/builders/seasons';
@@ -52,6 +53,25 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('lists the players below the top five on request', async () => {
+  const standings = createRange(1, 7).map(rank => buildStanding(`Player ${rank}`, rank));
+  await openSeasonsTab(buildSeason({ standings }));
+
+  await pressButton('Show all 7 players');
+
+  expect(await screen.findByText('Player 7')).toBeOnTheScreen();
+});
+
+test('suggests a name that numbers the new season', async () => {
+  const endedSeason = buildSeason({ status: 'ended', progress: null });
+  await openSeasonsTab(null, { [`GET /squads/${SQUAD_ID}/seasons`]: buildPage(endedSeason) });
+  await screen.findByText('Winter League');
+
+  await pressButton('Start Season');
+
+  expect(await screen.findByLabelText('Season name')).toHaveDisplayValue('Season 2');
+});
+
 test('sends the picked days as calendar dates', async () => {
   const { api } = await openStartSeason();
   await pickDate(/^First day/, new Date(2027, 5, 1, 0, 30));
@@ -60,6 +80,16 @@ test('sends the picked days as calendar dates', async () => {
   await pressButton('Start Season');
 
   expect(api.listRequests('POST /seasons')[0].body).toMatchObject({ startsOn: '2027-06-01', endsOn: '2027-06-30' });
+});
+
+test('keeps a preset length when the first day moves', async () => {
+  const { api } = await openStartSeason();
+  await pressControl('radio', '4 weeks');
+  await pickDate(/^First day/, new Date(2027, 5, 1));
+
+  await pressButton('Start Season');
+
+  expect(api.listRequests('POST /seasons')[0].body).toMatchObject({ startsOn: '2027-06-01', endsOn: '2027-06-28' });
 });
 
 test('rejects a last day before the first day', async () => {
@@ -108,6 +138,14 @@ test('ends a season that has no games without a champion', async () => {
   await pressButton('End Season');
 
   expect(api.listRequests(END_ROUTE)[0].body).toEqual({ championUserId: null });
+});
+
+test('warns of the remaining days before it ends a season early', async () => {
+  await openEndSeason({ progress: { phase: 'in_progress', elapsedFraction: 0.5, remainingDayCount: 12 } });
+
+  await pressButton(/^Crown /);
+
+  expect(await screen.findByText('This season still has 12 days left.')).toBeOnTheScreen();
 });
 
 test('explains a tie for first', async () => {

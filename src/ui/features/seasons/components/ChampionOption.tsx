@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Standing } from '@domain/generated/api';
 import { Avatar, Column, Icon, Text, Touchable } from '@ui/shared/components';
 import { mdiCrownCircle, mdiRadioboxBlank } from '@ui/shared/generated/icons';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { describeRecord } from '@ui/shared/stats/recordText';
 import { createThemedStyles, getTint, spacing } from '@ui/shared/theme';
 import { formatStandingRecord, getStandingName } from '../seasonText';
@@ -16,6 +17,7 @@ interface ChampionOptionProps {
 export function ChampionOption({ standing, isSelected, onSelect }: ChampionOptionProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const name = getStandingName(standing);
   return (
     <Touchable
@@ -28,7 +30,7 @@ export function ChampionOption({ standing, isSelected, onSelect }: ChampionOptio
       <Text variant="tableCell" color="textSecondary" align="center" style={styles.rank}>
         {standing.rank}
       </Text>
-      <Avatar name={name} url={standing.user?.avatarUrl} />
+      {!hasLargeText && <Avatar name={name} url={standing.user?.avatarUrl} />}
       <Column fill>
         <Text variant="bodyStrong" numberOfLines={2}>
           {name}

@@ -4,6 +4,7 @@ import type { Season } from '@domain/generated/api';
 import { countLeaders } from '@domain/seasons';
 import { Column, QueryList, StateView, Text, type QueryState } from '@ui/shared/components';
 import { mdiCrownOutline } from '@ui/shared/generated/icons';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { ChampionOption } from './ChampionOption';
 import { SeasonProgressCard } from './SeasonProgressCard';
 import { UncountedGameWarnings } from './UncountedGameWarnings';
@@ -18,6 +19,7 @@ interface ChampionPickerProps {
 
 export function ChampionPicker({ season, query, selectedUserId, onSelect }: ChampionPickerProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const leaderCount = countLeaders(season.standings);
   const options = season.standings.flatMap(standing => (standing.user ? { standing, userId: standing.user.id } : []));
   return (
@@ -26,7 +28,7 @@ export function ChampionPicker({ season, query, selectedUserId, onSelect }: Cham
       getKey={option => option.userId}
       header={
         <>
-          {season.progress && <SeasonProgressCard season={season} progress={season.progress} />}
+          {season.progress && !isNarrow && <SeasonProgressCard season={season} progress={season.progress} />}
           <UncountedGameWarnings season={season} />
           {options.length > 0 && (
             <Column gap="xxs">

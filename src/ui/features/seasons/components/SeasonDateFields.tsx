@@ -11,6 +11,18 @@ export function SeasonDateFields({ control }: { control: SeasonControl }): React
   const { t } = useTranslation();
   const { field: startsOn } = useController({ control, name: 'startsOn', rules: { deps: 'endsOn' } });
   const { field: endsOn, fieldState: endsOnState } = useController({ control, name: 'endsOn' });
+  const selectedWeekCount = PRESET_WEEK_COUNTS.find(
+    weekCount => calculateEndDate(startsOn.value, weekCount) === endsOn.value,
+  );
+
+  /** A season of a preset length keeps that length. */
+  function setStartDate(calendarDate: string): void {
+    startsOn.onChange(calendarDate);
+    if (selectedWeekCount) {
+      endsOn.onChange(calculateEndDate(calendarDate, selectedWeekCount));
+    }
+  }
+
   return (
     <>
       <DateTimeField
@@ -18,7 +30,7 @@ export function SeasonDateFields({ control }: { control: SeasonControl }): React
         label={t('seasons.start.startsOn.label')}
         hint={t('seasons.start.startsOn.hint')}
         value={parseCalendarDate(startsOn.value)}
-        onChange={date => startsOn.onChange(toCalendarDate(date))}
+        onChange={date => setStartDate(toCalendarDate(date))}
       />
       <Column gap="xs">
         <DateTimeField
@@ -29,17 +41,14 @@ export function SeasonDateFields({ control }: { control: SeasonControl }): React
           onChange={date => endsOn.onChange(toCalendarDate(date))}
         />
         <ChipRow>
-          {PRESET_WEEK_COUNTS.map(weekCount => {
-            const endDate = calculateEndDate(startsOn.value, weekCount);
-            return (
-              <Chip
-                key={weekCount}
-                label={t('seasons.start.weekCount', { count: weekCount })}
-                isSelected={endsOn.value === endDate}
-                onPress={() => endsOn.onChange(endDate)}
-              />
-            );
-          })}
+          {PRESET_WEEK_COUNTS.map(weekCount => (
+            <Chip
+              key={weekCount}
+              label={t('seasons.start.weekCount', { count: weekCount })}
+              isSelected={weekCount === selectedWeekCount}
+              onPress={() => endsOn.onChange(calculateEndDate(startsOn.value, weekCount))}
+            />
+          ))}
         </ChipRow>
       </Column>
     </>

@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import type { SeasonSummary, Standing } from '@domain/generated/api';
 import { Column, HeroCard, Icon, Text, Touchable } from '@ui/shared/components';
 import { mdiCrown } from '@ui/shared/generated/icons';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { describeRecord } from '@ui/shared/stats/recordText';
 import { spacing } from '@ui/shared/theme';
 import { formatSeasonDetails, formatStandingRecord, getStandingName } from '../seasonText';
 import { ChampionAvatar } from './ChampionAvatar';
 
-function Champion({ champion }: { champion: Standing }): ReactNode {
+function Champion({ champion, seasonName }: { champion: Standing; seasonName: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowLayout();
   const { user } = champion;
   const name = getStandingName(champion);
   return (
@@ -25,10 +27,10 @@ function Champion({ champion }: { champion: Standing }): ReactNode {
     >
       <Icon path={mdiCrown} size={36} color="gold" />
       <ChampionAvatar champion={champion} size={76} />
-      <Text variant="label" color="onArtwork" style={styles.label}>
-        {t('seasons.champion')}
+      <Text variant="label" color="onArtwork" align="center" style={styles.label}>
+        {t('seasons.champion', { seasonName })}
       </Text>
-      <Text variant="screenTitle" color="onArtwork" align="center">
+      <Text variant={isNarrow ? 'cardTitle' : 'screenTitle'} color="onArtwork" align="center">
         {name}
       </Text>
       <Text variant="bodyStrong" color="onArtwork">
@@ -42,9 +44,9 @@ function Champion({ champion }: { champion: Standing }): ReactNode {
 export function SeasonResultCard({ season }: { season: SeasonSummary }): ReactNode {
   const { t } = useTranslation();
   return (
-    <HeroCard sport={season.sport} courtPlacement="center" style={styles.card}>
+    <HeroCard sport={season.sport} style={styles.card}>
       {season.champion ? (
-        <Champion champion={season.champion} />
+        <Champion champion={season.champion} seasonName={season.name} />
       ) : (
         <Text variant="screenTitle" color="onArtwork" align="center">
           {t('seasons.noChampion')}

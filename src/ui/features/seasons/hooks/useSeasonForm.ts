@@ -5,6 +5,7 @@ import { useForm, type Control } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import * as v from 'valibot';
 import { startSeason } from '@data/seasons/mutations';
+import { useEndedSeasons } from '@data/seasons/queries';
 import { useSession } from '@data/session/contexts';
 import { LIMITS, SPORTS } from '@domain/generated/catalog';
 import { calculateEndDate, toCalendarDate } from '@domain/seasons';
@@ -45,10 +46,12 @@ interface SeasonForm {
 export function useSeasonForm(squadId: string, onStarted: () => void): SeasonForm {
   const session = useSession();
   const [id] = useState(() => generateUuid());
+  const endedSeasonCount = useEndedSeasons(squadId).data?.length ?? 0;
+  const name = t('seasons.start.name.default', { number: endedSeasonCount + 1 });
   const today = toCalendarDate(new Date());
   const { control, formState, handleSubmit } = useForm({
     resolver: standardSchemaResolver(seasonSchema),
-    defaultValues: { name: '', startsOn: today, endsOn: calculateEndDate(today, DEFAULT_WEEK_COUNT), sport: null },
+    defaultValues: { name, startsOn: today, endsOn: calculateEndDate(today, DEFAULT_WEEK_COUNT), sport: null },
   });
 
   const submit = useAction(

@@ -26,9 +26,6 @@ function ShareChampionButton({ season }: { season: Season }): ReactNode {
       <IconButton icon={mdiExportVariant} label={t('seasons.share')} onPress={() => setIsSharing(true)} />
       {isSharing && (
         <ShareImageSheet title={t('seasons.share')} onClose={() => setIsSharing(false)}>
-          <Text variant="cardTitle" align="center">
-            {season.name}
-          </Text>
           <SeasonResultCard season={season} />
         </ShareImageSheet>
       )}
@@ -41,10 +38,15 @@ export function SeasonDetailScreen({ route }: ScreenProps<'SeasonDetail'>): Reac
   const query = useSeason(route.params.seasonId);
   const season = getVisibleData(query);
   const shareButton = season?.champion && <ShareChampionButton season={season} />;
+  const rankingRule = (
+    <Text variant="secondary" color="textSecondary" align="center">
+      {t('seasons.rankingRule')}
+    </Text>
+  );
   return (
     <Screen header={<ScreenHeader title={season?.name ?? t('seasons.title')} actions={shareButton} />}>
       {season ? (
-        <StandingsList season={season} query={query} />
+        <StandingsList season={season} query={query} footer={season.standings.length > 0 && rankingRule} />
       ) : (
         <ScrollContent>
           <QueryFallback

@@ -5,6 +5,7 @@ import { useSquad } from '@data/squads/queries';
 import { Button, getVisibleData, QueryFallback, ScrollContent, Skeleton, StateView } from '@ui/shared/components';
 import { formatDate } from '@ui/shared/format/dates';
 import { mdiCrown, mdiFlagCheckered, mdiTrophyOutline } from '@ui/shared/generated/icons';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { PastSeasons } from '../components/PastSeasons';
 import { StandingsList } from '../components/StandingsList';
@@ -12,6 +13,7 @@ import { StandingsList } from '../components/StandingsList';
 export function SquadSeasonsTab({ squadId }: { squadId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowLayout();
   const role = useSquad(squadId).data?.role ?? 'member';
   const activeQuery = useActiveSeason(squadId);
   const endedQuery = useEndedSeasons(squadId);
@@ -48,7 +50,7 @@ export function SquadSeasonsTab({ squadId }: { squadId: string }): ReactNode {
   const isOverdue = season.progress?.phase === 'overdue';
   const endAction = {
     label: t('seasons.end.action'),
-    icon: mdiCrown,
+    icon: isNarrow ? undefined : mdiCrown,
     onPress: () => navigation.navigate('EndSeason', { seasonId: season.id }),
   };
   return (
@@ -56,6 +58,7 @@ export function SquadSeasonsTab({ squadId }: { squadId: string }): ReactNode {
       season={season}
       query={activeQuery}
       otherQueries={[endedQuery]}
+      startsCollapsed
       notice={
         isOverdue && (
           <StateView

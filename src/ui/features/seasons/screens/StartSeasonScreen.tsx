@@ -12,12 +12,15 @@ import {
   SportChips,
   TextField,
 } from '@ui/shared/components';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { SeasonDateFields } from '../components/SeasonDateFields';
+import { SeasonPreviewCard } from '../components/SeasonPreviewCard';
 import { useSeasonForm } from '../hooks/useSeasonForm';
 
 export function StartSeasonScreen({ route, navigation }: ScreenProps<'StartSeason'>): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { control, isDirty, submit } = useSeasonForm(route.params.squadId, () => navigation.goBack());
   return (
     <Screen
@@ -25,7 +28,8 @@ export function StartSeasonScreen({ route, navigation }: ScreenProps<'StartSeaso
       footer={<Button label={t('seasons.start.action')} onPress={submit.run} isPending={submit.isPending} />}
       offlineMessage={t('common.states.offlineForm')}
     >
-      <ScrollContent gap="xl">
+      <ScrollContent gap="lg">
+        {!isNarrow && <SeasonPreviewCard control={control} />}
         <TextField
           control={control}
           name="name"
