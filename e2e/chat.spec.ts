@@ -164,6 +164,18 @@ test('a reader of old messages keeps their position until they jump to the lates
   await expect(getBubble(page, 'Anyone there?')).toBeInViewport({ ratio: 1 });
 });
 
+test('a reader jumps to the first unread message when it is above the screen', async ({ openApp }) => {
+  const { ana, ben, squad, link } = await createChat();
+  await postNumberedMessages(ben, squad, 45);
+  await ana.put(`/channels/${squad.chatChannelId}/read-position`, { sequenceNumber: 15 });
+  const page = await openApp(ana, { link });
+
+  await pressButton(page, 'Jump to first unread, New messages');
+
+  await expect(page.getByRole('heading', { name: 'New messages' })).toBeInViewport();
+  await expect(getBubble(page, 'Message 16')).toBeInViewport({ ratio: 1 });
+});
+
 test('the list follows new messages, also after the keyboard has taken space', async ({ openApp }) => {
   const { ana, ben, squad, link } = await createChat();
   await postNumberedMessages(ben, squad, 30);

@@ -27,7 +27,7 @@ function getLatestOutput(page) {
 }
 
 async function enterInvite(page, text) {
-  await getVisibleText(page, 'Start your first squad').waitFor();
+  await getVisibleText(page, 'Start a squad').waitFor();
   await pressButton(page, 'Join with a code');
   await page.getByLabel('Invite code or link').fill(text);
 }

@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { getVisibleText, pressButton, setOnline } from './support/phone';
 import { createSquad, createSquadWithMember, getSquadLink, selectSquadOption } from './support/squads';
 
-const EMPTY_LIST_TITLE = 'Start your first squad';
+const EMPTY_LIST_TITLE = 'Start a squad';
 
 function getSheet(page, name) {
   return page.getByRole('dialog', { name, exact: true });
@@ -24,7 +24,7 @@ test("a new squad takes the phone's time zone", async ({ openApp }) => {
 test('the list shows the new name of an edited squad', async ({ openApp }) => {
   const { admin } = await createSquadWithMember();
   const page = await openApp(admin, { link: 'runback://squads' });
-  await pressButton(page, 'Tuesday Hoops, 2 members');
+  await pressButton(page, 'Tuesday Hoops, 2 members, No messages yet');
   await selectSquadOption(page, 'Edit squad');
   await page.getByLabel('Squad name').fill('Friday Hoops');
 
@@ -37,12 +37,12 @@ test('the list shows the new name of an edited squad', async ({ openApp }) => {
 test('the list marks a muted squad', async ({ openApp }) => {
   const { member } = await createSquadWithMember();
   const page = await openApp(member, { link: 'runback://squads' });
-  await pressButton(page, 'Tuesday Hoops, 2 members');
+  await pressButton(page, 'Tuesday Hoops, 2 members, No messages yet');
 
   await selectSquadOption(page, 'Mute chat');
   await pressButton(page, 'Back');
 
-  await expect(page.getByRole('button', { name: 'Tuesday Hoops, Muted' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Tuesday Hoops, 2 members, Muted' })).toBeVisible();
 });
 
 test('a listed squad opens for the first time while offline', async ({ openApp }) => {
@@ -51,7 +51,7 @@ test('a listed squad opens for the first time while offline', async ({ openApp }
   await getVisibleText(page, 'Tuesday Hoops').waitFor();
   await setOnline(page, false);
 
-  await pressButton(page, 'Tuesday Hoops, 2 members');
+  await pressButton(page, 'Tuesday Hoops, 2 members, No messages yet');
 
   await expect(getVisibleText(page, "Offline. Messages send when you're back.")).toBeVisible();
 });

@@ -108,9 +108,12 @@ test('chat states', async ({ openApp }) => {
 test('earlier messages', async ({ openApp }) => {
   const { ana, ben, squad, link } = await createChat();
   await postNumberedMessages(ben, squad, 51);
+  await ana.put(`/channels/${squad.chatChannelId}/read-position`, { sequenceNumber: 10 });
   const page = await openApp(ana, { link });
   await failRequests(page, /before=/);
-  await getBubble(page, 'Message 51').waitFor();
+  await page.getByRole('button', { name: /^Jump to first unread/ }).waitFor();
+  await checkScreen(page, 'chat-unread-above');
+
   await scrollUpTo(page, page.getByRole('button', { name: /^Couldn't load earlier/ }));
   await checkScreen(page, 'chat-earlier-error');
 });

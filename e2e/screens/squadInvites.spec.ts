@@ -50,7 +50,7 @@ test('invite by handle', async ({ openApp }) => {
 test('join', async ({ openApp }) => {
   const { inviteCode } = await findSquad(await signIn('maya@example.com'));
   const page = await openApp(await createUser(), { link: 'runback://squads' });
-  await getVisibleText(page, 'Start your first squad').waitFor();
+  await getVisibleText(page, 'Start a squad').waitFor();
   await pressButton(page, 'Join with a code');
   await checkScreen(page, 'squad-join');
 

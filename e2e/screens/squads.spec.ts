@@ -1,4 +1,5 @@
 import { createUser, signIn } from '../support/api';
+import { getComposer } from '../support/chat';
 import { checkScreen } from '../support/checkScreen';
 import { test } from '../support/fixtures';
 import { createFinalGame } from '../support/games';
@@ -62,6 +63,7 @@ test('received invites', async ({ openApp }) => {
   const mutedSquad = await createSquad(inviter, [user], LONG_SQUAD_NAME);
   await openLink(page, getSquadLink(mutedSquad));
   await selectSquadOption(page, 'Mute chat');
+  await getComposer(page).fill('Who is in for Wednesday');
   await pressButton(page, 'Back');
   await page.getByRole('button', { name: 'Muted' }).waitFor();
   await checkScreen(page, 'squads-invite');
@@ -69,7 +71,7 @@ test('received invites', async ({ openApp }) => {
 
 test('new squad', async ({ openApp }) => {
   const page = await openApp(await createUser(), { link: 'runback://squads' });
-  await getVisibleText(page, 'Start your first squad').waitFor();
+  await getVisibleText(page, 'Start a squad').waitFor();
   await checkScreen(page, 'squads-empty');
 
   await pressButton(page, 'Create a squad');
@@ -120,6 +122,10 @@ test('squad administration', async ({ openApp }) => {
   await getVisibleText(page, 'Admin').waitFor();
   await checkScreen(page, 'squad-members');
 
+  await page.getByRole('textbox', { name: 'Search members' }).fill('nobody');
+  await checkScreen(page, 'squad-members-no-match');
+
+  await pressButton(page, 'Clear');
   await pressButton(page, 'Options for Dev Patel');
   await checkScreen(page, 'squad-member-menu');
 
@@ -142,11 +148,11 @@ test('squad states', async ({ openApp }) => {
   const { admin, squad } = await createSquadWithMember();
   const page = await openApp(admin, { link: getSquadLink(squad, 'seasons') });
   await failRequests(page, /\/members$/);
+  await stallRequests(page, /\/stats$/);
   await openTab(page, 'Members');
   await getVisibleText(page, "This didn't load").waitFor();
   await checkScreen(page, 'squad-members-error');
 
-  await stallRequests(page, /\/stats$/);
   await openTab(page, 'Stats');
   await checkScreen(page, 'squad-stats-loading');
 

@@ -176,6 +176,16 @@ test('discards every unsent message and its file', async () => {
   expect([chat.countUnsentItems(), files.fileNames.size]).toEqual([0, 0]);
 });
 
+test('discards the unsent messages of one channel only', async () => {
+  const { chat, sendMessage } = await startChat();
+  await sendMessage('On my way');
+  await sendMessage('See you Sunday', { channelId: 'other-channel' });
+
+  await chat.discardUnsentContent(CHANNEL_ID);
+
+  expect(Object.values(chat.unsentMessages.getState())).toMatchObject([{ text: 'See you Sunday' }]);
+});
+
 test('sends the latest read position once the server is reachable', async () => {
   const { chat, api, completeHandshake } = await startChat();
   chat.markChannelRead(CHANNEL_ID, 4);

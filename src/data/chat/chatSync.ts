@@ -1,14 +1,16 @@
 import type { Realtime } from '../realtime/realtime';
 import type { SessionContext } from '../session/sessionContext';
-import { openDraftStore, type DraftStore } from './draftStore';
+import { EMPTY_DRAFT, openDraftStore, type DraftStore } from './draftStore';
 import { startHistorySync } from './historySync';
-import { openOutbox, type Outbox } from './outbox';
+import { listUnsentMessages, openOutbox, type Outbox } from './outbox';
 import { startReadPositionSync, type ReadPositionSync } from './readPositions';
 
 export interface ChatSync extends Outbox, ReadPositionSync {
   drafts: DraftStore;
   /** The squads whose chat the user is looking at. Their messages are not displayed as notifications. */
   visibleSquadIds: Set<string>;
+  /** Deletes the draft and the unsent messages of a channel that the user has left. */
+  discardUnsentContent: (channelId: string) => Promise<void>;
 }
 
 export async function startChatSync(context: SessionContext, realtime: Realtime): Promise<ChatSync> {
@@ -31,6 +33,11 @@ export async function startChatSync(context: SessionContext, realtime: Realtime)
     markChannelRead: readPositions.markChannelRead,
     drafts,
     visibleSquadIds: new Set(),
+    async discardUnsentContent(channelId) {
+      drafts.updateDraft(channelId, EMPTY_DRAFT);
+      const messages = listUnsentMessages(outbox.unsentMessages.getState(), channelId);
+      await Promise.all(messages.map(outbox.removeUnsentMessage));
+    },
     synchronize,
     stop() {
       unsubscribe();

@@ -18,6 +18,11 @@ export function useChannels(): UseQueryResult<Channel[]> {
   return useQuery({ queryKey: queryKeys.channels, queryFn: async () => (await readBody(api.GET('/channels'))).items });
 }
 
+/** Undefined until the channels have loaded. */
+export function useSquadChannel(squadId: string): Channel | undefined {
+  return useChannels().data?.find(channel => channel.squadId === squadId);
+}
+
 /** The unread messages of every channel that is not muted. */
 export function useUnreadMessageCount(): number {
   const { data: channels = [] } = useChannels();

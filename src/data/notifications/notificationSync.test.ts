@@ -1,3 +1,4 @@
+import { buildChannel, buildMessage } from '@testing/builders/chat';
 import { buildNotification, NOTIFICATION_SQUAD } from '@testing/builders/notifications';
 import { buildPage } from '@testing/builders/pages';
 import { buildRun, RUN_ID } from '@testing/builders/runs';
@@ -10,7 +11,11 @@ const ACKNOWLEDGE_ROUTE = 'POST /notifications/acknowledge';
 const READ_ROUTE = 'POST /notifications/read';
 const CHAT_NOTIFICATION = buildNotification({ kind: 'chat', squad: NOTIFICATION_SQUAD });
 const CONTENT = { title: 'Title', body: 'Body', url: 'runback://friends' };
-const FORMATTER = { formatNotification: () => CONTENT, formatReminder: () => CONTENT };
+const FORMATTER = {
+  formatNotification: () => CONTENT,
+  formatMessage: ({ text }) => text,
+  formatReminder: () => CONTENT,
+};
 
 /** The fake server's pages hold one notification. */
 async function startNotifications({ pending = [], runs = [], routes = {}, device = undefined } = {}) {
@@ -93,6 +98,20 @@ test("displays a squad's chat notifications under one id", async () => {
   const { listDisplayedIds } = await startNotifications({ pending: [CHAT_NOTIFICATION] });
 
   expect(listDisplayedIds()).toEqual([`chat:${SQUAD_ID}`]);
+});
+
+test("displays the squad's last message in a chat notification", async () => {
+  const routes = { 'GET /channels': buildPage(buildChannel({ lastMessage: buildMessage(7) })) };
+
+  const { notifications } = await startNotifications({ pending: [CHAT_NOTIFICATION], routes });
+
+  expect(notifications.displayNotification.mock.lastCall[0].body).toBe('Message 7');
+});
+
+test('displays the general text of a chat notification when its message cannot be fetched', async () => {
+  const { notifications } = await startNotifications({ pending: [CHAT_NOTIFICATION] });
+
+  expect(notifications.displayNotification.mock.lastCall[0].body).toBe('Body');
 });
 
 test('displays nothing for the chat on screen', async () => {

@@ -1,5 +1,6 @@
 import type { LocalNotification } from '@device/notifications';
-import type { Notification, RunSummary } from '@domain/generated/api';
+import type { Message, Notification, RunSummary } from '@domain/generated/api';
+import { readBody } from '../api/client';
 import type { ChatSync } from '../chat/chatSync';
 import type { Realtime } from '../realtime/realtime';
 import type { SessionContext, SessionService } from '../session/sessionContext';
@@ -13,6 +14,7 @@ export type NotificationContent = Omit<LocalNotification, 'id'>;
 /** The UI layer supplies the user's words and the deep links. */
 export interface NotificationFormatter {
   formatNotification: (notification: Notification, recipientId: string) => NotificationContent;
+  formatMessage: (message: Message, recipientId: string) => string;
   formatReminder: (run: RunSummary) => NotificationContent;
 }
 
@@ -26,32 +28,48 @@ export async function startNotificationSync(
   formatter: NotificationFormatter,
   chat: Pick<ChatSync, 'visibleSquadIds'>,
 ): Promise<NotificationSync> {
-  const { device, reportError, userId } = context;
+  const { api, device, reportError, userId } = context;
   const notifications = createSessionNotifications(device.notifications);
   const unreadTracker = await openUnreadTracker(context, notifications);
   const deliveryWorker = startDeliveryWorker(context, realtime, handleNotification);
   const reminderSync = startReminderSync(context, notifications, formatter);
 
-  async function displayNotification(notification: Notification): Promise<void> {
-    const chatSquadId = notification.kind === 'chat' ? notification.squad?.id : undefined;
-    if (chatSquadId && chat.visibleSquadIds.has(chatSquadId)) {
-      return;
-    }
-    // A squad's chat notification replaces its earlier one.
-    const trayId = chatSquadId ? `chat:${chatSquadId}` : notification.id;
-    const content = formatter.formatNotification(notification, userId);
+  /** A chat notification carries no text. Returns undefined when the squad's last message cannot be fetched. */
+  async function fetchMessagePreview(squadId: string): Promise<string | undefined> {
+    const channels = await readBody(api.GET('/channels')).catch(() => undefined);
+    const message = channels?.items.find(channel => channel.squadId === squadId)?.lastMessage;
+    return message ? formatter.formatMessage(message, userId) : undefined;
+  }
+
+  async function displayNotification(id: string, trayId: string, content: NotificationContent): Promise<void> {
     if (await device.permissions.hasPermission('notifications')) {
       await notifications.displayNotification({ id: trayId, ...content });
     }
-    await unreadTracker.trackNotification({ id: notification.id, trayId, url: content.url });
+    await unreadTracker.trackNotification({ id, trayId, url: content.url });
+  }
+
+  /** It replaces the squad's earlier chat notification. */
+  async function displayChatNotification(id: string, squadId: string, content: NotificationContent): Promise<void> {
+    if (chat.visibleSquadIds.has(squadId)) {
+      return;
+    }
+    const body = (await fetchMessagePreview(squadId)) ?? content.body;
+    // The user can open the chat during that request.
+    if (!chat.visibleSquadIds.has(squadId)) {
+      await displayNotification(id, `chat:${squadId}`, { ...content, body });
+    }
   }
 
   function handleNotification(notification: Notification): Promise<void> {
+    const { id, kind, run, squad } = notification;
     // Invalidation by `run.updated` needs a timer, and timers stop while the app is in the background.
-    if (notification.run && notification.kind !== 'run_created') {
+    if (run && kind !== 'run_created') {
       void reminderSync.synchronize();
     }
-    return displayNotification(notification);
+    const content = formatter.formatNotification(notification, userId);
+    return kind === 'chat' && squad
+      ? displayChatNotification(id, squad.id, content)
+      : displayNotification(id, id, content);
   }
 
   const unsubscribe = realtime.subscribeToFrames(({ type }) => {

@@ -1,8 +1,9 @@
-import type { SquadMember, SquadRole } from '@domain/generated/api';
+import type { Squad, SquadMember, SquadRole } from '@domain/generated/api';
 import { readBody } from '../api/client';
 import { uploadAvatarChange, type AvatarChange } from '../api/uploads';
 import { invalidateQueries } from '../query/cacheUpdates';
 import { queryKeys } from '../query/queryKeys';
+import type { Session } from '../session/session';
 import type { SessionContext } from '../session/sessionContext';
 import { evictSquad, storeSquad } from './squadCache';
 
@@ -33,14 +34,16 @@ export async function updateSquad(session: SessionContext, { id, name, photoChan
   storeSquad(session.queryClient, squad);
 }
 
-export async function deleteSquad({ api, queryClient }: SessionContext, squadId: string): Promise<void> {
-  await api.DELETE('/squads/{id}', { params: { path: { id: squadId } } });
-  evictSquad(queryClient, squadId);
+export async function deleteSquad({ api, queryClient, chat }: Session, squad: Squad): Promise<void> {
+  await api.DELETE('/squads/{id}', { params: { path: { id: squad.id } } });
+  await chat.discardUnsentContent(squad.chatChannelId);
+  evictSquad(queryClient, squad.id);
 }
 
-export async function leaveSquad({ api, queryClient, userId }: SessionContext, squadId: string): Promise<void> {
-  await api.DELETE('/squads/{id}/members/{userId}', { params: { path: { id: squadId, userId } } });
-  evictSquad(queryClient, squadId);
+export async function leaveSquad({ api, queryClient, chat, userId }: Session, squad: Squad): Promise<void> {
+  await api.DELETE('/squads/{id}/members/{userId}', { params: { path: { id: squad.id, userId } } });
+  await chat.discardUnsentContent(squad.chatChannelId);
+  evictSquad(queryClient, squad.id);
 }
 
 export async function setMemberRole(

@@ -33,6 +33,7 @@ export function storeSquad(queryClient: QueryClient, squad: Squad): void {
 /** Removes a squad that the user has left or deleted. */
 export function evictSquad(queryClient: QueryClient, squadId: string): void {
   queryClient.setQueryData<Squad[]>(queryKeys.squads.list, squads => squads && omitSquad(squads, squadId));
-  queryClient.removeQueries({ queryKey: queryKeys.squads.detail(squadId) });
+  // A refetch of a query whose key names the squad would answer 404.
+  queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(squadId) });
   invalidateQueries(queryClient, ...SQUAD_DEPENDENT_KEYS);
 }

@@ -7,6 +7,7 @@ jest.mock('@notifee/react-native', () => ({
   AlarmType: { SET_AND_ALLOW_WHILE_IDLE: 'inexact', SET_EXACT_AND_ALLOW_WHILE_IDLE: 'exact' },
   AndroidImportance: {},
   AndroidNotificationSetting: { ENABLED: 1 },
+  AndroidStyle: { BIGTEXT: 'big-text' },
   TriggerType: {},
   default: {
     cancelDisplayedNotification: jest.fn(),
@@ -44,6 +45,17 @@ it.each([
   await notifications.displayNotification({ ...NOTIFICATION, body: '<b>A & B</b>\n<3' });
 
   expect(notifee.displayNotification.mock.lastCall[0].body).toBe(expectedBody);
+});
+
+it.each([
+  ['Tuesday\nRiverside Park', { type: 'big-text', text: 'Tuesday<br>Riverside Park' }],
+  ['', undefined],
+])('gives the body %j the Android style %j', async (body, expectedStyle) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await notifications.displayNotification({ ...NOTIFICATION, body });
+
+  expect(notifee.displayNotification.mock.lastCall[0].android.style).toEqual(expectedStyle);
 });
 
 it('removes a displayed notification by its id', async () => {

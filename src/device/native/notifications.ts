@@ -2,6 +2,7 @@ import notifee, {
   AlarmType,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   TriggerType,
   type AndroidChannel,
   type Notification,
@@ -36,7 +37,14 @@ function toNativeNotification({ id, title, body, url }: LocalNotification, chann
     body: escapeText(body),
     // `instanceId` tells apart notifications that share an `id`.
     data: { url, instanceId: createUuid() },
-    android: { channelId, smallIcon: 'ic_notification', color: ACCENT_COLOR, pressAction: { id: 'default' } },
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      color: ACCENT_COLOR,
+      pressAction: { id: 'default' },
+      // Android otherwise shows one line of the body. notifee rejects this style with empty text.
+      ...(body !== '' && { style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) } }),
+    },
     ios: { sound: 'default' },
   };
 }

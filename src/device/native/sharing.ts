@@ -1,4 +1,4 @@
-import { CachesDirectoryPath, copyFile, mkdir, writeFile } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, copyFile, downloadFile, mkdir, writeFile } from '@dr.pogodin/react-native-fs';
 import Clipboard from '@react-native-clipboard/clipboard';
 import Share, { type ShareOptions } from 'react-native-share';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
@@ -20,9 +20,16 @@ async function openShareSheet(options: ShareOptions): Promise<void> {
   await Share.open({ ...options, failOnCancel: false });
 }
 
+async function downloadToPath(url: string, filePath: string): Promise<void> {
+  const { statusCode } = await downloadFile({ fromUrl: url, toFile: filePath }).promise;
+  if (statusCode !== 200) {
+    throw new Error(`the download to ${filePath} has status ${statusCode}`);
+  }
+}
+
 async function shareFile(uri: string, mimeType: string): Promise<void> {
-  const filePath = await prepareFilePath(getFileName(uri));
-  await copyFile(toFilePath(uri), filePath);
+  const filePath = await prepareFilePath(getFileName(uri.replace(/\?.*/, '')));
+  await (/^https?:/.test(uri) ? downloadToPath(uri, filePath) : copyFile(toFilePath(uri), filePath));
   await openShareSheet({ url: toFileUri(filePath), type: mimeType });
 }
 

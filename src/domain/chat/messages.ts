@@ -1,6 +1,9 @@
 import type { ErrorCode, Image, Message } from '../generated/api';
 import { LIMITS } from '../generated/catalog';
 
+/** Up to 8 code points: pictographs, and the joiner and variation selector that combine them. */
+const EMOJI_ONLY_PATTERN = /^(?:[\u{1f000}-\u{1faff}\u2600-\u27bf]|\u200d|\ufe0f){1,8}$/u;
+
 /** A message of the signed-in user that the server has not acknowledged. */
 export interface UnsentMessage extends Pick<Message, 'id' | 'channelId' | 'text' | 'createdAt'> {
   status: 'unsent';
@@ -16,4 +19,9 @@ export type ChatMessage = Message | UnsentMessage;
 /** Negative when `text` is too long to send. It counts code points, as the server does. */
 export function countRemainingCharacters(text: string): number {
   return LIMITS.message.maxLength - Array.from(text.trim()).length;
+}
+
+/** True for a short text of emoji, which the chat draws enlarged. */
+export function isEmojiOnly(text: string): boolean {
+  return EMOJI_ONLY_PATTERN.test(text);
 }

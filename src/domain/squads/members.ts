@@ -1,6 +1,6 @@
 import type { SquadInvite, SquadMember, UserSummary } from '../generated/api';
-import { normalizeIdentifier } from '../text';
-import { filterUsers } from '../users';
+import { filterBySearchText, normalizeIdentifier } from '../text';
+import { filterUsers, listUserSearchKeys } from '../users';
 
 export type MemberChange = 'promote' | 'demote' | 'demoteSelf' | 'remove';
 
@@ -20,6 +20,10 @@ interface CandidateSources {
 export function isLastAdmin(members: SquadMember[], userId: string): boolean {
   const admins = members.filter(member => member.role === 'admin');
   return admins.length === 1 && admins[0]?.user.id === userId;
+}
+
+export function filterMembers(members: SquadMember[], searchText: string): SquadMember[] {
+  return filterBySearchText(members, searchText, member => listUserSearchKeys(member.user));
 }
 
 /** Lists what the admin `actorId` can do to `member`. */

@@ -1,3 +1,4 @@
+import { Image } from 'react-native';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { buildChannel, buildMessage, createMessagePager, MESSAGES_ROUTE } from '@testing/builders/chat';
 import { buildPage } from '@testing/builders/pages';
@@ -118,6 +119,25 @@ test("copies a message's text", async () => {
   await pressButton('Copy text');
 
   expect(device.sharing.copyText).toHaveBeenCalledWith('Message 1');
+});
+
+test('quotes the message in its menu', async () => {
+  await openChat();
+
+  await openMenuWithScreenReader();
+
+  expect(within(screen.getByLabelText('Message options')).getByText('Message 1')).toBeOnTheScreen();
+});
+
+test('shares a photo from the viewer', async () => {
+  const image = { id: 'image', url: 'https://api.runback.test/image.jpg', width: 800, height: 600 };
+  jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(image.width, image.height));
+  const { device } = await openChat({ message: buildMessage(1, { image }) });
+  await pressButton(/^Ben Cole: Photo/);
+
+  await pressButton('Save or share photo');
+
+  expect(device.sharing.shareFile).toHaveBeenCalledWith('https://api.runback.test/image.jpg', 'image/jpeg');
 });
 
 test("offers a member Report and Block for another member's message", async () => {

@@ -1,4 +1,4 @@
-import { SENDER } from '@testing/builders/chat';
+import { buildMessage, SENDER } from '@testing/builders/chat';
 import { buildNotification, NOTIFICATION_SQUAD } from '@testing/builders/notifications';
 import { buildRun, RUN_ID } from '@testing/builders/runs';
 import { SQUAD_ID } from '@testing/builders/squads';
@@ -9,7 +9,7 @@ import { notificationFormatter } from './notificationFormatter';
 import { getNotificationTarget } from './notificationTarget';
 
 const SUBJECT_ID = '99999999-9999-4999-8999-999999999999';
-const RUN_BODY = 'Basketball · Tue, Jan 13, 2099 at 6:30\u00a0PM · Riverside Park, Court 2';
+const RUN_BODY = 'Basketball · Tue, Jan 13, 2099 at 6:30\u00a0PM\nRiverside Park, Court 2';
 
 const squad = NOTIFICATION_SQUAD;
 const run = buildRun({ startsAt: new Date('2099-01-13T18:30').toISOString() });
@@ -82,6 +82,13 @@ test('names a deleted actor "Former player"', () => {
   const { body } = formatNotification(buildNotification({ kind: 'chat', squad, actor: null }));
 
   expect(body).toBe('Former player sent a message.');
+});
+
+test.each([
+  ['Court 2\nat seven', 'Ben Cole: Court 2 at seven'],
+  ['', 'Ben Cole: Photo'],
+])('formats a message with the text %j as one line', (text, expectedLine) => {
+  expect(notificationFormatter.formatMessage(buildMessage(1, { text }), USER_ID)).toBe(expectedLine);
 });
 
 test('formats a reminder', () => {

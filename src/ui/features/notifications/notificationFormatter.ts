@@ -3,6 +3,7 @@ import type { NotificationContent, NotificationFormatter } from '@data/notificat
 import type { Notification, RunSummary } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
 import { formatTime, formatWeekdayDate } from '@ui/shared/format/dates';
+import { formatMessagePreview, getSenderName } from '@ui/shared/squads/messageText';
 import { getNotificationTarget, getRunTarget } from './notificationTarget';
 
 type RunFields = Pick<RunSummary, 'sport' | 'startsAt' | 'locationText'>;
@@ -20,12 +21,12 @@ function formatRunValues(run: RunFields): Record<'sport' | 'date' | 'time' | 'lo
 function formatText(notification: Notification, recipientId: string): Omit<NotificationContent, 'url'> {
   const { kind, actor, squad, run, season } = notification;
   const contentKey = kind === 'champion' && season?.champion?.id === recipientId ? 'ownChampionship' : kind;
-  const unknownPlayer = t('notifications.content.unknownPlayer');
+  const deletedUserName = t('games.formerPlayer');
   const values = {
-    name: actor?.displayName ?? unknownPlayer,
+    name: actor?.displayName ?? deletedUserName,
     squadName: squad?.name ?? '',
     seasonName: season?.name ?? '',
-    championName: season?.champion?.displayName ?? unknownPlayer,
+    championName: season?.champion?.displayName ?? deletedUserName,
   };
   switch (contentKey) {
     case 'run_created':
@@ -50,6 +51,7 @@ export const notificationFormatter: NotificationFormatter = {
     ...formatText(notification, recipientId),
     url: getNotificationTarget(notification).url,
   }),
+  formatMessage: (message, recipientId) => formatMessagePreview(getSenderName(message, recipientId), message.text),
   formatReminder(run) {
     const values = { ...formatRunValues(run), squadName: run.squadName };
     return {

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { createRange } from '@testing/builders/chat';
 import { buildPage } from '@testing/builders/pages';
 import { buildRun } from '@testing/builders/runs';
 import { buildSquad, buildSquadMember, CHANNEL_ID, SQUAD_ID } from '@testing/builders/squads';
-import { buildUserSummary } from '@testing/builders/users';
+import { buildUserSummary, USER_ID } from '@testing/builders/users';
 import { createErrorResponse } from '@testing/fakeApi';
 import { enterText, pressButton, pressControl, renderApp } from '@testing/renderApp';
 
@@ -42,8 +43,24 @@ test('describes the last message, the unread count and the muted state of a squa
 
   await openSquadList({ 'GET /squads': buildPage(buildSquad()), 'GET /channels': buildPage(channel) });
 
-  const name = 'Tuesday Hoops, 3 unread messages, Muted, Jo Reyes: Photo, Jan 5, 2020';
+  const name = 'Tuesday Hoops, 2 members, 3 unread messages, Muted, Jo Reyes: Photo, Jan 5, 2020';
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+test("previews the draft of a squad's chat", async () => {
+  const { session } = await openSquadList({ 'GET /squads': buildPage(buildSquad()) });
+
+  await act(async () => session.chat.drafts.updateDraft(CHANNEL_ID, { text: 'Who is in for' }));
+
+  expect(await screen.findByText('Draft: Who is in for')).toBeOnTheScreen();
+});
+
+test("previews the unsent message of a squad's chat", async () => {
+  const { session } = await openSquadList({ 'GET /squads': buildPage(buildSquad()) });
+
+  await act(() => session.chat.enqueueMessage(CHANNEL_ID, { text: 'On my way', image: null }));
+
+  expect(await screen.findByText('Pending: On my way')).toBeOnTheScreen();
 });
 
 test("lists a squad's next run that is not cancelled", async () => {
@@ -60,7 +77,7 @@ test("lists a squad's next run that is not cancelled", async () => {
 test('counts unread messages on the Chat tab while another tab is open', async () => {
   await openSquad('members', { 'GET /channels': buildPage({ id: CHANNEL_ID, squadId: SQUAD_ID, unreadCount: 3 }) });
 
-  expect(await screen.findByRole('tab', { name: 'Chat (3)' })).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Chat 3' })).toBeOnTheScreen();
 });
 
 test('rejects a squad name of one character', async () => {
@@ -83,6 +100,12 @@ test('uploads the photo of a new squad', async () => {
   await pressButton('Create squad');
 
   expect(api.listRequests('POST /squads')[0].body.photoImageId).toBe('image-id');
+});
+
+test("fills the field with a link's code in the form that the invite shows", async () => {
+  await renderApp({ link: 'runback://invite/K7QM2XWD' });
+
+  expect(await screen.findByLabelText('Invite code or link')).toHaveDisplayValue('K7QM-2XWD');
 });
 
 test('rejects text without an invite code', async () => {
@@ -141,6 +164,22 @@ test('omits editing and deletion from the menu of a non-admin', async () => {
   expect(screen.queryByRole('button', { name: /^(Edit|Delete) squad/ })).toBeNull();
 });
 
+test('does not request the members of a squad again after leaving it', async () => {
+  const { api } = await openSquad('members', {
+    [`GET ${SQUAD_PATH}/members`]: buildPage(buildSquadMember({ user: jo })),
+    [`DELETE ${SQUAD_PATH}/members/${USER_ID}`]: undefined,
+  });
+  await screen.findByText('Jo Reyes');
+  await pressButton('Squad options');
+  await pressButton('Leave squad');
+  const sheet = within(await screen.findByLabelText('Leave Tuesday Hoops?'));
+
+  await act(async () => fireEvent.press(sheet.getByRole('button', { name: 'Leave squad' })));
+
+  await screen.findByText('You left Tuesday Hoops.');
+  expect(api.listRequests(`GET ${SQUAD_PATH}/members`)).toHaveLength(1);
+});
+
 test('omits the member options for a non-admin', async () => {
   await openSquad('members', {
     [`GET ${SQUAD_PATH}`]: buildSquad({ role: 'member' }),
@@ -149,6 +188,17 @@ test('omits the member options for a non-admin', async () => {
 
   await screen.findByText('Jo Reyes');
   expect(screen.queryByRole('button', { name: 'Options for Jo Reyes' })).toBeNull();
+});
+
+test('filters the members of a large squad by name', async () => {
+  const users = createRange(1, 9).map(number => buildUserSummary({ id: `user-${number}`, displayName: 'Ben Cole' }));
+  const members = [...users, jo].map(user => buildSquadMember({ user }));
+  await openSquad('members', { [`GET ${SQUAD_PATH}/members`]: buildPage(...members) });
+
+  await enterText('Search members', 'reyes');
+
+  expect(screen.getByText('Jo Reyes')).toBeOnTheScreen();
+  expect(screen.queryByText('Ben Cole')).toBeNull();
 });
 
 test('omits the sport chips while the squad has played one sport', async () => {

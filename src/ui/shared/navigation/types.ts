@@ -37,7 +37,7 @@ export type StackParams = {
   SquadEditor: { squadId: string } | undefined;
   SquadInvite: { squadId: string };
   JoinSquad: { inviteCode: string } | undefined;
-  ImageViewer: { uri: string };
+  ImageViewer: { uri: string; senderName: string; createdAt: string };
   StartSeason: { squadId: string };
   EndSeason: { seasonId: string };
   SeasonDetail: { seasonId: string };

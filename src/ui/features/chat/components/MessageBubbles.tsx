@@ -3,7 +3,7 @@ import type { PressableProps } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@data/session/contexts';
 import { splitLinks } from '@domain/chat/links';
-import type { ChatMessage } from '@domain/chat/messages';
+import { isEmojiOnly, type ChatMessage } from '@domain/chat/messages';
 import { Text, Touchable } from '@ui/shared/components';
 import { formatTime } from '@ui/shared/format/dates';
 import { createThemedStyles, radius, sizes, spacing, type ColorName } from '@ui/shared/theme';
@@ -27,7 +27,7 @@ function LinkedText({ text, color, onLongPress }: LinkedTextProps): ReactNode {
   const { links } = useDevice();
   const styles = useStyles();
   return (
-    <Text color={color}>
+    <Text variant={isEmojiOnly(text) ? 'screenTitle' : 'body'} color={color}>
       {splitLinks(text).map(({ text: segmentText, url }, index) =>
         url === null ? (
           segmentText
@@ -83,7 +83,12 @@ export function MessageBubbles({
     accessibilityActions: [{ name: 'openMenu', label: t('chat.menu.title') }],
     onAccessibilityAction: openMenu,
   };
-  const imageProps = { label: formatLabel(t('chat.message.photo')), menuTrigger };
+  const imageProps = {
+    label: formatLabel(t('chat.message.photo')),
+    senderName,
+    createdAt: message.createdAt,
+    menuTrigger,
+  };
   const followsBubble = !startsGroup || message.image !== null;
 
   return (

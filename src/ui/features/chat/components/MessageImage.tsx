@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 import { useUnsentImageUri } from '@data/chat/queries';
 import { useIsOnline } from '@data/query/useIsOnline';
-import { Icon, Touchable } from '@ui/shared/components';
+import { Icon, Text, Touchable } from '@ui/shared/components';
 import { mdiImageOffOutline, mdiImageOutline } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { createThemedStyles, radius, sizes } from '@ui/shared/theme';
+import { createThemedStyles, radius, sizes, spacing } from '@ui/shared/theme';
 import type { MenuTriggerProps } from './MessageBubbles';
 
 const WIDTH = 216;
@@ -16,11 +17,14 @@ interface MessageImageProps {
   image: { id: string; width: number; height: number };
   uri: string | null;
   label: string;
+  senderName: string;
+  createdAt: string;
   menuTrigger: MenuTriggerProps;
 }
 
 /** The size follows from `image`, so the list does not move when the file loads. */
-export function MessageImage({ image, uri, label, menuTrigger }: MessageImageProps): ReactNode {
+export function MessageImage({ image, uri, label, senderName, createdAt, menuTrigger }: MessageImageProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
@@ -32,11 +36,16 @@ export function MessageImage({ image, uri, label, menuTrigger }: MessageImagePro
     <Touchable
       role="button"
       label={label}
-      onPress={uri ? () => navigation.navigate('ImageViewer', { uri }) : undefined}
+      onPress={uri ? () => navigation.navigate('ImageViewer', { uri, senderName, createdAt }) : undefined}
       style={[styles.frame, { height }]}
       {...menuTrigger}
     >
       <Icon path={hasFailed ? mdiImageOffOutline : mdiImageOutline} size={32} color="textSecondary" />
+      {hasFailed && (
+        <Text variant="caption" color="textSecondary">
+          {t('chat.message.photoFailed')}
+        </Text>
+      )}
       {uri && !hasFailed && (
         <Image
           key={uri}
@@ -58,6 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     width: WIDTH,
     alignItems: 'center',
+    gap: spacing.xs,
     borderRadius: radius.bubble,
     borderWidth: sizes.border,
     borderColor: colors.border,

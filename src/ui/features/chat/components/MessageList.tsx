@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import {
   ActivityIndicator,
+  StyleSheet,
   View,
   type LayoutChangeEvent,
   type NativeScrollEvent,
@@ -11,12 +12,13 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
 import type { ChatMessage } from '@domain/chat/messages';
 import { getRowLayout } from '@domain/chat/rows';
-import { Column, Icon, Text, TextButton, Touchable } from '@ui/shared/components';
-import { mdiArrowDown } from '@ui/shared/generated/icons';
+import { Column, Text, TextButton } from '@ui/shared/components';
 import { formatUnreadCount } from '@ui/shared/notifications/unreadCount';
-import { createThemedStyles, radius, sizes, spacing, useTheme } from '@ui/shared/theme';
+import { sizes, spacing, useTheme } from '@ui/shared/theme';
 import type { ChatState } from '../hooks/useChat';
 import type { OlderMessagesState } from '../hooks/useOlderMessages';
+import { useUnreadDivider } from '../hooks/useUnreadDivider';
+import { JumpButton } from './JumpButton';
 import { MessageRow } from './MessageRow';
 import type { MessageSelection } from './MessageSheet';
 
@@ -33,7 +35,6 @@ const BOTTOM_ANCHORING = {
 function OlderMessagesStatus({ status, loadPage }: OlderMessagesState): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useStyles();
   return (
     <View style={styles.olderMessagesStatus}>
       {status === 'available' && <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />}
@@ -44,23 +45,6 @@ function OlderMessagesStatus({ status, loadPage }: OlderMessagesState): ReactNod
         </Text>
       )}
     </View>
-  );
-}
-
-function JumpToLatestButton({ unreadCount, onPress }: { unreadCount: number; onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const unreadText = unreadCount > 0 ? t('chat.jumpToUnread', { countText: formatUnreadCount(unreadCount) }) : null;
-  const label = [t('chat.jumpToLatest'), unreadText].filter(Boolean).join(', ');
-  return (
-    <Touchable role="button" label={label} onPress={onPress} style={styles.jumpButton}>
-      {unreadText && (
-        <Text variant="secondaryStrong" color="primary" style={styles.jumpText}>
-          {unreadText}
-        </Text>
-      )}
-      <Icon path={mdiArrowDown} size={22} color="primary" />
-    </Touchable>
   );
 }
 
@@ -75,9 +59,11 @@ interface MessageListProps {
 }
 
 export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
-  const { messages, olderMessages } = chat;
+  const { messages, olderMessages, firstUnreadMessageId, unreadCount } = chat;
+  const { t } = useTranslation();
   const { userId } = useSession();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
+  const unreadDivider = useUnreadDivider(firstUnreadMessageId);
 
   const measurementsRef = useRef({ remainingHeight: 0, listHeight: 0 });
   const lastMessage = messages.at(-1);
@@ -104,6 +90,11 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
     }
   }
 
+  function scrollToFirstUnread(): void {
+    const index = messages.findIndex(({ id }) => id === firstUnreadMessageId);
+    void listRef.current?.scrollToIndex({ index, animated: false });
+  }
+
   return (
     <Column fill onLayout={handleLayout}>
       <FlashList
@@ -115,7 +106,7 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
           <MessageRow
             message={item}
             {...getRowLayout(item, { previous: messages[index - 1], next: messages[index + 1] }, userId)}
-            isFirstUnread={item.id === chat.firstUnreadMessageId}
+            isFirstUnread={item.id === firstUnreadMessageId}
             onSelect={onSelect}
           />
         )}
@@ -124,12 +115,23 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
         onStartReached={olderMessages.loadPage}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
+        onViewableItemsChanged={unreadDivider.handleViewableItemsChange}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
+      {chat.isAtLatest && unreadDivider.isUnseen && (
+        <JumpButton
+          direction="up"
+          label={t('chat.jumpToFirstUnread')}
+          text={t('chat.newMessages')}
+          onPress={scrollToFirstUnread}
+        />
+      )}
       {!chat.isAtLatest && (
-        <JumpToLatestButton
-          unreadCount={chat.unreadCount}
+        <JumpButton
+          direction="down"
+          label={t('chat.jumpToLatest')}
+          text={unreadCount > 0 ? t('chat.newCount', { countText: formatUnreadCount(unreadCount) }) : undefined}
           onPress={() => listRef.current?.scrollToEnd({ animated: false })}
         />
       )}
@@ -137,20 +139,7 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   // The height is the same in every status, so that a change of status does not move the messages.
   olderMessagesStatus: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.gutter },
-  jumpButton: {
-    position: 'absolute',
-    right: spacing.gutter,
-    bottom: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: spacing.sm,
-    borderRadius: radius.round,
-    borderWidth: sizes.border,
-    borderColor: colors.primary,
-    backgroundColor: colors.surface,
-  },
-  jumpText: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
-}));
+});

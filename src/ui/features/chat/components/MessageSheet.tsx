@@ -16,6 +16,7 @@ import {
 import { BlockSheet } from '@ui/shared/moderation/BlockSheet';
 import { ReportSheet } from '@ui/shared/moderation/ReportSheet';
 import { showErrorToast, showSuccessToast } from '@ui/shared/toast/toastStore';
+import { MessageQuote } from './MessageQuote';
 
 export type MessageSelection =
   | { sheet: 'menu'; message: ChatMessage }
@@ -78,7 +79,9 @@ function MessageMenu({ message, isAdmin, onSelect }: SelectionProps & { message:
         ...listDestructiveItems(),
       ]}
       onClose={() => onSelect(null)}
-    />
+    >
+      <MessageQuote message={message} />
+    </MenuSheet>
   );
 }
 
@@ -105,7 +108,9 @@ export function MessageSheet({ selection, ...props }: SelectionProps & { selecti
           confirmLabel={t('chat.deletion.confirm')}
           onConfirm={() => deleteMessage(session, selection.message)}
           onClose={closeSheet}
-        />
+        >
+          <MessageQuote message={selection.message} />
+        </ConfirmationSheet>
       );
     case 'discard':
       return (
@@ -115,7 +120,9 @@ export function MessageSheet({ selection, ...props }: SelectionProps & { selecti
           confirmLabel={t('chat.menu.discard')}
           onConfirm={() => session.chat.removeUnsentMessage(selection.message)}
           onClose={closeSheet}
-        />
+        >
+          <MessageQuote message={selection.message} />
+        </ConfirmationSheet>
       );
   }
 }

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
-import { useChannels, useMessageHistory, useUnsentMessages } from '@data/chat/queries';
+import { useMessageHistory, useSquadChannel, useUnsentMessages } from '@data/chat/queries';
 import { requestNotificationPermissionOnce } from '@data/notifications/permission';
 import { useIsForeground } from '@data/query/useIsForeground';
 import { useSession } from '@data/session/contexts';
@@ -41,12 +41,16 @@ function useFirstUnreadMessageId(
   channel: Channel | undefined,
 ): string | undefined {
   const { userId } = useSession();
-  const [snapshot] = useState<ReadSnapshot>(() => ({
-    viewerId: userId,
-    lastReadSequenceNumber: channel?.lastReadSequenceNumber ?? Infinity,
-    openedAt: new Date().toISOString(),
-  }));
-  return useMemo(() => history && findFirstUnreadMessage(history.messages, snapshot)?.id, [history, snapshot]);
+  const [snapshot, setSnapshot] = useState<ReadSnapshot>();
+  // A chat that a link opens can render before the channels have loaded.
+  if (channel && !snapshot) {
+    const { lastReadSequenceNumber } = channel;
+    setSnapshot({ viewerId: userId, lastReadSequenceNumber, openedAt: new Date().toISOString() });
+  }
+  return useMemo(
+    () => history && snapshot && findFirstUnreadMessage(history.messages, snapshot)?.id,
+    [history, snapshot],
+  );
 }
 
 export function useChat({ id: squadId, chatChannelId: channelId }: Squad): ChatState {
@@ -54,12 +58,13 @@ export function useChat({ id: squadId, chatChannelId: channelId }: Squad): ChatS
   const historyQuery = useMessageHistory(channelId);
   const history = getVisibleData(historyQuery);
   const unsentMessages = useUnsentMessages(channelId);
-  const channel = useChannels().data?.find(({ id }) => id === channelId);
+  const channel = useSquadChannel(squadId);
   const isVisible = useChatVisibility(squadId);
   const [isAtLatest, setIsAtLatest] = useState(true);
 
   const lastSequenceNumber = history ? getLastSequenceNumber(history) : 0;
-  const shouldMarkRead = isVisible && isAtLatest && lastSequenceNumber > (channel?.lastReadSequenceNumber ?? 0);
+  const hasUnread = channel !== undefined && lastSequenceNumber > channel.lastReadSequenceNumber;
+  const shouldMarkRead = isVisible && isAtLatest && hasUnread;
   useEffect(() => {
     if (shouldMarkRead) {
       session.chat.markChannelRead(channelId, lastSequenceNumber);

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, Image, StatusBar, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, StateView } from '@ui/shared/components';
-import { mdiClose, mdiImageOffOutline } from '@ui/shared/generated/icons';
+import { StateView } from '@ui/shared/components';
+import { mdiImageOffOutline } from '@ui/shared/generated/icons';
 import type { ScreenProps } from '@ui/shared/navigation/types';
-import { spacing, ThemeContext, THEMES } from '@ui/shared/theme';
+import { ThemeContext, THEMES } from '@ui/shared/theme';
+import { ImageViewerHeader } from '../components/ImageViewerHeader';
 import { ZoomableImage } from '../components/ZoomableImage';
 import type { Size } from '../hooks/useZoomGestures';
 
@@ -13,7 +13,6 @@ type ImageLoad = { status: 'loading' | 'failed' } | { status: 'loaded'; size: Si
 
 export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewer'>): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { uri } = route.params;
   const [load, setLoad] = useState<ImageLoad>({ status: 'loading' });
 
@@ -48,9 +47,7 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
           />
         )}
         {load.status === 'loaded' && <ZoomableImage uri={uri} sourceSize={load.size} onDismiss={closeViewer} />}
-        <View style={[styles.closeButton, { top: insets.top, left: insets.left }]}>
-          <IconButton icon={mdiClose} label={t('common.close')} isFilled onPress={closeViewer} />
-        </View>
+        <ImageViewerHeader {...route.params} canShare={load.status === 'loaded'} />
       </View>
     </ThemeContext>
   );
@@ -58,5 +55,4 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
 
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'center', backgroundColor: THEMES.dark.colors.scrim },
-  closeButton: { position: 'absolute', marginTop: spacing.sm, marginLeft: spacing.gutter },
 });

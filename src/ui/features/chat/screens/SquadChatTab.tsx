@@ -3,15 +3,34 @@ import { useTranslation } from 'react-i18next';
 import { useSquad } from '@data/squads/queries';
 import type { Squad } from '@domain/generated/api';
 import { Column, QueryContent, ScrollContent, StateView } from '@ui/shared/components';
-import { mdiForumOutline } from '@ui/shared/generated/icons';
+import { mdiAccountPlusOutline, mdiForumOutline } from '@ui/shared/generated/icons';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { ChatSkeleton } from '../components/ChatSkeleton';
 import { Composer } from '../components/Composer';
 import { MessageList } from '../components/MessageList';
 import { MessageSheet, type MessageSelection } from '../components/MessageSheet';
 import { useChat } from '../hooks/useChat';
 
-function SquadChat({ squad }: { squad: Squad }): ReactNode {
+function EmptyChat({ squad }: { squad: Squad }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isSoleMember = squad.memberCount === 1;
+  const inviteAction = {
+    icon: mdiAccountPlusOutline,
+    label: t('squads.members.invite'),
+    onPress: () => navigation.navigate('SquadInvite', { squadId: squad.id }),
+  };
+  return (
+    <StateView
+      icon={mdiForumOutline}
+      title={t('chat.emptyTitle')}
+      message={t(isSoleMember ? 'chat.aloneMessage' : 'chat.emptyMessage')}
+      action={isSoleMember ? inviteAction : undefined}
+    />
+  );
+}
+
+function SquadChat({ squad }: { squad: Squad }): ReactNode {
   const chat = useChat(squad);
   const [selection, setSelection] = useState<MessageSelection | null>(null);
   return (
@@ -21,7 +40,7 @@ function SquadChat({ squad }: { squad: Squad }): ReactNode {
       ) : (
         <ScrollContent>
           <QueryContent query={chat.historyQuery} skeleton={<ChatSkeleton />}>
-            {() => <StateView icon={mdiForumOutline} title={t('chat.emptyTitle')} message={t('chat.emptyMessage')} />}
+            {() => <EmptyChat squad={squad} />}
           </QueryContent>
         </ScrollContent>
       )}

@@ -2,45 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
-import type { Notification, NotificationKind } from '@domain/generated/api';
-import { Column, Icon, Row, Text, Touchable } from '@ui/shared/components';
+import type { Notification } from '@domain/generated/api';
+import { Column, Row, Text, Touchable } from '@ui/shared/components';
 import { formatTime } from '@ui/shared/format/dates';
-import {
-  mdiAccountGroup,
-  mdiAccountPlus,
-  mdiBell,
-  mdiCalendarCheck,
-  mdiCalendarClock,
-  mdiCalendarPlus,
-  mdiCalendarRemove,
-  mdiCrown,
-  mdiLinkVariant,
-  mdiMessageText,
-  mdiWhistle,
-} from '@ui/shared/generated/icons';
-import { createThemedStyles, getTint, radius, spacing, useTheme, type ColorName } from '@ui/shared/theme';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
+import { createThemedStyles, radius, spacing } from '@ui/shared/theme';
 import { notificationFormatter } from '../notificationFormatter';
-
-interface KindStyle {
-  icon: string;
-  color: ColorName;
-}
-
-/** A newer server can send a kind that this version of the app does not know. */
-const UNKNOWN_KIND_STYLE: KindStyle = { icon: mdiBell, color: 'textSecondary' };
-
-const KIND_STYLES: Record<NotificationKind, KindStyle | undefined> = {
-  run_created: { icon: mdiCalendarPlus, color: 'primary' },
-  run_changed: { icon: mdiCalendarClock, color: 'warning' },
-  run_cancelled: { icon: mdiCalendarRemove, color: 'danger' },
-  waitlist_promoted: { icon: mdiCalendarCheck, color: 'primary' },
-  friend_request: { icon: mdiAccountPlus, color: 'teamA' },
-  squad_invite: { icon: mdiAccountGroup, color: 'teamA' },
-  drafted: { icon: mdiWhistle, color: 'teamB' },
-  guest_link: { icon: mdiLinkVariant, color: 'teamB' },
-  champion: { icon: mdiCrown, color: 'warning' },
-  chat: { icon: mdiMessageText, color: 'teamA' },
-};
+import { NotificationIcon } from './NotificationIcon';
 
 interface NotificationRowProps {
   notification: Notification;
@@ -50,43 +18,48 @@ interface NotificationRowProps {
 
 export function NotificationRow({ notification, isNew, onPress }: NotificationRowProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const { userId } = useSession();
+  const isNarrow = useIsNarrowLayout();
   const { title, body } = notificationFormatter.formatNotification(notification, userId);
-  const { icon, color } = KIND_STYLES[notification.kind] ?? UNKNOWN_KIND_STYLE;
   const time = formatTime(notification.createdAt);
   const label = [isNew && t('notifications.unread'), title, body, time].filter(Boolean).join(', ');
+  const timestamp = (
+    <Row gap="xs" style={styles.timestamp}>
+      <Text variant="caption" color={isNew ? 'primary' : 'textSecondary'}>
+        {time}
+      </Text>
+      {isNew && <View style={styles.unreadMark} />}
+    </Row>
+  );
   return (
     <Touchable role="button" label={label} onPress={onPress} style={styles.row}>
-      <View style={[styles.iconTile, { backgroundColor: getTint(colors[color]) }]}>
-        <Icon path={icon} size={22} color={color} />
-      </View>
+      <NotificationIcon notification={notification} />
       <Column fill gap="xxs">
-        <Row wrap align="baseline" justify="space-between" style={styles.heading}>
+        <Row gap="sm" align="flex-start">
           <Text variant="bodyStrong" style={styles.title}>
             {title}
           </Text>
-          <Text variant="caption" color={isNew ? 'primary' : 'textSecondary'}>
-            {time}
-          </Text>
+          {!isNarrow && timestamp}
         </Row>
-        <Row gap="sm">
-          <Text variant="secondary" color={isNew ? 'text' : 'textSecondary'} numberOfLines={3} style={styles.body}>
-            {body}
-          </Text>
-          {isNew && <View style={styles.unreadMark} />}
-        </Row>
+        <Text variant="secondary" color={isNew ? 'text' : 'textSecondary'} numberOfLines={4}>
+          {body}
+        </Text>
+        {isNarrow && timestamp}
       </Column>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  iconTile: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.chip },
-  heading: { columnGap: spacing.sm },
-  title: { flexShrink: 1 },
-  body: { flex: 1 },
-  unreadMark: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.primary },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md + spacing.xxs,
+  },
+  title: { flex: 1 },
+  timestamp: { paddingTop: spacing.xxs },
+  unreadMark: { width: spacing.sm, height: spacing.sm, borderRadius: radius.round, backgroundColor: colors.primary },
 }));

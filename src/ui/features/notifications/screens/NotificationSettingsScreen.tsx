@@ -47,7 +47,10 @@ export function NotificationSettingsScreen(): ReactNode {
   const settingsQuery = useNotificationSettings();
   const permission = useNotificationPermission();
   return (
-    <Screen header={<ScreenHeader title={t('notifications.title')} />} offlineMessage={t('common.states.offlineForm')}>
+    <Screen
+      header={<ScreenHeader title={t('notifications.settings.title')} />}
+      offlineMessage={t('common.states.offlineForm')}
+    >
       <ScrollContent queries={[settingsQuery]}>
         {permission.isMissing && <PermissionNotice onRequest={permission.requestPermission} />}
         <QueryContent query={settingsQuery} skeleton={<Skeleton rowCount={8} />}>

@@ -22,7 +22,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const settingsButton = (
     <IconButton
       icon={mdiCogOutline}
-      label={t('notifications.settings.open')}
+      label={t('notifications.settings.title')}
       onPress={() => navigation.navigate('NotificationSettings')}
     />
   );

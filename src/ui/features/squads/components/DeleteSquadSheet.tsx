@@ -20,7 +20,7 @@ export function DeleteSquadSheet({ squad, ...sheetProps }: DeleteSquadSheetProps
   const navigation = useAppNavigation();
 
   async function confirmDeletion(): Promise<void> {
-    await deleteSquad(session, squad.id);
+    await deleteSquad(session, squad);
     navigation.popTo('Tabs', { screen: 'Squads' });
     showSuccessToast(t('squads.delete.done', { name: squad.name }));
   }

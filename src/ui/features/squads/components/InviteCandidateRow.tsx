@@ -29,8 +29,7 @@ export function InviteCandidateRow({ squadId, user, status }: InviteCandidate & 
     return (
       <UserRow
         user={user}
-        accessibilityLabel={`${name}, @${user.handle}, ${statusLabel}`}
-        trailing={<Badge label={statusLabel} color={status === 'invited' ? 'primary' : 'textSecondary'} />}
+        actions={<Badge label={statusLabel} color={status === 'invited' ? 'primary' : 'textSecondary'} />}
       />
     );
   }

@@ -17,6 +17,7 @@ import {
   TextButton,
 } from '@ui/shared/components';
 import { mdiContentCopy } from '@ui/shared/generated/icons';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { spacing } from '@ui/shared/theme';
 import { showSuccessToast } from '@ui/shared/toast/toastStore';
 import { QrCode } from './QrCode';
@@ -24,6 +25,7 @@ import { QrCode } from './QrCode';
 export function InviteCodeTab({ squad }: { squad: Squad }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
+  const isNarrow = useIsNarrowLayout();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const code = formatInviteCode(squad.inviteCode);
 
@@ -39,11 +41,15 @@ export function InviteCodeTab({ squad }: { squad: Squad }): ReactNode {
 
   return (
     <ScrollContent>
-      <HeroCard sport={squad.sport} courtPlacement="center" style={styles.hero}>
-        <Text variant="cardTitle" color="onArtwork" align="center" numberOfLines={2}>
+      <HeroCard sport={squad.sport} courtPlacement="center" style={[styles.hero, isNarrow && styles.narrowHero]}>
+        <Text variant="cardTitle" color="onArtwork" align="center" numberOfLines={isNarrow ? 1 : 2}>
           {squad.name}
         </Text>
-        <QrCode text={squad.inviteUrl} label={t('squads.invite.qrCode', { name: squad.name })} />
+        <QrCode
+          text={squad.inviteUrl}
+          label={t('squads.invite.qrCode', { name: squad.name })}
+          width={isNarrow ? 164 : 222}
+        />
         <Text variant="secondaryStrong" color="onArtwork" align="center">
           {t('squads.invite.scanHint')}
         </Text>
@@ -68,6 +74,9 @@ export function InviteCodeTab({ squad }: { squad: Squad }): ReactNode {
           />
         </Row>
       </Card>
+      <Text variant="secondary" color="textSecondary" align="center">
+        {t('squads.invite.accessNote')}
+      </Text>
       {squad.role === 'admin' && (
         <TextButton label={t('squads.invite.reset.action')} color="danger" onPress={() => setIsConfirmingReset(true)} />
       )}
@@ -86,5 +95,6 @@ export function InviteCodeTab({ squad }: { squad: Squad }): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
+  narrowHero: { gap: spacing.sm, paddingVertical: spacing.md },
   code: { letterSpacing: 2 },
 });

@@ -3,20 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { isSearchable, useFriends, useUserSearch } from '@data/people/queries';
 import { useSentInvites, useSquadMembers } from '@data/squads/queries';
+import type { Squad } from '@domain/generated/api';
 import { listInviteCandidates } from '@domain/squads/members';
 import { filterUsers } from '@domain/users';
 import { QueryFallback, QueryList, SearchBox, SectionHeader, StateView } from '@ui/shared/components';
 import { mdiAccountSearchOutline } from '@ui/shared/generated/icons';
 import { spacing } from '@ui/shared/theme';
+import { useShareInviteButton } from '../hooks/useShareInviteButton';
 import { InviteCandidateRow } from './InviteCandidateRow';
 
-export function InvitePlayersTab({ squadId }: { squadId: string }): ReactNode {
+export function InvitePlayersTab({ squad }: { squad: Squad }): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const friendsQuery = useFriends();
   const searchQuery = useUserSearch(searchText);
-  const membersQuery = useSquadMembers(squadId);
-  const invitesQuery = useSentInvites(squadId);
+  const membersQuery = useSquadMembers(squad.id);
+  const invitesQuery = useSentInvites(squad.id);
+  const shareButton = useShareInviteButton(squad);
 
   const isSearching = isSearchable(searchText);
   const usersQuery = isSearching ? searchQuery : friendsQuery;
@@ -42,7 +45,7 @@ export function InvitePlayersTab({ squadId }: { squadId: string }): ReactNode {
         otherQueries={[invitesQuery]}
         getKey={({ user }) => user.id}
         // The key keeps a recycled row from showing another user's pending state.
-        renderItem={candidate => <InviteCandidateRow key={candidate.user.id} squadId={squadId} {...candidate} />}
+        renderItem={candidate => <InviteCandidateRow key={candidate.user.id} squadId={squad.id} {...candidate} />}
         header={!isSearching && candidates.length > 0 && <SectionHeader title={t('squads.invite.friends')} />}
         footer={!isComplete && <QueryFallback query={usersQuery} skeleton={null} isCompact />}
         emptyState={
@@ -51,6 +54,7 @@ export function InvitePlayersTab({ squadId }: { squadId: string }): ReactNode {
             icon={mdiAccountSearchOutline}
             title={t(isSearching ? 'squads.invite.noResultsTitle' : 'squads.invite.noFriendsTitle')}
             message={t(isSearching ? 'squads.invite.noResultsMessage' : 'squads.invite.noFriendsMessage')}
+            action={isSearching ? shareButton : undefined}
           />
         }
       />

@@ -18,7 +18,7 @@ export function LeaveSquadSheet({ squad, onClose }: { squad: Squad; onClose: () 
   const members = useSquadMembers(squad.id).data ?? [];
 
   async function confirmLeaving(): Promise<void> {
-    await leaveSquad(session, squad.id);
+    await leaveSquad(session, squad);
     navigation.popTo('Tabs', { screen: 'Squads' });
     showSuccessToast(t('squads.leave.done', { name: squad.name }));
   }

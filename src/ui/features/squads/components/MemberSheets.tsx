@@ -4,7 +4,8 @@ import { useSession } from '@data/session/contexts';
 import { removeMember, setMemberRole } from '@data/squads/mutations';
 import type { SquadMember, UserSummary } from '@domain/generated/api';
 import { listMemberChanges, type MemberChange } from '@domain/squads/members';
-import { ConfirmationSheet, MenuSheet } from '@ui/shared/components';
+import { ConfirmationSheet, MenuSheet, Text } from '@ui/shared/components';
+import { formatDate } from '@ui/shared/format/dates';
 import { mdiAccountRemoveOutline, mdiShieldAccountOutline, mdiShieldOffOutline } from '@ui/shared/generated/icons';
 
 const ICON_BY_CHANGE: Record<MemberChange, string> = {
@@ -34,7 +35,13 @@ export function MemberMenuSheet({ member, onSelect, onClose }: MemberMenuSheetPr
     isDestructive: change === 'remove',
     onPress: () => onSelect({ user: member.user, change }),
   }));
-  return <MenuSheet title={member.user.displayName} items={items} onClose={onClose} />;
+  return (
+    <MenuSheet title={member.user.displayName} items={items} onClose={onClose}>
+      <Text color="textSecondary">
+        {t('squads.members.joinDate', { handle: member.user.handle, date: formatDate(member.joinedAt) })}
+      </Text>
+    </MenuSheet>
+  );
 }
 
 interface MemberChangeSheetProps extends MemberChangeRequest {

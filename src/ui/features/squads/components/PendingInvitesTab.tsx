@@ -5,20 +5,28 @@ import { revokeInvite } from '@data/squads/inviteMutations';
 import { useSentInvites } from '@data/squads/queries';
 import type { Squad, SquadInvite } from '@domain/generated/api';
 import { Button, QueryList, StateView, UserRow } from '@ui/shared/components';
+import { formatRelativeDay } from '@ui/shared/format/dates';
 import { mdiEmailOutline } from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
 
-function PendingInviteRow({ squad, invite: { user, inviter } }: { squad: Squad; invite: SquadInvite }): ReactNode {
+function PendingInviteRow({
+  squad,
+  invite: { user, inviter, createdAt },
+}: {
+  squad: Squad;
+  invite: SquadInvite;
+}): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const revoke = useAction(() => revokeInvite(session, { squadId: squad.id, userId: user.id }));
   const isOwnInvite = inviter.id === session.userId;
+  const inviterText = isOwnInvite
+    ? t('squads.invite.invitedByYou')
+    : t('squads.invite.invitedBy', { name: inviter.displayName });
   return (
     <UserRow
       user={user}
-      subtitle={
-        isOwnInvite ? t('squads.invite.invitedByYou') : t('squads.invite.invitedBy', { name: inviter.displayName })
-      }
+      subtitle={`${inviterText} · ${formatRelativeDay(createdAt)}`}
       actions={
         (isOwnInvite || squad.role === 'admin') && (
           <Button

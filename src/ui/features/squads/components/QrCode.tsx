@@ -11,13 +11,19 @@ function buildModulePath(modules: boolean[][]): string {
   return modules.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : ''))).join('');
 }
 
+interface QrCodeProps {
+  text: string;
+  label: string;
+  width: number;
+}
+
 /** Dark on white in both themes, because not every scanner reads an inverted code. */
-export const QrCode = memo(function QrCode({ text, label }: { text: string; label: string }): ReactNode {
+export const QrCode = memo(function QrCode({ text, label, width }: QrCodeProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const { data, size } = encode(text, { ecc: 'M', border: QUIET_ZONE_MODULE_COUNT });
   return (
-    <View accessible role="img" aria-label={label} style={styles.code}>
+    <View accessible role="img" aria-label={label} style={[styles.code, { width, height: width }]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>
         <Path d={buildModulePath(data)} fill={colors.artworkShade} />
       </Svg>
@@ -26,5 +32,5 @@ export const QrCode = memo(function QrCode({ text, label }: { text: string; labe
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  code: { width: 222, height: 222, borderRadius: radius.card, backgroundColor: colors.onArtwork },
+  code: { borderRadius: radius.card, backgroundColor: colors.onArtwork },
 }));

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setChannelMuted } from '@data/chat/mutations';
-import { useChannels } from '@data/chat/queries';
+import { useSquadChannel } from '@data/chat/queries';
 import { useSession } from '@data/session/contexts';
 import type { Squad } from '@domain/generated/api';
 import { IconButton, MenuSheet, type MenuItem } from '@ui/shared/components';
@@ -20,10 +20,10 @@ import { showSuccessToast } from '@ui/shared/toast/toastStore';
 import { DeleteSquadSheet } from './DeleteSquadSheet';
 import { LeaveSquadSheet } from './LeaveSquadSheet';
 
-function useMuteItem(channelId: string): MenuItem {
+function useMuteItem({ id: squadId, chatChannelId: channelId }: Squad): MenuItem {
   const { t } = useTranslation();
   const session = useSession();
-  const channel = useChannels().data?.find(({ id }) => id === channelId);
+  const channel = useSquadChannel(squadId);
   const setMuted = useAction(async (isMuted: boolean) => {
     await setChannelMuted(session, { channelId, isMuted });
     showSuccessToast(t(isMuted ? 'squads.menu.muted' : 'squads.menu.unmuted'));
@@ -44,7 +44,7 @@ export function SquadMenu({ squad }: { squad: Squad }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'leave' | 'delete' | null>(null);
-  const muteItem = useMuteItem(squad.chatChannelId);
+  const muteItem = useMuteItem(squad);
   const isAdmin = squad.role === 'admin';
 
   function closeSheet(): void {

@@ -28,7 +28,7 @@ export function TopScorerCard({
     >
       <HeroCard sport={sport}>
         <Row gap="md">
-          <Avatar name={user.displayName} url={user.avatarUrl} size={isNarrow ? 44 : 60} ringColor="onArtwork" />
+          {!isNarrow && <Avatar name={user.displayName} url={user.avatarUrl} size={60} ringColor="onArtwork" />}
           <Column fill>
             <Text variant="label" color="onArtwork">
               {t('squads.stats.topScorer')}

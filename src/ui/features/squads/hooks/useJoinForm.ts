@@ -11,7 +11,7 @@ import { joinSquad } from '@data/squads/inviteMutations';
 import { useInvitePreview } from '@data/squads/queries';
 import type { InvitePreview } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
-import { parseInviteCode } from '@domain/squads/inviteCodes';
+import { formatInviteCode, parseInviteCode } from '@domain/squads/inviteCodes';
 import { formatError } from '@ui/shared/format/errors';
 import { useAction, type Action } from '@ui/shared/hooks/useAction';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -28,7 +28,7 @@ interface JoinFormState {
   text: string;
   setText: (text: string) => void;
   error: string | undefined;
-  /** Null while `text` has no code, or has a code that matches no squad. */
+  /** Null while `text` has no code, has a code that matches no squad, or cannot be looked up offline. */
   previewQuery: UseQueryResult<InvitePreview> | null;
   submit: Action;
 }
@@ -36,9 +36,10 @@ interface JoinFormState {
 export function useJoinForm(initialText: string): JoinFormState {
   const session = useSession();
   const navigation = useAppNavigation();
+  const initialCode = parseInviteCode(initialText);
   const { control, handleSubmit, setError } = useForm({
     resolver: standardSchemaResolver(joinSchema),
-    defaultValues: { inviteCode: initialText },
+    defaultValues: { inviteCode: initialCode ? formatInviteCode(initialCode) : initialText },
   });
   const { field, fieldState } = useController({ control, name: 'inviteCode' });
   const enteredCode = parseInviteCode(field.value);
@@ -71,7 +72,7 @@ export function useJoinForm(initialText: string): JoinFormState {
     text: field.value,
     setText: field.onChange,
     error: isUnknownCode ? formatError(previewQuery.error) : fieldState.error?.message,
-    previewQuery: enteredCode === null || isUnknownCode ? null : previewQuery,
+    previewQuery: enteredCode === null || isUnknownCode || previewQuery.isPaused ? null : previewQuery,
     submit,
   };
 }

@@ -18,6 +18,7 @@ const { minNameLength, maxNameLength } = LIMITS.squad;
 const squadSchema = v.object({
   name: v.pipe(
     createTextSchema(maxNameLength),
+    v.nonEmpty(() => t('squads.editor.name.missing')),
     v.minCodePoints(minNameLength, () => t('squads.editor.name.tooShort', { minLength: minNameLength })),
   ),
   photoChange: v.nullish(v.string()),

@@ -28,7 +28,11 @@ export function JoinSquadScreen({ route }: ScreenProps<'JoinSquad'>): ReactNode 
       offlineMessage={t('squads.join.offline')}
     >
       <ScrollContent gap="xl">
-        <Field label={t('squads.join.label')} hint={t('squads.join.hint')} error={error}>
+        <Field
+          label={t('squads.join.label')}
+          hint={previewQuery?.data ? undefined : t('squads.join.hint')}
+          error={error}
+        >
           <SearchBox
             label={t('squads.join.label')}
             placeholder={t('squads.join.placeholder')}

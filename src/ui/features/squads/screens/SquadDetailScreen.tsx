@@ -1,6 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChannels } from '@data/chat/queries';
+import { useSquadChannel } from '@data/chat/queries';
 import { Screen, Tabs } from '@ui/shared/components';
 import type { ScreenProps, SquadTab } from '@ui/shared/navigation/types';
 import { formatUnreadCount } from '@ui/shared/notifications/unreadCount';
@@ -21,13 +21,14 @@ export function SquadDetailScreen({ route, navigation, tabs }: SquadDetailScreen
   const { squadId, tab: selectedTab = 'chat' } = route.params;
   const componentByTab = { ...tabs, stats: SquadStatsTab, members: SquadMembersTab };
   const TabContent = componentByTab[selectedTab];
-  const unreadCount = useChannels().data?.find(channel => channel.squadId === squadId)?.unreadCount ?? 0;
+  const unreadCount = useSquadChannel(squadId)?.unreadCount ?? 0;
 
   function formatTabLabel(tab: SquadTab): string {
     const name = t(`squads.tabs.${tab}`);
     const hasUnread = tab === 'chat' && tab !== selectedTab && unreadCount > 0;
-    return hasUnread ? `${name} (${formatUnreadCount(unreadCount)})` : name;
+    return hasUnread ? `${name} ${formatUnreadCount(unreadCount)}` : name;
   }
+
   return (
     <SquadBoundary key={squadId} squadId={squadId}>
       {squad => (

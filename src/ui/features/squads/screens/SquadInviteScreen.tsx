@@ -1,27 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '@data/session/contexts';
 import { useSentInvites } from '@data/squads/queries';
 import type { Squad } from '@domain/generated/api';
-import { formatInviteCode } from '@domain/squads/inviteCodes';
 import { Button, Screen, ScreenHeader, Tabs } from '@ui/shared/components';
-import { mdiExportVariant } from '@ui/shared/generated/icons';
-import { useAction } from '@ui/shared/hooks/useAction';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { InviteCodeTab } from '../components/InviteCodeTab';
 import { InvitePlayersTab } from '../components/InvitePlayersTab';
 import { PendingInvitesTab } from '../components/PendingInvitesTab';
 import { SquadBoundary } from '../components/SquadBoundary';
+import { useShareInviteButton } from '../hooks/useShareInviteButton';
 
 type InviteTab = 'code' | 'players' | 'pending';
 
-function ShareInviteButton({ squad: { name, inviteUrl, inviteCode } }: { squad: Squad }): ReactNode {
-  const { t } = useTranslation();
-  const { sharing } = useDevice();
-  const share = useAction(() =>
-    sharing.shareText(t('squads.invite.message', { name, url: inviteUrl, code: formatInviteCode(inviteCode) })),
-  );
-  return <Button icon={mdiExportVariant} label={t('squads.invite.share')} onPress={share.run} />;
+function ShareInviteButton({ squad }: { squad: Squad }): ReactNode {
+  return <Button {...useShareInviteButton(squad)} />;
 }
 
 export function SquadInviteScreen({ route }: ScreenProps<'SquadInvite'>): ReactNode {
@@ -49,7 +41,7 @@ export function SquadInviteScreen({ route }: ScreenProps<'SquadInvite'>): ReactN
           footer={selectedTab === 'code' && <ShareInviteButton squad={squad} />}
         >
           {selectedTab === 'code' && <InviteCodeTab squad={squad} />}
-          {selectedTab === 'players' && <InvitePlayersTab squadId={squadId} />}
+          {selectedTab === 'players' && <InvitePlayersTab squad={squad} />}
           {selectedTab === 'pending' && (
             <PendingInvitesTab squad={squad} onFindPlayers={() => setSelectedTab('players')} />
           )}

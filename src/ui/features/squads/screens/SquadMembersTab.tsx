@@ -1,55 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '@data/session/contexts';
 import { useSquad, useSquadMembers, useSquadStats } from '@data/squads/queries';
 import type { SquadMember } from '@domain/generated/api';
-import { isLastAdmin } from '@domain/squads/members';
-import { Badge, CardList, Icon, IconButton, ListRow, QueryList, StateView, UserRow } from '@ui/shared/components';
-import { mdiAccountGroup, mdiAccountPlusOutline, mdiDotsHorizontal } from '@ui/shared/generated/icons';
+import { filterMembers, isLastAdmin } from '@domain/squads/members';
+import { CardList, Icon, ListRow, QueryList, SearchBox, StateView } from '@ui/shared/components';
+import { mdiAccountGroup, mdiAccountPlusOutline, mdiAccountSearchOutline } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { createThemedStyles, getTint, radius, spacing } from '@ui/shared/theme';
+import { MemberRow } from '../components/MemberRow';
 import { MemberChangeSheet, MemberMenuSheet, type MemberChangeRequest } from '../components/MemberSheets';
 
-interface MemberRowProps {
-  member: SquadMember;
-  /** Undefined for a member without squad games. */
-  gameCount: number | undefined;
-  onOpenMenu?: () => void;
-}
-
-function MemberRow({ member: { user, role }, gameCount, onOpenMenu }: MemberRowProps): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { userId } = useSession();
-  const subtitle = [
-    user.id === userId ? t('common.you') : `@${user.handle}`,
-    gameCount && t('common.gameCount', { count: gameCount }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  const roleLabel = role === 'admin' ? t('squads.members.admin') : undefined;
-  return (
-    <UserRow
-      user={user}
-      subtitle={subtitle}
-      accessibilityLabel={[user.displayName, subtitle, roleLabel].filter(Boolean).join(', ')}
-      trailing={roleLabel !== undefined && <Badge label={roleLabel} color="primary" />}
-      actions={
-        onOpenMenu && (
-          <View style={styles.menuButton}>
-            <IconButton
-              icon={mdiDotsHorizontal}
-              color="textSecondary"
-              label={t('squads.members.optionsLabel', { name: user.displayName })}
-              onPress={onOpenMenu}
-            />
-          </View>
-        )
-      }
-    />
-  );
-}
+/** A shorter list fits on about one screen. */
+const MIN_SEARCHABLE_MEMBER_COUNT = 10;
 
 function InviteRow({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -77,10 +40,13 @@ function InviteRow({ onPress }: { onPress: () => void }): ReactNode {
 export function SquadMembersTab({ squadId }: { squadId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const styles = useStyles();
   const isAdmin = useSquad(squadId).data?.role === 'admin';
   const membersQuery = useSquadMembers(squadId);
   const members = membersQuery.data ?? [];
   const contributors = useSquadStats(squadId, null).data?.contributors ?? [];
+  const [searchText, setSearchText] = useState('');
+  const isSearching = searchText !== '';
   const [menuMember, setMenuMember] = useState<SquadMember | null>(null);
   const [changeRequest, setChangeRequest] = useState<MemberChangeRequest | null>(null);
   const inviteAction = {
@@ -91,10 +57,15 @@ export function SquadMembersTab({ squadId }: { squadId: string }): ReactNode {
 
   return (
     <>
+      {(isSearching || members.length >= MIN_SEARCHABLE_MEMBER_COUNT) && (
+        <View style={styles.search}>
+          <SearchBox label={t('squads.members.search')} value={searchText} onChangeText={setSearchText} />
+        </View>
+      )}
       <QueryList
-        query={membersQuery}
+        query={{ ...membersQuery, data: membersQuery.data && filterMembers(members, searchText) }}
         getKey={member => member.user.id}
-        header={members.length > 1 && <InviteRow onPress={inviteAction.onPress} />}
+        header={members.length > 1 && !isSearching && <InviteRow onPress={inviteAction.onPress} />}
         footer={
           members.length === 1 && (
             <StateView
@@ -115,8 +86,15 @@ export function SquadMembersTab({ squadId }: { squadId: string }): ReactNode {
             />
           );
         }}
-        // The signed-in user is always a member.
-        emptyState={null}
+        emptyState={
+          <StateView
+            isCompact
+            icon={mdiAccountSearchOutline}
+            title={t('squads.members.noMatchTitle')}
+            message={t('squads.members.noMatchMessage')}
+            action={inviteAction}
+          />
+        }
       />
       {menuMember && (
         <MemberMenuSheet member={menuMember} onSelect={setChangeRequest} onClose={() => setMenuMember(null)} />
@@ -129,6 +107,6 @@ export function SquadMembersTab({ squadId }: { squadId: string }): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  menuButton: { marginRight: -spacing.sm },
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
   inviteIcon: { padding: spacing.sm, borderRadius: radius.round, backgroundColor: getTint(colors.primary) },
 }));

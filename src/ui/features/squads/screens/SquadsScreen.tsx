@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useChannels } from '@data/chat/queries';
 import { useRuns } from '@data/runs/queries';
 import { useReceivedInvites, useSquads } from '@data/squads/queries';
-import { isActive, isUpcoming } from '@domain/runs/timing';
 import { sortSquadsByActivity } from '@domain/squads/activity';
 import { Button, QueryList, Row, Screen, SectionHeader, Skeleton, StateView, TabHeader } from '@ui/shared/components';
 import { mdiAccountGroup, mdiPlus } from '@ui/shared/generated/icons';
@@ -47,7 +46,6 @@ export function SquadsScreen(): ReactNode {
   const invitesQuery = useReceivedInvites();
   const runsQuery = useRuns({ filter: 'upcoming' });
   const now = useCurrentTime();
-  const upcomingRuns = runsQuery.data?.filter(run => isActive(run) && isUpcoming(run, now)) ?? [];
   const activities = squadsQuery.data && sortSquadsByActivity(squadsQuery.data, channelsQuery.data ?? []);
   const invites = invitesQuery.data ?? [];
   const hasInvites = invites.length > 0;
@@ -76,13 +74,7 @@ export function SquadsScreen(): ReactNode {
         otherQueries={[channelsQuery, invitesQuery, runsQuery]}
         layout="plain"
         getKey={({ squad }) => squad.id}
-        renderItem={activity => (
-          <SquadCard
-            activity={activity}
-            nextRun={upcomingRuns.find(run => run.squadId === activity.squad.id)}
-            now={now}
-          />
-        )}
+        renderItem={activity => <SquadCard activity={activity} now={now} />}
         header={
           hasInvites && (
             <>
@@ -94,7 +86,7 @@ export function SquadsScreen(): ReactNode {
             </>
           )
         }
-        skeleton={<Skeleton cardHeights={[196, 196, 196]} />}
+        skeleton={<Skeleton cardHeights={[76]} rowCount={2} />}
         emptyState={
           <StateView
             icon={mdiAccountGroup}

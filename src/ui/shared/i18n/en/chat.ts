@@ -2,15 +2,18 @@ export const chat = {
   squadsTabWithUnreadCount: 'Squads, {{countText}} unread',
   emptyTitle: 'Start the conversation',
   emptyMessage: 'Plan the next run, share a photo, or settle who really won.',
+  aloneMessage: 'Invite your players, then plan the next run here.',
   newMessages: 'New messages',
   jumpToLatest: 'Jump to latest',
-  jumpToUnread: '{{countText}} new',
+  jumpToFirstUnread: 'Jump to first unread',
+  newCount: '{{countText}} new',
   olderMessages: {
     failed: "Couldn't load earlier messages. Retry",
     offline: "Earlier messages load when you're back online.",
   },
   message: {
     photo: 'Photo',
+    photoFailed: "Photo didn't load",
     deleted: 'Message deleted',
     hidden: 'Message from someone you blocked',
     pending: 'Pending',
@@ -29,7 +32,7 @@ export const chat = {
   menu: {
     title: 'Message options',
     copy: 'Copy text',
-    copied: 'Copied',
+    copied: 'Text copied.',
     openLink: 'Open {{url}}',
     delete: 'Delete message',
     discard: 'Discard',
@@ -46,7 +49,8 @@ export const chat = {
     message: "It hasn't been sent, and it will be removed from this phone.",
   },
   imageViewer: {
+    share: 'Save or share photo',
     errorTitle: "This photo didn't load",
-    errorMessage: 'Check your connection. It may also have been deleted.',
+    errorMessage: 'It may have been deleted, or your connection dropped.',
   },
 } as const;

@@ -3,21 +3,20 @@ export const notifications = {
   titleWithUnreadCount: 'Notifications, {{countText}} unread',
   unread: 'Unread',
   emptyTitle: 'All quiet',
-  emptyMessage: 'New runs, invites and friend requests show up here.',
+  emptyMessage: 'New runs, squad invites, friend requests and champions show up here.',
   permission: {
     title: 'Notifications are off',
     message: 'Turn them on to hear about new runs and get a reminder an hour before you play.',
     action: 'Turn on notifications',
   },
   content: {
-    unknownPlayer: 'Former player',
     runTitles: {
       run_created: 'New run in {{squadName}}',
       run_changed: 'Run changed in {{squadName}}',
       run_cancelled: 'Run cancelled in {{squadName}}',
       waitlist_promoted: "You're in! A spot opened in {{squadName}}",
     },
-    runBody: '{{sport}} · {{date}} at {{time}} · {{location}}',
+    runBody: '{{sport}} · {{date}} at {{time}}\n{{location}}',
     friend_request: { title: 'Friend request', body: '{{name}} wants to be your friend.' },
     squad_invite: { title: 'Squad invite', body: '{{name}} invited you to {{squadName}}.' },
     drafted: { title: 'You were drafted', body: '{{name}} added you to a game.' },
@@ -32,7 +31,7 @@ export const notifications = {
     },
   },
   settings: {
-    open: 'Notification settings',
+    title: 'Notification settings',
     sections: { runs: 'Runs', squads: 'Squads', people: 'Friends and games' },
     reminderNote: "You also get a reminder an hour before each run you're going to.",
     kinds: {
