@@ -21,7 +21,9 @@ async function waitForStableLayout(page) {
     let stableFrameCount = 0;
     for (let frameCount = 0; stableFrameCount < 4 && frameCount < 40; frameCount += 1) {
       await new Promise(requestAnimationFrame);
-      stableFrameCount = document.body.innerHTML === previousHtml ? stableFrameCount + 1 : 0;
+      // The browser reports new safe area insets at the end of a CSS transition.
+      const isInTransition = document.getAnimations().some(animation => animation instanceof CSSTransition);
+      stableFrameCount = !isInTransition && document.body.innerHTML === previousHtml ? stableFrameCount + 1 : 0;
       previousHtml = document.body.innerHTML;
     }
   });
@@ -48,10 +50,14 @@ async function saveScreenshots(page, fileName) {
   const originalViewport = page.viewportSize();
   const isLandscape = originalViewport.width > originalViewport.height;
   for (const { name, viewport, insets, textScale } of PHONES) {
-    await page.setViewportSize(isLandscape ? { width: viewport.height, height: viewport.width } : viewport);
+    const size = isLandscape ? { width: viewport.height, height: viewport.width } : viewport;
+    // An open sheet applies new insets only at the next change of the window's height.
+    await page.setViewportSize({ ...size, height: size.height - 1 });
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
       insets: isLandscape ? { left: insets.top, right: insets.top } : insets,
     });
+    await waitForStableLayout(page);
+    await page.setViewportSize(size);
     await setFontScale(page, textScale);
     await resizeTexts(page, textScale);
     await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}/${fileName}` });
