@@ -1,7 +1,6 @@
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { Column } from '@ui/shared/components';
+import { SheetHost } from '@ui/shared/components';
 import { useTheme } from '@ui/shared/theme';
 
 export function AppNavigationContainer({ children, ...props }: ComponentProps<typeof NavigationContainer>): ReactNode {
@@ -16,10 +15,7 @@ export function AppNavigationContainer({ children, ...props }: ComponentProps<ty
   );
   return (
     <NavigationContainer theme={navigationTheme} {...props}>
-      {/* An open sheet hides its siblings from VoiceOver. The toast stays outside this view. */}
-      <Column fill collapsable={false}>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-      </Column>
+      <SheetHost>{children}</SheetHost>
     </NavigationContainer>
   );
 }

@@ -7,7 +7,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
@@ -19,6 +19,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, spacing, ThemeContext, useTheme } from '../theme';
+import { SheetLayer } from './SheetLayers';
 import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: 220 };
@@ -30,16 +31,6 @@ interface SheetProps {
   title: string;
   isTitleHidden?: boolean;
   onClose: () => void;
-}
-
-/** VoiceOver skips only the siblings of a modal view, and this view is the sibling of the screens. */
-function SheetContainer({ children }: PropsWithChildren): ReactNode {
-  const styles = useStyles();
-  return (
-    <View accessibilityViewIsModal style={styles.container}>
-      {children}
-    </View>
-  );
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -78,6 +69,11 @@ export function Sheet({ title, isTitleHidden, onClose, children }: PropsWithChil
     return () => modal?.dismiss();
   }, []);
 
+  // The control that had the screen reader's focus is now hidden, and nothing else says why.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   useEffect(() => navigation?.addListener('blur', () => closeSheet()), [navigation]);
 
   // The latest subscription gets the press, so subscribing only once gives it to the topmost sheet.
@@ -112,7 +108,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }: PropsWithChil
       topInset={insets.top}
       maxDynamicContentSize={height - insets.top - spacing.xl}
       keyboardBlurBehavior="restore"
-      containerComponent={SheetContainer}
+      containerComponent={SheetLayer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       backgroundStyle={styles.background}
@@ -150,7 +146,6 @@ export function Sheet({ title, isTitleHidden, onClose, children }: PropsWithChil
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

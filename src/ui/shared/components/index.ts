@@ -24,6 +24,7 @@ export * from './ScrollContent';
 export * from './SearchBox';
 export * from './SectionHeader';
 export * from './Sheet';
+export { SheetHost } from './SheetLayers';
 export * from './Skeleton';
 export * from './SportChips';
 export * from './SportTile';
