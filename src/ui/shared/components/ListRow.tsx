@@ -64,7 +64,7 @@ export function ListRow({
         <View style={contentStyle}>{content}</View>
       )}
       {actions ? (
-        <Row gap="sm" style={styles.actions}>
+        <Row gap="sm" style={[styles.actions, hasLargeText && styles.largeTextActions]}>
           {actions}
         </Row>
       ) : null}
@@ -75,6 +75,7 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { columnGap: spacing.sm, paddingHorizontal: spacing.lg },
   actions: { paddingVertical: spacing.xs },
+  largeTextActions: { paddingBottom: spacing.md },
   // Actions that are wider than the remainder wrap onto their own line.
   largeTextContent: { minWidth: '75%' },
   content: {

@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { createThemedStyles, radius, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,6 +15,7 @@ interface TabsProps<Key extends string> {
 
 export function Tabs<Key extends string>({ tabs, selectedKey, onSelect, isInsideGutter }: TabsProps<Key>): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const scrollViewRef = useRef<ScrollView>(null);
 
   function revealIfSelected(key: Key, event: LayoutChangeEvent): void {
@@ -40,7 +42,7 @@ export function Tabs<Key extends string>({ tabs, selectedKey, onSelect, isInside
             aria-selected={key === selectedKey}
             onPress={() => onSelect(key)}
             onLayout={event => revealIfSelected(key, event)}
-            style={styles.tab}
+            style={[styles.tab, hasLargeText && styles.largeTextTab]}
           >
             <Text variant="bodyStrong" align="center" color={key === selectedKey ? 'primary' : 'textSecondary'}>
               {label}
@@ -58,6 +60,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   insideGutter: { marginHorizontal: -spacing.gutter },
   tabs: { flexGrow: 1, paddingHorizontal: spacing.md },
   tab: { flexGrow: 1, paddingHorizontal: spacing.xs + spacing.xxs },
+  largeTextTab: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   underline: {
     position: 'absolute',
     left: spacing.xs,
