@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { matchesGameFilter, toGameListItem, type GameFilter } from '@domain/games/listItems';
+import type { Score } from '@domain/games/score';
 import type { Game, GameListItem } from '@domain/generated/api';
 import { RequestError, type RequestErrorCode } from '../api/errors';
 import { readBody } from '../api/client';
@@ -60,6 +61,11 @@ export function useSyncStatus(gameId: string): SyncStatus {
 /** Null unless the server has rejected an operation of the game. */
 export function useRejectionCode(gameId: string): RequestErrorCode | null {
   return useRecordValue(gameId, record => record?.rejectionCode ?? null);
+}
+
+/** Undefined unless this phone holds the game's record. */
+export function useLocalScore(gameId: string): Score | undefined {
+  return useRecordValue(gameId, record => record?.game);
 }
 
 /** The games that have a record on this phone: live ones, and final ones that have not finished syncing. */

@@ -1,5 +1,6 @@
 import { AccessibilityInfo, Text } from 'react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildGuest } from '@testing/builders/draft';
 import { buildEvent, buildFinalGame, buildGame, buildGameSetup, GAME_ID } from '@testing/builders/games';
 import { buildUserSummary } from '@testing/builders/users';
 import { createErrorResponse } from '@testing/fakeApi';
@@ -58,7 +59,7 @@ describe('scoring', () => {
     await pressButton('2-pointer');
 
     expectScore(2, 0);
-    expect(screen.getByText(/^Ana hit a two/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Ana hit a two ·/)).toBeOnTheScreen();
   });
 
   test('a score plays a haptic and is announced', async () => {
@@ -68,6 +69,20 @@ describe('scoring', () => {
 
     expect(device.haptics.playHaptic).toHaveBeenCalledWith('impact');
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Team A 2, Team B 0');
+  });
+
+  test('the five latest plays are listed with their scores, newest first', async () => {
+    const events = Array.from({ length: 6 }, (_, index) => buildEvent({ id: `event-${index}` }));
+
+    await watchGame(buildGame({ events }));
+
+    expect(screen.getAllByText(/^\d+–0$/).map(({ props }) => props.children)).toEqual([
+      '12–0',
+      '10–0',
+      '8–0',
+      '6–0',
+      '4–0',
+    ]);
   });
 
   test('the last team points can be credited to a player', async () => {
@@ -180,6 +195,14 @@ describe('ending', () => {
     expect(session.games.records.getState()).toEqual({});
     expect(api.listRequests(GET_GAME)).toHaveLength(1);
   });
+});
+
+test('names the players who wait for the next game', async () => {
+  const { session } = await openScoreboard();
+
+  await act(() => session.playerQueue.saveQueue([buildGuest('Kai'), buildGuest('Lena')]));
+
+  expect(screen.getByText('Kai, Lena')).toBeOnTheScreen();
 });
 
 test('a rejected game shows the reason', async () => {

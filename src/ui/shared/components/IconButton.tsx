@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { createThemedStyles, radius, type ColorName } from '../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -12,6 +13,7 @@ interface IconButtonProps {
   /** Draws a raised circle behind the icon. */
   isFilled?: boolean;
   isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function IconButton({
@@ -22,6 +24,7 @@ export function IconButton({
   iconSize,
   isFilled,
   isDisabled,
+  style,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
@@ -30,7 +33,7 @@ export function IconButton({
       label={label}
       onPress={onPress}
       disabled={isDisabled}
-      style={[styles.button, isFilled && styles.filled, isDisabled && styles.disabled]}
+      style={[styles.button, isFilled && styles.filled, isDisabled && styles.disabled, style]}
     >
       <Icon path={icon} size={iconSize} color={color} />
     </Touchable>

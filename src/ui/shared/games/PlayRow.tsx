@@ -17,7 +17,13 @@ export function PlayBadge({ sport, event }: { sport: Sport; event: StatEvent }):
   return label ? <Badge label={label} color={TEAM_COLORS[team]} /> : null;
 }
 
-export function PlayRow({ game, play, onPress }: { game: Game; play: Play; onPress?: () => void }): ReactNode {
+interface PlayRowProps {
+  game: Pick<Game, 'sport' | 'players'>;
+  play: Play;
+  onPress?: () => void;
+}
+
+export function PlayRow({ game, play, onPress }: PlayRowProps): ReactNode {
   const { event, scoreA, scoreB } = play;
   return (
     <ListRow

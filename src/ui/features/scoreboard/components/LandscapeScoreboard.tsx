@@ -7,13 +7,14 @@ import { Column, IconButton, Screen, ScreenHeader } from '@ui/shared/components'
 import { mdiUndoVariant } from '@ui/shared/generated/icons';
 import { sizes, spacing } from '@ui/shared/theme';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
+import { ScoreboardBackground } from './ScoreboardBackground';
 import { ScorePanel } from './ScorePanel';
 import { TargetPrompt } from './TargetPrompt';
 import { TeamPointButtons } from './TeamPointButtons';
 import { TimerRow } from './TimerRow';
 
-/** The timer, the team names, one row of buttons and the system bars. */
-const RESERVED_HEIGHT = 156;
+/** The timer, the team names, the progress bars, one row of buttons and the system bars. */
+const RESERVED_HEIGHT = 170;
 
 export function LandscapeScoreboard({ game, controls }: { game: Game; controls?: ScoreboardControls }): ReactNode {
   const { t } = useTranslation();
@@ -37,10 +38,11 @@ export function LandscapeScoreboard({ game, controls }: { game: Game; controls?:
           actions={undoButton}
         />
       }
+      background={<ScoreboardBackground />}
       offlineMessage={controls ? null : t('scoreboard.watchingOffline')}
     >
       <Column fill justify="center" style={styles.content}>
-        <ScorePanel score={game} variant="landscapeScore" maxTextHeight={height - RESERVED_HEIGHT - promptHeight} />
+        <ScorePanel game={game} variant="landscapeScore" maxTextHeight={height - RESERVED_HEIGHT - promptHeight} />
         {controls && <TargetPrompt game={game} controls={controls} />}
         {controls && <TeamPointButtons sport={sport} controls={controls} />}
       </Column>

@@ -1,12 +1,13 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { listScoringStatTypes } from '@domain/games/statTypes';
 import type { Game } from '@domain/generated/api';
 import { Text, Touchable } from '@ui/shared/components';
 import { PlayBadge } from '@ui/shared/games/PlayRow';
 import { formatPlay } from '@ui/shared/games/plays';
-import { sizes, spacing } from '@ui/shared/theme';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
+import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
 import { formatClock } from '../formatClock';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
 
@@ -16,17 +17,21 @@ interface LastPlayProps {
 }
 
 /** With `controls`, team points that one stat could have scored are a button that credits them to a player. */
-export const LastPlay = memo(function LastPlay({ game, controls }: LastPlayProps): ReactNode {
+export function LastPlay({ game, controls }: LastPlayProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const event = game.events.at(-1);
 
   if (!event) {
     return (
-      <View style={styles.row}>
-        <Text variant="secondary" color="textSecondary" align="center">
-          {t(controls ? 'scoreboard.firstPlayHint' : 'scoreboard.noPlays')}
-        </Text>
-      </View>
+      controls && (
+        <View style={styles.row}>
+          <Text variant="secondary" color="textSecondary" align="center">
+            {t('scoreboard.firstPlayHint')}
+          </Text>
+        </View>
+      )
     );
   }
 
@@ -37,7 +42,7 @@ export const LastPlay = memo(function LastPlay({ game, controls }: LastPlayProps
     <>
       <PlayBadge sport={game.sport} event={event} />
       <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.sentence}>
-        {`${sentence} · ${formatClock(atSec)}`}
+        {hasLargeText ? sentence : `${sentence} · ${formatClock(atSec)}`}
       </Text>
     </>
   );
@@ -58,16 +63,19 @@ export const LastPlay = memo(function LastPlay({ game, controls }: LastPlayProps
       </Text>
     </Touchable>
   );
-});
+}
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.gutter,
+    borderTopWidth: sizes.border,
+    borderColor: colors.border,
   },
   sentence: { flexShrink: 1 },
-});
+}));

@@ -1,26 +1,20 @@
-import { memo, useCallback, useMemo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { calculateBoxScore } from '@domain/games/boxScore';
 import { TEAMS } from '@domain/games/score';
 import type { Game, GamePlayer } from '@domain/generated/api';
 import { Column, Row } from '@ui/shared/components';
 import { getShortPlayerName } from '@ui/shared/games/playerNames';
-import { RejectedGameNotice } from '@ui/shared/games/RejectedGameNotice';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { spacing } from '@ui/shared/theme';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
 import { PlayerTile } from './PlayerTile';
-import { ScorekeeperNotice } from './ScorekeeperNotice';
 
 interface RostersProps {
   game: Game;
   controls?: ScoreboardControls;
-  /** Scrolls with the rosters. */
-  header: ReactNode;
 }
 
 /** With `controls`, a player opens the stat sheet. Without, a player who has an account opens their profile. */
-export const Rosters = memo(function Rosters({ game, controls, header }: RostersProps): ReactNode {
+export function Rosters({ game, controls }: RostersProps): ReactNode {
   const navigation = useAppNavigation();
   const { players } = game;
   const shortNames = useMemo(() => players.map(player => getShortPlayerName(player, players)), [players]);
@@ -38,33 +32,22 @@ export const Rosters = memo(function Rosters({ game, controls, header }: Rosters
   );
 
   return (
-    <ScrollView style={styles.rosters}>
-      {header}
-      <Column gap="md" style={styles.content}>
-        {controls ? <RejectedGameNotice gameId={game.id} /> : <ScorekeeperNotice game={game} />}
-        <Row gap="md" align="flex-start">
-          {TEAMS.map(team => (
-            <Column key={team} fill gap="sm">
-              {rows
-                .filter(({ player }) => player.team === team)
-                .map(({ player, shortName, points }) => (
-                  <PlayerTile
-                    key={player.id}
-                    player={player}
-                    shortName={shortName}
-                    points={points}
-                    onPress={controls || player.user ? selectPlayer : undefined}
-                  />
-                ))}
-            </Column>
-          ))}
-        </Row>
-      </Column>
-    </ScrollView>
+    <Row gap="md" align="flex-start">
+      {TEAMS.map(team => (
+        <Column key={team} fill gap="sm">
+          {rows
+            .filter(({ player }) => player.team === team)
+            .map(({ player, shortName, points }) => (
+              <PlayerTile
+                key={player.id}
+                player={player}
+                shortName={shortName}
+                points={points}
+                onPress={controls || player.user ? selectPlayer : undefined}
+              />
+            ))}
+        </Column>
+      ))}
+    </Row>
   );
-});
-
-const styles = StyleSheet.create({
-  rosters: { marginTop: spacing.xs },
-  content: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
-});
+}

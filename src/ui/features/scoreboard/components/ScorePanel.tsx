@@ -1,11 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getTeamScore, TEAMS, type Score } from '@domain/games/score';
-import type { Team } from '@domain/generated/api';
-import { Column, Row, Text } from '@ui/shared/components';
+import { useLocalScore } from '@data/games/queries';
+import { getTeamScore, TEAMS } from '@domain/games/score';
+import type { Game, Team } from '@domain/generated/api';
+import { Column, ProgressBar, Row, Text } from '@ui/shared/components';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
 import { scaleTextStyle, spacing, typography } from '@ui/shared/theme';
 import { useChangeEffect } from '../hooks/useChangeEffect';
@@ -20,11 +21,12 @@ type ScoreVariant = 'liveScore' | 'landscapeScore';
 interface TeamScoreProps {
   team: Team;
   score: number;
+  targetScore: number | null;
   variant: ScoreVariant;
   textScale: number;
 }
 
-const TeamScore = memo(function TeamScore({ team, score, variant, textScale }: TeamScoreProps): ReactNode {
+const TeamScore = memo(function TeamScore({ team, score, targetScore, variant, textScale }: TeamScoreProps): ReactNode {
   const { t } = useTranslation();
   const teamName = t(`common.teams.${team}`);
   const scale = useSharedValue(1);
@@ -50,18 +52,24 @@ const TeamScore = memo(function TeamScore({ team, score, variant, textScale }: T
           {score}
         </Text>
       </Animated.View>
+      {targetScore !== null && (
+        <View style={styles.progress}>
+          <ProgressBar fraction={Math.min(1, score / targetScore)} color={TEAM_COLORS[team]} />
+        </View>
+      )}
     </Column>
   );
 });
 
 interface ScorePanelProps {
-  score: Score;
+  game: Game;
   variant: ScoreVariant;
   maxTextHeight: number;
 }
 
 /** Both scores have the same size: the largest at which the longer one fits its half of the screen. */
-export function ScorePanel({ score, variant, maxTextHeight }: ScorePanelProps): ReactNode {
+export function ScorePanel({ game, variant, maxTextHeight }: ScorePanelProps): ReactNode {
+  const score = useLocalScore(game.id) ?? game;
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { fontSize, lineHeight } = typography[variant];
@@ -71,10 +79,20 @@ export function ScorePanel({ score, variant, maxTextHeight }: ScorePanelProps): 
   return (
     <Row gap="md" style={styles.panel}>
       {TEAMS.map(team => (
-        <TeamScore key={team} team={team} score={getTeamScore(score, team)} variant={variant} textScale={textScale} />
+        <TeamScore
+          key={team}
+          team={team}
+          score={getTeamScore(score, team)}
+          targetScore={game.targetScore}
+          variant={variant}
+          textScale={textScale}
+        />
       ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ panel: { paddingHorizontal: spacing.gutter } });
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: spacing.gutter },
+  progress: { alignSelf: 'stretch', marginBottom: spacing.sm },
+});

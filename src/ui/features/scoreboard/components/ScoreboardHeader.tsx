@@ -18,19 +18,25 @@ export const ScoreboardHeader = memo(function ScoreboardHeader({
 }: ScoreboardHeaderProps): ReactNode {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
+  const title = targetScore === null ? getSportConfig(sport).label : t('scoreboard.firstTo', { targetScore });
+  const subtitle = targetScore !== null && winByTwo ? t('scoreboard.winByTwo') : undefined;
+
+  if (hasLargeText) {
+    return <ScreenHeader backButton="minimize" title={title} subtitle={subtitle} actions={actions} />;
+  }
   return (
     <ScreenHeader
       backButton="minimize"
       title={
         <Row gap="sm">
-          {!hasLargeText && <Badge label={t('scoreboard.live')} color="primary" isSolid />}
+          <Badge label={t('scoreboard.live')} color="primary" isSolid />
           <Column style={styles.title}>
             <Text role="heading" variant="sectionTitle" numberOfLines={2}>
-              {targetScore === null ? getSportConfig(sport).label : t('scoreboard.firstTo', { targetScore })}
+              {title}
             </Text>
-            {targetScore !== null && winByTwo && (
+            {subtitle && (
               <Text variant="caption" color="textSecondary">
-                {t('scoreboard.winByTwo')}
+                {subtitle}
               </Text>
             )}
           </Column>

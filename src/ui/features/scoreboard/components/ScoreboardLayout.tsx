@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Game } from '@domain/generated/api';
@@ -8,7 +8,8 @@ import type { ScoreboardControls } from '../hooks/useScoreboard';
 import { useScoreboardDisplay } from '../hooks/useScoreboardDisplay';
 import { LandscapeScoreboard } from './LandscapeScoreboard';
 import { LastPlay } from './LastPlay';
-import { Rosters } from './Rosters';
+import { ScoreboardBackground } from './ScoreboardBackground';
+import { ScoreboardBody } from './ScoreboardBody';
 import { ScoreboardHeader } from './ScoreboardHeader';
 import { ScorePanel } from './ScorePanel';
 import { TargetPrompt } from './TargetPrompt';
@@ -31,8 +32,6 @@ export function ScoreboardLayout({ game, controls, headerActions, footer }: Scor
   const { t } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
   const { sport, targetScore, winByTwo, timer, scoreA, scoreB } = game;
-  // A tap renders the score first. The rosters and the last play follow in a render that does not block the frame.
-  const deferredGame = useDeferredValue(game);
   const announcement = t('scoreboard.scoreAnnouncement', { scoreA, scoreB });
 
   useScoreboardDisplay();
@@ -46,7 +45,7 @@ export function ScoreboardLayout({ game, controls, headerActions, footer }: Scor
   const scoreSection = (
     <>
       <TimerRow sport={sport} targetScore={targetScore} timer={timer} controls={controls} />
-      <ScorePanel score={game} variant="liveScore" maxTextHeight={height * MAX_SCORE_HEIGHT_RATIO} />
+      <ScorePanel game={game} variant="liveScore" maxTextHeight={height * MAX_SCORE_HEIGHT_RATIO} />
       {controls && <TeamPointButtons sport={sport} controls={controls} />}
     </>
   );
@@ -54,11 +53,12 @@ export function ScoreboardLayout({ game, controls, headerActions, footer }: Scor
     <Screen
       header={<ScoreboardHeader sport={sport} targetScore={targetScore} winByTwo={winByTwo} actions={headerActions} />}
       footer={footer}
+      background={<ScoreboardBackground />}
       offlineMessage={controls ? null : t('scoreboard.watchingOffline')}
     >
       {isScorePinned && scoreSection}
-      <Rosters game={deferredGame} controls={controls} header={!isScorePinned && scoreSection} />
-      <LastPlay game={deferredGame} controls={controls} />
+      <ScoreboardBody game={game} controls={controls} header={!isScorePinned && scoreSection} />
+      <LastPlay game={game} controls={controls} />
       {controls && <TargetPrompt game={game} controls={controls} />}
     </Screen>
   );

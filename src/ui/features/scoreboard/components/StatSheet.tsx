@@ -7,6 +7,7 @@ import { listStatPhrases } from '@ui/shared/games/gameText';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { StatButtons } from '@ui/shared/games/StatButtons';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
 
@@ -25,6 +26,7 @@ function formatStatLine({ sport, events }: Game, player: GamePlayer): string {
 export function StatSheet({ game, player, controls }: StatSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const { user, team } = player;
   const name = getPlayerName(player);
   const avatar = <Avatar name={name} url={user?.avatarUrl} size={48} />;
@@ -56,7 +58,7 @@ export function StatSheet({ game, player, controls }: StatSheetProps): ReactNode
             {formatStatLine(game, player)}
           </Text>
         </Column>
-        <Badge label={t(`common.teams.${team}`).toUpperCase()} color={TEAM_COLORS[team]} />
+        {!hasLargeText && <Badge label={t(`common.teams.${team}`).toUpperCase()} color={TEAM_COLORS[team]} />}
       </Row>
       <StatButtons sport={game.sport} team={team} onSelect={addStat} />
     </Sheet>

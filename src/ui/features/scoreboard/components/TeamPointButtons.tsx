@@ -31,7 +31,7 @@ export const TeamPointButtons = memo(function TeamPointButtons({ sport, controls
               onPress={() => controls.addEvent({ team, points })}
               style={[styles.button, { backgroundColor: getTint(colors[TEAM_COLORS[team]]) }]}
             >
-              <Text variant="button" color={TEAM_COLORS[team]}>
+              <Text variant="stat" color={TEAM_COLORS[team]}>
                 {t('games.addedPoints', { points })}
               </Text>
             </Touchable>

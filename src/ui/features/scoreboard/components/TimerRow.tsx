@@ -5,6 +5,7 @@ import { readTimer } from '@domain/games/timer';
 import type { Game } from '@domain/generated/api';
 import { IconButton, Row, Text } from '@ui/shared/components';
 import { mdiPause, mdiPlay, mdiRestore } from '@ui/shared/generated/icons';
+import { applyOpacity, createThemedStyles } from '@ui/shared/theme';
 import { formatClock } from '../formatClock';
 import { useChangeEffect } from '../hooks/useChangeEffect';
 import { useElapsedSec } from '../hooks/useElapsedSec';
@@ -43,6 +44,7 @@ export const TimerRow = memo(function TimerRow({
   ...timerProps
 }: TimerProps & { controls?: ScoreboardControls }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isRunning = timerProps.timer.runningSince !== null;
   return (
     <Row gap="lg" justify="center">
@@ -50,7 +52,7 @@ export const TimerRow = memo(function TimerRow({
         <IconButton
           icon={mdiRestore}
           label={t('scoreboard.timer.reset')}
-          isFilled
+          style={styles.button}
           onPress={() => controls.openSheet({ name: 'resetTimer' })}
         />
       )}
@@ -59,10 +61,12 @@ export const TimerRow = memo(function TimerRow({
         <IconButton
           icon={isRunning ? mdiPause : mdiPlay}
           label={t(isRunning ? 'scoreboard.timer.pause' : 'scoreboard.timer.start')}
-          isFilled
+          style={styles.button}
           onPress={isRunning ? controls.pauseTimer : controls.resumeTimer}
         />
       )}
     </Row>
   );
 });
+
+const useStyles = createThemedStyles(({ colors }) => ({ button: { backgroundColor: applyOpacity(colors.text, 0.1) } }));

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Game } from '@domain/generated/api';
 import { IconButton } from '@ui/shared/components';
@@ -7,12 +7,16 @@ import { ScoreboardFooter } from '../components/ScoreboardFooter';
 import { ScoreboardLayout } from '../components/ScoreboardLayout';
 import { ScoreboardSheets } from '../components/ScoreboardSheets';
 import { SyncIndicator } from '../components/SyncIndicator';
-import { useScoreboard } from '../hooks/useScoreboard';
+import { useScoreboard, type ScoreboardControls } from '../hooks/useScoreboard';
 
-/** A live game on the phone that scores it. */
-export function ScoreboardScreen({ game }: { game: Game }): ReactNode {
+const HostScoreboard = memo(function HostScoreboard({
+  game,
+  controls,
+}: {
+  game: Game;
+  controls: ScoreboardControls;
+}): ReactNode {
   const { t } = useTranslation();
-  const { sheet, controls } = useScoreboard(game.id);
   const headerActions = useMemo(
     () => (
       <>
@@ -27,13 +31,23 @@ export function ScoreboardScreen({ game }: { game: Game }): ReactNode {
     [game.id, controls, t],
   );
   return (
+    <ScoreboardLayout
+      game={game}
+      controls={controls}
+      headerActions={headerActions}
+      footer={<ScoreboardFooter gameId={game.id} canUndo={game.events.length > 0} controls={controls} />}
+    />
+  );
+});
+
+/** A live game on the phone that scores it. */
+export function ScoreboardScreen({ game }: { game: Game }): ReactNode {
+  const { sheet, controls } = useScoreboard(game.id);
+  // A tap first renders only ScorePanel, which reads the store. The rest follows in a render that yields to input.
+  const deferredGame = useDeferredValue(game);
+  return (
     <>
-      <ScoreboardLayout
-        game={game}
-        controls={controls}
-        headerActions={headerActions}
-        footer={<ScoreboardFooter gameId={game.id} canUndo={game.events.length > 0} controls={controls} />}
-      />
+      <HostScoreboard game={deferredGame} controls={controls} />
       {sheet && <ScoreboardSheets sheet={sheet} game={game} controls={controls} />}
     </>
   );
