@@ -59,7 +59,7 @@ describe('scoring', () => {
     await pressButton('2-pointer');
 
     expectScore(2, 0);
-    expect(screen.getByText(/^Ana hit a two ·/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Ana Bell, Team A, 2 points')).toBeOnTheScreen();
   });
 
   test('a score plays a haptic and is announced', async () => {
