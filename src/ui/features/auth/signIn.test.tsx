@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildCurrentUser, USER_ID } from '@testing/builders/users';
 import { createErrorResponse } from '@testing/fakeApi';
 import { enterText, pressButton, renderApp } from '@testing/renderApp';
@@ -57,15 +57,6 @@ test('shows the error of a wrong code under the field', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/That code is wrong/);
 });
 
-test('requests another code on resend', async () => {
-  const { api } = await submitEmail('ana@example.com');
-
-  await pressButton('Send a new code');
-
-  await screen.findByText('New code sent.');
-  expect(api.listRequests('POST /auth/start')).toHaveLength(2);
-});
-
 test('continues to code entry when Retry succeeds after a server error', async () => {
   const { api } = await submitEmail('ana@example.com', {
     'POST /auth/start': createErrorResponse(500, 'internal_error'),
@@ -82,4 +73,47 @@ test('returns to Sign in after a 401', async () => {
   await renderApp({ routes: { 'GET /me': createErrorResponse(401, 'unauthenticated') } });
 
   expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
+});
+
+describe('resend', () => {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+
+  async function resendAfterCountdown() {
+    await screen.findByLabelText('Code');
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await pressButton('Send a new code');
+  }
+
+  test('is disabled while the countdown runs', async () => {
+    await submitEmail('ana@example.com');
+
+    expect(await screen.findByRole('button', { name: 'Send a new code in 0:30' })).toBeDisabled();
+  });
+
+  test('requests another code after the countdown', async () => {
+    const { api } = await submitEmail('ana@example.com');
+
+    await resendAfterCountdown();
+
+    await screen.findByText('New code sent.');
+    expect(api.listRequests('POST /auth/start')).toHaveLength(2);
+  });
+
+  test('restarts the countdown', async () => {
+    await submitEmail('ana@example.com');
+
+    await resendAfterCountdown();
+
+    expect(await screen.findByRole('button', { name: 'Send a new code in 0:30' })).toBeDisabled();
+  });
+
+  test('stays enabled after a failed request', async () => {
+    const { api } = await submitEmail('ana@example.com');
+    api.routes['POST /auth/start'] = createErrorResponse(500, 'internal_error');
+
+    await resendAfterCountdown();
+
+    await screen.findByText('Runback ran into a problem. Try again.');
+    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
+  });
 });

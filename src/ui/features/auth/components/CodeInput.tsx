@@ -26,7 +26,7 @@ export function CodeInput({ label, code, isInvalid, onChange }: CodeInputProps):
             justify="center"
             style={[styles.digit, index === code.length && styles.nextDigit, isInvalid && styles.invalid]}
           >
-            <Text variant="statLarge">{code[index]}</Text>
+            {index === code.length ? <View style={styles.caret} /> : <Text variant="screenTitle">{code[index]}</Text>}
           </Column>
         ))}
       </Row>
@@ -54,6 +54,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   nextDigit: { borderWidth: 2, borderColor: colors.primary },
+  caret: { width: 2, height: 28, borderRadius: radius.bar, backgroundColor: colors.text },
   invalid: { borderColor: colors.danger },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: colors.surface },

@@ -5,7 +5,6 @@ import { useAuth } from '@data/session/contexts';
 import { LIMITS } from '@domain/generated/catalog';
 import { formatError } from '@ui/shared/format/errors';
 import { useAction, type Action } from '@ui/shared/hooks/useAction';
-import { showSuccessToast } from '@ui/shared/toast/toastStore';
 
 const { codeLength } = LIMITS.signIn;
 
@@ -15,12 +14,11 @@ interface CodeForm {
   /** Keeps the digits of `text`, and submits a complete code. */
   changeCode: (text: string) => void;
   submit: Action<[code: string]>;
-  resend: Action;
 }
 
 export function useCodeForm(email: string): CodeForm {
   const { t } = useTranslation();
-  const { requestCode, verifyCode } = useAuth();
+  const { verifyCode } = useAuth();
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -40,12 +38,6 @@ export function useCodeForm(email: string): CodeForm {
     }
   });
 
-  const resend = useAction(async () => {
-    await requestCode(email);
-    setErrorMessage(undefined);
-    showSuccessToast(t('auth.code.resent'));
-  });
-
   function changeCode(text: string): void {
     const digits = text.replace(/\D/g, '').slice(0, codeLength);
     setCode(digits);
@@ -55,5 +47,5 @@ export function useCodeForm(email: string): CodeForm {
     }
   }
 
-  return { code, errorMessage, changeCode, submit, resend };
+  return { code, errorMessage, changeCode, submit };
 }

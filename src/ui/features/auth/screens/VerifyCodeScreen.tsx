@@ -1,39 +1,34 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@domain/generated/catalog';
-import {
-  Button,
-  Column,
-  Field,
-  Row,
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-  Text,
-  TextButton,
-} from '@ui/shared/components';
+import { Button, Column, Field, Row, Screen, ScreenHeader, ScrollContent, Text, Wordmark } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { CodeInput } from '../components/CodeInput';
+import { CourtBackground } from '../components/CourtBackground';
+import { ResendButton } from '../components/ResendButton';
 import { useCodeForm } from '../hooks/useCodeForm';
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactNode {
   const { t } = useTranslation();
   const { email } = route.params;
-  const { code, errorMessage, changeCode, submit, resend } = useCodeForm(email);
+  const { code, errorMessage, changeCode, submit } = useCodeForm(email);
   return (
     <Screen
-      header={<ScreenHeader />}
+      background={<CourtBackground height={260} />}
+      header={<ScreenHeader title={<Wordmark />} />}
       offlineMessage={null}
       footer={<Button label={t('auth.code.submit')} onPress={() => submit.run(code)} isPending={submit.isPending} />}
     >
-      <ScrollContent gap="xl">
-        <Column gap="sm">
+      <ScrollContent gap="lg">
+        <Column gap="xs">
           <Text role="heading" variant="screenTitle">
             {t('auth.code.title')}
           </Text>
           <Column>
-            <Text color="textSecondary">{t('auth.code.sentTo')}</Text>
-            <Text variant="bodyStrong">{email}</Text>
+            <Text>{t('auth.code.sentTo')}</Text>
+            <Text variant="sectionTitle" numberOfLines={1} adjustsFontSizeToFit>
+              {email}
+            </Text>
           </Column>
         </Column>
         <Column>
@@ -50,7 +45,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactNod
             />
           </Field>
           <Row>
-            <TextButton label={t('auth.code.resend')} onPress={resend.run} isDisabled={resend.isPending} />
+            <ResendButton email={email} onResent={() => changeCode('')} />
           </Row>
         </Column>
       </ScrollContent>

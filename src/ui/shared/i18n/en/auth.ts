@@ -6,12 +6,13 @@ export const auth = {
   noPassword: 'No password. We send a 6-digit code.',
   code: {
     title: 'Check your email',
-    sentTo: 'Enter the 6-digit code we sent to',
+    sentTo: 'We sent a 6-digit code to',
     label: 'Code',
-    hint: 'It works for {{minutes}} minutes. Not there? Check your spam folder.',
+    hint: 'Good for {{minutes}} minutes. No email? Check your spam.',
     incomplete: 'Enter all 6 digits.',
     submit: 'Sign in',
     resend: 'Send a new code',
+    resendIn: 'Send a new code in {{time}}',
     resent: 'New code sent.',
   },
 } as const;
