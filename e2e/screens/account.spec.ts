@@ -32,6 +32,8 @@ test('code entry', async ({ openApp }) => {
 
 test('profile setup', async ({ openApp }) => {
   const page = await openApp(await signIn(`${generateHandle()}@example.com`));
+  await page.getByLabel('Display name').fill('Ana Bell');
+  await page.getByRole('checkbox', { name: 'Basketball' }).click();
   await page.getByRole('checkbox', { name: 'Pickleball' }).click();
   await checkScreen(page, 'profile-setup');
 

@@ -28,6 +28,14 @@ test('suggests a handle from the name during setup', async () => {
   expect(screen.getByLabelText('Handle')).toHaveDisplayValue('anabell');
 });
 
+test('previews the handle as it will be saved', async () => {
+  await openSetup();
+
+  await enterText('Handle', ' @Buckets');
+
+  expect(screen.getByText('@buckets')).toBeOnTheScreen();
+});
+
 test('keeps a typed handle when the name changes', async () => {
   await openSetup();
   await enterText('Handle', 'buckets');
@@ -60,6 +68,22 @@ test('uploads a picked photo as the avatar', async () => {
   await pressButton('Add photo');
 
   expect((await saveProfile(api)).avatarImageId).toBe('image-id');
+});
+
+test('removes the saved photo', async () => {
+  const { api } = await openEditor({ 'GET /me': buildCurrentUser({ avatarUrl: 'https://api.runback.test/ana.jpg' }) });
+
+  await pressButton('Remove photo');
+
+  expect((await saveProfile(api)).avatarImageId).toBeNull();
+});
+
+test('saves the selected sports', async () => {
+  const { api } = await openEditor({ 'GET /me': buildCurrentUser({ sports: ['soccer'] }) });
+
+  await pressControl('checkbox', 'Ultimate');
+
+  expect((await saveProfile(api)).sports).toEqual(['soccer', 'ultimate']);
 });
 
 test("saves a Pro user's banner color", async () => {

@@ -8,7 +8,8 @@ import { useSession } from '@data/session/contexts';
 import { Banner, Row, Screen, ScreenHeader, Text } from '@ui/shared/components';
 import { mdiCloudOffOutline } from '@ui/shared/generated/icons';
 import { useRefreshControl } from '@ui/shared/hooks/useRefreshControl';
-import { BANNER_COLORS, createThemedStyles, sizes, spacing, useTheme } from '@ui/shared/theme';
+import { getBannerColor } from '@ui/shared/people/bannerColor';
+import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
 import { BANNER_OVERLAP, ProfileBanner, type ProfileIdentity } from './ProfileBanner';
 import { RecordCard } from './RecordCard';
 
@@ -50,14 +51,13 @@ export function ProfileLayout({
   ...headerProps
 }: PropsWithChildren<ProfileLayoutProps>): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const session = useSession();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl([{ refetch: () => refetchProfileQueries(session) }], 'onArtwork');
   const [isNameHidden, setIsNameHidden] = useState(false);
-  const bannerColor = identity?.bannerColor ? BANNER_COLORS[identity.bannerColor] : colors.brand;
+  const bannerColor = getBannerColor(identity?.bannerColor);
 
   return (
     <Screen

@@ -6,7 +6,8 @@ import type { BannerColor } from '@domain/generated/api';
 import { Field, Icon, Row, Touchable } from '@ui/shared/components';
 import { mdiCheck, mdiLockOutline } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { BANNER_COLORS, radius, useTheme } from '@ui/shared/theme';
+import { getBannerColor } from '@ui/shared/people/bannerColor';
+import { BANNER_COLORS, radius } from '@ui/shared/theme';
 import type { ProfileControl } from '../hooks/useProfileForm';
 
 /** Null is the default banner. */
@@ -14,7 +15,6 @@ const COLOR_OPTIONS = [null, ...(Object.keys(BANNER_COLORS) as BannerColor[])];
 
 export function BannerColorField({ control, isPro }: { control: ProfileControl; isPro: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const { field } = useController({ control, name: 'bannerColor' });
   return (
@@ -34,7 +34,7 @@ export function BannerColorField({ control, isPro }: { control: ProfileControl; 
               onPress={() =>
                 isLocked ? navigation.navigate('Paywall', { reason: 'bannerColor' }) : field.onChange(option)
               }
-              style={[styles.swatch, { backgroundColor: option ? BANNER_COLORS[option] : colors.brand }]}
+              style={[styles.swatch, { backgroundColor: getBannerColor(option) }]}
             >
               {option === field.value && <Icon path={mdiCheck} color="onArtwork" />}
               {isLocked && <Icon path={mdiLockOutline} size={16} color="onArtwork" />}

@@ -1,24 +1,21 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Sport } from '@domain/generated/api';
-import { SPORTS } from '@domain/generated/catalog';
-import { getSportConfig } from '@domain/sports';
-import { getSportIcon } from '@ui/shared/artwork/sportIcons';
-import { Chip, Field, PhotoField, Row, TextField } from '@ui/shared/components';
+import { SportGrid, TextField } from '@ui/shared/components';
 import { mdiAt } from '@ui/shared/generated/icons';
-import { spacing } from '@ui/shared/theme';
 import type { ProfileForm } from '../hooks/useProfileForm';
+import { ProfilePreview } from './ProfilePreview';
 
-export function ProfileFields({
-  form: { control, changeDisplayName, focusHandle },
-  avatarUrl,
-}: {
+interface ProfileFieldsProps {
   form: ProfileForm;
   avatarUrl: string | null;
-}): ReactNode {
+}
+
+/** `children` come directly under the preview. */
+export function ProfileFields({ form, avatarUrl, children }: PropsWithChildren<ProfileFieldsProps>): ReactNode {
+  const { control, changeDisplayName, focusHandle } = form;
   const { t } = useTranslation();
-  const { field: avatarField } = useController({ control, name: 'avatarChange' });
   const { field: sportsField } = useController({ control, name: 'sports' });
 
   function toggleSport(sport: Sport): void {
@@ -30,7 +27,8 @@ export function ProfileFields({
 
   return (
     <>
-      <PhotoField savedUrl={avatarUrl} change={avatarField.value} onChange={avatarField.onChange} />
+      <ProfilePreview control={control} savedUrl={avatarUrl} />
+      {children}
       <TextField
         control={control}
         name="displayName"
@@ -54,20 +52,12 @@ export function ProfileFields({
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Field label={t('profileEditor.sports')}>
-        <Row wrap style={{ columnGap: spacing.sm }}>
-          {SPORTS.map(sport => (
-            <Chip
-              key={sport}
-              role="checkbox"
-              label={getSportConfig(sport).label}
-              icon={getSportIcon(sport)}
-              isSelected={sportsField.value.includes(sport)}
-              onPress={() => toggleSport(sport)}
-            />
-          ))}
-        </Row>
-      </Field>
+      <SportGrid
+        role="checkbox"
+        label={t('profileEditor.sports')}
+        selectedSports={sportsField.value}
+        onPress={toggleSport}
+      />
     </>
   );
 }

@@ -22,9 +22,10 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       footer={<Button label={t('common.save')} onPress={submit.run} isPending={submit.isPending} />}
       offlineMessage={t('common.states.offlineForm')}
     >
-      <ScrollContent gap="xl">
-        <ProfileFields form={form} avatarUrl={user.avatarUrl} />
-        <BannerColorField control={control} isPro={user.isPro} />
+      <ScrollContent gap="lg">
+        <ProfileFields form={form} avatarUrl={user.avatarUrl}>
+          <BannerColorField control={control} isPro={user.isPro} />
+        </ProfileFields>
       </ScrollContent>
       <DiscardGuard hasUnsavedChanges={isDirty && !submit.isPending} />
     </Screen>

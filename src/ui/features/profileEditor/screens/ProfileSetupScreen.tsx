@@ -16,7 +16,7 @@ export function ProfileSetupScreen({ user }: { user: CurrentUser }): ReactNode {
       header={
         <TabHeader
           title={<Wordmark />}
-          actions={<TextButton label={t('profileEditor.switchAccount')} color="textSecondary" onPress={signOut.run} />}
+          actions={<TextButton label={t('settings.signOut.action')} color="textSecondary" onPress={signOut.run} />}
         />
       }
       footer={
@@ -24,7 +24,7 @@ export function ProfileSetupScreen({ user }: { user: CurrentUser }): ReactNode {
       }
       offlineMessage={t('common.states.offlineForm')}
     >
-      <ScrollContent gap="xl">
+      <ScrollContent gap="lg">
         <Column gap="xs">
           <Text role="heading" variant="screenTitle">
             {t('profileEditor.setupTitle')}

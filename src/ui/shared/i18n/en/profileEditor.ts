@@ -1,11 +1,15 @@
 export const profileEditor = {
   setupTitle: "Who's playing?",
-  setupMessage: 'This is how you show up on scoreboards and in squads.',
+  setupMessage: 'This is how teammates will see you.',
   finishSetup: "Let's play",
-  switchAccount: 'Use another email',
   editTitle: 'Edit profile',
   saved: 'Profile saved.',
-  displayName: { label: 'Display name', placeholder: 'What teammates call you', missing: 'Enter your name.' },
+  displayName: {
+    label: 'Display name',
+    placeholder: 'Name or nickname',
+    preview: 'Your name',
+    missing: 'Enter your name.',
+  },
   handle: {
     label: 'Handle',
     placeholder: 'handle',
