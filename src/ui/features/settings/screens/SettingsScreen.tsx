@@ -5,9 +5,9 @@ import { exportGames } from '@data/currentUser/mutations';
 import { useCurrentUser } from '@data/currentUser/queries';
 import { useDevice, useSession } from '@data/session/contexts';
 import {
-  Avatar,
   CardList,
   Icon,
+  IconTile,
   ListRow,
   Screen,
   ScreenHeader,
@@ -30,24 +30,18 @@ import { usePlan } from '@ui/shared/highlights/usePlan';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { useTheme } from '@ui/shared/theme';
+import { AccountCard } from '../components/AccountCard';
 import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
 import { SignOutSheet } from '../components/SignOutSheet';
-import { ThemeChips } from '../components/ThemeChips';
+import { ThemePicker } from '../components/ThemePicker';
 
 function AccountRows(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { displayName, email, avatarUrl, proExpiresAt } = useCurrentUser();
+  const { proExpiresAt } = useCurrentUser();
   const { isPro } = usePlan();
   return (
     <CardList>
-      <ListRow
-        title={displayName}
-        subtitle={email}
-        leading={<Avatar name={displayName} url={avatarUrl} />}
-        hasChevron
-        onPress={() => navigation.navigate('EditProfile')}
-      />
       <ListRow
         title={t('settings.pro.title')}
         subtitle={
@@ -55,19 +49,19 @@ function AccountRows(): ReactNode {
             ? t('settings.pro.active', { date: formatDate(proExpiresAt) })
             : t('settings.pro.inactive')
         }
-        leading={<Icon path={mdiCrown} color="warning" />}
+        leading={<IconTile icon={mdiCrown} color="warning" />}
         hasChevron
         onPress={() => navigation.navigate('Paywall')}
       />
       <ListRow
         title={t('settings.notifications')}
-        leading={<Icon path={mdiBellOutline} color="textSecondary" />}
+        leading={<IconTile icon={mdiBellOutline} />}
         hasChevron
         onPress={() => navigation.navigate('NotificationSettings')}
       />
       <ListRow
         title={t('settings.blockedUsers')}
-        leading={<Icon path={mdiAccountCancelOutline} color="textSecondary" />}
+        leading={<IconTile icon={mdiAccountCancelOutline} />}
         hasChevron
         onPress={() => navigation.navigate('BlockedUsers')}
       />
@@ -88,19 +82,19 @@ function DataRows(): ReactNode {
       <ListRow
         title={t('settings.export.title')}
         subtitle={t('settings.export.description')}
-        leading={<Icon path={mdiTrayArrowDown} color="textSecondary" />}
+        leading={<IconTile icon={mdiTrayArrowDown} />}
         trailing={exportAction.isPending && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
         onPress={exportAction.run}
       />
       <ListRow
         title={t('settings.privacyPolicy')}
-        leading={<Icon path={mdiShieldLockOutline} color="textSecondary" />}
+        leading={<IconTile icon={mdiShieldLockOutline} />}
         trailing={externalLinkIcon}
         onPress={() => openUrl.run(config.privacyPolicyUrl)}
       />
       <ListRow
         title={t('settings.termsOfUse')}
-        leading={<Icon path={mdiFileDocumentOutline} color="textSecondary" />}
+        leading={<IconTile icon={mdiFileDocumentOutline} />}
         trailing={externalLinkIcon}
         onPress={() => openUrl.run(config.termsOfUseUrl)}
       />
@@ -114,22 +108,23 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title={t('settings.title')} />}>
       <ScrollContent>
+        <AccountCard />
         <AccountRows />
         <SectionHeader title={t('settings.theme.title')} />
-        <ThemeChips />
+        <ThemePicker />
         <SectionHeader title={t('settings.data')} />
         <DataRows />
         <SectionHeader title={t('settings.account')} />
         <CardList>
           <ListRow
             title={t('settings.signOut.action')}
-            leading={<Icon path={mdiLogout} color="textSecondary" />}
+            leading={<IconTile icon={mdiLogout} color="textSecondary" />}
             onPress={() => setOpenSheet('signOut')}
           />
           <ListRow
             title={t('settings.deleteAccount.action')}
             titleColor="danger"
-            leading={<Icon path={mdiTrashCanOutline} color="danger" />}
+            leading={<IconTile icon={mdiTrashCanOutline} color="danger" />}
             onPress={() => setOpenSheet('deleteAccount')}
           />
         </CardList>

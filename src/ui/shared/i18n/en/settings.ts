@@ -6,13 +6,13 @@ export const settings = {
   notifications: 'Notifications',
   blockedUsers: 'Blocked players',
   data: 'Your data',
-  export: { title: 'Export my games', description: 'A spreadsheet (CSV) of every game' },
+  export: { title: 'Export my games', description: 'Every game, as a spreadsheet' },
   privacyPolicy: 'Privacy policy',
   termsOfUse: 'Terms of use',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: "You'll need a new emailed code to sign back in.",
+    message: "To sign back in, you'll need a new code by email.",
     unsentTitle: 'Not everything has been sent',
     unsentMessage:
       'Anything unsent stays on this phone until you sign in here again. It is lost if you delete the app first.',
@@ -28,7 +28,7 @@ export const settings = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your profile, career, friends, RSVPs, messages and highlights are deleted for good, and runs you host are cancelled. Other players keep their games, where you show as "Former player".',
+      'Your profile, career, friends, RSVPs, messages and highlights are deleted for good, and runs you host are cancelled.\n\nOther players keep their games, where you show as "Former player".',
     subscriptionWarning: "This doesn't cancel Runback Pro. Cancel it in your store account.",
     confirm: 'Delete my account',
     deleted: 'Your account was deleted.',
