@@ -7,7 +7,7 @@ import {
   CardList,
   Column,
   HeroCard,
-  Icon,
+  IconTile,
   ListRow,
   QueryContent,
   Screen,
@@ -42,7 +42,7 @@ function NotifySwitch({ isInterested }: { isInterested: boolean }): ReactNode {
       <SwitchRow
         title={t('leagues.notify.title')}
         subtitle={t(toggle.value ? 'leagues.notify.on' : 'leagues.notify.off')}
-        leading={<Icon path={mdiBellRingOutline} color="warning" />}
+        leading={<IconTile icon={mdiBellRingOutline} color="warning" />}
         value={toggle.value}
         onChange={toggle.setValue}
       />
@@ -57,12 +57,12 @@ export function LeaguesScreen(): ReactNode {
     <Screen header={<TabHeader title={t('common.tabs.Leagues')} />}>
       <ScrollContent queries={[interestQuery]}>
         <HeroCard courtPlacement="none">
-          <Column gap="xl">
+          <Column gap="lg">
             <Column gap="xs">
               <Text variant="label" color="onArtwork">
                 {t('leagues.comingSoon')}
               </Text>
-              <Text variant="cardTitle" color="onArtwork">
+              <Text variant="screenTitle" color="onArtwork">
                 {t('leagues.headline')}
               </Text>
             </Column>
@@ -79,7 +79,7 @@ export function LeaguesScreen(): ReactNode {
               key={key}
               title={t(`leagues.features.${key}.title`)}
               subtitle={t(`leagues.features.${key}.description`)}
-              leading={<Icon path={icon} color="primary" />}
+              leading={<IconTile icon={icon} />}
             />
           ))}
         </CardList>
