@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildUserEntry } from '@testing/builders/draft';
 import { buildPage } from '@testing/builders/pages';
 import { buildGuest, buildGuestLink, buildLeaderboardEntry, SAM } from '@testing/builders/people';
 import { buildUserSummary } from '@testing/builders/users';
@@ -54,6 +55,38 @@ describe('search', () => {
     });
 
     expect(await screen.findByRole('button', { name: 'Cancel request to Sam Okafor' })).toBeOnTheScreen();
+  });
+});
+
+describe('suggestions', () => {
+  function openFriends(routes = {}) {
+    const roster = buildPage(
+      buildUserEntry('Jo Reyes', 'jo', { squadIds: ['squad-id'] }),
+      buildUserEntry('Sam Okafor', 'sam', { user: SAM, squadIds: ['squad-id'] }),
+    );
+    return renderApp({
+      routes: { 'GET /roster': roster, 'GET /friends': buildPage(), ...routes },
+      link: 'runback://friends',
+    });
+  }
+
+  test('sends a request to a suggested squad member', async () => {
+    const { api } = await openFriends({ 'POST /friend-requests': { status: 'pending' } });
+
+    await pressButton('Add Jo Reyes as a friend');
+
+    expect(api.listRequests('POST /friend-requests')[0].body).toEqual({ userId: 'jo' });
+  });
+
+  test.each([
+    ['a friend', { 'GET /friends': buildPage(SAM) }],
+    ['blocked', { 'GET /blocks': buildPage({ user: SAM }) }],
+    ['already requested', { 'GET /friend-requests': createDirectedRoute('outgoing', { user: SAM }) }],
+  ])('omits a squad member who is %s', async (_description, routes) => {
+    await openFriends(routes);
+
+    await screen.findByRole('button', { name: 'Add Jo Reyes as a friend' });
+    expect(screen.queryByRole('button', { name: 'Add Sam Okafor as a friend' })).toBeNull();
   });
 });
 

@@ -1,3 +1,4 @@
+import { enUS } from 'date-fns/locale/en-US';
 import { t } from 'i18next';
 import type { WinLossRecord } from '@domain/generated/api';
 
@@ -16,4 +17,9 @@ export function formatDecimal(value: number | null): string {
 
 export function formatPercentage(value: number | null): string {
   return value === null ? t('common.noValue') : `${value.toFixed(1)}%`;
+}
+
+/** "2nd". The ordinals of i18next need Intl.PluralRules, which Hermes lacks. */
+export function formatOrdinal(rank: number): string {
+  return enUS.localize.ordinalNumber(rank);
 }

@@ -46,7 +46,7 @@ export function NextRunCard(): ReactNode {
         </Text>
         <Row gap="xs">
           <Icon path={mdiMapMarker} size={16} color="onArtwork" />
-          <Text color="onArtwork" numberOfLines={1} style={styles.location}>
+          <Text color="onArtwork" numberOfLines={2} style={styles.location}>
             {run.locationText}
           </Text>
         </Row>

@@ -2,23 +2,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@data/currentUser/queries';
 import { useFriendRequests, useFriends } from '@data/people/queries';
-import { useDevice } from '@data/session/contexts';
 import { useLeaderboard } from '@data/stats/queries';
 import type { UserSummary, WinLossRecord } from '@domain/generated/api';
 import { CardList, Column, QueryList, SectionHeader, StateView, Text, UserRow } from '@ui/shared/components';
 import { formatPercentage, formatRecord } from '@ui/shared/format/stats';
 import { mdiAccountMultipleOutline, mdiExportVariant } from '@ui/shared/generated/icons';
-import { useAction } from '@ui/shared/hooks/useAction';
 import { describeRecord } from '@ui/shared/stats/recordText';
+import { useShareHandle } from '../hooks/useShareHandle';
+import { useSuggestedUsers } from '../hooks/useSuggestedUsers';
 import { RelationshipRow } from './RelationshipRow';
 
 const PREVIEW_REQUEST_COUNT = 3;
 
 function EmptyFriendList(): ReactNode {
   const { t } = useTranslation();
-  const { sharing } = useDevice();
   const { handle } = useCurrentUser();
-  const shareHandle = useAction(() => sharing.shareText(t('friends.list.shareText', { handle })));
+  const shareHandle = useShareHandle();
   return (
     <StateView
       icon={mdiAccountMultipleOutline}
@@ -49,12 +48,30 @@ function FriendRow({ user, record }: { user: UserSummary; record: WinLossRecord 
   );
 }
 
-/** Every friend, under the newest incoming requests. */
+function Suggestions({ users }: { users: UserSummary[] }): ReactNode {
+  const { t } = useTranslation();
+  if (users.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={t('friends.list.suggestions')} />
+      <CardList>
+        {users.map(user => (
+          <RelationshipRow key={user.id} user={user} relationship="none" />
+        ))}
+      </CardList>
+    </>
+  );
+}
+
+/** Every friend, between the newest incoming requests and the suggestions. */
 export function FriendList({ onShowAllRequests }: { onShowAllRequests: () => void }): ReactNode {
   const { t } = useTranslation();
   const friendsQuery = useFriends();
   const requestsQuery = useFriendRequests('incoming');
   const recordsQuery = useLeaderboard(null);
+  const suggestedUsers = useSuggestedUsers();
   const requests = requestsQuery.data ?? [];
   const friendCount = friendsQuery.data?.length ?? 0;
   const showAllAction = { label: t('common.seeAll'), onPress: onShowAllRequests };
@@ -87,7 +104,13 @@ export function FriendList({ onShowAllRequests }: { onShowAllRequests: () => voi
       renderItem={user => (
         <FriendRow user={user} record={recordsQuery.data?.find(entry => entry.user.id === user.id)} />
       )}
-      emptyState={<EmptyFriendList />}
+      footer={<Suggestions users={suggestedUsers} />}
+      emptyState={
+        <>
+          <Suggestions users={suggestedUsers} />
+          <EmptyFriendList />
+        </>
+      }
     />
   );
 }

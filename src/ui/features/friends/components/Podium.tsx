@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Sport } from '@domain/generated/api';
 import type { RankedEntry } from '@domain/leaderboard';
-import { Avatar, HeroCard, Text, Touchable } from '@ui/shared/components';
-import { formatPercentage } from '@ui/shared/format/stats';
+import { Avatar, HeroCard, Icon, Text, Touchable } from '@ui/shared/components';
+import { formatOrdinal, formatPercentage } from '@ui/shared/format/stats';
+import { mdiCrown } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { applyOpacity, createThemedStyles, radius, spacing } from '@ui/shared/theme';
 
-const PODIUM_SIZE = 3;
+export const PODIUM_SIZE = 3;
 const STEP_HEIGHT_INCREMENT = 12;
 
 function PodiumStep({ entry: { user, rank, winPercentage } }: { entry: RankedEntry }): ReactNode {
@@ -24,15 +25,20 @@ function PodiumStep({ entry: { user, rank, winPercentage } }: { entry: RankedEnt
       onPress={() => navigation.push('PlayerProfile', { userId: user.id })}
       style={styles.player}
     >
+      {rank === 1 && (
+        <View style={styles.crown}>
+          <Icon path={mdiCrown} color="gold" />
+        </View>
+      )}
       <Avatar name={user.displayName} url={user.avatarUrl} size={rank === 1 ? 60 : 48} ringColor={accentColor} />
       <Text variant="secondaryStrong" color="onArtwork" align="center" numberOfLines={2} style={styles.name}>
         {user.displayName}
       </Text>
       <View style={[styles.step, { paddingBottom: spacing.sm + (PODIUM_SIZE - rank) * STEP_HEIGHT_INCREMENT }]}>
-        <Text variant="stat" color={accentColor}>
-          {rank}
+        <Text variant="label" color={accentColor}>
+          {formatOrdinal(rank)}
         </Text>
-        <Text variant="secondaryStrong" color="onArtwork">
+        <Text variant="stat" color="onArtwork" numberOfLines={1} adjustsFontSizeToFit>
           {percentage}
         </Text>
       </View>
@@ -40,18 +46,13 @@ function PodiumStep({ entry: { user, rank, winPercentage } }: { entry: RankedEnt
   );
 }
 
-/** The first three of `entries`, with the leader in the middle. It renders nothing for fewer. */
+/** The first three of `entries`, with the leader in the middle. */
 export function Podium({ entries, sport }: { entries: RankedEntry[]; sport: Sport | null }): ReactNode {
   const styles = useStyles();
   const [first, second, third] = entries;
-  if (!first || !second || !third) {
-    return null;
-  }
   return (
-    <HeroCard sport={sport} courtPlacement="center" style={styles.card}>
-      {[second, first, third].map(entry => (
-        <PodiumStep key={entry.user.id} entry={entry} />
-      ))}
+    <HeroCard sport={sport} courtPlacement="none" style={styles.card}>
+      {[second, first, third].map(entry => entry && <PodiumStep key={entry.user.id} entry={entry} />)}
     </HeroCard>
   );
 }
@@ -59,11 +60,13 @@ export function Podium({ entries, sport }: { entries: RankedEntry[]; sport: Spor
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingBottom: 0 },
   player: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  crown: { marginTop: -spacing.sm, marginBottom: -spacing.sm + spacing.xxs },
   name: { alignSelf: 'stretch' },
   step: {
     alignSelf: 'stretch',
     alignItems: 'center',
-    paddingTop: spacing.xs,
+    marginTop: spacing.xs,
+    paddingTop: spacing.sm,
     borderTopLeftRadius: radius.chip,
     borderTopRightRadius: radius.chip,
     backgroundColor: applyOpacity(colors.artworkShade, 0.4),

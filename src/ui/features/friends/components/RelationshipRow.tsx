@@ -17,6 +17,8 @@ import { AcceptDeclineButtons } from '@ui/shared/people/AcceptDeclineButtons';
 import { spacing } from '@ui/shared/theme';
 import { showSuccessToast } from '@ui/shared/toast/toastStore';
 
+const BADGE_COLORS = { self: 'textSecondary', friends: 'primary', blocked: 'danger' } as const;
+
 function AddButton({ user }: { user: UserSummary }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
@@ -111,8 +113,16 @@ export function RelationshipRow({ user, relationship }: { user: UserSummary; rel
       return <UserRow user={user} actions={<CancelButton key={user.id} user={user} />} />;
     case 'request_received':
       return <ReceivedRequestRow key={user.id} user={user} />;
-    default:
-      return <UserRow user={user} actions={<Badge label={t(`friends.badges.${relationship}`)} />} />;
+    default: {
+      const label = t(`friends.badges.${relationship}`);
+      return (
+        <UserRow
+          user={user}
+          accessibilityLabel={`${user.displayName}, @${user.handle}, ${label}`}
+          trailing={<Badge label={label} color={BADGE_COLORS[relationship]} />}
+        />
+      );
+    }
   }
 }
 

@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { Screen, ScreenHeader, SearchBox, Tabs } from '@ui/shared/components';
+import { IconButton, Screen, ScreenHeader, SearchBox, Tabs } from '@ui/shared/components';
+import { mdiExportVariant } from '@ui/shared/generated/icons';
 import { spacing } from '@ui/shared/theme';
 import { FriendList } from '../components/FriendList';
 import { FriendRequestList } from '../components/FriendRequestList';
 import { SearchResults } from '../components/SearchResults';
+import { useShareHandle } from '../hooks/useShareHandle';
 
 const TAB_KEYS = ['friends', 'incoming', 'outgoing'] as const;
 
@@ -31,8 +33,10 @@ function FriendTabs(): ReactNode {
 export function FriendsScreen(): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
+  const shareHandle = useShareHandle();
+  const inviteButton = <IconButton icon={mdiExportVariant} label={t('friends.invite')} onPress={shareHandle.run} />;
   return (
-    <Screen header={<ScreenHeader title={t('friends.title')} />}>
+    <Screen header={<ScreenHeader title={t('friends.title')} actions={inviteButton} />}>
       <View style={styles.search}>
         <SearchBox label={t('friends.search.label')} value={searchText} onChangeText={setSearchText} />
       </View>
@@ -41,4 +45,6 @@ export function FriendsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xxs },
+});

@@ -5,12 +5,12 @@ import { useLeaderboard } from '@data/stats/queries';
 import type { LeaderboardEntry, Sport } from '@domain/generated/api';
 import { LIMITS, SPORTS } from '@domain/generated/catalog';
 import { isRanked } from '@domain/leaderboard';
-import { QueryList, Screen, ScreenHeader, Skeleton, SportChips, StateView, Text } from '@ui/shared/components';
+import { Button, QueryList, Screen, ScreenHeader, Skeleton, SportChips, StateView, Text } from '@ui/shared/components';
 import { mdiPodium } from '@ui/shared/generated/icons';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { spacing } from '@ui/shared/theme';
 import { RankedRow, UnrankedRow } from '../components/LeaderboardRow';
-import { Podium } from '../components/Podium';
+import { Podium, PODIUM_SIZE } from '../components/Podium';
 
 export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): ReactNode {
   const { t } = useTranslation();
@@ -19,6 +19,7 @@ export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): R
   const entries = leaderboardQuery.data ?? [];
   const rankedEntries = entries.filter(isRanked);
   const rankedCount = rankedEntries.length;
+  const hasNoFriends = entries.length === 1;
 
   function renderEntry(entry: LeaderboardEntry, index: number): ReactElement {
     return isRanked(entry) ? (
@@ -28,25 +29,25 @@ export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): R
     );
   }
 
-  const footer = (
-    <>
-      <Text variant="secondary" color="textSecondary" align="center">
-        {t('friends.leaderboard.rule', LIMITS.friends)}
-      </Text>
-      {entries.length === 1 && (
+  function renderHeader(): ReactNode {
+    if (hasNoFriends) {
+      return (
         <StateView
           icon={mdiPodium}
           iconColor="warning"
-          title={t('friends.leaderboard.aloneTitle')}
-          message={t('friends.leaderboard.aloneMessage')}
-          action={{ label: t('friends.leaderboard.findFriends'), onPress: () => navigation.navigate('Friends') }}
+          title={t('friends.leaderboard.noFriendsTitle')}
+          message={t('friends.leaderboard.noFriendsMessage')}
         />
-      )}
-    </>
-  );
+      );
+    }
+    return rankedCount >= PODIUM_SIZE && <Podium entries={rankedEntries} sport={sport} />;
+  }
 
+  const findFriendsButton = (
+    <Button label={t('friends.leaderboard.findFriends')} onPress={() => navigation.navigate('Friends')} />
+  );
   return (
-    <Screen header={<ScreenHeader title={t('friends.leaderboard.title')} />}>
+    <Screen header={<ScreenHeader title={t('friends.leaderboard.title')} />} footer={hasNoFriends && findFriendsButton}>
       <View style={styles.chips}>
         <SportChips sports={SPORTS} selectedSport={sport} onSelect={setSport} onSelectAll={() => setSport(null)} />
       </View>
@@ -57,9 +58,13 @@ export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): R
         getKey={entry => entry.user.id}
         getItemType={entry => (isRanked(entry) ? 'ranked' : 'unranked')}
         renderItem={renderEntry}
-        header={<Podium entries={rankedEntries} sport={sport} />}
-        footer={footer}
-        skeleton={<Skeleton cardHeights={[186]} rowCount={6} />}
+        header={renderHeader()}
+        footer={
+          <Text variant="secondary" color="textSecondary" align="center">
+            {t('friends.leaderboard.rule', LIMITS.friends)}
+          </Text>
+        }
+        skeleton={<Skeleton cardHeights={[204]} rowCount={6} />}
         // The list always holds the signed-in user.
         emptyState={null}
       />

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { enUS } from 'date-fns/locale/en-US';
 import { t } from 'i18next';
 import { useSession } from '@data/session/contexts';
 import { useLeaderboard } from '@data/stats/queries';
 import type { LeaderboardEntry } from '@domain/generated/api';
 import { isRanked } from '@domain/leaderboard';
 import { AvatarStack, CardList, Icon, ListRow } from '@ui/shared/components';
+import { formatOrdinal } from '@ui/shared/format/stats';
 import { mdiPodium } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 
@@ -21,8 +21,7 @@ function formatStanding(entries: LeaderboardEntry[], userId: string): string {
     return t('profile.leaderboard.unranked', { count: ownEntry.missingGameCount });
   }
   return t('profile.leaderboard.ranked', {
-    // The ordinals of i18next need Intl.PluralRules, which Hermes lacks.
-    rank: enUS.localize.ordinalNumber(ownEntry.rank),
+    rank: formatOrdinal(ownEntry.rank),
     rankedCount: entries.filter(isRanked).length,
   });
 }

@@ -2,6 +2,7 @@ export const friends = {
   title: 'Friends',
   titleWithRequestCount_one: 'Friends, {{count}} request',
   titleWithRequestCount_other: 'Friends, {{count}} requests',
+  invite: 'Invite a friend',
   accept: 'Accept',
   decline: 'Decline',
   tabs: { friends: 'Friends', incoming: 'Requests', outgoing: 'Sent' },
@@ -10,17 +11,18 @@ export const friends = {
     shortTitle: 'Keep typing',
     shortMessage: 'Enter at least {{minLength}} characters of a handle.',
     emptyTitle: 'No players found',
-    emptyMessage: 'No handle starts with "{{handle}}". Ask your friend for theirs: it is on their profile.',
+    emptyMessage: 'No handle starts with "{{handle}}". Your friend can find theirs on their profile.',
   },
   list: {
     requests: 'Friend requests',
+    suggestions: 'From your squads',
     emptyTitle: 'No friends yet',
     emptyMessage: 'Search for a handle above, or tell the people you play with to look for @{{handle}}.',
     shareHandle: 'Share my handle',
     shareText: 'Add me on Runback: @{{handle}}',
   },
   requests: {
-    incoming: { emptyTitle: 'No requests', emptyMessage: 'When a player asks to be your friend, you answer here.' },
+    incoming: { emptyTitle: 'No requests', emptyMessage: 'When a player adds you, their request shows up here.' },
     outgoing: { emptyTitle: 'Nothing waiting', emptyMessage: 'Requests you send stay here until they are answered.' },
   },
   actions: {
@@ -32,7 +34,7 @@ export const friends = {
     sent: 'Request sent to {{name}}.',
     accepted: 'You and {{name}} are now friends.',
   },
-  badges: { self: 'You', friends: 'Friends', blocked: 'Blocked' },
+  badges: { self: 'You', friends: 'Friend', blocked: 'Blocked' },
   leaderboard: {
     title: 'Leaderboard',
     rule: 'Ranked by win rate, {{minRankedGameCount}} games minimum',
@@ -40,8 +42,8 @@ export const friends = {
     unrankedTitle: 'Not ranked yet',
     missingGames_one: 'Needs {{count}} more game',
     missingGames_other: 'Needs {{count}} more games',
-    aloneTitle: 'Better with rivals',
-    aloneMessage: 'Add the people you play with to see who wins the most.',
+    noFriendsTitle: 'Better with rivals',
+    noFriendsMessage: 'Add the people you play with to see who wins the most.',
     findFriends: 'Find friends',
   },
   guests: {
