@@ -1,6 +1,6 @@
 /**
  * The platform's picker, open for as long as it is mounted. iOS draws it inline and calls `onChange` on every change.
- * Android opens a dialog, calls `onChange` on confirmation and then `onClose`.
+ * Android opens a dialog, calls `onChange` on confirmation and then `onClose`. Both follow the phone's 24-hour setting.
  */
 export interface DateTimePickerProps {
   mode: 'date' | 'time';

@@ -17,6 +17,10 @@ export interface AppConfig {
   termsOfUseUrl: string;
 }
 
+export interface ClockSettings {
+  uses24HourClock(): boolean;
+}
+
 export interface Haptics {
   /** 'alarm' is a vibration long enough to notice during play. */
   playHaptic(kind: 'selection' | 'impact' | 'success' | 'alarm'): void;
@@ -44,6 +48,7 @@ export interface DeviceServices {
   CameraView: ComponentType<CameraViewProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  clockSettings: ClockSettings;
   permissions: Permissions;
   notifications: LocalNotifications;
   pushRegistrar: PushRegistrar;

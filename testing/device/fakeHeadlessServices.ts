@@ -20,6 +20,7 @@ export function createFakeHeadlessServices() {
     assets: { readAsset: (path: string) => readFile(`assets/${path}`, 'utf8') },
     files: createMemoryFiles(),
     imagePicker: { pickImage: createAsyncMock({ uri: 'file:///tmp/image.jpg', width: 800, height: 600 }) },
+    clockSettings: { uses24HourClock: jest.fn(() => false) },
     permissions: {
       hasPermission: createAsyncMock(true),
       requestPermission: createAsyncMock(true),

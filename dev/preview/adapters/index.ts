@@ -20,6 +20,7 @@ import { VideoPlayer } from './VideoPlayer';
 
 export function createPreviewDeviceServices(): DeviceServices {
   installPreviewControls();
+  const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
   return {
     config: { apiUrl: PROXY_URL, ...FAKE_LEGAL_URLS },
     storage: createPrefixedStorage('app:'),
@@ -31,6 +32,7 @@ export function createPreviewDeviceServices(): DeviceServices {
     CameraView,
     VideoPlayer,
     DateTimePicker,
+    clockSettings: { uses24HourClock: () => !hour12 },
     permissions,
     notifications,
     pushRegistrar,

@@ -3,6 +3,7 @@ import type { DeviceServices } from '../deviceServices';
 import { assets } from './assets';
 import { createBilling } from './billing';
 import { CameraView } from './CameraView';
+import { createClockSettings } from './clockSettings';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { haptics } from './haptics';
@@ -43,6 +44,7 @@ export function createNativeDeviceServices(backendServices = createReleaseBacken
     CameraView,
     VideoPlayer,
     DateTimePicker,
+    clockSettings: createClockSettings(),
     permissions,
     notifications,
     pushRegistrar: createPushRegistrar(installationStorage),

@@ -2,12 +2,20 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
+import type { ClockSettings } from '@device/deviceServices';
 
 const RELATIVE_DAY_KEYS = new Map<number, 'common.yesterday' | 'common.today' | 'common.tomorrow'>([
   [-1, 'common.yesterday'],
   [0, 'common.today'],
   [1, 'common.tomorrow'],
 ]);
+
+let clockSettings: ClockSettings | undefined;
+
+/** The settings are module state, because notification text is also formatted outside React. */
+export function initializeTimeFormat(deviceClockSettings: ClockSettings): void {
+  clockSettings = deviceClockSettings;
+}
 
 /** "Jan 3", with the year when it is not the current one. A calendar date such as "2027-01-03" keeps its day. */
 export function formatDate(date: Date | string): string {
@@ -26,9 +34,9 @@ export function formatRelativeDay(date: Date | string, formatOtherDay = formatDa
   return key ? t(key) : formatOtherDay(date);
 }
 
-/** "6:30 PM", with a no-break space. */
+/** "18:30" or "6:30 PM" with a no-break space, as the phone is set. */
 export function formatTime(date: Date | string): string {
-  return format(date, 'h:mm\u00a0a');
+  return format(date, clockSettings?.uses24HourClock() ? 'HH:mm' : 'h:mm\u00a0a');
 }
 
 /** "8:42". Minutes do not roll over into hours. */

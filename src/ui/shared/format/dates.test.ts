@@ -1,0 +1,17 @@
+import { formatTime, initializeTimeFormat } from './dates';
+
+test.each([
+  ['00:05', '12:05\u00a0AM'],
+  ['12:00', '12:00\u00a0PM'],
+  ['18:30', '6:30\u00a0PM'],
+])('formats %s as %s on a 12-hour phone', (time, expectedText) => {
+  initializeTimeFormat({ uses24HourClock: () => false });
+
+  expect(formatTime(`2027-01-12T${time}`)).toBe(expectedText);
+});
+
+test.each(['00:05', '07:00', '18:30'])('formats %s unchanged on a 24-hour phone', time => {
+  initializeTimeFormat({ uses24HourClock: () => true });
+
+  expect(formatTime(`2027-01-12T${time}`)).toBe(time);
+});
