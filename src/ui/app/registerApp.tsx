@@ -3,6 +3,7 @@ import { observeDeviceState } from '@data/query/deviceState';
 import { createAuthStore, type AuthStore } from '@data/session/authStore';
 import type { DeviceServices } from '@device/deviceServices';
 import { notificationFormatter } from '@ui/features/notifications/notificationFormatter';
+import { initializeTimeFormat } from '@ui/shared/format/dates';
 import { initializeI18n } from '@ui/shared/i18n';
 import { showErrorToast } from '@ui/shared/toast/toastStore';
 import { name as appName } from '../../../app.json';
@@ -11,6 +12,7 @@ import { App } from './App';
 /** Starts the parts of the app that have no screen. Android runs the background task without mounting any. */
 export function startAppServices(device: DeviceServices): AuthStore {
   initializeI18n();
+  initializeTimeFormat(device.clockSettings);
   observeDeviceState(device.network);
   const authStore = createAuthStore({ device, reportError: showErrorToast, notificationFormatter });
   device.pushRegistrar.registerBackgroundTask(async () => {

@@ -1,4 +1,15 @@
-import { formatTime, initializeTimeFormat } from './dates';
+import { formatDate, formatTime, initializeTimeFormat } from './dates';
+
+test.each([
+  ['2026-12-29', 'Dec 29'],
+  ['2026-09-08', 'Sep 8, 2026'],
+  ['2027-09-08', 'Sep 8'],
+  ['2028-01-08', 'Jan 8, 2028'],
+])('formats %s as %s on 2027-01-08', (date, expectedText) => {
+  jest.useFakeTimers({ now: new Date('2027-01-08T12:00') });
+
+  expect(formatDate(date)).toBe(expectedText);
+});
 
 test.each([
   ['00:05', '12:05\u00a0AM'],

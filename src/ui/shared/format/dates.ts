@@ -4,6 +4,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 import type { ClockSettings } from '@device/deviceServices';
 
+const MAX_DAYS_WITHOUT_YEAR = 60;
+
 const RELATIVE_DAY_KEYS = new Map<number, 'common.yesterday' | 'common.today' | 'common.tomorrow'>([
   [-1, 'common.yesterday'],
   [0, 'common.today'],
@@ -17,10 +19,16 @@ export function initializeTimeFormat(deviceClockSettings: ClockSettings): void {
   clockSettings = deviceClockSettings;
 }
 
-/** "Jan 3", with the year when it is not the current one. A calendar date such as "2027-01-03" keeps its day. */
+function needsYear(date: Date): boolean {
+  const now = new Date();
+  const isNearToday = Math.abs(differenceInCalendarDays(date, now)) <= MAX_DAYS_WITHOUT_YEAR;
+  return date.getFullYear() !== now.getFullYear() && !isNearToday;
+}
+
+/** "Jan 3", with the year when that is not obvious. A calendar date such as "2027-01-03" keeps its day. */
 export function formatDate(date: Date | string): string {
   const localDate = typeof date === 'string' ? parseISO(date) : date;
-  return format(localDate, localDate.getFullYear() === new Date().getFullYear() ? 'MMM d' : 'MMM d, yyyy');
+  return format(localDate, needsYear(localDate) ? 'MMM d, yyyy' : 'MMM d');
 }
 
 /** "Tue, Jan 12". */
