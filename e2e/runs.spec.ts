@@ -142,14 +142,14 @@ test("an edit of a weekly run shows on a member's open screen", async ({ openApp
   await hostPage.getByRole('textbox', { name: 'Location' }).fill('The Cage');
 
   await pressButton(hostPage, 'Save');
-  await hostPage.getByRole('button', { name: 'This and following runs' }).click();
+  await hostPage.getByRole('button', { name: 'This and later runs' }).click();
 
   await expect(getVisibleText(memberPage, 'The Cage')).toBeVisible();
 });
 
 for (const [scopeLabel, repeatsWeekly] of [
   ['This run only', true],
-  ['This and following runs', false],
+  ['This and later runs', false],
 ]) {
   test(`cancelling a weekly run with "${scopeLabel}" leaves repeatsWeekly ${repeatsWeekly}`, async ({ openApp }) => {
     const { admin: host, squad } = await createSquadWithMember();

@@ -23,9 +23,19 @@ export function canEditRun(run: Run): boolean {
   return run.canManage && run.status === 'scheduled';
 }
 
-/** False for a run that was cancelled or did not happen. A `played` run can still be under way. */
+/** False for a run that was cancelled or did not happen. */
 export function isActive(run: RunSummary): boolean {
   return run.status === 'scheduled' || run.status === 'played';
+}
+
+/** The first final game sets the status to `played`, while the run continues. */
+export function isInProgress(run: RunSummary, now: Date): boolean {
+  return isActive(run) && hasStarted(run, now) && isUpcoming(run, now);
+}
+
+/** Returns the first run that the viewer can still answer and has not. `runs` is ordered earliest first. */
+export function findUnansweredRun(runs: RunSummary[], now: Date): RunSummary | undefined {
+  return runs.find(run => isRsvpOpen(run, now) && run.viewerAnswer === null);
 }
 
 /** Returns the first upcoming run that the viewer answered `going` or `maybe`. `runs` is ordered earliest first. */

@@ -141,7 +141,7 @@ test('applies an edit to the following runs of a series when asked to', async ()
   await pressButton('Increase Guests');
   await pressButton('Save');
 
-  await pressButton(/^This and following runs/);
+  await pressButton(/^This and later runs/);
 
   expect(await waitForUpdate(api)).toEqual({ guestCount: 1, scope: 'following' });
 });

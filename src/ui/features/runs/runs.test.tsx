@@ -20,14 +20,18 @@ function stallRequest() {
   return new Promise(resolve => (answerStalledRequest = resolve));
 }
 
-async function openSchedule(runsByFilter, routes = {}) {
-  await renderApp({
+function openHome(runsByFilter, routes = {}) {
+  return renderApp({
     routes: {
       'GET /squads': buildPage(buildSquad()),
       'GET /runs': ({ query }) => buildPage(...(runsByFilter[query.filter] ?? [])),
       ...routes,
     },
   });
+}
+
+async function openSchedule(runsByFilter, routes = {}) {
+  await openHome(runsByFilter, routes);
   await openTab('Schedule');
 }
 
@@ -40,7 +44,48 @@ async function openRun(overrides = {}, routes = {}) {
   return app;
 }
 
+describe('Home', () => {
+  const unansweredRun = buildRun({ id: 'unanswered-run', viewerAnswer: null });
+
+  test('shows an unanswered run to a user who has answered none', async () => {
+    await openHome({ upcoming: [unansweredRun] });
+
+    expect(await screen.findByRole('button', { name: /^Next run, .+, RSVP$/ })).toBeOnTheScreen();
+  });
+
+  test('prefers an answered run to an earlier unanswered one', async () => {
+    const answeredRun = buildRun({ startsAt: addHours(new Date(), 48).toISOString() });
+
+    await openHome({ upcoming: [unansweredRun, answeredRun], mine: [answeredRun] });
+
+    expect(await screen.findByRole('button', { name: /^Next run, .+, Going$/ })).toBeOnTheScreen();
+  });
+
+  test('omits the waitlist position of a played run', async () => {
+    await openHome({ mine: [buildRun({ status: 'played', viewerWaitlistPosition: 1 })] });
+
+    expect(await screen.findByRole('button', { name: /^Played, .+, 1 going$/ })).toBeOnTheScreen();
+  });
+});
+
 describe('Schedule', () => {
+  test('shows 24-hour times when the phone uses them', async () => {
+    const { device } = await openHome({ upcoming: [buildRun({ startsAt: '2099-01-13T18:30' })] });
+    device.clockSettings.uses24HourClock.mockReturnValue(true);
+
+    await openTab('Schedule');
+
+    expect(await screen.findByRole('button', { name: /Jan 13, 2099 · 18:30,/ })).toBeOnTheScreen();
+  });
+
+  test('lists past runs', async () => {
+    await openSchedule({ past: [buildRun({ status: 'played', startsAt: '2020-01-07T18:30' })] });
+
+    await pressControl('radio', 'Past');
+
+    expect(await screen.findByText('Played')).toBeOnTheScreen();
+  });
+
   test('has no Overdue filter without an overdue run', async () => {
     await openSchedule({ upcoming: [buildRun()] });
     await screen.findByRole('button', { name: RUN_CARD_NAME });
@@ -111,6 +156,15 @@ describe('Run Detail', () => {
     await openRun({ capacity: 10, headcount: 8 });
 
     expect(screen.getByText('2 of 10 spots left')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [-1, 'On now'],
+    [-4, 'Played'],
+  ])('labels a played run with a start offset of %i hours as %s', async (offsetHours, expectedText) => {
+    await openRun({ status: 'played', startsAt: addHours(new Date(), offsetHours).toISOString() });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('takes no answer after the start', async () => {

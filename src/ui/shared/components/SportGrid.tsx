@@ -18,10 +18,12 @@ interface SportOptionProps {
   sport: Sport;
   role: 'radio' | 'checkbox';
   isSelected: boolean;
+  /** Draws the icon alone, so that every sport fits on one line. */
+  isCompact?: boolean;
   onPress: (sport: Sport) => void;
 }
 
-function SportOption({ sport, role, isSelected, onPress }: SportOptionProps): ReactNode {
+function SportOption({ sport, role, isSelected, isCompact, onPress }: SportOptionProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const flexBasis = useHasLargeText() ? '45%' : '30%';
@@ -32,14 +34,20 @@ function SportOption({ sport, role, isSelected, onPress }: SportOptionProps): Re
       label={label}
       aria-checked={isSelected}
       onPress={() => onPress(sport)}
-      style={[styles.option, { flexBasis }, isSelected ? { backgroundColor: getSportColor(sport) } : styles.unselected]}
+      style={[
+        styles.option,
+        isCompact ? styles.compact : { flexBasis },
+        isSelected ? { backgroundColor: getSportColor(sport) } : styles.unselected,
+      ]}
     >
       {isSelected && <Gradient color={colors.artworkShade} direction="diagonal" startOpacity={0} endOpacity={0.45} />}
       <Icon path={getSportIcon(sport)} color={isSelected ? 'onArtwork' : 'textSecondary'} />
-      <Text variant="secondaryStrong" color={isSelected ? 'onArtwork' : 'text'} numberOfLines={1}>
-        {label}
-      </Text>
-      {isSelected && (
+      {!isCompact && (
+        <Text variant="secondaryStrong" color={isSelected ? 'onArtwork' : 'text'} numberOfLines={1}>
+          {label}
+        </Text>
+      )}
+      {isSelected && !isCompact && (
         <View style={styles.checkMark}>
           <Icon path={mdiCheckCircle} size={16} color="onArtwork" />
         </View>
@@ -48,22 +56,23 @@ function SportOption({ sport, role, isSelected, onPress }: SportOptionProps): Re
   );
 }
 
-interface SportGridProps extends Pick<SportOptionProps, 'role' | 'onPress'> {
+interface SportGridProps extends Pick<SportOptionProps, 'role' | 'isCompact' | 'onPress'> {
   label: string;
   selectedSports: Sport[];
 }
 
 /** A form field with a tile for each sport. A selected tile takes its sport's color. */
-export function SportGrid({ label, selectedSports, role, onPress }: SportGridProps): ReactNode {
+export function SportGrid({ label, selectedSports, role, isCompact, onPress }: SportGridProps): ReactNode {
   return (
     <Field label={label}>
-      <Row wrap gap="sm" role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label}>
+      <Row wrap gap={isCompact ? 'xs' : 'sm'} role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label}>
         {SPORTS.map(sport => (
           <SportOption
             key={sport}
             sport={sport}
             role={role}
             isSelected={selectedSports.includes(sport)}
+            isCompact={isCompact}
             onPress={onPress}
           />
         ))}
@@ -83,6 +92,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.control,
     overflow: 'hidden',
   },
+  compact: { flexBasis: sizes.touchTarget, minHeight: sizes.button },
   unselected: { borderWidth: sizes.border, borderColor: colors.border, backgroundColor: colors.surface },
   checkMark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

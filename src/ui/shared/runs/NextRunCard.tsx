@@ -2,46 +2,52 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuns } from '@data/runs/queries';
 import type { RunSummary } from '@domain/generated/api';
-import { findNextRun, hasStarted } from '@domain/runs/timing';
+import { findNextRun, findUnansweredRun, isRsvpOpen } from '@domain/runs/timing';
 import { AvatarStack, HeroCard, Icon, Row, Text, Touchable } from '../components';
-import { mdiCheck, mdiHelp, mdiMapMarker, mdiTimerSand } from '../generated/icons';
+import { mdiCheck, mdiEmailOutline, mdiHelp, mdiMapMarker, mdiTimerSand } from '../generated/icons';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { createThemedStyles, radius, spacing } from '../theme';
-import { formatHeadcount, formatRelativeStart, formatViewerAnswer } from './runLabels';
+import { formatHeadcount, formatRelativeStart, formatViewerAnswer, getRunBadge } from './runLabels';
 
 function getAnswerIcon({ viewerAnswer, viewerWaitlistPosition }: RunSummary): string {
   if (viewerWaitlistPosition !== null) {
     return mdiTimerSand;
   }
+  if (viewerAnswer === null) {
+    return mdiEmailOutline;
+  }
   return viewerAnswer === 'going' ? mdiCheck : mdiHelp;
 }
 
-/** The next run that the user answered Going or Maybe. Renders nothing without one. */
+/** The next run that the user answered Going or Maybe, or else the next unanswered one. Renders nothing without either. */
 export function NextRunCard(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const now = useCurrentTime();
-  const run = findNextRun(useRuns({ filter: 'mine' }).data ?? [], now);
+  const { data: ownRuns = [] } = useRuns({ filter: 'mine' });
+  const { data: upcomingRuns = [] } = useRuns({ filter: 'upcoming' });
+  const run = findNextRun(ownRuns, now) ?? findUnansweredRun(upcomingRuns, now);
   if (!run) {
     return null;
   }
 
-  const heading = t(hasStarted(run, now) ? 'runs.statuses.started' : 'runs.nextRun');
+  const heading = isRsvpOpen(run, now) ? t('runs.nextRun') : getRunBadge(run, now).label;
   const startText = formatRelativeStart(run);
-  const label = [heading, run.squadName, startText, run.locationText, formatHeadcount(run), formatViewerAnswer(run)];
+  const answerText = run.status === 'scheduled' ? formatViewerAnswer(run) : null;
+  const labelParts = [heading, run.squadName, startText, run.locationText, formatHeadcount(run), answerText];
   return (
     <Touchable
       role="button"
-      label={label.join(', ')}
+      label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
     >
       <HeroCard sport={run.sport}>
         <Text variant="label" color="onArtwork" numberOfLines={1}>
           {heading} · {run.squadName}
         </Text>
-        <Text variant="screenTitle" color="onArtwork">
+        <Text variant="screenTitle" color="onArtwork" numberOfLines={1} adjustsFontSizeToFit>
           {startText}
         </Text>
         <Row gap="xs">
@@ -57,12 +63,14 @@ export function NextRunCard(): ReactNode {
               {formatHeadcount(run)}
             </Text>
           </Row>
-          <Row gap="xs" style={styles.answer}>
-            <Icon path={getAnswerIcon(run)} size={16} color="artworkShade" />
-            <Text variant="secondaryStrong" color="artworkShade">
-              {formatViewerAnswer(run)}
-            </Text>
-          </Row>
+          {answerText !== null && (
+            <Row gap="xs" style={styles.answer}>
+              <Icon path={getAnswerIcon(run)} size={16} color="artworkShade" />
+              <Text variant="secondaryStrong" color="artworkShade">
+                {answerText}
+              </Text>
+            </Row>
+          )}
         </Row>
       </HeroCard>
     </Touchable>

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { RsvpAnswer, RunSummary } from '@domain/generated/api';
-import { hasStarted, isActive, isOverdue, isUpcoming } from '@domain/runs/timing';
+import { isInProgress, isOverdue } from '@domain/runs/timing';
 import { formatRelativeDay, formatTime, formatWeekdayDate } from '../format/dates';
 import type { ColorName } from '../theme';
 
@@ -32,8 +32,7 @@ export function getRunBadge(run: RunSummary, now: Date): { label: string; color:
   if (isOverdue(run, now)) {
     return { label: t('runs.statuses.overdue'), color: 'textSecondary' };
   }
-  // The first final game sets the status to `played`, while the run continues.
-  if (isActive(run) && hasStarted(run, now) && isUpcoming(run, now)) {
+  if (isInProgress(run, now)) {
     return { label: t('runs.statuses.started'), color: 'primary' };
   }
   if (run.status !== 'scheduled') {

@@ -4,7 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { parseMapPin } from '@domain/runs/mapPin';
 import { Banner, Card, Field, IconButton, TextBox } from '@ui/shared/components';
-import { mdiCloseCircle, mdiMapMarkerAlertOutline, mdiMapMarkerOutline } from '@ui/shared/generated/icons';
+import { mdiCloseCircle, mdiCrosshairsGps, mdiMapMarkerAlertOutline } from '@ui/shared/generated/icons';
 import { getSportColor } from '@ui/shared/theme';
 import type { RunFormState } from '../hooks/useRunForm';
 import { formatPin } from '../runText';
@@ -30,7 +30,7 @@ export function MapPinField({ form: { control, initialValues } }: { form: RunFor
       <TextBox
         ref={ref}
         label={label}
-        icon={mdiMapMarkerOutline}
+        icon={mdiCrosshairsGps}
         placeholder={t('runs.editor.pin.placeholder')}
         value={pinText}
         onChangeText={onChange}

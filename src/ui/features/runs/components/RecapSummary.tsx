@@ -62,12 +62,12 @@ export function RecapSummary({ run, recap }: { run: RunSummary; recap: RunRecap 
         <Text role="heading" variant="screenTitle" color="onArtwork">
           {formatWeekdayDate(run.startsAt)}
         </Text>
-        <Text color="onArtwork" numberOfLines={1}>
+        <Text color="onArtwork" numberOfLines={2}>
           {run.locationText}
         </Text>
         <Row wrap style={styles.totals}>
           {totals.map(({ key, count }) => (
-            <Column key={key} accessible>
+            <Column key={key} accessible style={styles.total}>
               <Text variant="statLarge" color="onArtwork">
                 {count}
               </Text>
@@ -86,5 +86,6 @@ export function RecapSummary({ run, recap }: { run: RunSummary; recap: RunRecap 
 const styles = StyleSheet.create({
   topScorers: { gap: spacing.xs, paddingVertical: spacing.md },
   name: { flex: 1 },
-  totals: { columnGap: spacing.xxl, marginTop: spacing.sm },
+  totals: { columnGap: spacing.md, marginTop: spacing.sm },
+  total: { minWidth: 64 },
 });

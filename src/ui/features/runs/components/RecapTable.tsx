@@ -1,15 +1,17 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '@data/session/contexts';
 import type { RunRecapPlayer } from '@domain/generated/api';
 import { Avatar, Row, Text, Touchable } from '@ui/shared/components';
 import { formatRecord } from '@ui/shared/format/stats';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { describeRecord } from '@ui/shared/stats/recordText';
-import { spacing } from '@ui/shared/theme';
+import { getTint, spacing, useTheme } from '@ui/shared/theme';
 import { getRecapPlayerName } from '../runText';
 
-const CELL_WIDTH = 44;
+const CELL_WIDTH = 36;
 
 function useCellStyle(): { minWidth: number } {
   return { minWidth: CELL_WIDTH * useWindowDimensions().fontScale };
@@ -54,12 +56,15 @@ export function RecapTableHeader(): ReactNode {
 export function RecapTableRow({ player }: { player: RunRecapPlayer }): ReactNode {
   const { t } = useTranslation();
   const cellStyle = useCellStyle();
+  const { colors } = useTheme();
+  const { userId } = useSession();
+  const hasLargeText = useHasLargeText();
   const name = getRecapPlayerName(player);
   const labelParts = [name, describeRecord(player), t('runs.recap.pointCount', { count: player.points })];
   return (
     <RecapPlayerLink player={player} label={labelParts.join(', ')}>
-      <Row style={styles.row}>
-        <Avatar name={name} url={player.user?.avatarUrl} size={28} />
+      <Row style={[styles.row, player.user?.id === userId && { backgroundColor: getTint(colors.primary) }]}>
+        {!hasLargeText && <Avatar name={name} url={player.user?.avatarUrl} size={28} />}
         <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {name}
         </Text>

@@ -7,30 +7,36 @@ import { setRsvp } from '@data/runs/mutations';
 import { useSession } from '@data/session/contexts';
 import type { RsvpAnswer, Run } from '@domain/generated/api';
 import { hasContestedSpot, isFull } from '@domain/runs/rsvps';
-import { ConfirmationSheet, Icon, Row, Text, Touchable } from '@ui/shared/components';
-import { mdiCheck } from '@ui/shared/generated/icons';
+import { Banner, ConfirmationSheet, Icon, Row, Text, Touchable } from '@ui/shared/components';
+import { mdiCheck, mdiClose, mdiHelp, mdiTimerSand } from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { radius, sizes, spacing, useTheme, type ColorName } from '@ui/shared/theme';
 
 const ANSWERS: RsvpAnswer[] = ['going', 'maybe', 'out'];
 
-const OPTION_COLORS = {
-  going: { background: 'primary', content: 'onPrimary' },
-  maybe: { background: 'warning', content: 'onAccent' },
-  out: { background: 'textSecondary', content: 'onAccent' },
-  unselected: { background: 'surfaceRaised', content: 'text' },
-} satisfies Record<string, Record<'background' | 'content', ColorName>>;
+/** The largest scale at which three labels fit the narrowest phone. */
+const MAX_LABEL_FONT_SCALE = 1.5;
+
+const OPTION_STYLES = {
+  going: { background: 'primary', content: 'onPrimary', icon: mdiCheck },
+  waitlisted: { background: 'gold', content: 'onGold', icon: mdiTimerSand },
+  maybe: { background: 'gold', content: 'onGold', icon: mdiHelp },
+  out: { background: 'textSecondary', content: 'onAccent', icon: mdiClose },
+  unselected: { background: 'surfaceRaised', content: 'text', icon: null },
+} satisfies Record<string, { background: ColorName; content: ColorName; icon: string | null }>;
 
 interface AnswerOptionProps {
+  run: Run;
   answer: RsvpAnswer;
-  isSelected: boolean;
   isPending: boolean;
   onPress: () => void;
 }
 
-function AnswerOption({ answer, isSelected, isPending, onPress }: AnswerOptionProps): ReactNode {
+function AnswerOption({ run, answer, isPending, onPress }: AnswerOptionProps): ReactNode {
   const { colors } = useTheme();
-  const { background, content } = OPTION_COLORS[isSelected ? answer : 'unselected'];
+  const isSelected = answer === run.viewerAnswer;
+  const selectedStyleName = run.viewerWaitlistPosition === null ? answer : 'waitlisted';
+  const { background, content, icon } = OPTION_STYLES[isSelected ? selectedStyleName : 'unselected'];
   const label = t(`runs.answers.${answer}`);
   return (
     <Touchable
@@ -45,8 +51,8 @@ function AnswerOption({ answer, isSelected, isPending, onPress }: AnswerOptionPr
       ]}
     >
       {isSelected && isPending && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {isSelected && !isPending && <Icon path={mdiCheck} size={20} color={content} />}
-      <Text variant="button" color={content}>
+      {icon !== null && !isPending && <Icon path={icon} size={20} color={content} />}
+      <Text variant="button" color={content} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>
@@ -89,17 +95,13 @@ export function RsvpBar({ run }: { run: Run }): ReactNode {
   const waitlistNotice = formatWaitlistNotice(run);
   return (
     <>
-      {waitlistNotice !== null && (
-        <Text aria-live="polite" variant="secondaryStrong" color="warning" align="center">
-          {waitlistNotice}
-        </Text>
-      )}
+      {waitlistNotice !== null && <Banner icon={mdiTimerSand} message={waitlistNotice} />}
       <Row role="radiogroup" aria-label={t('runs.rsvp')} gap="sm" align="stretch">
         {ANSWERS.map(answer => (
           <AnswerOption
             key={answer}
+            run={run}
             answer={answer}
-            isSelected={answer === run.viewerAnswer}
             isPending={rsvp.isPending}
             onPress={() => selectAnswer(answer)}
           />

@@ -8,6 +8,8 @@ import { isActive, isUpcoming } from '@domain/runs/timing';
 import { getSportIcon } from '@ui/shared/artwork/sportIcons';
 import { AvatarStack, Badge, Card, Column, HeroCard, Icon, Row, Text, Touchable } from '@ui/shared/components';
 import { formatTime } from '@ui/shared/format/dates';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { formatHeadcount, getRunBadge } from '@ui/shared/runs/runLabels';
 import { radius, spacing } from '@ui/shared/theme';
@@ -48,6 +50,10 @@ function DateTile({ run }: { run: RunSummary }): ReactNode {
 /** Opens the run. `children` are controls, drawn under the pressable area. */
 export function RunCard({ run, title, now, children }: PropsWithChildren<RunCardProps>): ReactNode {
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowLayout();
+  // A past run's headcount and status are longer, and need the space of the avatars.
+  const hasAvatars = run.firstGoingUsers.length > 0 && (!isNarrow || isUpcoming(run, now));
   const badge = getRunBadge(run, now);
   const labelParts = [
     formatSportAndSquad(run),
@@ -66,16 +72,20 @@ export function RunCard({ run, title, now, children }: PropsWithChildren<RunCard
         <Row gap="md" align="stretch" style={styles.summary}>
           <DateTile run={run} />
           <Column fill gap="xxs">
-            <Text variant="bodyStrong" numberOfLines={2} style={!isActive(run) && styles.inactiveTitle}>
-              {formatTime(run.startsAt)} · {title}
+            <Text
+              variant="bodyStrong"
+              numberOfLines={hasLargeText ? 3 : 2}
+              style={!isActive(run) && styles.inactiveTitle}
+            >
+              {[formatTime(run.startsAt), title].join(hasLargeText ? '\n' : ' · ')}
             </Text>
-            <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            <Text variant="secondary" color="textSecondary" numberOfLines={hasLargeText ? 2 : 1}>
               {run.locationText}
             </Text>
             <Row wrap gap="xs" justify="space-between" style={styles.attendance}>
               {isActive(run) && (
                 <Row gap="sm">
-                  {run.firstGoingUsers.length > 0 && <AvatarStack users={run.firstGoingUsers} />}
+                  {hasAvatars && <AvatarStack users={run.firstGoingUsers} />}
                   <Text variant="secondary" color="textSecondary">
                     {formatShortHeadcount(run, now)}
                   </Text>

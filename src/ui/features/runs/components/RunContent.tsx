@@ -51,11 +51,11 @@ export function RunContent({ run, runQuery, now }: RunContentProps): ReactNode {
       emptyState={null}
       header={
         <>
-          <RunHero run={run} note={run.note} />
+          <RunHero run={run} now={now} />
           {run.canManage && isOverdue(run, now) && <OverdueCard run={run} />}
+          <RunGames run={run} query={gamesQuery} />
           <LocationCard run={run} pin={findCoordinates(run)} />
           {isRsvpOpen(run, now) && isSameDay(run.startsAt, now) && <StartGameButton run={run} variant="secondary" />}
-          <RunGames run={run} query={gamesQuery} />
           <Tabs tabs={listAttendeeTabs(run)} selectedKey={selectedGroup} onSelect={setSelectedGroup} isInsideGutter />
         </>
       }

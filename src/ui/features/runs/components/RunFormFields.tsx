@@ -5,40 +5,29 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import { startOfToday } from 'date-fns/startOfToday';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LIMITS, SPORTS } from '@domain/generated/catalog';
-import { getSportConfig } from '@domain/sports';
-import { getSportIcon } from '@ui/shared/artwork/sportIcons';
+import { LIMITS } from '@domain/generated/catalog';
 import {
   CardList,
-  Chip,
   Column,
   DateTimeField,
   ListRow,
+  SectionHeader,
+  SportGrid,
   Stepper,
   SwitchRow,
   Text,
   TextField,
 } from '@ui/shared/components';
+import { mdiAccountMultipleOutline, mdiMapMarkerOutline } from '@ui/shared/generated/icons';
 import type { RunFormState } from '../hooks/useRunForm';
 import type { RunFormControl } from '../runForm';
-import { ChipField } from './ChipField';
 import { MapPinField } from './MapPinField';
 
 function SportField({ control }: { control: RunFormControl }): ReactNode {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'sport' }).field;
   return (
-    <ChipField label={t('runs.editor.sport')}>
-      {SPORTS.map(sport => (
-        <Chip
-          key={sport}
-          label={getSportConfig(sport).label}
-          icon={getSportIcon(sport)}
-          isSelected={sport === value}
-          onPress={() => onChange(sport)}
-        />
-      ))}
-    </ChipField>
+    <SportGrid role="radio" label={t('runs.editor.sport')} selectedSports={[value]} onPress={onChange} isCompact />
   );
 }
 
@@ -112,18 +101,31 @@ export function RunFormFields({ form }: { form: RunFormState }): ReactNode {
     <>
       <SportField control={control} />
       <StartFields control={control} />
-      <WeeklyField control={control} />
       <TextField
         control={control}
         name="locationText"
         label={t('runs.editor.location.label')}
         placeholder={t('runs.editor.location.placeholder')}
+        icon={mdiMapMarkerOutline}
         maxLength={LIMITS.run.maxLocationLength}
         autoCapitalize="words"
         textContentType="location"
         returnKeyType="done"
       />
       <MapPinField form={form} />
+      <SectionHeader title={t('runs.editor.options')} />
+      <WeeklyField control={control} />
+      <GuestCountField control={control} />
+      <TextField
+        control={control}
+        name="capacityText"
+        label={t('runs.editor.capacity.label')}
+        placeholder={t('runs.editor.capacity.placeholder')}
+        hint={t('runs.editor.capacity.hint')}
+        icon={mdiAccountMultipleOutline}
+        inputMode="numeric"
+        returnKeyType="done"
+      />
       <TextField
         control={control}
         name="note"
@@ -132,16 +134,6 @@ export function RunFormFields({ form }: { form: RunFormState }): ReactNode {
         maxLength={LIMITS.run.maxNoteLength}
         multiline
       />
-      <TextField
-        control={control}
-        name="capacityText"
-        label={t('runs.editor.capacity.label')}
-        placeholder={t('runs.editor.capacity.placeholder')}
-        hint={t('runs.editor.capacity.hint')}
-        inputMode="numeric"
-        returnKeyType="done"
-      />
-      <GuestCountField control={control} />
     </>
   );
 }

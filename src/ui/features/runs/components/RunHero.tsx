@@ -1,12 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import type { RunSummary } from '@domain/generated/api';
+import type { Run, RunSummary } from '@domain/generated/api';
+import { isInProgress, isRsvpOpen } from '@domain/runs/timing';
 import { Banner, HeroCard, Icon, Row, Text } from '@ui/shared/components';
-import { mdiAccountMultipleOutline, mdiCalendarRemoveOutline, mdiRepeat } from '@ui/shared/generated/icons';
+import { formatRelativeDay, formatTime, formatWeekdayDate } from '@ui/shared/format/dates';
+import {
+  mdiAccountMultipleOutline,
+  mdiCalendarRemoveOutline,
+  mdiCheckCircle,
+  mdiRepeat,
+  mdiWhistleOutline,
+} from '@ui/shared/generated/icons';
 import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { spacing } from '@ui/shared/theme';
-import { formatDateTime, formatSportAndSquad } from '../runText';
+import { formatSportAndSquad } from '../runText';
 
 function Detail({ icon, text }: { icon: string; text: string }): ReactNode {
   return (
@@ -19,10 +27,16 @@ function Detail({ icon, text }: { icon: string; text: string }): ReactNode {
   );
 }
 
-export function RunHero({ run, note }: { run: RunSummary; note?: string | null }): ReactNode {
+interface RunHeroProps {
+  /** A run from a list has no host or note. */
+  run: RunSummary & Partial<Pick<Run, 'host' | 'note'>>;
+  now: Date;
+}
+
+export function RunHero({ run, now }: RunHeroProps): ReactNode {
   const { t } = useTranslation();
   const titleVariant = useIsNarrowLayout() ? 'cardTitle' : 'screenTitle';
-  const { status, host, capacity } = run;
+  const { status, startsAt, host, note, capacity } = run;
   const isInactive = status === 'cancelled' || status === 'didnt_happen';
   const description = [host && t('runs.detail.hostedBy', { name: host.displayName }), note].filter(Boolean).join(' ');
   return (
@@ -32,8 +46,15 @@ export function RunHero({ run, note }: { run: RunSummary; note?: string | null }
         <Text variant="label" color="onArtwork">
           {formatSportAndSquad(run)}
         </Text>
-        <Text role="heading" variant={titleVariant} color="onArtwork" style={isInactive && styles.inactiveTitle}>
-          {formatDateTime(run.startsAt)}
+        <Text
+          role="heading"
+          variant={titleVariant}
+          color="onArtwork"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={isInactive && styles.inactiveTitle}
+        >
+          {formatRelativeDay(startsAt, formatWeekdayDate)} · {formatTime(startsAt)}
         </Text>
         {description !== '' && (
           <Text selectable color="onArtwork">
@@ -41,7 +62,11 @@ export function RunHero({ run, note }: { run: RunSummary; note?: string | null }
           </Text>
         )}
         <Row wrap style={styles.details}>
-          {status === 'scheduled' && capacity !== null && (
+          {isInProgress(run, now) && <Detail icon={mdiWhistleOutline} text={t('runs.statuses.started')} />}
+          {status === 'played' && !isInProgress(run, now) && (
+            <Detail icon={mdiCheckCircle} text={t('runs.statuses.played')} />
+          )}
+          {isRsvpOpen(run, now) && capacity !== null && (
             <Detail
               icon={mdiAccountMultipleOutline}
               text={t('runs.detail.openSpots', { count: capacity - run.headcount, capacity })}

@@ -11,7 +11,7 @@ export function RunPreview({ control, squadName }: { control: RunFormControl; sq
   const [sport, startsAt, locationText] = useWatch({ control, name: ['sport', 'startsAt', 'locationText'] });
   return (
     <HeroCard accessible sport={sport}>
-      <Text variant="label" color="onArtwork" numberOfLines={1}>
+      <Text variant="label" color="onArtwork" numberOfLines={2}>
         {formatSportAndSquad({ sport, squadName })}
       </Text>
       <Text variant="cardTitle" color="onArtwork">

@@ -38,7 +38,7 @@ export function RunDetailScreen({ route }: ScreenProps<'RunDetail'>): ReactNode 
         <RunContent run={run} runQuery={runQuery} now={now} />
       ) : (
         <ScrollContent>
-          {summary && <RunHero run={summary} />}
+          {summary && <RunHero run={summary} now={now} />}
           {summary && <LocationCard run={summary} pin={null} />}
           <QueryFallback
             query={runQuery}

@@ -9,8 +9,6 @@ import { spacing } from '@ui/shared/theme';
 import { NewRunButton } from '../components/NewRunButton';
 import { RunList } from '../components/RunList';
 
-const PERMANENT_FILTERS = ['upcoming', 'mine'] as const;
-
 export function ScheduleScreen(): ReactNode {
   const { t } = useTranslation();
   const [selectedFilter, setSelectedFilter] = useState<RunFilter>('upcoming');
@@ -21,19 +19,24 @@ export function ScheduleScreen(): ReactNode {
   const isOverdueSelected = selectedFilter === 'overdue';
   const overdueCount = overdueQuery.data?.filter(run => run.isOverdue).length ?? 0;
   const overdueCountText = overdueQuery.hasNextPage ? `${overdueCount}+` : String(overdueCount);
+
+  function renderFilterChip(filter: RunFilter): ReactNode {
+    return (
+      <Chip
+        label={t(`runs.filters.${filter}`)}
+        isSelected={filter === selectedFilter}
+        onPress={() => setSelectedFilter(filter)}
+      />
+    );
+  }
+
   return (
     <Screen header={<TabHeader title={t('common.tabs.Schedule')} actions={!hasNoSquad && <NewRunButton />} />}>
       {!hasNoSquad && (
         <View style={styles.filters}>
           <ChipRow>
-            {PERMANENT_FILTERS.map(filter => (
-              <Chip
-                key={filter}
-                label={t(`runs.filters.${filter}`)}
-                isSelected={filter === selectedFilter}
-                onPress={() => setSelectedFilter(filter)}
-              />
-            ))}
+            {renderFilterChip('upcoming')}
+            {renderFilterChip('mine')}
             {(overdueCount > 0 || isOverdueSelected) && (
               <Chip
                 label={t('runs.filters.overdue')}
@@ -47,6 +50,7 @@ export function ScheduleScreen(): ReactNode {
                 onPress={() => setSelectedFilter('overdue')}
               />
             )}
+            {renderFilterChip('past')}
           </ChipRow>
         </View>
       )}

@@ -70,7 +70,7 @@ export const runs = {
   },
   rsvpBar: {
     full: 'This run is full. Going puts you on the waitlist.',
-    waitlisted: "You're #{{position}} on the waitlist. We'll tell you if you get in.",
+    waitlisted: "You're #{{position}} on the waitlist.\nWe'll tell you if you get in.",
     leaveTitle: 'Give up your spot?',
     leaveMessage:
       'It goes to the first player on the waitlist. If you change your mind, you join the back of the line.',
@@ -95,11 +95,11 @@ export const runs = {
     emptyMessage: "Finished games that aren't part of a run show up here. You can still log one.",
     logGame: 'Log a game',
   },
-  scopes: { single: 'This run only', following: 'This and following runs' },
+  scopes: { single: 'This run only', following: 'This and later runs' },
   cancellation: {
     action: 'Cancel run',
     title: 'Cancel this run?',
-    message: "Everyone who answered Going or Maybe is told. You can't undo this.",
+    message: "We'll tell everyone who answered Going or Maybe. You can't undo this.",
     scope: 'Which runs',
     single: 'It still repeats in the weeks after.',
     following: 'It stops repeating.',
@@ -125,8 +125,9 @@ export const runs = {
     squad: {
       label: 'Squad',
       hint: 'Everyone in it gets the invite.',
-      prefilledHint: 'Filled in from its last run. Everyone gets the invite.',
+      prefilledHint: "Filled in from this squad's last run.",
     },
+    options: 'Options',
     sport: 'Sport',
     date: 'Date',
     time: { label: 'Time', past: 'That time has passed. Pick a later one.', invalid: 'Check the date and time.' },
@@ -138,8 +139,8 @@ export const runs = {
     },
     pin: {
       label: 'Map pin',
-      placeholder: 'Paste coordinates or a maps link',
-      hint: 'Optional. In your maps app, press and hold the spot, then copy its coordinates.',
+      placeholder: 'Coordinates or link',
+      hint: 'Optional. In your maps app, press and hold the spot, copy its coordinates and paste them here.',
       found: 'Pinned at {{coordinates}}',
       unchanged: 'The location changed, but the pin is the same. Clear it if it no longer fits.',
       clear: 'Clear pin',
