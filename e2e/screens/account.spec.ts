@@ -2,7 +2,7 @@ import { createUser, generateHandle, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { startGame } from '../support/draft';
 import { test } from '../support/fixtures';
-import { openTab, pressButton, setOnline } from '../support/phone';
+import { failRequests, getButton, openTab, pressButton, setOnline } from '../support/phone';
 import { completeProfileSetup, requestCode } from '../support/signIn';
 
 test('sign-in', async ({ openApp }) => {
@@ -43,7 +43,13 @@ test('profile setup', async ({ openApp }) => {
 
 test('leagues', async ({ openApp }) => {
   const page = await openApp(await createUser());
+  await failRequests(page, '**/league-interest');
   await openTab(page, 'Leagues');
+  await getButton(page, 'Retry').waitFor();
+  await checkScreen(page, 'leagues-error');
+
+  await page.unroute('**/league-interest');
+  await pressButton(page, 'Retry');
   await page.getByRole('switch', { name: 'Notify me' }).click();
   await checkScreen(page, 'leagues');
 });

@@ -11,6 +11,7 @@ import {
   setOnline,
   stallRequests,
 } from '../support/phone';
+import { createSquad } from '../support/squads';
 
 async function openLeaderboard(page) {
   await openTab(page, 'Profile');
@@ -52,10 +53,13 @@ test('friends without data', async ({ openApp }) => {
   await checkScreen(page, 'friends-search-offline');
 });
 
-test('a friend request with a long name', async ({ openApp }) => {
-  const [ana, sender] = await Promise.all([createUser(), createUser(LONG_NAME)]);
-  await sendFriendRequest(sender, ana);
+test('a suggestion, and a friend request with a long name', async ({ openApp }) => {
+  const [ana, sender, member] = await Promise.all([createUser(), createUser(LONG_NAME), createUser('Ben Cole')]);
+  await Promise.all([sendFriendRequest(sender, ana), createSquad(ana, [member])]);
   const page = await openApp(ana, { link: 'runback://friends' });
+  await getVisibleText(page, 'From your squads').waitFor();
+  await checkScreen(page, 'friends-suggestions');
+
   await openTab(page, 'Requests');
   await stallRequests(page, '**/accept');
   await pressButton(page, /^Accept request/);
@@ -116,7 +120,7 @@ test('guests', async ({ openApp }) => {
   await getButton(page, /^Marcus Webb/).waitFor();
   await checkScreen(page, 'guests-recipient');
 
-  await page.getByLabel('Search by name or handle').fill('webb');
+  await page.getByLabel('Name or handle').fill('webb');
   await pressButton(page, /^Marcus Webb/);
   await checkScreen(page, 'guests-send-offer');
 });

@@ -33,3 +33,7 @@ export function selectPersonalBests(personalBests: PersonalBest[]): PersonalBest
   const bestsBySport = sports.map(sport => listFeaturedBests(personalBests, sport));
   return sports.length === 1 ? bestsBySport.flat() : bestsBySport.flatMap(bests => bests.slice(0, 1));
 }
+
+export function hasExcludedGames(split: CareerSplit): boolean {
+  return split.averagedGameCount < split.gameCount;
+}

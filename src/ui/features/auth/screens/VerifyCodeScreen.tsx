@@ -26,9 +26,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactNod
           </Text>
           <Column>
             <Text>{t('auth.code.sentTo')}</Text>
-            <Text variant="sectionTitle" numberOfLines={1} adjustsFontSizeToFit>
-              {email}
-            </Text>
+            <Text variant="bodyStrong">{email}</Text>
           </Column>
         </Column>
         <Column>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGuestLinks, useGuests } from '@data/people/queries';
 import type { Guest } from '@domain/generated/api';
-import { Avatar, Badge, Button, CardList, ListRow, QueryList, StateView, Text } from '@ui/shared/components';
+import { Avatar, Badge, Button, CardList, Column, ListRow, QueryList, StateView, Text } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { mdiAccountSwitchOutline, mdiClockOutline } from '@ui/shared/generated/icons';
 import { GuestOfferSheet } from './GuestOfferSheet';
@@ -49,7 +49,16 @@ export function GuestList(): ReactNode {
           <ReceivedOffer key={newestLink.id} link={newestLink} />
         </CardList>
       )}
-      {hasGuests && <Text color="textSecondary">{t('friends.guests.description')}</Text>}
+      {hasGuests && (
+        <Column gap="xxs">
+          <Text role="heading" variant="sectionTitle">
+            {t('friends.guests.introTitle')}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {t('friends.guests.introMessage')}
+          </Text>
+        </Column>
+      )}
     </>
   );
 

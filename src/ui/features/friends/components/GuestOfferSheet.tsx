@@ -18,6 +18,7 @@ import {
   UserRow,
 } from '@ui/shared/components';
 import { mdiAccountSearchOutline } from '@ui/shared/generated/icons';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { showSuccessToast } from '@ui/shared/toast/toastStore';
 
 /** A sheet is not virtualized. The search box reaches the other users. */
@@ -30,13 +31,16 @@ interface RecipientPickerProps {
 
 function RecipientPicker({ roster, onSelect }: RecipientPickerProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { userId } = useSession();
   const [searchText, setSearchText] = useState('');
   const recipients = roster.flatMap(({ user }) => (user && user.id !== userId ? [user] : []));
   const matches = filterUsers(recipients, searchText);
   return (
     <>
-      <SearchBox label={t('friends.guests.offer.search')} value={searchText} onChangeText={setSearchText} />
+      {recipients.length > 0 && (
+        <SearchBox label={t('friends.guests.offer.search')} value={searchText} onChangeText={setSearchText} />
+      )}
       {matches.length > 0 ? (
         <CardList>
           {matches.slice(0, MAX_RECIPIENT_COUNT).map(user => (
@@ -49,6 +53,7 @@ function RecipientPicker({ roster, onSelect }: RecipientPickerProps): ReactNode 
           icon={mdiAccountSearchOutline}
           title={t('friends.guests.offer.noMatchTitle')}
           message={t('friends.guests.offer.noMatchMessage')}
+          action={{ label: t('friends.findFriends'), onPress: () => navigation.navigate('Friends') }}
         />
       )}
       {matches.length > MAX_RECIPIENT_COUNT && (

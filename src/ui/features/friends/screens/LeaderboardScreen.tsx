@@ -43,9 +43,7 @@ export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): R
     return rankedCount >= PODIUM_SIZE && <Podium entries={rankedEntries} sport={sport} />;
   }
 
-  const findFriendsButton = (
-    <Button label={t('friends.leaderboard.findFriends')} onPress={() => navigation.navigate('Friends')} />
-  );
+  const findFriendsButton = <Button label={t('friends.findFriends')} onPress={() => navigation.navigate('Friends')} />;
   return (
     <Screen header={<ScreenHeader title={t('friends.leaderboard.title')} />} footer={hasNoFriends && findFriendsButton}>
       <View style={styles.chips}>

@@ -1,48 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from 'i18next';
-import { getStatAverage, listFeaturedStatKeys, POINTS_STAT_KEY } from '@domain/career';
+import { getStatAverage, listFeaturedStatKeys } from '@domain/career';
 import { findStatType } from '@domain/games/statTypes';
 import type { CareerSplit } from '@domain/generated/api';
-import { getSportConfig } from '@domain/sports';
-import { Card, CardList, Column, ProgressBar, Row, Sheet, StatRow, Text, TextButton } from '@ui/shared/components';
+import { Card, Column, ProgressBar, Row, StatRow, Text, TextButton } from '@ui/shared/components';
 import { formatDecimal, formatPercentage, formatRecord } from '@ui/shared/format/stats';
 import { RecentForm } from '@ui/shared/stats/RecentForm';
 import { spacing } from '@ui/shared/theme';
-import { formatStatName } from '../formatStatName';
-
-function hasExcludedGames(split: CareerSplit): boolean {
-  return split.averagedGameCount < split.gameCount;
-}
-
-function formatAveragesCaption(split: CareerSplit): string {
-  return hasExcludedGames(split)
-    ? t('profile.career.perGameFrom', { count: split.averagedGameCount })
-    : t('profile.career.perGame');
-}
-
-function AveragesSheet({ split, onClose }: { split: CareerSplit; onClose: () => void }): ReactNode {
-  const { label, statTypes } = getSportConfig(split.sport);
-  const statKeys = [POINTS_STAT_KEY, ...statTypes.map(statType => statType.key)];
-  return (
-    <Sheet title={t('profile.career.averagesTitle', { sport: label })} onClose={onClose}>
-      <Text color="textSecondary">{formatAveragesCaption(split)}</Text>
-      <CardList>
-        {statKeys.map(statKey => (
-          <Row key={statKey} accessible justify="space-between" style={styles.averageRow}>
-            <Text>{formatStatName(statKey)}</Text>
-            <Text variant="tableCellStrong">{formatDecimal(getStatAverage(split, statKey))}</Text>
-          </Row>
-        ))}
-      </CardList>
-      {hasExcludedGames(split) && (
-        <Text variant="secondary" color="textSecondary">
-          {t('profile.career.excludedGames')}
-        </Text>
-      )}
-    </Sheet>
-  );
-}
+import { formatAveragesCaption } from '../careerText';
+import { AveragesSheet } from './AveragesSheet';
 
 export function CareerSplitCard({ split }: { split: CareerSplit }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -78,5 +45,4 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, paddingBottom: spacing.xxs },
   footer: { marginTop: -spacing.md },
   caption: { flex: 1 },
-  averageRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm + spacing.xxs },
 });

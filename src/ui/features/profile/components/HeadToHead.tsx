@@ -19,7 +19,7 @@ export function HeadToHead({ userId }: { userId: string }): ReactNode {
     return null;
   }
   return (
-    <Row gap="md" align="stretch">
+    <Row wrap gap="md" align="stretch">
       {TILES.map(({ key, ...iconProps }) => (
         <StatTile
           key={key}

@@ -4,9 +4,10 @@ import { useSession } from '@data/session/contexts';
 import { useLeaderboard } from '@data/stats/queries';
 import type { LeaderboardEntry } from '@domain/generated/api';
 import { isRanked } from '@domain/leaderboard';
-import { AvatarStack, CardList, Icon, ListRow } from '@ui/shared/components';
+import { AvatarStack, CardList, IconTile, ListRow } from '@ui/shared/components';
 import { formatOrdinal } from '@ui/shared/format/stats';
 import { mdiPodium } from '@ui/shared/generated/icons';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 
 function formatStanding(entries: LeaderboardEntry[], userId: string): string {
@@ -28,6 +29,7 @@ function formatStanding(entries: LeaderboardEntry[], userId: string): string {
 
 export function LeaderboardCard(): ReactNode {
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowLayout();
   const { userId } = useSession();
   const { data: entries = [] } = useLeaderboard(null);
   return (
@@ -35,8 +37,8 @@ export function LeaderboardCard(): ReactNode {
       <ListRow
         title={t('profile.leaderboard.title')}
         subtitle={formatStanding(entries, userId)}
-        leading={<Icon path={mdiPodium} size={28} color="warning" />}
-        trailing={<AvatarStack users={entries.filter(isRanked).map(entry => entry.user)} />}
+        leading={<IconTile icon={mdiPodium} color="warning" size={40} />}
+        trailing={!isNarrow && <AvatarStack users={entries.filter(isRanked).map(entry => entry.user)} />}
         hasChevron
         onPress={() => navigation.navigate('Leaderboard')}
       />

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFriendRequests, useGuestLinks } from '@data/people/queries';
-import { Avatar, Badge, CardList, Icon, ListRow, SectionHeader } from '@ui/shared/components';
+import { Avatar, Badge, CardList, IconTile, ListRow, SectionHeader } from '@ui/shared/components';
 import { mdiAccountMultipleOutline, mdiAccountSwitchOutline, mdiCrown } from '@ui/shared/generated/icons';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { BadgedIconButton } from '@ui/shared/notifications/BadgedIconButton';
 
@@ -52,7 +53,7 @@ export function UpgradeCard(): ReactNode {
         titleColor="warning"
         subtitle={t('profile.upgrade.description')}
         accessibilityLabel={t('profile.upgrade.title')}
-        leading={<Icon path={mdiCrown} size={28} color="warning" />}
+        leading={<IconTile icon={mdiCrown} color="warning" size={40} />}
         hasChevron
         onPress={() => navigation.navigate('Paywall')}
       />
@@ -64,6 +65,7 @@ export function PeopleSection({ friendCount }: { friendCount: number | undefined
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data: requests = [] } = useFriendRequests('incoming');
+  const isNarrow = useIsNarrowLayout();
   const title = t('friends.title');
   const subtitle = friendCount ? t('profile.friendCount', { count: friendCount }) : t('profile.people.findFriends');
   const badgeLabel = requests.length > 0 ? t('profile.people.newRequest', { count: requests.length }) : undefined;
@@ -75,15 +77,19 @@ export function PeopleSection({ friendCount }: { friendCount: number | undefined
           title={title}
           subtitle={subtitle}
           accessibilityLabel={[title, subtitle, badgeLabel].filter(Boolean).join(', ')}
-          leading={<Icon path={mdiAccountMultipleOutline} size={28} color="textSecondary" />}
-          trailing={badgeLabel !== undefined && <Badge label={badgeLabel} color="primary" />}
+          leading={<IconTile icon={mdiAccountMultipleOutline} size={40} />}
+          trailing={
+            badgeLabel !== undefined && (
+              <Badge label={isNarrow ? String(requests.length) : badgeLabel} color="primary" />
+            )
+          }
           hasChevron
           onPress={() => navigation.navigate('Friends')}
         />
         <ListRow
           title={t('friends.guests.title')}
           subtitle={t('profile.people.guestsDescription')}
-          leading={<Icon path={mdiAccountSwitchOutline} size={28} color="textSecondary" />}
+          leading={<IconTile icon={mdiAccountSwitchOutline} size={40} />}
           hasChevron
           onPress={() => navigation.navigate('Guests')}
         />

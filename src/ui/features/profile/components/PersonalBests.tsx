@@ -5,17 +5,19 @@ import type { PersonalBest } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
 import { CardList, ListRow, SectionHeader, SportTile, Text } from '@ui/shared/components';
 import { formatDate } from '@ui/shared/format/dates';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { formatStatName } from '../formatStatName';
+import { formatStatName } from '../careerText';
 
 function PersonalBestRow({ sport, statKey, value, startedAt, gameId }: PersonalBest): ReactNode {
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowLayout();
   const title = formatStatName(statKey);
   const subtitle = `${getSportConfig(sport).label} · ${formatDate(startedAt)}`;
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
+      subtitle={isNarrow ? formatDate(startedAt) : subtitle}
       accessibilityLabel={`${title}: ${value}, ${subtitle}`}
       leading={<SportTile sport={sport} />}
       trailing={<Text variant="stat">{value}</Text>}

@@ -8,12 +8,13 @@ import { Gradient } from '@ui/shared/artwork/Gradient';
 import { getSportIcon } from '@ui/shared/artwork/sportIcons';
 import { Avatar, Badge, Column, Icon, Row, Text } from '@ui/shared/components';
 import { mdiTrophy } from '@ui/shared/generated/icons';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { createThemedStyles, getTint, radius, spacing, ThemeContext, THEMES, useTheme } from '@ui/shared/theme';
 
 /** How far the record card extends into the banner. */
 export const BANNER_OVERLAP = 48;
 const AVATAR_SIZE = 80;
-const MAX_LARGE_NAME_LENGTH = 14;
+const MAX_SHORT_NAME_LENGTH = 14;
 
 export type ProfileIdentity = Omit<UserProfile, 'friendCount' | 'relationship' | 'titles'> &
   Partial<Pick<UserProfile, 'friendCount' | 'titles'>>;
@@ -35,14 +36,21 @@ function Identity({ identity }: { identity: ProfileIdentity }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { displayName, handle, avatarUrl, isPro, friendCount, sports, titles = [] } = identity;
-  const subtitleParts = [`@${handle}`, friendCount !== undefined && t('profile.friendCount', { count: friendCount })];
-  const nameVariant = displayName.length > MAX_LARGE_NAME_LENGTH ? 'cardTitle' : 'screenTitle';
+  const isNarrow = useIsNarrowLayout();
+  const isLong = Math.max(displayName.length, handle.length) > MAX_SHORT_NAME_LENGTH;
+  const isAvatarAboveName = isLong && isNarrow;
   return (
-    <Row gap="lg">
+    <View style={isAvatarAboveName ? styles.identityColumn : styles.identityRow}>
       <Avatar name={displayName} url={avatarUrl} size={AVATAR_SIZE} ringColor="onArtwork" />
-      <Column fill>
+      <Column fill={!isAvatarAboveName}>
         <Row gap="sm">
-          <Text role="heading" variant={nameVariant} color="onArtwork" numberOfLines={3} style={styles.name}>
+          <Text
+            role="heading"
+            variant={isLong ? 'cardTitle' : 'screenTitle'}
+            color="onArtwork"
+            numberOfLines={3}
+            style={styles.name}
+          >
             {displayName}
           </Text>
           {isPro && (
@@ -51,7 +59,12 @@ function Identity({ identity }: { identity: ProfileIdentity }): ReactNode {
             </ThemeContext>
           )}
         </Row>
-        <Text color="onArtwork">{subtitleParts.filter(Boolean).join(' · ')}</Text>
+        <Row wrap style={styles.details}>
+          <Text color="onArtwork" numberOfLines={1} adjustsFontSizeToFit>
+            @{handle}
+          </Text>
+          {friendCount ? <Text color="onArtwork">{t('profile.friendCount', { count: friendCount })}</Text> : null}
+        </Row>
         <Row wrap style={styles.details}>
           {sports.length > 0 && <FavoriteSports sports={sports} />}
           {titles.length > 0 && (
@@ -64,7 +77,7 @@ function Identity({ identity }: { identity: ProfileIdentity }): ReactNode {
           )}
         </Row>
       </Column>
-    </Row>
+    </View>
   );
 }
 
@@ -98,6 +111,8 @@ export function ProfileBanner({ identity, color }: { identity?: ProfileIdentity;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   banner: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: BANNER_OVERLAP + spacing.lg },
+  identityRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  identityColumn: { gap: spacing.sm },
   name: { flexShrink: 1 },
   details: { columnGap: spacing.md },
   detail: { marginTop: spacing.xs },

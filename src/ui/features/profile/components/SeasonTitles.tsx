@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SeasonTitle } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
-import { CardList, Icon, ListRow, SectionHeader } from '@ui/shared/components';
+import { CardList, IconTile, ListRow, SectionHeader } from '@ui/shared/components';
 import { formatDate } from '@ui/shared/format/dates';
 import { mdiTrophy } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -18,7 +18,7 @@ function SeasonTitleRow({ season, sport, startsOn, endsOn }: SeasonTitle): React
     <ListRow
       title={season ? t('profile.titles.champion', { seasonName: season.name }) : t('profile.titles.privateSeason')}
       subtitle={[season?.squadName ?? dates, sport && getSportConfig(sport).label].filter(Boolean).join(' · ')}
-      leading={<Icon path={mdiTrophy} size={28} color="warning" />}
+      leading={<IconTile icon={mdiTrophy} color="warning" size={40} />}
       hasChevron={season !== null}
       onPress={season ? () => navigation.push('SeasonDetail', { seasonId: season.id }) : undefined}
     />

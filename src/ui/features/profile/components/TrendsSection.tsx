@@ -18,7 +18,7 @@ function Streaks({ insights }: { insights: CareerInsights }): ReactNode {
   }
 
   return (
-    <Row gap="md" align="stretch">
+    <Row wrap gap="md" align="stretch">
       <StatTile
         label={t('profile.trends.currentStreak')}
         value={formatStreak(insights.currentStreak)}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { BannerColor } from '@domain/generated/api';
-import { Field, Icon, Row, Touchable } from '@ui/shared/components';
+import { ChipRow, Field, Icon, Touchable } from '@ui/shared/components';
 import { mdiCheck, mdiLockOutline } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { getBannerColor } from '@ui/shared/people/bannerColor';
@@ -22,7 +22,7 @@ export function BannerColorField({ control, isPro }: { control: ProfileControl; 
       label={t('profileEditor.bannerColor.label')}
       hint={isPro ? undefined : t('profileEditor.bannerColor.proHint')}
     >
-      <Row wrap gap="sm">
+      <ChipRow>
         {COLOR_OPTIONS.map(option => {
           const isLocked = !isPro && option !== null;
           return (
@@ -41,7 +41,7 @@ export function BannerColorField({ control, isPro }: { control: ProfileControl; 
             </Touchable>
           );
         })}
-      </Row>
+      </ChipRow>
     </Field>
   );
 }

@@ -77,15 +77,15 @@ export const profile = {
     champion: '{{seasonName}} champion',
     privateSeason: 'Season champion',
   },
-  upgrade: { title: 'Upgrade to Pro', description: 'Longer clips, the Film Room, more pins and a banner colour' },
+  upgrade: { title: 'Upgrade to Pro', description: 'Longer clips and the Film Room' },
   people: {
     title: 'Your people',
     findFriends: 'Find players by their handle',
     newRequest_one: 'New request',
     newRequest_other: 'New requests',
-    guestsDescription: 'Hand over their games when they join',
+    guestsDescription: 'Players you added by name',
   },
-  guestOffer: '{{hostName}} has games for your career',
+  guestOffer: 'Games from {{hostName}}',
   friendship: {
     add: 'Add friend',
     cancel: 'Cancel request',
@@ -94,7 +94,7 @@ export const profile = {
     remove: 'Remove friend',
     removeTitle: 'Remove {{name}}?',
     removeMessage:
-      "You leave each other's leaderboard, and stop seeing the games and clips that you shared only as friends.",
+      "You'll drop off each other's leaderboard, and lose sight of the games and clips you only saw as friends.",
   },
   statNames: {
     points: 'Points',
