@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { matchesGameFilter, toGameListItem, type GameFilter } from '@domain/games/listItems';
-import type { Score } from '@domain/games/score';
 import type { Game, GameListItem } from '@domain/generated/api';
 import { RequestError, type RequestErrorCode } from '../api/errors';
 import { readBody } from '../api/client';
@@ -33,7 +32,7 @@ function useRecordValue<Value>(gameId: string, selectValue: (record: GameRecord 
 /** Reads the phone's record of the game while it has one, and otherwise the server's game. */
 export function useGame(gameId: string): GameQuery {
   const { api, games } = useSession();
-  const localGame = useRecordValue(gameId, record => record?.game);
+  const localGame = useLocalGame(gameId);
   const isDeleted = useRecordValue(gameId, record => record !== undefined && !isRecordVisible(record));
   const { data, error, fetchStatus, refetch } = useQuery({
     queryKey: queryKeys.games.detail(gameId),
@@ -64,8 +63,13 @@ export function useRejectionCode(gameId: string): RequestErrorCode | null {
 }
 
 /** Undefined unless this phone holds the game's record. */
-export function useLocalScore(gameId: string): Score | undefined {
+export function useLocalGame(gameId: string): Game | undefined {
   return useRecordValue(gameId, record => record?.game);
+}
+
+/** True for a live game whose record this phone holds. Only that phone can score it. */
+export function useIsScoredLocally(gameId: string): boolean {
+  return useRecordValue(gameId, record => record?.game.status === 'live' && isRecordVisible(record));
 }
 
 /** The games that have a record on this phone: live ones, and final ones that have not finished syncing. */

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGame } from '@data/games/queries';
+import { useGame, useIsScoredLocally } from '@data/games/queries';
 import { ScoreboardScreen } from '@ui/features/scoreboard/screens/ScoreboardScreen';
 import { WatchGameScreen } from '@ui/features/scoreboard/screens/WatchGameScreen';
 import { GameSummaryScreen } from '@ui/features/summary/screens/GameSummaryScreen';
 import { getVisibleData, QueryFallback, Screen, ScreenHeader, ScrollContent, Skeleton } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 
-/** One route serves every state of a game, so that an open screen follows the game when it ends. */
-export function GameRoute({ route }: ScreenProps<'Game'>): ReactNode {
+function GameViewer({ gameId }: { gameId: string }): ReactNode {
   const { t } = useTranslation();
-  const query = useGame(route.params.gameId);
+  const query = useGame(gameId);
   const game = getVisibleData(query);
 
   if (!game) {
@@ -27,7 +26,14 @@ export function GameRoute({ route }: ScreenProps<'Game'>): ReactNode {
     );
   }
   if (game.status === 'final') {
-    return <GameSummaryScreen key={game.id} game={game} />;
+    return <GameSummaryScreen game={game} />;
   }
-  return query.isLocal ? <ScoreboardScreen key={game.id} game={game} /> : <WatchGameScreen key={game.id} game={game} />;
+  return <WatchGameScreen game={game} />;
+}
+
+/** One route serves every state of a game, so that an open screen follows the game when it ends. */
+export function GameRoute({ route }: ScreenProps<'Game'>): ReactNode {
+  const { gameId } = route.params;
+  const isScoredLocally = useIsScoredLocally(gameId);
+  return isScoredLocally ? <ScoreboardScreen key={gameId} gameId={gameId} /> : <GameViewer key={gameId} gameId={gameId} />;
 }

@@ -1,9 +1,9 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLocalScore } from '@data/games/queries';
+import { useLocalGame } from '@data/games/queries';
 import { getTeamScore, TEAMS } from '@domain/games/score';
 import type { Game, Team } from '@domain/generated/api';
 import { Column, ProgressBar, Row, Text } from '@ui/shared/components';
@@ -26,9 +26,17 @@ interface TeamScoreProps {
   textScale: number;
 }
 
+const TeamName = memo(function TeamName({ team, name }: { team: Team; name: string }): ReactNode {
+  return (
+    <Text variant="label" color={TEAM_COLORS[team]}>
+      {name}
+    </Text>
+  );
+});
+
 const TeamScore = memo(function TeamScore({ team, score, targetScore, variant, textScale }: TeamScoreProps): ReactNode {
   const { t } = useTranslation();
-  const teamName = t(`common.teams.${team}`);
+  const teamName = useMemo(() => t(`common.teams.${team}`), [t, team]);
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -42,11 +50,9 @@ const TeamScore = memo(function TeamScore({ team, score, targetScore, variant, t
       align="center"
       accessible
       role="heading"
-      aria-label={t('scoreboard.teamScore', { team: teamName, score })}
+      aria-label={`${teamName}: ${score}`}
     >
-      <Text variant="label" color={TEAM_COLORS[team]}>
-        {teamName}
-      </Text>
+      <TeamName team={team} name={teamName} />
       <Animated.View style={pulseStyle}>
         <Text variant={variant} color={TEAM_COLORS[team]} style={scaleTextStyle(variant, textScale)}>
           {score}
@@ -69,7 +75,7 @@ interface ScorePanelProps {
 
 /** Both scores have the same size: the largest at which the longer one fits its half of the screen. */
 export function ScorePanel({ game, variant, maxTextHeight }: ScorePanelProps): ReactNode {
-  const score = useLocalScore(game.id) ?? game;
+  const score = useLocalGame(game.id) ?? game;
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { fontSize, lineHeight } = typography[variant];

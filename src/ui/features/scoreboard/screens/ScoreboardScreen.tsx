@@ -1,5 +1,6 @@
 import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocalGame } from '@data/games/queries';
 import type { Game } from '@domain/generated/api';
 import { IconButton } from '@ui/shared/components';
 import { mdiDotsHorizontal } from '@ui/shared/generated/icons';
@@ -41,13 +42,13 @@ const HostScoreboard = memo(function HostScoreboard({
 });
 
 /** A live game on the phone that scores it. */
-export function ScoreboardScreen({ game }: { game: Game }): ReactNode {
-  const { sheet, controls } = useScoreboard(game.id);
+export function ScoreboardScreen({ gameId }: { gameId: string }): ReactNode {
+  const { sheet, controls } = useScoreboard(gameId);
   // A tap first renders only ScorePanel, which reads the store. The rest follows in a render that yields to input.
-  const deferredGame = useDeferredValue(game);
-  return (
+  const game = useDeferredValue(useLocalGame(gameId));
+  return game && (
     <>
-      <HostScoreboard game={deferredGame} controls={controls} />
+      <HostScoreboard game={game} controls={controls} />
       {sheet && <ScoreboardSheets sheet={sheet} game={game} controls={controls} />}
     </>
   );

@@ -4,7 +4,6 @@ export const scoreboard = {
   live: 'LIVE',
   firstTo: 'First to {{targetScore}}',
   winByTwo: 'Win by 2',
-  teamScore: '{{team}}: {{score}}',
   scoreAnnouncement: 'Team A {{scoreA}}, Team B {{scoreB}}',
   addTeamPoints: 'Add {{points}} to {{team}}',
   player_one: '{{name}}, {{team}}, {{count}} point',
