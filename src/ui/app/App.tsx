@@ -5,7 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import type { AuthStore } from '@data/session/authStore';
 import { AuthProvider, DeviceProvider } from '@data/session/contexts';
 import type { DeviceServices } from '@device/deviceServices';
-import { ThemePreferenceProvider } from '@ui/shared/theme/ThemePreferenceProvider';
+import { ThemeSettingProvider } from '@ui/shared/theme/ThemeSettingProvider';
 import { ToastHost } from '@ui/shared/toast/ToastHost';
 import { AuthGate } from './AuthGate';
 import { CrashScreen } from './CrashScreen';
@@ -21,12 +21,12 @@ export function App({ deviceServices, authStore }: AppProps): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DeviceProvider value={deviceServices}>
           <AuthProvider value={authStore}>
-            <ThemePreferenceProvider>
+            <ThemeSettingProvider>
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <AuthGate />
               </ErrorBoundary>
               <ToastHost />
-            </ThemePreferenceProvider>
+            </ThemeSettingProvider>
           </AuthProvider>
         </DeviceProvider>
       </SafeAreaProvider>

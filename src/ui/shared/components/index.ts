@@ -31,7 +31,7 @@ export * from './SportChips';
 export * from './SportGrid';
 export * from './SportTile';
 export * from './Stack';
-export * from './StatRow';
+export * from './StatGroup';
 export * from './StateView';
 export * from './Stepper';
 export * from './SwitchRow';

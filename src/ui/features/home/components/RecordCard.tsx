@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CareerRecord } from '@domain/generated/api';
-import { Card, StatRow } from '@ui/shared/components';
+import { Card, StatGroup } from '@ui/shared/components';
 import { formatPercentage, formatRecord } from '@ui/shared/format/stats';
 import { RecentForm } from '@ui/shared/stats/RecentForm';
 
@@ -10,7 +10,7 @@ export function RecordCard({ record }: { record: CareerRecord }): ReactNode {
   const { recentOutcomes } = record;
   return (
     <Card>
-      <StatRow
+      <StatGroup
         variant="stat"
         stats={[
           { label: t('home.record.record'), value: formatRecord(record) },

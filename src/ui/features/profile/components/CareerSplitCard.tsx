@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { getStatAverage, listFeaturedStatKeys } from '@domain/career';
 import { findStatType } from '@domain/games/statTypes';
 import type { CareerSplit } from '@domain/generated/api';
-import { Card, Column, ProgressBar, Row, StatRow, Text, TextButton } from '@ui/shared/components';
+import { Card, Column, ProgressBar, Row, StatGroup, Text, TextButton } from '@ui/shared/components';
 import { formatDecimal, formatPercentage, formatRecord } from '@ui/shared/format/stats';
 import { RecentForm } from '@ui/shared/stats/RecentForm';
 import { spacing } from '@ui/shared/theme';
@@ -29,7 +29,7 @@ export function CareerSplitCard({ split }: { split: CareerSplit }): ReactNode {
         </Text>
       </Column>
       <ProgressBar fraction={(split.winPercentage ?? 0) / 100} />
-      <StatRow variant="stat" stats={averages} />
+      <StatGroup variant="stat" stats={averages} />
       <Row gap="md" style={styles.footer}>
         <Text variant="secondary" color="textSecondary" style={styles.caption}>
           {formatAveragesCaption(split)}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCareer } from '@data/stats/queries';
-import { Card, StatRow } from '@ui/shared/components';
+import { Card, StatGroup } from '@ui/shared/components';
 import { formatPercentage, formatRecord } from '@ui/shared/format/stats';
 import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 
@@ -16,7 +16,7 @@ export function RecordCard({ userId }: { userId: string }): ReactNode {
   const recordText = record ? formatRecord(record) : noValue;
   return (
     <Card>
-      <StatRow
+      <StatGroup
         variant={isNarrow || recordText.length > MAX_LARGE_RECORD_LENGTH ? 'stat' : 'statLarge'}
         stats={[
           { label: t('profile.record.games', { count: record?.gameCount ?? 0 }), value: record?.gameCount ?? noValue },

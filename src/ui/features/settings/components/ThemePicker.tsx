@@ -6,7 +6,7 @@ import { Icon, Row, Text, Touchable } from '@ui/shared/components';
 import { mdiCheckCircle } from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { createThemedStyles, radius, spacing, THEMES } from '@ui/shared/theme';
-import { useThemeSetting } from '@ui/shared/theme/ThemePreferenceProvider';
+import { useThemeSetting } from '@ui/shared/theme/ThemeSettingProvider';
 
 const THUMBNAIL_WIDTH = 112;
 const THUMBNAIL_HEIGHT = 64;

@@ -11,7 +11,7 @@ import {
   Skeleton,
   SportChips,
   StateView,
-  StatRow,
+  StatGroup,
   Text,
 } from '@ui/shared/components';
 import { mdiAccountGroupOutline, mdiChartBar, mdiFire, mdiPlay } from '@ui/shared/generated/icons';
@@ -46,7 +46,7 @@ function StatsSummary({
         />
       )}
       <Card>
-        <StatRow
+        <StatGroup
           stats={[
             {
               label: t('squads.stats.games', { count: stats.gameCount }),

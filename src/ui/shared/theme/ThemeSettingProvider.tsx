@@ -5,24 +5,24 @@ import { ThemeContext, THEMES, type ColorScheme } from './theme';
 
 const STORAGE_KEY = 'themePreference';
 
-export type ThemePreference = ColorScheme | 'system';
+export type ColorSchemeChoice = ColorScheme | 'system';
 
 interface ThemeSetting {
-  preference: ThemePreference;
-  savePreference: (preference: ThemePreference) => Promise<void>;
+  preference: ColorSchemeChoice;
+  savePreference: (preference: ColorSchemeChoice) => Promise<void>;
 }
 
 const ThemeSettingContext = createContext<ThemeSetting | null>(null);
 
 export function useThemeSetting(): ThemeSetting {
-  return useRequiredContext(ThemeSettingContext, 'ThemePreferenceProvider');
+  return useRequiredContext(ThemeSettingContext, 'ThemeSettingProvider');
 }
 
 /** Renders nothing until the stored preference is read, so that the first frame has the right theme. */
-export function ThemePreferenceProvider({ children }: PropsWithChildren): ReactNode {
+export function ThemeSettingProvider({ children }: PropsWithChildren): ReactNode {
   const { storage } = useDevice();
   const systemColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
-  const [preference, setPreference] = useState<ThemePreference>();
+  const [preference, setPreference] = useState<ColorSchemeChoice>();
 
   useEffect(() => {
     storage.getItem(STORAGE_KEY).then(
@@ -40,7 +40,7 @@ export function ThemePreferenceProvider({ children }: PropsWithChildren): ReactN
     return null;
   }
 
-  function savePreference(newPreference: ThemePreference): Promise<void> {
+  function savePreference(newPreference: ColorSchemeChoice): Promise<void> {
     setPreference(newPreference);
     return storage.setItem(STORAGE_KEY, newPreference);
   }

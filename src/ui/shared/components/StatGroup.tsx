@@ -3,12 +3,12 @@ import { typography } from '../theme';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-interface StatRowProps {
+interface StatGroupProps {
   stats: { label: string; value: string | number | ReactElement }[];
   variant?: 'stat' | 'statLarge';
 }
 
-export function StatRow({ stats, variant = 'statLarge' }: StatRowProps): ReactNode {
+export function StatGroup({ stats, variant = 'statLarge' }: StatGroupProps): ReactNode {
   return (
     <Row wrap gap="md" justify="space-around">
       {stats.map(({ label, value }) => (
