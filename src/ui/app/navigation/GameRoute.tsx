@@ -35,5 +35,9 @@ function GameViewer({ gameId }: { gameId: string }): ReactNode {
 export function GameRoute({ route }: ScreenProps<'Game'>): ReactNode {
   const { gameId } = route.params;
   const isScoredLocally = useIsScoredLocally(gameId);
-  return isScoredLocally ? <ScoreboardScreen key={gameId} gameId={gameId} /> : <GameViewer key={gameId} gameId={gameId} />;
+  return isScoredLocally ? (
+    <ScoreboardScreen key={gameId} gameId={gameId} />
+  ) : (
+    <GameViewer key={gameId} gameId={gameId} />
+  );
 }

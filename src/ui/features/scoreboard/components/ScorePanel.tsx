@@ -45,13 +45,7 @@ const TeamScore = memo(function TeamScore({ team, score, targetScore, variant, t
   );
 
   return (
-    <Column
-      fill
-      align="center"
-      accessible
-      role="heading"
-      aria-label={`${teamName}: ${score}`}
-    >
+    <Column fill align="center" accessible role="heading" aria-label={`${teamName}: ${score}`}>
       <TeamName team={team} name={teamName} />
       <Animated.View style={pulseStyle}>
         <Text variant={variant} color={TEAM_COLORS[team]} style={scaleTextStyle(variant, textScale)}>

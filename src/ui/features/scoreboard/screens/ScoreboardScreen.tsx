@@ -46,10 +46,12 @@ export function ScoreboardScreen({ gameId }: { gameId: string }): ReactNode {
   const { sheet, controls } = useScoreboard(gameId);
   // A tap first renders only ScorePanel, which reads the store. The rest follows in a render that yields to input.
   const game = useDeferredValue(useLocalGame(gameId));
-  return game && (
-    <>
-      <HostScoreboard game={game} controls={controls} />
-      {sheet && <ScoreboardSheets sheet={sheet} game={game} controls={controls} />}
-    </>
+  return (
+    game && (
+      <>
+        <HostScoreboard game={game} controls={controls} />
+        {sheet && <ScoreboardSheets sheet={sheet} game={game} controls={controls} />}
+      </>
+    )
   );
 }

@@ -33,7 +33,7 @@ export const common = {
   photo: { add: 'Add photo', change: 'Change photo', remove: 'Remove photo' },
   validation: { tooLong: 'Use {{maxLength}} characters or fewer.' },
   states: {
-    offlineBanner: "You're offline. Showing what's on this phone.",
+    offlineBanner: "You're offline. Nothing new can load.",
     offlineForm: "You're offline. Saving needs a connection.",
     offlineTitle: "You're offline",
     offlineMessage: "This isn't on your phone yet. It loads as soon as you have signal.",
