@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { useRefreshControl, type Refetchable } from '../hooks/useRefreshControl'
 import { spacing, useTheme } from '../theme';
 import { CardRow } from './Card';
 import { getVisibleData, QueryFallback, type QueryState } from './QueryContent';
+import { ScrollInsetContext } from './Screen';
 import { ScrollContent } from './ScrollContent';
 import { Skeleton } from './Skeleton';
 import { TextButton } from './TextButton';
@@ -58,6 +59,7 @@ export function QueryList<Item>({
 }: QueryListProps<Item>): ReactNode {
   const queries = [query, ...otherQueries];
   const refreshControl = useRefreshControl(queries);
+  const paddingBottom = spacing.md + useContext(ScrollInsetContext);
   const items = getVisibleData(query);
 
   if (items === undefined || items.length === 0) {
@@ -90,7 +92,7 @@ export function QueryList<Item>({
       }
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={
-        <View style={styles.footer}>
+        <View style={[styles.footer, { paddingBottom }]}>
           <NextPageStatus query={query} />
           {footer}
         </View>
@@ -111,5 +113,5 @@ export function QueryList<Item>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  footer: { gap: spacing.md, paddingVertical: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +8,15 @@ import { mdiCloudOffOutline } from '../generated/icons';
 import { createThemedStyles, spacing } from '../theme';
 import { Banner } from './Banner';
 
+/** The space that a screen's scrolling content adds at its end, where it extends under the home indicator. */
+export const ScrollInsetContext = createContext(0);
+
 interface ScreenProps {
   header?: ReactNode;
   /** Stays above the keyboard and the home indicator. It holds the screen's primary action. */
   footer?: ReactNode;
+  /** Keeps the content above the home indicator. Set it when there is no `footer` and the bottom does not scroll. */
+  hasFixedContent?: boolean;
   /** Artwork behind the content, which also extends under the status bar. */
   background?: ReactNode;
   /** Replaces the text of the offline banner. Null hides the banner, on a screen that works fully offline. */
@@ -21,6 +26,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
+  hasFixedContent = footer !== undefined,
   background,
   offlineMessage,
   children,
@@ -30,7 +36,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = isAboveTabBar ? 0 : insets.bottom;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const paddingBottom = hasFixedContent ? bottomInset : 0;
   return (
     <View
       style={[
@@ -48,7 +55,9 @@ export function Screen({
             style={styles.banner}
           />
         )}
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>
+          <ScrollInsetContext value={bottomInset - paddingBottom}>{children}</ScrollInsetContext>
+        </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>

@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useRefreshControl, type Refetchable } from '../hooks/useRefreshControl';
 import { spacing } from '../theme';
+import { ScrollInsetContext } from './Screen';
 
 interface ScrollContentProps {
   /** Pull to refresh refetches these. */
@@ -16,11 +17,12 @@ export function ScrollContent({
   children,
 }: PropsWithChildren<ScrollContentProps>): ReactNode {
   const refreshControl = useRefreshControl(queries);
+  const paddingBottom = spacing.xl + useContext(ScrollInsetContext);
   return (
     <ScrollView
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { gap: spacing[gap] }]}
+      contentContainerStyle={[styles.content, { gap: spacing[gap], paddingBottom }]}
     >
       {children}
     </ScrollView>
@@ -28,5 +30,5 @@ export function ScrollContent({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.xl },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

@@ -63,6 +63,7 @@ export function ProfileLayout({
     <Screen
       background={<View style={[styles.backdrop, { backgroundColor: bannerColor }]} />}
       header={<ProfileHeader title={isNameHidden ? identity?.displayName : undefined} {...headerProps} />}
+      hasFixedContent
       offlineMessage={null}
     >
       {isFocused && <StatusBar barStyle="light-content" />}

@@ -38,6 +38,7 @@ export function LandscapeScoreboard({ game, controls }: { game: Game; controls?:
           actions={undoButton}
         />
       }
+      hasFixedContent
       background={<ScoreboardBackground />}
       offlineMessage={controls ? null : t('scoreboard.watchingOffline')}
     >

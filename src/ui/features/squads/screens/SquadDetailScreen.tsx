@@ -33,6 +33,7 @@ export function SquadDetailScreen({ route, navigation, tabs }: SquadDetailScreen
     <SquadBoundary key={squadId} squadId={squadId}>
       {squad => (
         <Screen
+          hasFixedContent
           offlineMessage={selectedTab === 'chat' ? t('squads.chatOffline') : undefined}
           header={
             <>
