@@ -2,6 +2,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Sql } from 'sql-template-tag';
 import { MINUTE_MS } from './clock.ts';
+import { toIsoTimestamp } from './timestamps.ts';
 
 export interface Queryable {
   queryRows<Row>(statement: Sql): Promise<Row[]>;
@@ -43,7 +44,7 @@ const { builtins } = pg.types;
 
 /** Rows hold JSON-ready values: ISO 8601 strings for timestamps and dates, numbers for int8 and numeric. */
 const typeParsers = new pg.TypeOverrides();
-typeParsers.setTypeParser(builtins.TIMESTAMPTZ, value => new Date(value).toISOString());
+typeParsers.setTypeParser(builtins.TIMESTAMPTZ, toIsoTimestamp);
 typeParsers.setTypeParser(builtins.DATE, value => value);
 typeParsers.setTypeParser(builtins.INT8, Number);
 typeParsers.setTypeParser(builtins.NUMERIC, Number);

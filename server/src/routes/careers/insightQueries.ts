@@ -24,8 +24,7 @@ interface InsightRow {
 
 function buildGameResultsJson({ userId, sport }: InsightScope): Sql {
   return buildJsonArray(sql`
-    SELECT game_id AS "gameId", sport, (1000 * date_part('epoch', started_at))::bigint AS "startedAtMs",
-      outcome, points, stat_counts AS "statCounts"
+    SELECT game_id AS "gameId", sport, started_at AS "startedAt", outcome, points, stat_counts AS "statCounts"
     FROM game_results
     WHERE user_id = ${userId} AND ${buildSportCondition(sport)}
     ORDER BY started_at, game_id`);

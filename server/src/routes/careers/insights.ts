@@ -1,6 +1,7 @@
 /** Pure functions over one user's game results, which are ordered oldest first. */
 import { SPORT_CONFIGS, SPORTS, type Sport } from '../../catalog/sports.ts';
 import type { Outcome } from '../../lib/schemas.ts';
+import { toIsoTimestamp } from '../../lib/timestamps.ts';
 import {
   MAX_HISTORY_POINT_COUNT,
   POINTS_STAT_KEY,
@@ -13,8 +14,8 @@ import {
 export interface GameResult {
   gameId: string;
   sport: Sport;
-  /** Since the Unix epoch. Only the few that reach the response are formatted, which is slow. */
-  startedAtMs: number;
+  /** In PostgreSQL's JSON form. Only the few that reach the response are converted. */
+  startedAt: string;
   outcome: Outcome;
   points: number;
   statCounts: Record<string, number>;
@@ -40,10 +41,10 @@ export function computeStreaks(results: GameResult[]): Pick<CareerInsights, 'cur
 
 function findPersonalBest(results: GameResult[], statKey: string): PersonalBestWithGame | undefined {
   let best: PersonalBestWithGame | undefined;
-  for (const { gameId, sport, startedAtMs, points, statCounts } of results) {
+  for (const { gameId, sport, startedAt, points, statCounts } of results) {
     const value = statKey === POINTS_STAT_KEY ? points : (statCounts[statKey] ?? 0);
     if (value > (best?.value ?? 0)) {
-      best = { sport, statKey, value, startedAt: new Date(startedAtMs).toISOString(), gameId };
+      best = { sport, statKey, value, startedAt: toIsoTimestamp(startedAt), gameId };
     }
   }
   return best;
@@ -70,16 +71,16 @@ function sampleItems<Item>(items: Item[], maxCount: number): Item[] {
 export function computeWinPercentageHistory(results: GameResult[]): WinPercentagePoint[] {
   const counts = { win: 0, loss: 0, tie: 0 };
   const points = [];
-  for (const [index, { outcome, startedAtMs }] of results.entries()) {
+  for (const [index, { outcome, startedAt }] of results.entries()) {
     counts[outcome] += 1;
     const decidedGameCount = counts.win + counts.loss;
     if (decidedGameCount > 0) {
       const winPercentage = Math.round((1000 * counts.win) / decidedGameCount) / 10;
-      points.push({ startedAtMs, gameCount: index + 1, winPercentage });
+      points.push({ startedAt, gameCount: index + 1, winPercentage });
     }
   }
-  return sampleItems(points, MAX_HISTORY_POINT_COUNT).map(({ startedAtMs, gameCount, winPercentage }) => ({
-    startedAt: new Date(startedAtMs).toISOString(),
+  return sampleItems(points, MAX_HISTORY_POINT_COUNT).map(({ startedAt, gameCount, winPercentage }) => ({
+    startedAt: toIsoTimestamp(startedAt),
     gameCount,
     winPercentage,
   }));
