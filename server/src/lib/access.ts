@@ -61,7 +61,7 @@ export function buildGameVisibilityCondition(viewerId: string): Sql {
   return sql`(
     games.squad_id IN (${buildSquadIdsQuery(viewerId)})
     OR EXISTS (
-      SELECT FROM unnest(games.participant_ids) AS participant_id
+      SELECT FROM (SELECT unnest(games.participant_ids) AS participant_id) participants
       WHERE participant_id = ${viewerId} OR participant_id IN (${buildFriendIdsQuery(viewerId)})
     )
   )`;

@@ -13,9 +13,9 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /**
      * By default a route needs a bearer token, and a write also needs a complete profile.
-     * 'public' needs neither; 'token' needs only the token.
+     * 'public' needs neither; 'token' needs only the token; 'pro' also needs an active Pro subscription.
      */
-    access?: 'public' | 'token';
+    access?: 'public' | 'token' | 'pro';
   }
 }
 
@@ -39,6 +39,9 @@ export function registerAuthentication(app: App, dependencies: Dependencies): vo
     }
     if (!identity.hasProfile && access !== 'token' && request.method !== 'GET') {
       throw new ApiError('profile_incomplete', `user ${identity.userId} has no handle and displayName`);
+    }
+    if (access === 'pro' && !identity.isPro) {
+      throw new ApiError('pro_required', `user ${identity.userId} has no active Pro subscription`);
     }
     request.userId = identity.userId;
     request.authTokenId = identity.authTokenId;

@@ -26,3 +26,11 @@ INSERT INTO game_results (
 SELECT game_id, player.id, user_id, guest_id, sport, started_at, team, CASE team WHEN 'A' THEN 'win' ELSE 'loss' END,
   CASE user_id WHEN host_id THEN 2 ELSE 0 END, CASE user_id WHEN host_id THEN '{"two_pointer": 1}' ELSE '{}' END::jsonb, true
 FROM games JOIN game_players player ON player.game_id = games.id;
+
+INSERT INTO highlights (id, game_id, uploader_id, upload_state, duration_sec, recorded_at, upload_requested_at, created_at)
+SELECT '00000000-0000-4000-8000-000000000004', id, host_id, 'uploaded', 12, started_at, started_at, started_at
+FROM games
+WHERE started_at = '2027-01-05';
+
+INSERT INTO reel_entries (highlight_id, user_id, is_tagged, recorded_at)
+SELECT id, uploader_id, false, recorded_at FROM highlights;

@@ -53,3 +53,12 @@ test('finds the best teammate in migrated games', async () => {
 
   assert.deepEqual([body.bestTeammate.user.handle, body.bestTeammate.record.winCount], ['ana', 5]);
 });
+
+test('keeps a migrated highlight in its reel', async () => {
+  const { body } = await ana.get(`/users/${MAYA_ID}/highlights`);
+
+  assert.deepEqual(
+    body.items.map(highlight => highlight.id),
+    ['00000000-0000-4000-8000-000000000004'],
+  );
+});

@@ -27,10 +27,7 @@ export function getAccountRelations(transaction: Transaction, userId: string): P
         SELECT friend_id FROM friendships WHERE user_id = ${userId}
         UNION SELECT user_id FROM friendships WHERE friend_id = ${userId}
       ) AS "friendIds",
-      ARRAY(
-        SELECT DISTINCT game_id FROM reel_entries JOIN highlights ON highlights.id = reel_entries.highlight_id
-        WHERE reel_entries.user_id = ${userId}
-      ) AS "highlightGameIds"`);
+      ARRAY(SELECT DISTINCT game_id FROM reel_entries WHERE user_id = ${userId}) AS "highlightGameIds"`);
 }
 
 /** `elapsedSec` and `endedAt` describe the last activity that the host's phone sent. */

@@ -1,11 +1,13 @@
 import sql from 'sql-template-tag';
 import { LIMITS } from '../../catalog/limits.ts';
 import type { Queryable, Transaction } from '../../lib/database.ts';
+import { buildProCondition } from '../../lib/pro.ts';
 
 export interface TokenIdentity {
   authTokenId: string;
   userId: string;
   hasProfile: boolean;
+  isPro: boolean;
   lastUsedAt: string;
 }
 
@@ -88,12 +90,14 @@ export async function insertToken(database: Queryable, tokenHash: Buffer, userId
 export async function findTokenIdentities(
   database: Queryable,
   tokenHashes: readonly Buffer[],
+  now: Date,
 ): Promise<(TokenIdentity | undefined)[]> {
   const rows = await database.queryRows<TokenIdentity & { index: number }>(sql`
     SELECT requested.position - 1 AS index, auth_tokens.id AS "authTokenId", user_id AS "userId",
-      (SELECT handle IS NOT NULL FROM users WHERE users.id = user_id) AS "hasProfile", last_used_at AS "lastUsedAt"
+      handle IS NOT NULL AS "hasProfile", ${buildProCondition(now)} AS "isPro", last_used_at AS "lastUsedAt"
     FROM unnest(${tokenHashes}::bytea[]) WITH ORDINALITY AS requested (token_hash, position)
-    JOIN auth_tokens USING (token_hash)`);
+    JOIN auth_tokens USING (token_hash)
+    JOIN users ON users.id = user_id`);
   return tokenHashes.map((_, index) => rows.find(row => row.index === index));
 }
 

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import { LIMITS } from '../../catalog/limits.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -11,6 +12,8 @@ type TokenAuthenticator = (token: string) => Promise<TokenIdentity | undefined>;
 
 const TOKEN_BYTE_COUNT = 32;
 const MAX_TOKENS_PER_LOOKUP = 100;
+/** A lookup on a stalled connection delays the next one by at most this long. */
+const MAX_BATCH_DELAY_MS = 20;
 
 function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
@@ -23,15 +26,20 @@ export async function issueToken(database: Queryable, userId: string, now: Date)
 }
 
 export function createTokenAuthenticator({ database, clock }: Dependencies): TokenAuthenticator {
-  // The requests of one event loop iteration share one statement. Nothing is cached, so a revocation applies at once.
-  const identityLoader = new DataLoader(
-    (tokenHashes: readonly Buffer[]) => findTokenIdentities(database, tokenHashes),
-    {
-      cache: false,
-      maxBatchSize: MAX_TOKENS_PER_LOOKUP,
-      batchScheduleFn: setImmediate,
-    },
-  );
+  let runningLookup: Promise<unknown> = Promise.resolve();
+
+  function loadIdentities(tokenHashes: readonly Buffer[]): Promise<(TokenIdentity | undefined)[]> {
+    const lookup = findTokenIdentities(database, tokenHashes, clock.getCurrentTime());
+    runningLookup = Promise.race([Promise.allSettled([lookup]), setTimeout(MAX_BATCH_DELAY_MS)]);
+    return lookup;
+  }
+
+  // Requests that arrive during a lookup share the next one. Nothing is cached, so a revocation applies at once.
+  const identityLoader = new DataLoader(loadIdentities, {
+    cache: false,
+    maxBatchSize: MAX_TOKENS_PER_LOOKUP,
+    batchScheduleFn: dispatchBatch => void runningLookup.then(() => setImmediate(dispatchBatch)),
+  });
 
   return async token => {
     const identity = await identityLoader.load(hashToken(token));

@@ -2,12 +2,11 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Viewer } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { DESCENDING_START_CURSOR } from '../../lib/pagination.ts';
-import { buildProCondition } from '../../lib/pro.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { buildHighlightColumns, buildHighlightGameColumns, type HighlightRow } from './highlightRow.ts';
 import { buildReelPageStatement } from './queries.ts';
 import type { FilmRoomFilters, FilmRoomGame, FilmRoomQuery } from './schemas.ts';
-import { buildReelCondition, REEL_TABLES } from './visibility.ts';
+import { buildReelCondition } from './visibility.ts';
 
 interface FilmRoomFiltersRow {
   sports: FilmRoomFilters['sports'];
@@ -16,19 +15,16 @@ interface FilmRoomFiltersRow {
 
 function buildTagCondition(userId: string): Sql {
   return sql`EXISTS (
-    SELECT FROM reel_entries tags WHERE tags.highlight_id = highlights.id AND tags.user_id = ${userId} AND tags.is_tagged
+    SELECT FROM reel_entries tags
+    WHERE tags.highlight_id = reel_entries.highlight_id AND tags.user_id = ${userId} AND tags.is_tagged
   )`;
 }
 
 function buildFilterCondition(userId: string, { sport, gameId, taggedUserId }: FilmRoomQuery): Sql {
   return sql`${buildReelCondition(userId)}
-    AND ${sport ? sql`games.sport = ${sport}` : sql`true`}
-    AND ${gameId ? sql`games.id = ${gameId}` : sql`true`}
+    AND ${sport ? sql`reel_entries.sport = ${sport}` : sql`true`}
+    AND ${gameId ? sql`reel_entries.game_id = ${gameId}` : sql`true`}
     AND ${taggedUserId ? buildTagCondition(taggedUserId) : sql`true`}`;
-}
-
-export function isPro(database: Queryable, { viewerId, now }: Viewer): Promise<boolean> {
-  return database.hasRow(sql`SELECT FROM users WHERE id = ${viewerId} AND ${buildProCondition(now)}`);
 }
 
 export function listFilmRoomRows(database: Queryable, viewer: Viewer, query: FilmRoomQuery): Promise<HighlightRow[]> {
@@ -47,10 +43,13 @@ export function listFilmRoomGameRows(
   const { limit, cursor = DESCENDING_START_CURSOR } = query;
   return database.queryRows(sql`
     WITH page AS (
-      SELECT games.id, count(*) AS highlight_count
-      FROM ${REEL_TABLES}
-      WHERE ${buildFilterCondition(userId, query)} AND (games.started_at, games.id) < (${cursor.timestamp}, ${cursor.id})
-      GROUP BY games.id
+      SELECT games.id, highlight_count
+      FROM (
+        SELECT game_id, count(*) AS highlight_count FROM reel_entries WHERE ${buildFilterCondition(userId, query)}
+        GROUP BY game_id
+      ) counts
+      JOIN games ON games.id = counts.game_id
+      WHERE (games.started_at, games.id) < (${cursor.timestamp}, ${cursor.id})
       ORDER BY games.started_at DESC, games.id DESC
       LIMIT ${limit + 1}
     )
@@ -62,7 +61,7 @@ export function listFilmRoomGameRows(
 export function getFilmRoomFiltersRow(database: Queryable, userId: string): Promise<FilmRoomFiltersRow> {
   return database.queryRow(sql`
     WITH reel AS (
-      SELECT highlights.id, games.sport FROM ${REEL_TABLES} WHERE ${buildReelCondition(userId)}
+      SELECT highlight_id AS id, sport FROM reel_entries WHERE ${buildReelCondition(userId)}
     ), sport_counts AS (
       SELECT sport, count(*) AS highlight_count FROM reel GROUP BY sport
     ), tag_counts AS (

@@ -1,10 +1,8 @@
-import type { FastifyRequest } from 'fastify';
 import type { App } from '../../app.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { ApiError } from '../../lib/errors.ts';
 import { createPage, createPageSchema } from '../../lib/pagination.ts';
 import { toUserSummary } from '../../lib/userSummary.ts';
-import { getFilmRoomFiltersRow, isPro, listFilmRoomGameRows, listFilmRoomRows } from './filmRoomQueries.ts';
+import { getFilmRoomFiltersRow, listFilmRoomGameRows, listFilmRoomRows } from './filmRoomQueries.ts';
 import { createHighlightPage, toHighlight } from './highlightRow.ts';
 import {
   filmRoomFiltersSchema,
@@ -15,16 +13,10 @@ import {
 } from './schemas.ts';
 
 export function registerFilmRoomRoutes(app: App, { database, clock, urlSigner }: Dependencies): void {
-  async function requirePro({ userId }: FastifyRequest): Promise<void> {
-    if (!(await isPro(database, { viewerId: userId, now: clock.getCurrentTime() }))) {
-      throw new ApiError('pro_required', `user ${userId} has no active Pro subscription`);
-    }
-  }
-
   app.get(
     '/film-room',
     {
-      preHandler: requirePro,
+      config: { access: 'pro' },
       schema: {
         summary: 'List the highlights that the signed-in Pro user uploaded or is tagged in, newest first',
         querystring: filmRoomQuerySchema,
@@ -41,7 +33,7 @@ export function registerFilmRoomRoutes(app: App, { database, clock, urlSigner }:
   app.get(
     '/film-room/filters',
     {
-      preHandler: requirePro,
+      config: { access: 'pro' },
       schema: {
         summary: "Get the options of the Film Room's sport and tagged player filters, most highlights first",
         response: { 200: filmRoomFiltersSchema },
@@ -59,7 +51,7 @@ export function registerFilmRoomRoutes(app: App, { database, clock, urlSigner }:
   app.get(
     '/film-room/games',
     {
-      preHandler: requirePro,
+      config: { access: 'pro' },
       schema: {
         summary: "List the options of the Film Room's game filter, newest first",
         querystring: filmRoomGameQuerySchema,

@@ -2,7 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { LIMITS } from '../../catalog/limits.ts';
 import type { Transaction } from '../../lib/database.ts';
 import { buildProCondition } from '../../lib/pro.ts';
-import { buildReelCondition, REEL_TABLES } from './visibility.ts';
+import { buildReelCondition } from './visibility.ts';
 
 export interface ReelEntryKey {
   userId: string;
@@ -28,7 +28,6 @@ export function buildVisiblePinIds(userId: string, now: Date): Sql {
   return sql`ARRAY(
     SELECT reel_entries.highlight_id
     FROM reel_entries
-    JOIN highlights ON highlights.id = reel_entries.highlight_id
     JOIN users ON users.id = reel_entries.user_id
     WHERE ${buildReelCondition(userId)} AND reel_entries.pin_order IS NOT NULL
       AND (reel_entries.pin_hidden_at IS NULL OR reel_entries.pin_hidden_at < users.pro_expires_at)
@@ -45,7 +44,7 @@ export function getPinState(
   return transaction.queryRow(sql`
     SELECT ${buildVisiblePinIds(userId, now)} AS "visiblePinIds", ${buildMaxPinCount(userId, now)} AS "maxPinCount",
       EXISTS (
-        SELECT FROM ${REEL_TABLES} WHERE highlights.id = ${highlightId} AND ${buildReelCondition(userId)}
+        SELECT FROM reel_entries WHERE highlight_id = ${highlightId} AND ${buildReelCondition(userId)}
       ) AS "isInReel"`);
 }
 

@@ -4,7 +4,7 @@ import type { Queryable } from '../../lib/database.ts';
 import { ASCENDING_START_CURSOR, DESCENDING_START_CURSOR, type PageQuery } from '../../lib/pagination.ts';
 import { buildHighlightColumns, type HighlightRow } from './highlightRow.ts';
 import { buildVisiblePinIds, type ReelEntryKey } from './pinQueries.ts';
-import { buildListedCondition, buildReelCondition, buildVisibilityCondition, REEL_TABLES } from './visibility.ts';
+import { buildListedCondition, buildReelCondition, buildVisibilityCondition } from './visibility.ts';
 
 interface ReelRow extends HighlightRow {
   isPinnedByOwner: boolean;
@@ -18,7 +18,7 @@ export function findHighlight(
   return database.queryOptionalRow(sql`
     SELECT ${buildHighlightColumns(viewer)}
     FROM highlights JOIN games ON games.id = highlights.game_id
-    WHERE highlights.id = ${highlightId} AND ${buildVisibilityCondition(viewer.viewerId)}`);
+    WHERE highlights.id = ${highlightId} AND ${buildVisibilityCondition('highlights', viewer.viewerId)}`);
 }
 
 export function listGameHighlightRows(
@@ -31,7 +31,7 @@ export function listGameHighlightRows(
     SELECT ${buildHighlightColumns(viewer)}
     FROM games JOIN highlights ON highlights.game_id = games.id
     WHERE games.id = ${gameId} AND ${buildGameVisibilityCondition(viewer.viewerId)}
-      AND ${buildListedCondition(viewer.viewerId)}
+      AND ${buildListedCondition('highlights', viewer.viewerId)}
       AND (highlights.recorded_at, highlights.id) > (${cursor.timestamp}, ${cursor.id})
     ORDER BY highlights.recorded_at, highlights.id
     LIMIT ${limit + 1}`);
@@ -40,7 +40,7 @@ export function listGameHighlightRows(
 /** Selects the `highlight_id` of `limit + 1` reel entries that match `condition`, newest first. */
 export function buildReelPageStatement(condition: Sql, { limit, cursor = DESCENDING_START_CURSOR }: PageQuery): Sql {
   return sql`
-    SELECT reel_entries.highlight_id FROM ${REEL_TABLES}
+    SELECT reel_entries.highlight_id FROM reel_entries LEFT JOIN games ON games.id = reel_entries.game_id
     WHERE ${condition} AND (reel_entries.recorded_at, reel_entries.highlight_id) < (${cursor.timestamp}, ${cursor.id})
     ORDER BY reel_entries.recorded_at DESC, reel_entries.highlight_id DESC
     LIMIT ${limit + 1}`;
@@ -53,18 +53,21 @@ export function listReelRows(
   ownerId: string,
   page: PageQuery,
 ): Promise<ReelRow[]> {
-  const isVisibleEntry = sql`${buildReelCondition(ownerId)} AND ${buildVisibilityCondition(viewer.viewerId)}`;
-  const pinPosition = sql`array_position((SELECT ids FROM pins), highlights.id)`;
+  const { viewerId, now } = viewer;
+  const pinPosition = sql`array_position((SELECT ids FROM pins), highlight_id)`;
+  const isUnpinnedEntry = sql`${buildReelCondition(ownerId)} AND ${pinPosition} IS NULL`;
+  const isVisibleEntry = ownerId === viewerId ? sql`true` : buildVisibilityCondition('reel_entries', viewerId);
+  const isVisibleHighlight = ownerId === viewerId ? sql`true` : buildVisibilityCondition('highlights', viewerId);
   return database.queryRows(sql`
     WITH pins AS (
-      SELECT ${buildVisiblePinIds(ownerId, viewer.now)} AS ids
+      SELECT ${buildVisiblePinIds(ownerId, now)} AS ids
     ), page AS (
-      SELECT reel_entries.highlight_id FROM ${REEL_TABLES}
-      WHERE ${page.cursor === undefined} AND ${isVisibleEntry} AND highlights.id IN (SELECT unnest(ids) FROM pins)
-      UNION ALL (${buildReelPageStatement(sql`${isVisibleEntry} AND ${pinPosition} IS NULL`, page)})
+      SELECT unnest(ids) AS highlight_id FROM pins WHERE ${page.cursor === undefined}
+      UNION ALL (${buildReelPageStatement(sql`${isUnpinnedEntry} AND ${isVisibleEntry}`, page)})
     )
     SELECT ${buildHighlightColumns(viewer)}, ${pinPosition} IS NOT NULL AS "isPinnedByOwner"
     FROM page JOIN highlights ON highlights.id = page.highlight_id JOIN games ON games.id = highlights.game_id
+    WHERE ${isVisibleHighlight}
     ORDER BY ${pinPosition} NULLS LAST, highlights.recorded_at DESC, highlights.id DESC`);
 }
 

@@ -80,9 +80,10 @@ export async function insertReelEntries(
     ), reel_owners AS (
       SELECT user_id FROM tagged_users UNION SELECT ${uploaderId}
     )
-    INSERT INTO reel_entries (highlight_id, user_id, is_tagged, recorded_at)
-    SELECT highlights.id, user_id, user_id IN (SELECT user_id FROM tagged_users), highlights.recorded_at
-    FROM highlights, reel_owners
+    INSERT INTO reel_entries (highlight_id, user_id, is_tagged, recorded_at, game_id, sport, uploader_id, upload_state)
+    SELECT highlights.id, user_id, user_id IN (SELECT user_id FROM tagged_users), recorded_at,
+      game_id, sport, uploader_id, upload_state
+    FROM highlights JOIN games ON games.id = highlights.game_id, reel_owners
     WHERE highlights.id = ${id}`);
 }
 

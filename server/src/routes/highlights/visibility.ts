@@ -1,24 +1,27 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { buildBlockCondition, buildGameVisibilityCondition } from '../../lib/access.ts';
 
-/** The tables that buildReelCondition and buildVisibilityCondition need in scope. */
-export const REEL_TABLES = sql`reel_entries
-  JOIN highlights ON highlights.id = reel_entries.highlight_id
-  JOIN games ON games.id = highlights.game_id`;
+/** Both tables have the `upload_state` and the `uploader_id` of a highlight. */
+type HighlightTableName = 'highlights' | 'reel_entries';
 
-/** True when the `highlights` row in scope is uploaded, by a user whom `userId` has not blocked. */
-export function buildListedCondition(userId: string): Sql {
-  return sql`(highlights.upload_state = 'uploaded' AND NOT ${buildBlockCondition(userId, sql`highlights.uploader_id`)})`;
+/** True when the highlight of the `tableName` row in scope is uploaded, by a user whom `userId` has not blocked. */
+export function buildListedCondition(tableName: HighlightTableName, userId: string): Sql {
+  const table = raw(tableName);
+  return sql`(${table}.upload_state = 'uploaded' AND NOT ${buildBlockCondition(userId, sql`${table}.uploader_id`)})`;
 }
 
+/** True when the `reel_entries` row in scope is in the reel of `ownerId`. */
 export function buildReelCondition(ownerId: string): Sql {
-  return sql`(reel_entries.user_id = ${ownerId} AND ${buildListedCondition(ownerId)})`;
+  return sql`(reel_entries.user_id = ${ownerId} AND ${buildListedCondition('reel_entries', ownerId)})`;
 }
 
-/** The uploader keeps access to a highlight after being removed from its game, in order to delete it. */
-export function buildVisibilityCondition(viewerId: string): Sql {
+/**
+ * Needs the highlight's `games` row in scope. The uploader keeps access to a highlight after being removed from its
+ * game, in order to delete it.
+ */
+export function buildVisibilityCondition(tableName: HighlightTableName, viewerId: string): Sql {
   return sql`(
-    highlights.uploader_id = ${viewerId}
-    OR (${buildListedCondition(viewerId)} AND ${buildGameVisibilityCondition(viewerId)})
+    ${raw(tableName)}.uploader_id = ${viewerId}
+    OR (${buildGameVisibilityCondition(viewerId)} AND ${buildListedCondition(tableName, viewerId)})
   )`;
 }
