@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createEventAppender } from '../../src/routes/games/eventService.ts';
+import { lockGames } from '../../src/routes/games/locks.ts';
 import {
   buildNewGame,
   buildPlayerEvent,
@@ -110,6 +112,54 @@ test('counts an event once when its retries arrive together', async () => {
   await runConcurrently(8, () => sendEvents(host, game, events));
 
   assert.deepEqual(await getScore(host, game), [2, 0]);
+});
+
+test("rejects a player's events that arrive together with the host's", async () => {
+  const [host, player] = await runConcurrently(2, () => server.createUser());
+  const game = await startGame(host, { teamB: [player] });
+  const requests = [
+    { gameId: game.id, userId: host.id, events: [buildTeamEvent('A', 2)] },
+    { gameId: game.id, userId: player.id, events: [buildTeamEvent('B', 3)] },
+  ];
+
+  const results = await Promise.allSettled(requests.map(createEventAppender(server.dependencies)));
+
+  assert.deepEqual([results[1].reason.code, await getScore(host, game)], ['host_required', [2, 0]]);
+});
+
+test('accepts events that arrive together with invalid events of another game', async () => {
+  const host = await server.createUser();
+  const [game, otherGame] = await runConcurrently(2, () => startGame(host));
+  const requests = [
+    { gameId: game.id, userId: host.id, events: [buildTeamEvent('A', 2)] },
+    { gameId: otherGame.id, userId: host.id, events: [buildTeamEvent('B', 3), buildPlayerEvent(game.players[0], 'steal')] },
+  ];
+
+  await Promise.allSettled(requests.map(createEventAppender(server.dependencies)));
+
+  assert.deepEqual(
+    [await getScore(host, game), await getScore(host, otherGame)],
+    [
+      [2, 0],
+      [0, 0],
+    ],
+  );
+});
+
+test('stores events that arrive together with those of a locked game, while it is locked', async () => {
+  const host = await server.createUser();
+  const [game, lockedGame] = await runConcurrently(2, () => startGame(host));
+  const requests = [game, lockedGame].map(({ id }) => ({ gameId: id, userId: host.id, events: [buildTeamEvent('A', 2)] }));
+
+  const { score, pendingAppend } = await server.dependencies.database.runTransaction(async transaction => {
+    await lockGames(transaction, [lockedGame.id]);
+    const appends = requests.map(createEventAppender(server.dependencies));
+    await appends[0];
+    return { score: await getScore(host, game), pendingAppend: appends[1] };
+  });
+  await pendingAppend;
+
+  assert.deepEqual(score, [2, 0]);
 });
 
 test('accepts every one of several simultaneous creations of one game', async () => {

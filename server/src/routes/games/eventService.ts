@@ -1,63 +1,71 @@
+import DataLoader from 'dataloader';
 import { LIMITS } from '../../catalog/limits.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { createFieldError, createNotFoundError, type ApiError } from '../../lib/errors.ts';
+import { createFieldError, type ApiError } from '../../lib/errors.ts';
 import { propagateGameChanges } from './changes.ts';
-import { insertEvents, replaceEventWithTombstone, type EventInsertResult } from './eventQueries.ts';
+import { insertEvents, type EventInsertResult, type EventRequest } from './eventInsertion.ts';
+import { filterUnstoredEvents, replaceEventWithTombstone } from './eventQueries.ts';
 import { lockHostedGame, requireOpenEditWindow } from './guards.ts';
 import type { GameRequest } from './queries.ts';
-import type { NewEvent } from './requestSchemas.ts';
 
-function createInsertError(gameId: string, result: EventInsertResult | undefined): ApiError {
-  if (!result) {
-    return createNotFoundError('game', gameId);
+const MAX_REQUESTS_PER_STATEMENT = 8;
+
+function createInsertError({ gameId, events }: EventRequest, result: EventInsertResult | undefined): ApiError {
+  const unknownPlayerIndex = events.findIndex(event => event.id === result?.unknownPlayerEventId);
+  if (unknownPlayerIndex !== -1) {
+    return createFieldError(`events.${unknownPlayerIndex}.playerRef`, `expected a player of game ${gameId}`);
   }
-  if (result.unknownPlayerIndex !== null) {
-    return createFieldError(`events.${result.unknownPlayerIndex}.playerRef`, `expected a player of game ${gameId}`);
-  }
-  if (result.unknownStatIndex !== null) {
-    return createFieldError(
-      `events.${result.unknownStatIndex}.statKey`,
-      `expected a stat of the sport of game ${gameId}`,
-    );
+  const unknownStatIndex = events.findIndex(event => event.id === result?.unknownStatEventId);
+  if (unknownStatIndex !== -1) {
+    return createFieldError(`events.${unknownStatIndex}.statKey`, `expected a stat of the sport of game ${gameId}`);
   }
   return createFieldError('events', `a game holds at most ${LIMITS.game.maxEventCount} events`, 'event_limit_reached');
 }
 
 function appendEventsInTransaction(
   { database, clock, eventPublisher }: Dependencies,
-  request: GameRequest,
-  events: NewEvent[],
+  request: EventRequest,
 ): Promise<void> {
   const now = clock.getCurrentTime();
   return database.runTransaction(async transaction => {
     const game = await lockHostedGame(transaction, request);
-    const result = await insertEvents(transaction, { ...request, expectedStatus: game.status, events }, now);
+    // A stored event must not fail its retry, although its player may be gone or the game full.
+    const events = await filterUnstoredEvents(transaction, game.id, request.events);
+    if (events.length === 0) {
+      return;
+    }
+    requireOpenEditWindow(game, now);
+
+    const [result] = await insertEvents(transaction, [{ ...request, events }], game.status, now);
     if (!result?.isAccepted) {
-      throw createInsertError(game.id, result);
+      throw createInsertError(request, result);
     }
-    if (result.insertedCount > 0) {
-      requireOpenEditWindow(game, now);
-      await propagateGameChanges(transaction, eventPublisher, [game]);
-    }
+    await propagateGameChanges(transaction, eventPublisher, [game]);
   });
 }
 
-/** A live game has no result rows to rewrite, so valid events for it need no transaction around their statement. */
-export async function appendEvents(
-  dependencies: Dependencies,
-  request: GameRequest,
-  events: NewEvent[],
-): Promise<void> {
+/**
+ * A live game has no result rows to rewrite, so valid events for it need no transaction, and concurrent requests share
+ * one statement. A request that this statement does not accept is repeated in a transaction of its own.
+ */
+export function createEventAppender(dependencies: Dependencies): (request: EventRequest) => Promise<void> {
   const { database, clock, eventPublisher } = dependencies;
-  const result = await insertEvents(database, { ...request, expectedStatus: 'live', events }, clock.getCurrentTime());
-  if (!result?.isAccepted) {
-    await appendEventsInTransaction(dependencies, request, events);
-  } else if (result.insertedCount > 0) {
-    eventPublisher.publishEvent({
-      audience: { squadId: result.squadId, userIds: result.participantIds },
-      change: { type: 'game.updated', gameId: request.gameId, status: 'live' },
-    });
-  }
+  const insertLoader = new DataLoader(
+    (requests: readonly EventRequest[]) => insertEvents(database, requests, 'live', clock.getCurrentTime()),
+    { cache: false, maxBatchSize: MAX_REQUESTS_PER_STATEMENT, batchScheduleFn: setImmediate },
+  );
+
+  return async request => {
+    const result = await insertLoader.load(request);
+    if (!result?.isAccepted) {
+      await appendEventsInTransaction(dependencies, request);
+    } else if (result.hasNewEvents) {
+      eventPublisher.publishEvent({
+        audience: { squadId: result.squadId, userIds: result.participantIds },
+        change: { type: 'game.updated', gameId: request.gameId, status: 'live' },
+      });
+    }
+  };
 }
 
 export function deleteEvent(

@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { createPageSchema } from '../../lib/pagination.ts';
 import { idParamsSchema, noContentSchema } from '../../lib/schemas.ts';
 import { getGame } from './detail.ts';
-import { appendEvents, deleteEvent } from './eventService.ts';
+import { createEventAppender, deleteEvent } from './eventService.ts';
 import { listGames } from './list.ts';
 import type { GameRequest } from './queries.ts';
 import {
@@ -23,6 +23,8 @@ function toGameRequest({ params, userId }: { params: { id: string }; userId: str
 }
 
 export function registerGameRoutes(app: App, dependencies: Dependencies): void {
+  const appendEvents = createEventAppender(dependencies);
+
   app.post(
     '/games',
     { schema: { summary: 'Start a game', body: newGameSchema, response: { 201: gameSchema } } },
@@ -100,7 +102,7 @@ export function registerGameRoutes(app: App, dependencies: Dependencies): void {
       },
     },
     async (request, reply) => {
-      await appendEvents(dependencies, toGameRequest(request), request.body.events);
+      await appendEvents({ ...toGameRequest(request), events: request.body.events });
       return reply.code(204).send();
     },
   );
