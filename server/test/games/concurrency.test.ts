@@ -132,7 +132,11 @@ test('accepts events that arrive together with invalid events of another game', 
   const [game, otherGame] = await runConcurrently(2, () => startGame(host));
   const requests = [
     { gameId: game.id, userId: host.id, events: [buildTeamEvent('A', 2)] },
-    { gameId: otherGame.id, userId: host.id, events: [buildTeamEvent('B', 3), buildPlayerEvent(game.players[0], 'steal')] },
+    {
+      gameId: otherGame.id,
+      userId: host.id,
+      events: [buildTeamEvent('B', 3), buildPlayerEvent(game.players[0], 'steal')],
+    },
   ];
 
   await Promise.allSettled(requests.map(createEventAppender(server.dependencies)));
@@ -149,7 +153,11 @@ test('accepts events that arrive together with invalid events of another game', 
 test('stores events that arrive together with those of a locked game, while it is locked', async () => {
   const host = await server.createUser();
   const [game, lockedGame] = await runConcurrently(2, () => startGame(host));
-  const requests = [game, lockedGame].map(({ id }) => ({ gameId: id, userId: host.id, events: [buildTeamEvent('A', 2)] }));
+  const requests = [game, lockedGame].map(({ id }) => ({
+    gameId: id,
+    userId: host.id,
+    events: [buildTeamEvent('A', 2)],
+  }));
 
   const { score, pendingAppend } = await server.dependencies.database.runTransaction(async transaction => {
     await lockGames(transaction, [lockedGame.id]);
