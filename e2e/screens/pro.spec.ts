@@ -27,11 +27,11 @@ test('paywall', async ({ openApp }) => {
   await setBillingOutcome(page, 'succeed');
   await failRequests(page, '**/purchases');
   await pressButton(page, SUBSCRIBE_LABEL);
-  await getButton(page, 'Confirm purchase').waitFor();
+  await getButton(page, 'Activate Pro').waitFor();
   await checkScreen(page, 'paywall-unverified');
 
   await stallRequests(page, '**/purchases');
-  await pressButton(page, 'Confirm purchase');
+  await pressButton(page, 'Activate Pro');
   await checkScreen(page, 'paywall-verifying');
 });
 

@@ -64,7 +64,7 @@ export function createBilling(installationStorage: KeyValueStorage): Billing {
       return fetchEntitlement();
     },
     async getEntitlement() {
-      // Google Play stops listing a revoked subscription, and the server learns of that only from its proof.
+      // Google Play stops listing a revoked subscription. Its saved proof ends Pro before the server's hourly check.
       return (await fetchEntitlement()) ?? readSavedEntitlement();
     },
   };

@@ -34,7 +34,7 @@ test('shows the price after a retry when the store was unreachable', async () =>
 });
 
 test.each([
-  ['pending', /^Waiting for the store to approve/],
+  ['pending', /as soon as the store approves/],
   ['cancelled', "Purchase cancelled. You weren't charged."],
 ])('explains a %s purchase', async (status, expectedText) => {
   const { device } = await openPaywall();
@@ -48,11 +48,11 @@ test.each([
 test('confirms an unverified purchase without buying again', async () => {
   const { api, device } = await openPaywall();
   await pressButton(SUBSCRIBE_LABEL);
-  await screen.findByText('Confirm purchase');
+  await screen.findByText('Activate Pro');
   api.routes['POST /purchases'] = buildProUser();
   device.billing.getEntitlement.mockResolvedValue({ store: 'app_store', proof: 'proof' });
 
-  await pressButton('Confirm purchase');
+  await pressButton('Activate Pro');
 
   await screen.findByText('Welcome to Runback Pro.');
   expect(device.billing.purchaseProduct).toHaveBeenCalledTimes(1);

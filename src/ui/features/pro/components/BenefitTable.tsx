@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@domain/generated/catalog';
 import { CardList, Column, Icon, Row, Text } from '@ui/shared/components';
 import { mdiCheck } from '@ui/shared/generated/icons';
 import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { spacing } from '@ui/shared/theme';
+import { useIsCompactPaywall } from '../hooks/useIsCompactPaywall';
 
 interface BenefitRowProps {
   benefit: string;
@@ -14,16 +15,19 @@ interface BenefitRowProps {
   pro?: string | number;
 }
 
-function useValueColumnStyle(): ViewStyle {
-  return useHasLargeText() ? styles.largeTextValue : styles.value;
+function useTableStyles(): Record<'rowStyle' | 'valueStyle', StyleProp<ViewStyle>> {
+  return {
+    rowStyle: [styles.row, useIsCompactPaywall() && styles.compactRow],
+    valueStyle: useHasLargeText() ? styles.largeTextValue : styles.value,
+  };
 }
 
 function BenefitRow({ benefit, free, pro }: BenefitRowProps): ReactNode {
   const { t } = useTranslation();
-  const valueStyle = useValueColumnStyle();
+  const { rowStyle, valueStyle } = useTableStyles();
   const label = t('pro.benefitLabel', { benefit, free: free ?? t('pro.notIncluded'), pro: pro ?? t('pro.included') });
   return (
-    <Row accessible role="group" aria-label={label} style={styles.row}>
+    <Row accessible role="group" aria-label={label} style={rowStyle}>
       <Text variant="bodyStrong" style={styles.benefit}>
         {benefit}
       </Text>
@@ -45,11 +49,11 @@ function BenefitRow({ benefit, free, pro }: BenefitRowProps): ReactNode {
 
 export function BenefitTable(): ReactNode {
   const { t } = useTranslation();
-  const valueStyle = useValueColumnStyle();
+  const { rowStyle, valueStyle } = useTableStyles();
   const { free, pro } = LIMITS.plans;
   return (
     <CardList>
-      <Row aria-hidden justify="flex-end" style={styles.row}>
+      <Row aria-hidden justify="flex-end" style={rowStyle}>
         <Text variant="label" color="textSecondary" align="center" style={valueStyle}>
           {t('pro.plans.free')}
         </Text>
@@ -76,7 +80,8 @@ export function BenefitTable(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.xs },
+  compactRow: { minHeight: 38 },
   benefit: { flex: 1 },
   value: { minWidth: 56 },
-  largeTextValue: { minWidth: 72 },
+  largeTextValue: { minWidth: 76 },
 });

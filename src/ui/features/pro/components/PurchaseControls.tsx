@@ -33,11 +33,14 @@ export function PurchaseControls(): ReactNode {
 
   function getPrimaryButton(): ButtonProps {
     if (outcome === 'unverified') {
-      return { label: t('pro.confirmPurchase'), onPress: verify.run, isPending: verify.isPending };
+      return { label: t('pro.activate'), onPress: verify.run, isPending: verify.isPending };
     }
     if (product.data) {
       const label = t('pro.subscribe', { price: product.data.displayPrice });
       return { label, onPress: subscribe.run, isPending: subscribe.isPending };
+    }
+    if (!isOnline) {
+      return { label: t('pro.subscribeWithoutPrice'), onPress: subscribe.run };
     }
     const label = t(isStoreUnreachable ? 'common.retry' : 'pro.loadingPrice');
     return { label, onPress: () => void product.refetch(), isPending: !isStoreUnreachable };

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@data/currentUser/queries';
 import { LIMITS } from '@domain/generated/catalog';
@@ -10,20 +9,18 @@ import type { ScreenProps } from '@ui/shared/navigation/types';
 import { BenefitTable } from '../components/BenefitTable';
 import { GlowArtwork } from '../components/GlowArtwork';
 import { PaywallHeading } from '../components/PaywallHeading';
+import { ProWordmark } from '../components/ProWordmark';
 import { PurchaseControls } from '../components/PurchaseControls';
 import { SubscriberControls } from '../components/SubscriberControls';
 import { SubscriptionTerms } from '../components/SubscriptionTerms';
 import { useCloseOnActivation } from '../hooks/useCloseOnActivation';
-
-/** Below this window height, at normal text size, the artwork and the terms would push the benefits off screen. */
-const MIN_FULL_LAYOUT_HEIGHT = 760;
+import { useIsCompactPaywall } from '../hooks/useIsCompactPaywall';
 
 export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
   const { proExpiresAt } = useCurrentUser();
   const { isPro } = usePlan();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT * fontScale;
+  const isCompact = useIsCompactPaywall();
   const reason = route.params?.reason;
   const offer = reason ? t(`pro.reasons.${reason}`, LIMITS.plans.free) : t('pro.tagline');
 
@@ -39,11 +36,11 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
   return (
     <Screen
       background={<GlowArtwork />}
-      header={<ScreenHeader backButton="close" />}
+      header={<ScreenHeader backButton="close" title={isCompact && <ProWordmark variant="wordmark" />} />}
       footer={footer}
       offlineMessage={null}
     >
-      <ScrollContent gap="lg">
+      <ScrollContent gap={isCompact ? 'sm' : 'lg'}>
         <PaywallHeading
           hasArtwork={!isCompact}
           message={isPro && proExpiresAt ? t('pro.activeUntil', { date: formatDate(proExpiresAt) }) : offer}

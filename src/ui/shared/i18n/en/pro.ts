@@ -1,7 +1,7 @@
 export const pro = {
   name: 'Runback Pro',
   wordmark: { app: 'RUNBACK ', plan: 'PRO' },
-  tagline: 'More highlights, longer clips and the Film Room.',
+  tagline: 'More highlights, longer clips and the Film\u00a0Room.',
   reasons: {
     highlightLimit: "You've used this game's {{maxHighlightsPerGame}} free highlights.",
     pinLimit: "You've used your {{maxPinCount}} free pins.",
@@ -23,7 +23,8 @@ export const pro = {
   notIncluded: 'not included',
   loadingPrice: 'Getting the price',
   subscribe: 'Subscribe · {{price}} a month',
-  confirmPurchase: 'Confirm purchase',
+  subscribeWithoutPrice: 'Subscribe',
+  activate: 'Activate Pro',
   restore: 'Restore',
   restoring: 'Restoring…',
   manage: 'Manage subscription',
@@ -31,9 +32,9 @@ export const pro = {
   offline: "You're offline. Subscribing needs a connection.",
   outcomes: {
     active: 'Welcome to Runback Pro.',
-    pending: "Waiting for the store to approve your purchase. Pro turns on once it's approved.",
+    pending: 'Pro turns on as soon as the store approves your purchase.',
     cancelled: "Purchase cancelled. You weren't charged.",
-    unverified: "Your purchase went through, but Runback couldn't confirm it yet. You won't be charged again.",
+    unverified: "You've paid, but Pro isn't on yet. Activating it won't charge you again.",
     expired: 'Your subscription has ended. Subscribe again to get Pro back.',
     notFound: 'This store account has no subscription to restore.',
   },
