@@ -33,7 +33,7 @@ async function makeUnverifiedPurchase(page) {
   await openPaywall(page);
   await failRequests(page, PURCHASES_URL);
   await pressButton(page, SUBSCRIBE_LABEL);
-  await getButton(page, 'Confirm purchase').waitFor();
+  await getButton(page, 'Activate Pro').waitFor();
   await page.unroute(PURCHASES_URL);
 }
 
@@ -116,7 +116,7 @@ test.describe('the Film Room', () => {
     const page = await openFilmRoom(openApp);
     await pressButton(page, 'Game, All games');
 
-    await page.getByRole('button', { name: /^Basketball · 2–0/ }).click();
+    await page.getByRole('button', { name: /^Basketball, .* 2–0/ }).click();
 
     await expect(getTiles(page)).toHaveCount(3);
   });

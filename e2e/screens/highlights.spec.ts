@@ -8,6 +8,7 @@ import {
   denyPermission,
   expectPlayback,
   getTiles,
+  installDemoCamera,
   recordHighlight,
   startRecording,
 } from '../support/highlights';
@@ -37,14 +38,20 @@ async function openLiveGame(openApp) {
     { team: 'A', points: 116 },
     { team: 'B', points: 113 },
   ]);
-  return openApp(ana, { link: getGameLink(game) });
+  const page = await openApp(ana, { link: getGameLink(game) });
+  await installDemoCamera(page);
+  return page;
 }
 
+/** Keeps the reel in view when `checkScreen` changes the phone or text size. */
 async function showReel(page) {
   await openTab(page, 'Profile');
-  await page
-    .getByRole('heading', { name: 'Highlight reel' })
-    .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
+  await page.getByRole('heading', { name: 'Highlight reel' }).evaluate(heading => {
+    const observer = new ResizeObserver(() => heading.scrollIntoView({ block: 'center' }));
+    for (let element = heading; element; element = element.parentElement) {
+      observer.observe(element);
+    }
+  });
 }
 
 test('capture', async ({ openApp }) => {
@@ -60,7 +67,18 @@ test('capture', async ({ openApp }) => {
   await pressButton(page, 'Close');
   await checkScreen(page, 'capture-discard');
 
-  await pressButton(page, 'Keep it');
+  await restartApp(page);
+  await installDemoCamera(page);
+  await showReel(page);
+  await checkScreen(page, 'reel-draft');
+
+  await page.getByRole('button', { name: /^Unsaved highlight/ }).click();
+  await page.getByRole('checkbox', { name: 'Cleo Diaz', checked: true }).waitFor();
+  await expectPlayback(page);
+  await pressButton(page, 'Pause');
+  await pressButton(page, 'Enlarge video');
+  await checkScreen(page, 'capture-restored');
+
   await pressButton(page, 'Retake');
   await pressButton(page, 'Discard and retake');
   await getButton(page, 'Record').click({ trial: true });

@@ -40,6 +40,21 @@ export async function listReel(user) {
   return (await user.get(`/users/${user.id}/highlights`)).items;
 }
 
+/** Replaces Chromium's test pattern with a demo picture, until the app restarts. */
+export async function installDemoCamera(page) {
+  const jpeg = await readFile(path.join(CLIP_DIRECTORY, `${CLIP_NAMES[0]}.jpg`));
+  await page.evaluate(
+    async bytes => {
+      const image = await createImageBitmap(new Blob([Uint8Array.from(bytes)]));
+      const canvas = Object.assign(document.createElement('canvas'), { width: image.width, height: image.height });
+      // A canvas stream emits a frame only after a draw.
+      setInterval(() => canvas.getContext('2d').drawImage(image, 0, 0), 100);
+      navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+    },
+    [...jpeg],
+  );
+}
+
 export function denyPermission(page, name) {
   return page.evaluate(permission => window.previewControls.setPermission(permission, false), name);
 }

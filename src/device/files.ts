@@ -26,6 +26,8 @@ export interface Files {
   findFileUri(fileName: string): Promise<string | null>;
   /** Does nothing when the file does not exist. */
   deleteFile(fileName: string): Promise<void>;
+  /** Does nothing when no file exists at `uri`. */
+  deleteTemporaryFile(uri: string): Promise<void>;
   /** Sends a multipart POST. Resolves for every HTTP status; rejects when no response arrives or the transfer stalls. */
   uploadFiles(request: UploadRequest): Promise<UploadResponse>;
 }

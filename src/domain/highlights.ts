@@ -24,6 +24,11 @@ export function isInReel(highlight: Pick<Highlight, 'uploader' | 'taggedUsers'>,
   return highlight.uploader.id === userId || isUserTagged(highlight, userId);
 }
 
+/** True for the lists that hold only the highlights that `userId` recorded or is tagged in. */
+export function isOwnSource(source: HighlightSource, userId: string): boolean {
+  return source.type === 'filmRoom' || (source.type === 'reel' && source.userId === userId);
+}
+
 /** Before its upload, a clip is listed only in its game and in the reel of `uploaderId`. */
 export function isClipInSource(clip: Pick<Highlight, 'game'>, source: HighlightSource, uploaderId: string): boolean {
   return (

@@ -60,6 +60,7 @@ export function buildNewClip(overrides = {}) {
     id: 'dunk',
     game: buildHighlightGame(),
     recording: { videoUri: 'file:///tmp/clip.mp4', thumbnailUri: 'file:///tmp/clip.jpg', durationSec: 5.2 },
+    recordedAt: new Date().toISOString(),
     taggedUsers: [],
     ...overrides,
   };

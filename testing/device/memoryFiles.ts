@@ -7,6 +7,7 @@ export function createMemoryFiles() {
     storeFile: async (_uri, fileName) => void fileNames.add(fileName),
     findFileUri: async fileName => (fileNames.has(fileName) ? `file:///documents/${fileName}` : null),
     deleteFile: async fileName => void fileNames.delete(fileName),
+    deleteTemporaryFile: jest.fn<Promise<void>, [string]>().mockResolvedValue(undefined),
     uploadFiles: jest
       .fn<Promise<UploadResponse>, [UploadRequest]>()
       .mockRejectedValue(new Error('the upload received no response')),

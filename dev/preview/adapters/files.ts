@@ -58,5 +58,6 @@ export const files: Files = {
     await cache.delete(getCacheKey(fileName));
     objectUrlByFileName.delete(fileName);
   },
+  deleteTemporaryFile: uri => Promise.resolve(URL.revokeObjectURL(uri)),
   uploadFiles: request => runWhileOnline(request.signal, signal => sendUpload(request, signal)),
 };

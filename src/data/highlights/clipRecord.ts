@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { RecordedClip } from '@device/media';
 import type { Highlight } from '@domain/generated/api';
 import type { RequestErrorCode } from '../api/errors';
 import { rejectionCodeSchema, sportSchema, userSchema } from '../games/recordSchema';
@@ -11,6 +12,10 @@ export interface ClipRecord extends Pick<Highlight, 'id' | 'game' | 'taggedUsers
   rejectionCode: RequestErrorCode | null;
   /** The files are deleted. The record stays until the server has deleted the highlight that an attempt may have created. */
   isDiscarded: boolean;
+}
+
+export interface NewClip extends Pick<ClipRecord, 'id' | 'game' | 'taggedUsers' | 'recordedAt'> {
+  recording: RecordedClip;
 }
 
 type ClipStatus = 'queued' | 'failed' | 'rejected';
@@ -33,6 +38,20 @@ export const clipRecordSchema: v.GenericSchema<ClipRecord> = v.object({
   rejectionCode: rejectionCodeSchema,
   isDiscarded: v.boolean(),
 });
+
+export function createClipRecord({ id, game, recording, recordedAt, taggedUsers }: NewClip): ClipRecord {
+  const { sport, status, startedAt, scoreA, scoreB, squadName } = game;
+  return {
+    id,
+    game: { id: game.id, sport, status, startedAt, scoreA, scoreB, squadName },
+    taggedUsers,
+    durationSec: Math.max(Math.round(recording.durationSec), 1),
+    recordedAt,
+    lastFailureTimeMs: null,
+    rejectionCode: null,
+    isDiscarded: false,
+  };
+}
 
 export function getClipStatus({ rejectionCode, lastFailureTimeMs }: ClipRecord): ClipStatus {
   if (rejectionCode !== null) {

@@ -1,21 +1,14 @@
-import type { RecordedClip } from '@device/media';
-import type { HighlightGame, UserSummary } from '@domain/generated/api';
 import type { GameSync } from '../games/gameSync';
 import type { QueueService, SessionContext } from '../session/sessionContext';
+import { openClipDrafts, type ClipDrafts } from './clipDrafts';
 import { deleteClipFiles } from './clipFiles';
-import type { ClipRecord } from './clipRecord';
+import { createClipRecord, type NewClip } from './clipRecord';
 import { openClipStore, type ClipStore } from './clipStore';
 import { createClipWorker, type ClipWorker } from './clipWorker';
 
-interface NewClip {
-  id: string;
-  game: HighlightGame;
-  recording: RecordedClip;
-  taggedUsers: UserSummary[];
-}
-
 export interface ClipSync
   extends QueueService, Pick<ClipStore, 'records' | 'getClipUris'>, Pick<ClipWorker, 'activeUpload'> {
+  drafts: ClipDrafts;
   /** Resolves when the clip is stored on the phone. It does not wait for the upload. */
   addClip: (clip: NewClip) => Promise<void>;
   /** Sends a failed or rejected clip again, without waiting for the backoff. */
@@ -23,31 +16,20 @@ export interface ClipSync
   discardClip: (clipId: string) => Promise<void>;
 }
 
-function createClipRecord({ id, game, recording, taggedUsers }: NewClip): ClipRecord {
-  const { sport, status, startedAt, scoreA, scoreB, squadName } = game;
-  return {
-    id,
-    game: { id: game.id, sport, status, startedAt, scoreA, scoreB, squadName },
-    taggedUsers,
-    durationSec: Math.max(Math.round(recording.durationSec), 1),
-    recordedAt: new Date().toISOString(),
-    lastFailureTimeMs: null,
-    rejectionCode: null,
-    isDiscarded: false,
-  };
-}
-
 export async function startClipSync(context: SessionContext, games: GameSync): Promise<ClipSync> {
   const store = await openClipStore(context);
+  const drafts = await openClipDrafts(context, Object.keys(store.records.getState()));
   const worker = createClipWorker(context, store, games.isGameOnServer);
   const unsubscribeFromGames = games.subscribeToGameCreation(worker.requestFlush);
 
   return {
+    drafts,
     records: store.records,
     getClipUris: store.getClipUris,
     activeUpload: worker.activeUpload,
     async addClip(clip) {
       await store.insertClip(createClipRecord(clip), clip.recording);
+      await drafts.deleteRecord(clip.id);
       worker.requestFlush();
     },
     async retryClip(clipId) {
@@ -71,9 +53,11 @@ export async function startClipSync(context: SessionContext, games: GameSync): P
       unsubscribeFromGames();
       worker.stop();
     },
-    countUnsentItems: () => store.listRecords().filter(record => !record.isDiscarded).length,
+    countUnsentItems: () =>
+      store.listRecords().filter(record => !record.isDiscarded).length + drafts.listDrafts().length,
     async discardUnsentItems() {
       await Promise.all(store.listRecords().map(record => store.deleteClip(record.id)));
+      await Promise.all(drafts.listDrafts().map(drafts.discardDraft));
     },
   };
 }

@@ -2,13 +2,14 @@ import { useEffect } from 'react';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { FilmRoomFilters, FilmRoomGame, Sport } from '@domain/generated/api';
-import type { HighlightSource } from '@domain/highlights';
+import { isClipInSource, type HighlightSource } from '@domain/highlights';
 import { readBody } from '../api/client';
 import { useCurrentUser } from '../currentUser/queries';
 import { queryKeys } from '../query/queryKeys';
 import { usePagedQuery, type Page, type PagedQuery } from '../query/usePagedQuery';
 import { useSession } from '../session/contexts';
 import type { Session } from '../session/session';
+import type { ClipRecord } from './clipRecord';
 import { EMPTY_PAGE } from './highlightCache';
 import { countUsedHighlights, mergeHighlights, type ListedHighlight, type ServerHighlight } from './listedHighlights';
 
@@ -45,6 +46,13 @@ export function useHighlights(source: HighlightSource): PagedQuery<ListedHighlig
   const serverItems = isUnsentGame(session, source) ? EMPTY_PAGE.items : query.data;
   const data = mergeHighlights(serverItems, { records, getClipUris: session.clips.getClipUris }, source, user);
   return { ...query, data } as PagedQuery<ListedHighlight>;
+}
+
+/** Returns every draft when `source` is omitted. */
+export function useClipDrafts(source?: HighlightSource): ClipRecord[] {
+  const { clips, userId } = useSession();
+  const records = Object.values(useStore(clips.drafts.records));
+  return source ? records.filter(record => isClipInSource(record, source, userId)) : records;
 }
 
 /** Counts the signed-in user's highlights of a game, on the server and on this phone. */

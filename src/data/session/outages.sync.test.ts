@@ -61,7 +61,8 @@ async function openChat() {
 }
 
 function addClip({ clips }, game) {
-  return clips.addClip({ id: randomUUID(), game, recording: RECORDING, taggedUsers: [] });
+  const recordedAt = new Date().toISOString();
+  return clips.addClip({ id: randomUUID(), game, recording: RECORDING, recordedAt, taggedUsers: [] });
 }
 
 /** Returns, for each highlight of `game` on the server, whether its video equals the recording. */

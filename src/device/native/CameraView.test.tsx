@@ -4,6 +4,7 @@ import { usePhotoOutput, useVideoOutput } from 'react-native-vision-camera';
 import { LIMITS } from '@domain/generated/catalog';
 import { mockAppState } from '@testing/device/appState';
 import { CameraView } from './CameraView';
+import { deletePath } from './files';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
@@ -14,6 +15,7 @@ jest.mock('react-native-vision-camera', () => ({
 jest.mock('react-native-nitro-image', () => ({
   Images: { createBlankImageAsync: async () => ({ saveToTemporaryFileAsync: async () => '/tmp/blank.jpg' }) },
 }));
+jest.mock('./files', () => ({ deletePath: jest.fn() }));
 jest.useFakeTimers();
 
 function createFakeRecorder() {
@@ -126,14 +128,35 @@ it('ends the clip when the app leaves the foreground', async () => {
   expect(await clipPromise).toMatchObject({ durationSec: 3 });
 });
 
-it('rejects when the recorder fails', async () => {
-  const { camera, recorder } = renderCamera();
-  const clipPromise = camera.recordClip(15);
-  await jest.advanceTimersByTimeAsync(1000);
+it('ends the clip when the camera is unmounted', async () => {
+  const clipPromise = renderCamera().camera.recordClip(15);
+  await jest.advanceTimersByTimeAsync(3000);
 
-  recorder.onError(new Error('disk full'));
+  screen.unmount();
 
-  await expect(clipPromise).rejects.toThrow('disk full');
+  expect(await clipPromise).toMatchObject({ durationSec: 3 });
+});
+
+describe('a recording that fails', () => {
+  async function recordUntilFailure() {
+    const { camera, recorder } = renderCamera();
+    const clipPromise = camera.recordClip(15);
+    await jest.advanceTimersByTimeAsync(1000);
+    recorder.onError(new Error('disk full'));
+    return clipPromise;
+  }
+
+  it("rejects with the recorder's error", async () => {
+    await expect(recordUntilFailure()).rejects.toThrow('disk full');
+  });
+
+  it('leaves no temporary file', async () => {
+    deletePath.mockClear();
+
+    await Promise.allSettled([recordUntilFailure()]);
+
+    expect(deletePath.mock.calls).toEqual([['/tmp/clip.mp4'], ['/tmp/photo.jpg']]);
+  });
 });
 
 it('is not ready before the session has started', () => {

@@ -32,7 +32,10 @@ export function CameraView({ ref, facing, style, onReady, onError }: CameraViewP
         void clipRecorder.stopRecording();
       }
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      void clipRecorder.stopRecording();
+    };
   }, [clipRecorder]);
 
   function handleStarted(): void {

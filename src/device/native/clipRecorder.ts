@@ -1,7 +1,8 @@
 import { Images } from 'react-native-nitro-image';
 import type { CameraPhotoOutput, CameraVideoOutput, Recorder } from 'react-native-vision-camera';
 import { LIMITS } from '@domain/generated/catalog';
-import type { CameraHandle } from '../media';
+import type { CameraHandle, RecordedClip } from '../media';
+import { deletePath } from './files';
 import { toFileUri } from './fileUri';
 
 interface Recording {
@@ -66,22 +67,33 @@ async function captureThumbnail(photoOutput: CameraPhotoOutput): Promise<string>
   }
 }
 
+/** Deletes the partial video and the thumbnail of a recording that fails. */
+async function waitForClip(
+  recording: Recording,
+  photoOutput: CameraPhotoOutput,
+  maxDurationSec: number,
+): Promise<RecordedClip> {
+  const thumbnailCapture = captureThumbnail(photoOutput);
+  try {
+    const [durationSec, thumbnailPath] = await Promise.all([measureDurationSec(recording), thumbnailCapture]);
+    return {
+      videoUri: toFileUri(recording.recorder.filePath),
+      thumbnailUri: toFileUri(thumbnailPath),
+      durationSec: Math.min(durationSec, maxDurationSec),
+    };
+  } catch (error) {
+    await Promise.allSettled([deletePath(recording.recorder.filePath), thumbnailCapture.then(deletePath)]);
+    throw error;
+  }
+}
+
 export function createClipRecorder(videoOutput: CameraVideoOutput, photoOutput: CameraPhotoOutput): CameraHandle {
   let activeRecording: Promise<Recording> | null = null;
 
   return {
     async recordClip(maxDurationSec) {
       activeRecording = startRecording(videoOutput, maxDurationSec);
-      const recording = await activeRecording;
-      const [durationSec, thumbnailPath] = await Promise.all([
-        measureDurationSec(recording),
-        captureThumbnail(photoOutput),
-      ]);
-      return {
-        videoUri: toFileUri(recording.recorder.filePath),
-        thumbnailUri: toFileUri(thumbnailPath),
-        durationSec: Math.min(durationSec, maxDurationSec),
-      };
+      return waitForClip(await activeRecording, photoOutput, maxDurationSec);
     },
     async stopRecording() {
       const startingRecording = activeRecording;

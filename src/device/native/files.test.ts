@@ -34,3 +34,11 @@ it('ignores the deletion of a missing file', async () => {
 
   expect(unlink).not.toHaveBeenCalled();
 });
+
+it('deletes a temporary file by its URI', async () => {
+  exists.mockResolvedValue(true);
+
+  await files.deleteTemporaryFile('file:///App%20Data/tmp/1.mp4');
+
+  expect(unlink).toHaveBeenCalledWith('/App Data/tmp/1.mp4');
+});

@@ -25,5 +25,6 @@ export const files: Files = {
     return (await exists(filePath)) ? toFileUri(filePath) : null;
   },
   deleteFile: fileName => deletePath(getStoredPath(fileName)),
+  deleteTemporaryFile: uri => deletePath(toFilePath(uri)),
   uploadFiles,
 };

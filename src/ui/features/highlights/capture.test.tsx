@@ -10,20 +10,20 @@ import {
   TEAMMATE,
 } from '@testing/builders/highlights';
 import { buildCurrentUser } from '@testing/builders/users';
+import { createErrorResponse } from '@testing/fakeApi';
 import { createFakeDeviceServices } from '@testing/fakeDeviceServices';
 import { GET_GAME } from '@testing/gameSync';
-import { pressButton, pressControl, renderApp } from '@testing/renderApp';
+import { openTab, pressButton, pressControl, renderApp } from '@testing/renderApp';
 
 const LIST_HIGHLIGHTS = `GET /games/${GAME_ID}/highlights`;
 const PAYWALL_REASON = "You've used this game's 3 free highlights.";
 
-/** A test reports its state with `fireEvent(view, 'ready')` or 'error'. Every recording fails. */
-function FailingCameraView({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({
-    recordClip: () => Promise.reject(new Error('the disk is full')),
-    stopRecording: async () => undefined,
-  }));
-  return <View testID="camera-view" {...props} />;
+/** A test reports the camera's state with `fireEvent(view, 'ready')` or 'error'. */
+function createCameraView(recordClip) {
+  return function CameraView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ recordClip, stopRecording: async () => undefined }));
+    return <View testID="camera-view" {...props} />;
+  };
 }
 
 function advanceTime(durationMs) {
@@ -46,6 +46,12 @@ async function openLiveGame({ user = buildCurrentUser(), highlightCount = 0, dev
 async function openCamera(options = {}) {
   const app = await openLiveGame(options);
   await pressButton('Highlight');
+  return app;
+}
+
+async function openReadyCamera(recordClip) {
+  const app = await openCamera({ device: createFakeDeviceServices({ CameraView: createCameraView(recordClip) }) });
+  fireEvent(screen.getByTestId('camera-view'), 'ready');
   return app;
 }
 
@@ -125,9 +131,8 @@ describe('the viewfinder', () => {
 });
 
 describe('the camera', () => {
-  async function openFailingCamera() {
-    await openCamera({ device: createFakeDeviceServices({ CameraView: FailingCameraView }) });
-    fireEvent(screen.getByTestId('camera-view'), 'ready');
+  function openFailingCamera() {
+    return openReadyCamera(() => Promise.reject(new Error('the disk is full')));
   }
 
   test('flips to the front', async () => {
@@ -167,8 +172,10 @@ describe('the review', () => {
   });
 
   test('stays open when the clip cannot be stored', async () => {
-    const { device } = await openReview();
+    const { device } = await openCamera();
     jest.spyOn(device.files, 'storeFile').mockRejectedValue(new Error('ENOSPC'));
+    await pressButton('Record');
+    await pressButton('Stop recording');
 
     await pressButton('Save highlight');
 
@@ -191,5 +198,60 @@ describe('the review', () => {
     await pressButton('Discard and retake');
 
     expect(screen.getByTestId('camera-view')).toBeOnTheScreen();
+  });
+});
+
+describe('a recording leaves no file', () => {
+  test.each([
+    ['Retake', 'Discard and retake'],
+    ['Close', 'Discard'],
+  ])('after %s in its review', async (buttonLabel, confirmLabel) => {
+    const { device } = await openReview();
+    await pressButton(buttonLabel);
+
+    await pressButton(confirmLabel);
+
+    expect([...device.files.fileNames]).toEqual([]);
+  });
+
+  test('when it ends after it was discarded', async () => {
+    const recording = {};
+    const { device } = await openReadyCamera(() => new Promise(resolve => (recording.finish = resolve)));
+    await pressButton('Record');
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await act(async () => recording.finish(buildNewClip().recording));
+
+    expect([...device.files.fileNames]).toEqual([]);
+  });
+});
+
+describe('a draft', () => {
+  test('is stored with its tags during the review', async () => {
+    const { session } = await openReview();
+
+    await pressControl('checkbox', 'Cleo Diaz');
+
+    expect(session.clips.drafts.listDrafts()).toMatchObject([{ taggedUsers: [TEAMMATE] }]);
+  });
+
+  test("opens from its game's Highlight button", async () => {
+    const { session } = await openLiveGame();
+    await act(() => session.clips.drafts.createDraft(buildNewClip()));
+
+    await pressButton('Highlight');
+
+    expect(screen.getByTestId('video-player')).toHaveProp('uri', 'file:///documents/clip-dunk.mp4');
+  });
+
+  test('opens from the reel when its game was deleted', async () => {
+    const { session } = await renderApp({ routes: { [GET_GAME]: createErrorResponse(410, 'game_deleted') } });
+    await act(() => session.clips.drafts.createDraft(buildNewClip()));
+    await openTab('Profile');
+
+    await pressButton(/^Unsaved highlight/);
+
+    expect(screen.getByTestId('video-player')).toHaveProp('uri', 'file:///documents/clip-dunk.mp4');
   });
 });

@@ -113,6 +113,14 @@ describe('playback', () => {
 
     expect(await screen.findByText("This clip won't play.")).toBeOnTheScreen();
   });
+
+  test('disables Play after an error', async () => {
+    await openPlayer();
+
+    fireEvent(getVideo(), 'error', new Error('decoding failed'));
+
+    expect(await screen.findByLabelText('Play')).toBeDisabled();
+  });
 });
 
 describe('pinning', () => {
@@ -143,6 +151,22 @@ describe('pinning', () => {
     await pressButton('Pin to reel');
 
     expect(await screen.findByText("You've used all your pins. Unpin a highlight first.")).toBeOnTheScreen();
+  });
+});
+
+describe('sharing', () => {
+  test('passes an uploaded clip to the share sheet', async () => {
+    const { device } = await openPlayer();
+
+    await pressButton('Share clip');
+
+    expect(device.sharing.shareFile).toHaveBeenCalledWith('https://media.runback.test/dunk.mp4', 'video/mp4');
+  });
+
+  test('is not offered for a clip that the user neither recorded nor is tagged in', async () => {
+    await openPlayer([buildHighlight({ uploader: TEAMMATE })]);
+
+    expect(screen.queryByLabelText('Share clip')).toBeNull();
   });
 });
 
@@ -186,7 +210,7 @@ describe('a clip whose game was deleted', () => {
   test('is saved through the share sheet', async () => {
     const { device } = await openRejectedClip();
 
-    await pressButton('Save clip');
+    await pressButton('Share clip');
 
     expect(device.sharing.shareFile).toHaveBeenCalledWith('file:///documents/clip-dunk.mp4', 'video/mp4');
   });

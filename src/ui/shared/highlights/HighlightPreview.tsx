@@ -1,40 +1,49 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { useHighlights } from '@data/highlights/queries';
+import type { ListedHighlight } from '@data/highlights/listedHighlights';
+import { useClipDrafts, useHighlights } from '@data/highlights/queries';
 import { LIMITS } from '@domain/generated/catalog';
 import type { HighlightSource } from '@domain/highlights';
 import { Button, Column, getVisibleData, QueryFallback, Row } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { EmptyHighlights } from './EmptyHighlights';
-import { GRID_GAP, GridCell, GridSkeleton, REEL_COLUMN_COUNT } from './Grid';
+import { GRID_GAP, GridCell, GridSkeleton } from './Grid';
 import { HighlightTile } from './HighlightTile';
 
 /** Every pin of a Pro user fits. */
 const MAX_TILE_COUNT = LIMITS.plans.pro.maxPinCount;
 
+interface HighlightPreviewProps {
+  source: HighlightSource;
+  columnCount: number;
+  renderCaption?: (highlight: ListedHighlight) => ReactNode;
+}
+
 /** The first highlights of `source` as a section of a scrolling screen, with a button that opens the full list. */
-export function HighlightPreview({ source }: { source: HighlightSource }): ReactNode {
+export function HighlightPreview({ source, columnCount, renderCaption }: HighlightPreviewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useHighlights(source);
+  const hasDraft = useClipDrafts(source).length > 0;
   const highlights = getVisibleData(query);
+  // Rounded down, so that a rounding error cannot wrap the last column.
+  const columnPercentage = Math.floor(10_000 / columnCount) / 100;
 
   if (highlights === undefined) {
-    return (
-      <QueryFallback query={query} skeleton={<GridSkeleton columnCount={REEL_COLUMN_COUNT} rowCount={1} />} isCompact />
-    );
+    return <QueryFallback query={query} skeleton={<GridSkeleton columnCount={columnCount} rowCount={1} />} isCompact />;
   }
   if (highlights.length === 0) {
-    return <EmptyHighlights source={source} isCompact />;
+    return !hasDraft && <EmptyHighlights source={source} isCompact />;
   }
   return (
     <Column gap="md">
       <Row wrap style={styles.grid}>
         {highlights.slice(0, MAX_TILE_COUNT).map((highlight, index) => (
-          <View key={highlight.id} style={styles.column}>
-            <GridCell index={index} columnCount={REEL_COLUMN_COUNT}>
+          <View key={highlight.id} style={{ width: `${columnPercentage}%` }}>
+            <GridCell index={index} columnCount={columnCount}>
               <HighlightTile highlight={highlight} source={source} />
+              {renderCaption?.(highlight)}
             </GridCell>
           </View>
         ))}
@@ -51,8 +60,4 @@ export function HighlightPreview({ source }: { source: HighlightSource }): React
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { marginBottom: -GRID_GAP },
-  // Rounded down, so that a rounding error cannot wrap the last column.
-  column: { width: `${Math.floor(10_000 / REEL_COLUMN_COUNT) / 100}%` },
-});
+const styles = StyleSheet.create({ grid: { marginBottom: -GRID_GAP } });

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
 import { Column, SectionHeader } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { ClipDraftList } from './ClipDraftList';
+import { REEL_COLUMN_COUNT } from './Grid';
 import { HighlightPreview } from './HighlightPreview';
 import { usePlan } from './usePlan';
 
@@ -11,6 +13,7 @@ export function HighlightReel({ userId }: { userId: string }): ReactNode {
   const navigation = useAppNavigation();
   const { isPro } = usePlan();
   const isOwnReel = useSession().userId === userId;
+  const source = { type: 'reel', userId } as const;
 
   function openFilmRoom(): void {
     if (isPro) {
@@ -26,7 +29,8 @@ export function HighlightReel({ userId }: { userId: string }): ReactNode {
         title={t('highlights.reel.title')}
         action={isOwnReel ? { label: t('highlights.filmRoom.title'), onPress: openFilmRoom } : undefined}
       />
-      <HighlightPreview source={{ type: 'reel', userId }} />
+      <ClipDraftList source={source} />
+      <HighlightPreview source={source} columnCount={REEL_COLUMN_COUNT} />
     </Column>
   );
 }

@@ -11,6 +11,7 @@ import { mdiPin } from '../generated/icons';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { radius, spacing, ThemeContext, THEMES, useTheme } from '../theme';
 import { UploadBadge } from './UploadBadge';
+import { MAX_OVERLAY_FONT_SCALE } from './videoText';
 
 export const TILE_ASPECT_RATIO = 0.8;
 
@@ -46,7 +47,13 @@ export function HighlightTile({ highlight, source }: HighlightTileProps): ReactN
         </View>
         <Row style={styles.details}>
           {isPinnedByOwner && <Icon path={mdiPin} size={18} color="onArtwork" />}
-          <Text variant="badge" color="onArtwork" align="right" style={styles.duration}>
+          <Text
+            variant="badge"
+            color="onArtwork"
+            align="right"
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+            style={styles.duration}
+          >
             {formatDuration(durationSec)}
           </Text>
         </Row>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, Image, StyleSheet } from 'react-native';
 import { onlineManager } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import type { Playback } from '../hooks/usePlayback';
 
 interface ClipVideoProps {
   ref: Ref<VideoPlayerHandle>;
-  /** Null when the file is missing. Use it as the `key`, so that a new URI clears an error. */
+  /** Null when the file is missing. */
   videoUri: string | null;
   thumbnailUri: string | null;
   playback: Playback;
@@ -56,25 +56,25 @@ export function ClipVideo({
   const { colors } = useTheme();
   const { VideoPlayer } = useDevice();
   const isOnline = useIsOnline();
-  const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
-  const isPlayable = videoUri !== null && status !== 'failed';
+  const { loadStatus, setLoadStatus } = playback;
+  const isPlayable = videoUri !== null && loadStatus !== 'failed';
 
   useEffect(
     () =>
       onlineManager.subscribe(hasReconnected => {
-        if (hasReconnected && status === 'failed') {
-          setStatus('loading');
+        if (hasReconnected && loadStatus === 'failed') {
+          setLoadStatus('loading');
         }
       }),
-    [status],
+    [loadStatus, setLoadStatus],
   );
 
   async function handleError(): Promise<void> {
     if (isOnline && refreshUri) {
-      setStatus('loading');
+      setLoadStatus('loading');
       await refreshUri();
     }
-    setStatus('failed');
+    setLoadStatus('failed');
   }
 
   return (
@@ -86,22 +86,26 @@ export function ClipVideo({
           isPaused={playback.isPaused}
           playbackRate={playback.rate}
           style={StyleSheet.absoluteFill}
-          onReady={() => setStatus('ready')}
+          onReady={() => setLoadStatus('ready')}
           onProgress={playback.handleProgress}
           onError={() => void handleError()}
         />
       )}
-      {status !== 'ready' && thumbnailUri !== null && (
-        <Image source={{ uri: thumbnailUri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+      {loadStatus !== 'ready' && thumbnailUri !== null && (
+        <Image
+          source={{ uri: thumbnailUri }}
+          resizeMode="contain"
+          style={[StyleSheet.absoluteFill, !isPlayable && styles.dimmed]}
+        />
       )}
       <Touchable role="button" label={label} onPress={onPress} style={StyleSheet.absoluteFill} />
-      {isPlayable && status === 'loading' && (
+      {isPlayable && loadStatus === 'loading' && (
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.onArtwork} />
       )}
       {!isPlayable && (
         <PlaybackError
           isOffline={!isOnline && refreshUri !== undefined}
-          onRetry={videoUri === null ? undefined : () => setStatus('loading')}
+          onRetry={videoUri === null ? undefined : () => setLoadStatus('loading')}
         />
       )}
     </Column>
@@ -111,5 +115,6 @@ export function ClipVideo({
 const styles = StyleSheet.create({
   // The margin lifts the card above the player's controls.
   error: { alignItems: 'center', width: 272, marginBottom: 3 * spacing.xxl },
+  dimmed: { opacity: 0.35 },
   retry: { alignSelf: 'stretch' },
 });

@@ -1,33 +1,23 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@data/api/errors';
 import { useCurrentUserQuery } from '@data/currentUser/queries';
 import type { ListedHighlight } from '@data/highlights/listedHighlights';
 import { useFilmRoomFilters, useHighlights } from '@data/highlights/queries';
 import type { FilmRoomFilter, HighlightSource } from '@domain/highlights';
-import { Column, QueryList, ScrollContent, StateView, Text } from '@ui/shared/components';
+import { QueryList, ScrollContent, StateView } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { mdiFilterOffOutline, mdiMovieOpenOutline } from '@ui/shared/generated/icons';
-import { GridCell, GridSkeleton } from '@ui/shared/highlights/Grid';
+import { formatGameName, formatGameScore } from '@ui/shared/highlights/gameLabels';
+import { GridCell, GridSkeleton, useCaptionedColumnCount } from '@ui/shared/highlights/Grid';
 import { HighlightTile } from '@ui/shared/highlights/HighlightTile';
-import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
+import { TileCaption } from '@ui/shared/highlights/TileCaption';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { spacing } from '@ui/shared/theme';
-import { formatGameLabel } from '../gameLabels';
 
-function TileCaption({ highlight: { game, recordedAt, taggedUsers } }: { highlight: ListedHighlight }): ReactNode {
+function GameCaption({ highlight: { game, recordedAt, taggedUsers } }: { highlight: ListedHighlight }): ReactNode {
   const names = taggedUsers.map(user => user.displayName).join(', ');
-  return (
-    <Column gap="xxs" style={styles.caption}>
-      <Text variant="secondaryStrong" numberOfLines={1} ellipsizeMode="middle">
-        {formatGameLabel(game)}
-      </Text>
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
-        {[formatRelativeDay(recordedAt), names].filter(Boolean).join(' · ')}
-      </Text>
-    </Column>
-  );
+  const subtitle = [formatRelativeDay(recordedAt), names].filter(Boolean).join(' · ');
+  return <TileCaption title={formatGameName(game)} score={formatGameScore(game)} subtitle={subtitle} />;
 }
 
 export function EmptyFilmRoom(): ReactNode {
@@ -51,7 +41,7 @@ export function FilmRoomGrid({
   onClearFilter: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const columnCount = useHasLargeText() ? 1 : 2;
+  const columnCount = useCaptionedColumnCount();
   const source: HighlightSource = { type: 'filmRoom', filter };
   const query = useHighlights(source);
   const filtersQuery = useFilmRoomFilters();
@@ -89,7 +79,7 @@ export function FilmRoomGrid({
       renderItem={(highlight, index) => (
         <GridCell index={index} columnCount={columnCount}>
           <HighlightTile highlight={highlight} source={source} />
-          <TileCaption highlight={highlight} />
+          <GameCaption highlight={highlight} />
         </GridCell>
       )}
       skeleton={skeleton}
@@ -97,5 +87,3 @@ export function FilmRoomGrid({
     />
   );
 }
-
-const styles = StyleSheet.create({ caption: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xxs } });

@@ -14,7 +14,7 @@ import {
 } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { mdiCheck, mdiTagOutline } from '@ui/shared/generated/icons';
-import { formatGameLabel } from '../gameLabels';
+import { formatGameName, formatGameScore } from '@ui/shared/highlights/gameLabels';
 import { EmptyFilmRoom } from './FilmRoomGrid';
 
 interface OptionsProps<Option> {
@@ -52,8 +52,8 @@ export function GameOptions({ sport, ...props }: OptionsProps<FilmRoomGame> & { 
       getKey={game => game.id}
       renderItem={game => (
         <OptionRow
-          title={formatGameLabel(game)}
-          subtitle={`${formatRelativeDay(game.startedAt)} · ${t('highlights.count', { count: game.highlightCount })}`}
+          title={formatGameName(game)}
+          subtitle={`${formatRelativeDay(game.startedAt)} · ${formatGameScore(game)} · ${t('highlights.count', { count: game.highlightCount })}`}
           leading={<SportTile sport={game.sport} />}
           isSelected={game.id === props.selectedId}
           onPress={() => props.onSelect(game)}

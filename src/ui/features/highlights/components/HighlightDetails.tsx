@@ -5,9 +5,10 @@ import type { UserSummary } from '@domain/generated/api';
 import { Avatar, ChipRow, Column, Icon, Row, SportTile, Text, Touchable } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { mdiChevronRight } from '@ui/shared/generated/icons';
+import { formatGameName, formatGameScore } from '@ui/shared/highlights/gameLabels';
+import { MAX_OVERLAY_FONT_SCALE } from '@ui/shared/highlights/videoText';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { createThemedStyles, radius, spacing } from '@ui/shared/theme';
-import { formatGameLabel } from '../gameLabels';
 
 function TaggedUser({ user }: { user: UserSummary }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +22,14 @@ function TaggedUser({ user }: { user: UserSummary }): ReactNode {
     >
       <Row gap="sm" style={styles.tag}>
         <Avatar name={user.displayName} url={user.avatarUrl} size={26} />
-        <Text variant="secondaryStrong">{user.displayName}</Text>
+        <Text
+          variant="secondaryStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          style={styles.tagName}
+        >
+          {user.displayName}
+        </Text>
       </Row>
     </Touchable>
   );
@@ -32,26 +40,30 @@ export function HighlightDetails({ highlight }: { highlight: ListedHighlight }):
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { game, uploader, recordedAt, taggedUsers } = highlight;
-  const title = formatGameLabel(game);
+  const title = formatGameName(game);
+  const score = formatGameScore(game);
   const subtitle = `${formatRelativeDay(recordedAt)} · ${t('highlights.player.recordedBy', { name: uploader.displayName })}`;
   return (
     <Column gap="xs">
       <Touchable
         role="button"
-        label={t('highlights.player.openGame', { game: `${title}, ${subtitle}` })}
+        label={t('highlights.player.openGame', { game: `${title}, ${score}, ${subtitle}` })}
         onPress={() => navigation.navigate('Game', { gameId: game.id })}
       >
         <Row gap="md">
           <SportTile sport={game.sport} />
           <Column fill>
-            <Text variant="sectionTitle" numberOfLines={1} ellipsizeMode="middle">
+            <Text variant="sectionTitle" numberOfLines={1} maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
               {title}
             </Text>
-            <Text variant="secondary" numberOfLines={1}>
+            <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
               {subtitle}
             </Text>
           </Column>
-          <Icon path={mdiChevronRight} />
+          <Row>
+            <Text variant="stat">{score}</Text>
+            <Icon path={mdiChevronRight} />
+          </Row>
         </Row>
       </Touchable>
       {taggedUsers.length > 0 && (
@@ -66,6 +78,7 @@ export function HighlightDetails({ highlight }: { highlight: ListedHighlight }):
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  tagName: { maxWidth: 200 },
   tag: {
     padding: spacing.xs,
     paddingRight: spacing.md,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ListedHighlight } from '@data/highlights/listedHighlights';
 import { deleteHighlight, removeOwnTag } from '@data/highlights/mutations';
 import { useSession } from '@data/session/contexts';
-import { isUserTagged } from '@domain/highlights';
+import { isOwnSource, isUserTagged, type HighlightSource } from '@domain/highlights';
 import { ConfirmationSheet, IconButton, MenuSheet } from '@ui/shared/components';
 import { mdiDotsHorizontal, mdiFlagOutline, mdiTagOffOutline, mdiTrashCanOutline } from '@ui/shared/generated/icons';
 import { ReportSheet } from '@ui/shared/moderation/ReportSheet';
@@ -11,14 +11,15 @@ import { showSuccessToast } from '@ui/shared/toast/toastStore';
 
 type SheetName = 'menu' | 'untag' | 'delete' | 'report';
 
-/** The options button of an uploaded highlight, and the sheets that it opens. */
-export function HighlightMenu({
-  highlight,
-  onDeleted,
-}: {
+interface HighlightMenuProps {
   highlight: ListedHighlight;
-  onDeleted: () => void;
-}): ReactNode {
+  source: HighlightSource;
+  /** Called when an action has taken `highlight` out of `source`. */
+  onRemoved: () => void;
+}
+
+/** The options button of an uploaded highlight, and the sheets that it opens. */
+export function HighlightMenu({ highlight, source, onRemoved }: HighlightMenuProps): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
@@ -31,12 +32,15 @@ export function HighlightMenu({
   async function confirmUntag(): Promise<void> {
     await removeOwnTag(session, highlight);
     showSuccessToast(t('highlights.untag.done'));
+    if (!isUploader && isOwnSource(source, session.userId)) {
+      onRemoved();
+    }
   }
 
   async function confirmDeletion(): Promise<void> {
     await deleteHighlight(session, highlight.id);
     showSuccessToast(t('highlights.delete.done'));
-    onDeleted();
+    onRemoved();
   }
 
   const menuItems = [

@@ -5,7 +5,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { ListedHighlight } from '@data/highlights/listedHighlights';
 import { useSession } from '@data/session/contexts';
 import type { VideoPlayerHandle } from '@device/media';
-import { isInReel } from '@domain/highlights';
+import { isInReel, type HighlightSource } from '@domain/highlights';
 import { Column, ScreenHeader } from '@ui/shared/components';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
@@ -13,11 +13,13 @@ import type { HighlightPager } from '../hooks/useHighlightPager';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { usePlayback } from '../hooks/usePlayback';
 import { ClipVideo } from './ClipVideo';
+import { DiscardClipButton } from './DiscardClipButton';
 import { HighlightDetails } from './HighlightDetails';
 import { HighlightMenu } from './HighlightMenu';
 import { PinButton } from './PinButton';
 import { PlayerLayout } from './PlayerLayout';
 import { Scrubber } from './Scrubber';
+import { ShareClipButton } from './ShareClipButton';
 import { TransportControls } from './TransportControls';
 import { UploadNotice } from './UploadNotice';
 
@@ -25,20 +27,21 @@ const MIN_SWIPE_DISTANCE = 32;
 
 interface HighlightPageProps {
   highlight: ListedHighlight;
+  source: HighlightSource;
   pager: HighlightPager;
 }
 
 /** One highlight with its controls. A swipe up shows the next highlight, and a swipe down the previous one. */
-export function HighlightPage({ highlight, pager }: HighlightPageProps): ReactNode {
+export function HighlightPage({ highlight, source, pager }: HighlightPageProps): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const navigation = useAppNavigation();
   const isLandscape = useIsLandscape();
   const playerRef = useRef<VideoPlayerHandle>(null);
-  const playback = usePlayback(playerRef);
+  const playback = usePlayback(playerRef, highlight.videoUrl);
   const [areControlsHidden, setAreControlsHidden] = useState(false);
   const { id, videoUrl, thumbnailUrl, durationSec, isPinned, localClip } = highlight;
-  const canPin = !localClip && isInReel(highlight, userId);
+  const isInOwnReel = isInReel(highlight, userId);
 
   const swipe = usePanGesture({
     disableReanimated: true,
@@ -61,21 +64,27 @@ export function HighlightPage({ highlight, pager }: HighlightPageProps): ReactNo
     }
   }
 
-  const header = (
-    <ScreenHeader
-      backButton="close"
-      title={t(pager.query.hasNextPage ? 'highlights.player.pagedPosition' : 'highlights.player.position', {
-        number: pager.index + 1,
-        total: pager.loadedCount,
-      })}
-      actions={!localClip && <HighlightMenu highlight={highlight} onDeleted={closeIfOnlyHighlight} />}
-    />
+  const position = t(pager.query.hasNextPage ? 'highlights.player.pagedPosition' : 'highlights.player.position', {
+    number: pager.index + 1,
+    total: pager.loadedCount,
+  });
+
+  const actions = (
+    <>
+      {isInOwnReel && videoUrl !== null && <ShareClipButton videoUri={videoUrl} />}
+      {localClip ? (
+        <DiscardClipButton clipId={id} onDiscard={closeIfOnlyHighlight} />
+      ) : (
+        <HighlightMenu highlight={highlight} source={source} onRemoved={closeIfOnlyHighlight} />
+      )}
+    </>
   );
+  const header = <ScreenHeader backButton="close" title={pager.loadedCount > 1 && position} actions={actions} />;
 
   const footer = (
     <>
       <ScrollView alwaysBounceVertical={false} style={styles.details} contentContainerStyle={styles.detailsContent}>
-        {localClip && <UploadNotice clip={localClip} onDiscard={closeIfOnlyHighlight} />}
+        {localClip && <UploadNotice clip={localClip} />}
         {!isLandscape && <HighlightDetails highlight={highlight} />}
       </ScrollView>
       <Column style={styles.controls}>
@@ -83,7 +92,7 @@ export function HighlightPage({ highlight, pager }: HighlightPageProps): ReactNo
         <TransportControls
           playback={playback}
           pager={pager}
-          trailing={canPin && <PinButton highlightId={id} isPinned={isPinned} />}
+          trailing={isInOwnReel && !localClip && <PinButton highlightId={id} isPinned={isPinned} />}
         />
       </Column>
     </>

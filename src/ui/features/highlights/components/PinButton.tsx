@@ -34,7 +34,7 @@ export function PinButton({ highlightId, isPinned }: { highlightId: string; isPi
   return (
     <IconButton
       icon={pin.value ? mdiPin : mdiPinOutline}
-      iconSize={26}
+      isFilled
       color={pin.value ? 'primary' : 'text'}
       label={t(pin.value ? 'highlights.player.unpin' : 'highlights.player.pin')}
       onPress={togglePin}

@@ -5,6 +5,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import { ProgressBar, Row, Text } from '@ui/shared/components';
 import { formatDuration } from '@ui/shared/format/dates';
+import { MAX_OVERLAY_FONT_SCALE } from '@ui/shared/highlights/videoText';
 import { createThemedStyles, radius, sizes } from '@ui/shared/theme';
 import type { Playback } from '../hooks/usePlayback';
 
@@ -40,7 +41,7 @@ export function Scrubber({ playback, durationSec }: { playback: Playback; durati
 
   return (
     <Row gap="lg">
-      <Text aria-hidden variant="tableCell">
+      <Text aria-hidden variant="tableCell" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
         {times.position}
       </Text>
       <GestureDetector gesture={gesture}>
@@ -61,7 +62,7 @@ export function Scrubber({ playback, durationSec }: { playback: Playback; durati
           <View style={[styles.thumb, { left: `${(100 * positionSec) / durationSec}%` }]} />
         </View>
       </GestureDetector>
-      <Text aria-hidden variant="tableCell">
+      <Text aria-hidden variant="tableCell" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
         {times.duration}
       </Text>
     </Row>

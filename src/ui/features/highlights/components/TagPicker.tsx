@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { GamePlayer, Team, UserSummary } from '@domain/generated/api';
-import { Chip, Column, Row, Text } from '@ui/shared/components';
+import { isUserTagged } from '@domain/highlights';
+import { Card, Column, Row, Text } from '@ui/shared/components';
+import { getShortPlayerName } from '@ui/shared/games/playerNames';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
-import { mdiCheck, mdiPlus } from '@ui/shared/generated/icons';
 import { spacing } from '@ui/shared/theme';
+import { TagOption } from './TagOption';
 
 interface TagPickerProps {
   players: GamePlayer[];
@@ -15,25 +17,26 @@ interface TagPickerProps {
 
 function TeamTags({ team, players, taggedUsers, onChange }: TagPickerProps & { team: Team }): ReactNode {
   const { t } = useTranslation();
-  const users = players.flatMap(player => (player.team === team && player.user ? [player.user] : []));
-  if (users.length === 0) {
+  const options = players.flatMap(player =>
+    player.team === team && player.user ? [{ user: player.user, shortName: getShortPlayerName(player, players) }] : [],
+  );
+  if (options.length === 0) {
     return null;
   }
   return (
-    <Column gap="xs">
-      <Text variant="label" color={TEAM_COLORS[team]}>
+    <Card style={styles.card}>
+      <Text variant="label" color={TEAM_COLORS[team]} style={styles.teamName}>
         {t(`common.teams.${team}`)}
       </Text>
-      <Row wrap style={styles.chips}>
-        {users.map(user => {
-          const isTagged = taggedUsers.some(({ id }) => id === user.id);
+      <Row wrap>
+        {options.map(({ user, shortName }) => {
+          const isTagged = isUserTagged({ taggedUsers }, user.id);
           return (
-            <Chip
+            <TagOption
               key={user.id}
-              role="checkbox"
-              label={user.displayName}
-              icon={isTagged ? mdiCheck : mdiPlus}
-              isSelected={isTagged}
+              user={user}
+              shortName={shortName}
+              isTagged={isTagged}
               onPress={() =>
                 onChange(isTagged ? taggedUsers.filter(({ id }) => id !== user.id) : [...taggedUsers, user])
               }
@@ -41,14 +44,14 @@ function TeamTags({ team, players, taggedUsers, onChange }: TagPickerProps & { t
           );
         })}
       </Row>
-    </Column>
+    </Card>
   );
 }
 
 export function TagPicker(props: TagPickerProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Column gap="md">
+    <Column gap="sm">
       <Column gap="xxs">
         <Text role="heading" variant="sectionTitle">
           {t('highlights.review.tagTitle')}
@@ -68,4 +71,7 @@ export function TagPicker(props: TagPickerProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  teamName: { marginLeft: spacing.sm + spacing.xxs },
+});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, IconButton, Row, Text, Touchable } from '@ui/shared/components';
 import { mdiPause, mdiPlay, mdiSkipNext, mdiSkipPrevious } from '@ui/shared/generated/icons';
-import { createThemedStyles, radius } from '@ui/shared/theme';
+import { createThemedStyles, radius, spacing } from '@ui/shared/theme';
 import type { HighlightPager } from '../hooks/useHighlightPager';
 import type { Playback } from '../hooks/usePlayback';
 
@@ -15,12 +15,24 @@ interface TransportControlsProps {
 export function TransportControls({ playback, pager, trailing }: TransportControlsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { rate, isPausedByUser } = playback;
+  const { rate } = playback;
+  const hasFailed = playback.loadStatus === 'failed';
+  const isStopped = playback.isPausedByUser || hasFailed;
   return (
-    <Row gap="md">
+    <Row gap="sm">
       <Row fill>
-        <Touchable role="button" label={t('highlights.playback.slowMotion', { rate })} onPress={playback.cycleRate}>
-          <Text variant="button" color={rate === 1 ? 'text' : 'primary'} align="center" maxFontSizeMultiplier={1.2}>
+        <Touchable
+          role="button"
+          label={t('highlights.playback.slowMotion', { rate })}
+          onPress={playback.cycleRate}
+          style={styles.rateButton}
+        >
+          <Text
+            variant="secondaryStrong"
+            color={rate === 1 ? 'text' : 'primary'}
+            align="center"
+            maxFontSizeMultiplier={1.2}
+          >
             {t('highlights.playback.rate', { rate })}
           </Text>
         </Touchable>
@@ -34,11 +46,12 @@ export function TransportControls({ playback, pager, trailing }: TransportContro
       />
       <Touchable
         role="button"
-        label={t(isPausedByUser ? 'highlights.playback.play' : 'highlights.playback.pause')}
+        label={t(isStopped ? 'highlights.playback.play' : 'highlights.playback.pause')}
         onPress={playback.togglePause}
-        style={styles.playButton}
+        disabled={hasFailed}
+        style={[styles.playButton, hasFailed && styles.disabled]}
       >
-        <Icon path={isPausedByUser ? mdiPlay : mdiPause} size={32} color="artworkShade" />
+        <Icon path={isStopped ? mdiPlay : mdiPause} size={32} color="artworkShade" />
       </Touchable>
       <IconButton
         icon={mdiSkipNext}
@@ -55,6 +68,8 @@ export function TransportControls({ playback, pager, trailing }: TransportContro
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  rateButton: { paddingHorizontal: spacing.xs, borderRadius: radius.round, backgroundColor: colors.surfaceRaised },
+  disabled: { opacity: 0.4 },
   playButton: {
     width: 56,
     height: 56,

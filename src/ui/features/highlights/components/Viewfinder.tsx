@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '@data/session/contexts';
 import type { CameraHandle } from '@device/media';
 import type { Game } from '@domain/generated/api';
-import { IconButton, StateView, Text } from '@ui/shared/components';
+import { Icon, IconButton, Row, StateView, Text } from '@ui/shared/components';
 import { formatDuration } from '@ui/shared/format/dates';
-import { mdiCameraFlipOutline, mdiVideoOffOutline } from '@ui/shared/generated/icons';
+import { mdiCameraFlipOutline, mdiRecordCircle, mdiVideoOffOutline } from '@ui/shared/generated/icons';
 import { useHighlightLimit } from '@ui/shared/highlights/useHighlightLimit';
 import { useRecorder, type RecorderCallbacks } from '../hooks/useRecorder';
 import { RecordButton } from './RecordButton';
@@ -33,9 +33,12 @@ function CameraError({ onRetry }: { onRetry: () => void }): ReactNode {
 function Countdown({ remainingSec }: { remainingSec: number }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Text role="timer" variant="stat">
-      {t('highlights.capture.remaining', { time: formatDuration(Math.ceil(Math.max(remainingSec, 0))) })}
-    </Text>
+    <Row gap="sm">
+      <Icon path={mdiRecordCircle} size={16} color="recording" />
+      <Text role="timer" variant="stat">
+        {t('highlights.capture.remaining', { time: formatDuration(Math.ceil(Math.max(remainingSec, 0))) })}
+      </Text>
+    </Row>
   );
 }
 

@@ -10,7 +10,7 @@ const TICK_INTERVAL_MS = 100;
 export interface RecorderCallbacks {
   onStart: () => void;
   /** `recording` is null when the recording failed. */
-  onFinish: (recording: RecordedClip | null) => void;
+  onFinish: (recording: RecordedClip | null) => Promise<void>;
 }
 
 interface Recorder {
@@ -46,10 +46,10 @@ export function useRecorder(
     haptics.playHaptic('impact');
     onStart();
     try {
-      onFinish(await camera.recordClip(maxDurationSec));
+      await onFinish(await camera.recordClip(maxDurationSec));
       haptics.playHaptic('impact');
     } catch {
-      onFinish(null);
+      await onFinish(null);
       // The camera is unmounted when the user has discarded the recording, which can also fail it.
       if (cameraRef.current) {
         showToast({ tone: 'error', message: t('highlights.capture.failed') });

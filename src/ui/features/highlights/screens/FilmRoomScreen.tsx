@@ -4,8 +4,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFilmRoomFilters } from '@data/highlights/queries';
 import type { FilmRoomGame, Sport, UserSummary } from '@domain/generated/api';
-import { Column, Row, Screen, ScreenHeader, SportChips } from '@ui/shared/components';
+import { Badge, Column, Row, Screen, ScreenHeader, SportChips, Text } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
+import { formatGameScore } from '@ui/shared/highlights/gameLabels';
 import { usePlan } from '@ui/shared/highlights/usePlan';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { spacing } from '@ui/shared/theme';
@@ -29,6 +30,7 @@ function FilmRoom(): ReactNode {
   const { sport, game, player } = selection;
   const filter = { sport, gameId: game?.id, taggedUserId: player?.id };
   const isEmpty = sports?.length === 0;
+  const hasSportFilter = sports?.length !== 1 || sport !== undefined;
 
   function applySelection(newSelection: FilterSelection): void {
     setSelection(newSelection);
@@ -43,18 +45,20 @@ function FilmRoom(): ReactNode {
     <>
       {!isEmpty && (
         <Column gap="sm" style={styles.filters}>
-          <SportChips
-            sports={sports ?? []}
-            selectedSport={sport ?? null}
-            onSelect={newSport => applySelection({ sport: newSport, player })}
-            onSelectAll={() => applySelection({ game, player })}
-          />
+          {hasSportFilter && (
+            <SportChips
+              sports={sports ?? []}
+              selectedSport={sport ?? null}
+              onSelect={newSport => applySelection({ sport: newSport, player })}
+              onSelectAll={() => applySelection({ game, player })}
+            />
+          )}
           <Row gap="sm">
             <FilterButton
               name={t('highlights.filmRoom.game')}
               value={
                 game
-                  ? `${formatRelativeDay(game.startedAt)} · ${game.scoreA}–${game.scoreB}`
+                  ? `${formatRelativeDay(game.startedAt)} · ${formatGameScore(game)}`
                   : t('highlights.filmRoom.allGames')
               }
               isActive={game !== undefined}
@@ -98,7 +102,16 @@ export function FilmRoomScreen({ navigation }: ScreenProps<'FilmRoom'>): ReactNo
     }, [isPro, navigation]),
   );
 
-  return <Screen header={<ScreenHeader title={t('highlights.filmRoom.title')} />}>{isPro && <FilmRoom />}</Screen>;
+  const title = (
+    <Row gap="sm">
+      <Text role="heading" variant="cardTitle">
+        {t('highlights.filmRoom.title')}
+      </Text>
+      <Badge label={t('pro.wordmark.plan')} color="warning" />
+    </Row>
+  );
+
+  return <Screen header={<ScreenHeader title={title} />}>{isPro && <FilmRoom />}</Screen>;
 }
 
 const styles = StyleSheet.create({ filters: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs } });

@@ -17,7 +17,7 @@ export function HighlightPlayerScreen({ route, navigation }: ScreenProps<'Highli
   return (
     <DarkTheme>
       {highlight ? (
-        <HighlightPage key={highlight.id} highlight={highlight} pager={pager} />
+        <HighlightPage key={highlight.id} highlight={highlight} source={source} pager={pager} />
       ) : (
         <StateScreen>
           <QueryContent query={pager.query} skeleton={<Skeleton cardHeights={[420]} />}>
