@@ -71,6 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xs + spacing.xxs,
     minHeight: 36,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md + spacing.xxs,
     borderRadius: radius.chip,
     borderWidth: sizes.border,

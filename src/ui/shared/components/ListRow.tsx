@@ -35,16 +35,17 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const hasLargeText = useHasLargeText();
+  const maxLineCount = hasLargeText ? 4 : 2;
   const contentStyle = [styles.content, hasLargeText && styles.largeTextContent];
   const content = (
     <>
       {leading}
       <Column fill>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}

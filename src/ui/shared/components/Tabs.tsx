@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { createThemedStyles, radius, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,6 +17,7 @@ interface TabsProps<Key extends string> {
 export function Tabs<Key extends string>({ tabs, selectedKey, onSelect, isInsideGutter }: TabsProps<Key>): ReactNode {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  const isNarrowLayout = useIsNarrowLayout();
   const scrollViewRef = useRef<ScrollView>(null);
 
   function revealIfSelected(key: Key, event: LayoutChangeEvent): void {
@@ -32,7 +34,7 @@ export function Tabs<Key extends string>({ tabs, selectedKey, onSelect, isInside
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.tabs}
+        contentContainerStyle={[styles.tabs, isNarrowLayout && styles.narrowTabs]}
       >
         {tabs.map(({ key, label }) => (
           <Touchable
@@ -59,8 +61,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: { borderBottomWidth: sizes.border, borderColor: colors.border },
   insideGutter: { marginHorizontal: -spacing.gutter },
   tabs: { flexGrow: 1, paddingHorizontal: spacing.md },
+  narrowTabs: { paddingHorizontal: spacing.xs },
   tab: { flexGrow: 1, paddingHorizontal: spacing.xs + spacing.xxs },
-  largeTextTab: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  largeTextTab: { paddingHorizontal: spacing.sm + spacing.xxs, paddingVertical: spacing.xs },
   underline: {
     position: 'absolute',
     left: spacing.xs,
