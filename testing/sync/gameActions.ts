@@ -40,6 +40,8 @@ const ACTIONS = {
   addStat: ({ games, localGame }, choice) => games.addEvent(localGame.id, pickStat(localGame, choice)),
   addTeamPoints: ({ games, localGame }, choice) =>
     games.addEvent(localGame.id, { team: pickItem(TEAMS, choice), points: pickItem([1, 2, 3], choice) }),
+  insertStat: ({ games, localGame }, choice) =>
+    games.insertEvent(localGame.id, { sequenceNumber: choice % 10, atSec: choice }, pickStat(localGame, choice)),
   undoLastEvent: ({ games, localGame }) => games.undoLastEvent(localGame.id),
   deleteEvent: ({ games, localGame }, choice) =>
     games.deleteEvent(localGame.id, pickItem(localGame.events, choice)?.id),

@@ -1,14 +1,20 @@
+import { listChangedPlayerIds } from '@domain/games/players';
 import type { Game, GamePlayer, GameStatus, StatEvent } from '@domain/generated/api';
 import type { RequestErrorCode } from '../api/errors';
 
-/** The players of a game at one `revision`. */
-type GameRevision = Pick<Game, 'revision' | 'players'>;
+/** The players of a game at one `revision`, and what the host changed since the revision before it. */
+export interface GameRevision extends Pick<Game, 'revision' | 'players'> {
+  changedPlayerIds: string[];
+  isSquadOrRunChanged: boolean;
+}
 
 /** A game that this phone is the source of truth for, and what the server has not acknowledged of it. */
 export interface GameRecord {
   game: Game;
   /** Null until the server has acknowledged the creation. */
   serverStatus: GameStatus | null;
+  /** The revision that `unsentRevisions` follow. A record from an earlier version of the app can lack it. */
+  serverRevision?: number;
   unsentRevisions: GameRevision[];
   unsentEventIds: string[];
   unsentDeletedEventIds: string[];
@@ -27,6 +33,7 @@ export function createSyncedRecord(game: Game): GameRecord {
   return {
     game,
     serverStatus: game.status,
+    serverRevision: game.revision,
     unsentRevisions: [],
     unsentEventIds: [],
     unsentDeletedEventIds: [],
@@ -44,14 +51,30 @@ function hasSameIds(first: GamePlayer[], second: GamePlayer[]): boolean {
   return first.length === second.length && first.every(player => second.some(({ id }) => id === player.id));
 }
 
+function createRevision(previousGame: Game, { revision, players, squadId, runId }: Game): GameRevision {
+  return {
+    revision,
+    players,
+    changedPlayerIds: listChangedPlayerIds(previousGame.players, players),
+    isSquadOrRunChanged: squadId !== previousGame.squadId || runId !== previousGame.runId,
+  };
+}
+
 /**
- * A revision replaces the last unsent one unless it adds or removes a player. The points of a removed player stay with
+ * A revision absorbs the last unsent one unless it adds or removes a player. The points of a removed player stay with
  * their last team, so the server must receive a team change before the removal that follows it.
  */
-function appendRevision(revisions: GameRevision[], { revision, players }: Game): GameRevision[] {
+function appendRevision(revisions: GameRevision[], newRevision: GameRevision): GameRevision[] {
   const lastRevision = revisions.at(-1);
-  const isLastReplaced = lastRevision !== undefined && hasSameIds(lastRevision.players, players);
-  return [...(isLastReplaced ? revisions.slice(0, -1) : revisions), { revision, players }];
+  if (!lastRevision || !hasSameIds(lastRevision.players, newRevision.players)) {
+    return [...revisions, newRevision];
+  }
+  const combinedRevision = {
+    ...newRevision,
+    changedPlayerIds: [...new Set([...lastRevision.changedPlayerIds, ...newRevision.changedPlayerIds])],
+    isSquadOrRunChanged: lastRevision.isSquadOrRunChanged || newRevision.isSquadOrRunChanged,
+  };
+  return [...revisions.slice(0, -1), combinedRevision];
 }
 
 function subtractIds(ids: string[], excludedIds: string[]): string[] {
@@ -60,21 +83,21 @@ function subtractIds(ids: string[], excludedIds: string[]): string[] {
 }
 
 /** Skips the events that are identical at the same index, which is all but the last after a tap. */
-function listChangedIds(events: StatEvent[], otherEvents: StatEvent[]): string[] {
+function listChangedEventIds(events: StatEvent[], otherEvents: StatEvent[]): string[] {
   return events.filter((event, index) => event !== otherEvents[index]).map(event => event.id);
 }
 
 /** Replaces the game of `record`, and marks every difference between the two games as unsent. */
 export function applyGameEdit(record: GameRecord, game: Game): GameRecord {
-  const previousEventIds = listChangedIds(record.game.events, game.events);
-  const eventIds = listChangedIds(game.events, record.game.events);
+  const previousEventIds = listChangedEventIds(record.game.events, game.events);
+  const eventIds = listChangedEventIds(game.events, record.game.events);
   const addedIds = subtractIds(eventIds, previousEventIds);
   const deletedIds = subtractIds(previousEventIds, eventIds);
   const hasNewRevision = game.revision !== record.game.revision;
   return {
     ...record,
     game,
-    unsentRevisions: hasNewRevision ? appendRevision(record.unsentRevisions, game) : record.unsentRevisions,
+    unsentRevisions: hasNewRevision ? appendRevision(record.unsentRevisions, createRevision(record.game, game)) : record.unsentRevisions,
     unsentEventIds: [...subtractIds(record.unsentEventIds, deletedIds), ...addedIds],
     // An unacknowledged event may be on the server, or still on its way there, so its deletion is always sent.
     unsentDeletedEventIds: [...record.unsentDeletedEventIds, ...deletedIds],

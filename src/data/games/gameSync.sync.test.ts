@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { updateGame } from '@domain/games/lifecycle';
 import { toGameListItem } from '@domain/games/listItems';
 import { SPORTS } from '@domain/generated/catalog';
 import { buildGameSetup, buildPlayer } from '@testing/builders/games';
@@ -8,7 +9,7 @@ import { ACTION_NAMES, createGuest, performAction } from '@testing/sync/gameActi
 import { startHostPhone } from '@testing/sync/hostPhone';
 import { startTestServer } from '@testing/sync/testServer';
 import { readBody } from '../api/client';
-import { fetchGame } from './requests';
+import { fetchGame, sendOperation } from './requests';
 
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 40);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
@@ -90,6 +91,26 @@ test("a game syncs without a negative duration after the phone's clock jumps bac
     elapsedSec: 0,
     events: [{ atSec: 0 }],
   });
+});
+
+test("an edit that waited offline is applied on top of an edit from the host's other phone", async () => {
+  const phone = await startGame();
+  const gameId = phone.localGame.id;
+  await phone.games.endGame(gameId);
+  await phone.games.synchronize();
+  const game = await fetchGame(host.api, gameId);
+  const [localGuest, remoteGuest] = [createGuest('A'), createGuest('B')];
+  await phone.games.updateGame(gameId, { players: [...game.players, localGuest] });
+  phone.games.stop();
+
+  await sendOperation(host.api, {
+    type: 'updateGame',
+    game: updateGame(game, { players: [...game.players, remoteGuest] }),
+  });
+  await phone.restartApp();
+  await phone.finishSync();
+
+  expect((await fetchGame(host.api, gameId)).players).toEqual([...game.players, localGuest, remoteGuest]);
 });
 
 const actionArbitrary = fc.record({

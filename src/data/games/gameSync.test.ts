@@ -24,6 +24,7 @@ import {
   UPDATE_GAME,
 } from '@testing/gameSync';
 import { queryKeys } from '../query/queryKeys';
+import { createSyncedRecord } from './gameRecord';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 afterEach(() => jest.clearAllTimers());
@@ -155,6 +156,19 @@ describe('a live game', () => {
     expect([CREATE_GAME, ADD_EVENTS, DELETE_GAME].map(route => api.listRequests(route).length)).toEqual([0, 0, 1]);
     expect(await storage.getAllKeys()).toEqual([]);
   });
+});
+
+test('sends the revision of a record from an earlier version of the app', async () => {
+  const { device, storage } = await startSync();
+  const game = buildGame({ revision: 1, targetScore: 11 });
+  const unsentRevisions = [{ revision: 1, players: game.players }];
+  const record = { ...createSyncedRecord(game), serverRevision: undefined, unsentRevisions };
+  await storage.setItem(`game:${GAME_ID}`, JSON.stringify({ version: 1, record }));
+  const { api, games } = await startSync({ device, routes: buildRoutes() });
+
+  await games.synchronize();
+
+  expect(api.listRequests(UPDATE_GAME)).toMatchObject([{ body: { revision: 1, targetScore: 11 } }]);
 });
 
 describe('a game with 3,000 unsent events', () => {

@@ -8,6 +8,7 @@ import {
   listBatchSizes,
   startLiveGame,
   startSync,
+  UPDATE_GAME,
 } from '@testing/gameSync';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
@@ -37,6 +38,16 @@ describe('a failed request', () => {
 
     expect(games.isGameOnServer('second-game')).toBe(true);
   });
+});
+
+test('a conflict that no newer revision explains rejects the game', async () => {
+  const routes = buildRoutes({ [UPDATE_GAME]: createErrorResponse(409, 'conflict') });
+  const { games, getRecord } = await startLiveGame({ routes });
+  await games.updateGame(GAME_ID, { targetScore: 11 });
+
+  await games.synchronize();
+
+  expect(getRecord().rejectionCode).toBe('conflict');
 });
 
 describe('after a 401', () => {

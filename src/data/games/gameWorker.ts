@@ -1,9 +1,11 @@
+import { hasErrorCode } from '../api/errors';
 import type { SessionContext } from '../session/sessionContext';
 import { createQueueWorker, type QueueWorker } from '../sync/queueWorker';
 import { cacheHostedGame, removeCachedGame } from './gameCache';
 import type { GameRecord } from './gameRecord';
 import type { GameStore } from './gameStore';
 import { acknowledgeOperation, getNextOperation, type GameOperation } from './operations';
+import { rebaseRecord } from './rebase';
 import { fetchGame, sendOperation } from './requests';
 
 /** Sends the operations of one game, and moves the game to the query cache once it is final on the server. */
@@ -39,6 +41,21 @@ export function createGameWorker(
     }
   }
 
+  /** The rebased revisions stay unsent, so the worker sends them next. */
+  async function rebaseOnConflict(error: unknown): Promise<void> {
+    if (!hasErrorCode(error, 'conflict')) {
+      throw error;
+    }
+    const serverGame = await fetchGame(context.api, gameId);
+    if (serverGame.revision === store.getRecord(gameId)?.serverRevision) {
+      // The conflict has another cause, and the same request would get it again.
+      throw error;
+    }
+    if (!isStopped()) {
+      await updateRecord(record => rebaseRecord(record, serverGame));
+    }
+  }
+
   async function releaseIfFinal(record: GameRecord): Promise<void> {
     isStatusCheckDue = false;
     const game = await fetchGame(context.api, gameId);
@@ -60,7 +77,7 @@ export function createGameWorker(
     },
     sendItem(record) {
       const operation = getNextOperation(record);
-      return operation ? performOperation(operation) : releaseIfFinal(record);
+      return operation ? performOperation(operation).catch(rebaseOnConflict) : releaseIfFinal(record);
     },
     onRejection(sentRecord, { code }) {
       // A deletion during the request makes the rejected operation obsolete.

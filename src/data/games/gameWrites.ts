@@ -1,6 +1,6 @@
 import { v4 as createId } from 'uuid';
-import { addEvent, deleteEvent, reassignEvent, undoLastEvent } from '@domain/games/events';
-import type { EditContext, EventInput } from '@domain/games/events';
+import { addEvent, deleteEvent, insertEvent, reassignEvent, undoLastEvent } from '@domain/games/events';
+import type { EditContext, EventInput, EventPosition } from '@domain/games/events';
 import { createFinishedGame, createLiveGame, endGame, updateGame } from '@domain/games/lifecycle';
 import type { FinishedGameSetup, GameChanges, GameHost, GameSetup } from '@domain/games/lifecycle';
 import type { Score } from '@domain/games/score';
@@ -23,6 +23,7 @@ export interface GameWrites {
   /** Does nothing when `setup.id` already has a record. */
   logFinishedGame: (setup: FinishedGameSetup) => void;
   addEvent: (gameId: string, input: EventInput) => Promise<void>;
+  insertEvent: (gameId: string, position: EventPosition, input: EventInput) => Promise<void>;
   undoLastEvent: (gameId: string) => Promise<void>;
   deleteEvent: (gameId: string, eventId: string) => Promise<void>;
   reassignEvent: (gameId: string, eventId: string, input: EventInput) => Promise<void>;
@@ -94,6 +95,8 @@ export function createGameWrites(context: SessionContext, { getRecord, submitRec
     startGame: setup => insertGame(createLiveGame(setup, getHost(context), new Date())),
     logFinishedGame: setup => insertGame(createFinishedGame(setup, getHost(context), createId)),
     addEvent: (gameId, input) => editGame(gameId, (game, editContext) => addEvent(game, input, editContext)),
+    insertEvent: (gameId, position, input) =>
+      editGame(gameId, (game, editContext) => insertEvent(game, position, input, editContext)),
     undoLastEvent: gameId => editGame(gameId, undoLastEvent),
     deleteEvent: (gameId, eventId) => editGame(gameId, game => deleteEvent(game, eventId)),
     reassignEvent: (gameId, eventId, input) =>

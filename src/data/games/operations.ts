@@ -4,7 +4,8 @@ import { markEventsSent, type GameRecord } from './gameRecord';
 
 /** One idempotent request. */
 export type GameOperation = { game: Game } & (
-  | { type: 'createGame' | 'updateGame' | 'endGame' | 'deleteGame' }
+  | { type: 'createGame' | 'endGame' | 'deleteGame' }
+  | { type: 'updateGame'; baseRevision?: number }
   | { type: 'deleteEvent'; eventId: string }
   | { type: 'addEvents'; eventIds: string[] }
 );
@@ -26,7 +27,7 @@ export function getNextOperation(record: GameRecord): GameOperation | undefined 
     return { type: 'createGame', game: { ...game, ...revision } };
   }
   if (revision) {
-    return { type: 'updateGame', game: { ...game, ...revision } };
+    return { type: 'updateGame', game: { ...game, ...revision }, baseRevision: record.serverRevision };
   }
   if (deletedEventId) {
     return { type: 'deleteEvent', game, eventId: deletedEventId };
@@ -45,6 +46,7 @@ export function acknowledgeOperation(record: GameRecord, operation: GameOperatio
     case 'updateGame':
       return {
         ...record,
+        serverRevision: operation.game.revision,
         unsentRevisions: record.unsentRevisions.filter(({ revision }) => revision > operation.game.revision),
       };
     case 'deleteEvent':

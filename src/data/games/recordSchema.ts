@@ -64,10 +64,19 @@ const gameSchema: v.GenericSchema<Game> = v.object({
   canRemoveSelf: v.boolean(),
 });
 
-export const gameRecordSchema: v.GenericSchema<GameRecord> = v.object({
+/** The defaults open a record from an earlier version of the app. */
+const revisionSchema = v.object({
+  revision: v.number(),
+  players: v.array(playerSchema),
+  changedPlayerIds: v.optional(v.array(v.string()), []),
+  isSquadOrRunChanged: v.optional(v.boolean(), true),
+});
+
+export const gameRecordSchema: v.GenericSchema<unknown, GameRecord> = v.object({
   game: gameSchema,
   serverStatus: v.nullable(statusSchema),
-  unsentRevisions: v.array(v.object({ revision: v.number(), players: v.array(playerSchema) })),
+  serverRevision: v.optional(v.number()),
+  unsentRevisions: v.array(revisionSchema),
   unsentEventIds: v.array(v.string()),
   unsentDeletedEventIds: v.array(v.string()),
   isDeleted: v.boolean(),

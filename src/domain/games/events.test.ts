@@ -1,6 +1,6 @@
 import { buildEvent, buildFinalGame, buildGame, buildTeamEvent } from '@testing/builders/games';
 import { calculateBoxScore } from './boxScore';
-import { addEvent, deleteEvent, reassignEvent, undoLastEvent } from './events';
+import { addEvent, deleteEvent, insertEvent, reassignEvent, undoLastEvent } from './events';
 
 const CONTEXT = { now: new Date('2027-01-08T18:01:30.900Z'), createId: () => 'new-event' };
 
@@ -25,6 +25,14 @@ test('a new event follows the last sequence number', () => {
   const game = addEvent(buildGame({ events: [buildEvent({ sequenceNumber: 7 })] }), { team: 'B', points: 1 }, CONTEXT);
 
   expect(game.events.map(event => event.sequenceNumber)).toEqual([7, 8]);
+});
+
+test('an inserted event takes the position and the time of an earlier one', () => {
+  const game = buildFinalGame({ events: [buildEvent({ atSec: 12 }), buildEvent({ sequenceNumber: 2, atSec: 40 })] });
+
+  const { events } = insertEvent(game, game.events[0], { team: 'B', points: 1 }, CONTEXT);
+
+  expect(events).toMatchObject([{ id: 'event-1' }, { id: 'new-event', sequenceNumber: 1, atSec: 12 }, { id: 'event-2' }]);
 });
 
 test('rejects a stat of another sport', () => {

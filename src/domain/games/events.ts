@@ -13,6 +13,8 @@ export interface EditContext {
   createId: () => string;
 }
 
+export type EventPosition = Pick<StatEvent, 'sequenceNumber' | 'atSec'>;
+
 type EventCredit = Pick<StatEvent, 'playerRef' | 'statKey' | 'team' | 'points'>;
 
 function resolveCredit(game: Game, input: EventInput): EventCredit {
@@ -44,6 +46,18 @@ export function addEvent(game: Game, input: EventInput, { now, createId }: EditC
   return setEvents(game, [...game.events, event]);
 }
 
+/** The order of the API, in which `id` decides between events with one `sequenceNumber`. */
+function compareEvents(first: StatEvent, second: StatEvent): number {
+  return first.sequenceNumber - second.sequenceNumber || (first.id < second.id ? -1 : 1);
+}
+
+/** Adds an event beside the one at `position`, with the same time. */
+export function insertEvent(game: Game, position: EventPosition, input: EventInput, { createId }: EditContext): Game {
+  const { sequenceNumber, atSec } = position;
+  const event: StatEvent = { id: createId(), sequenceNumber, atSec, ...resolveCredit(game, input) };
+  return setEvents(game, [...game.events, event].sort(compareEvents));
+}
+
 export function undoLastEvent(game: Game): Game {
   return setEvents(game, game.events.slice(0, -1));
 }
@@ -58,5 +72,5 @@ export function reassignEvent(game: Game, eventId: string, input: EventInput, { 
   const events = game.events.map(event =>
     event.id === eventId ? { ...event, id: createId(), ...resolveCredit(game, input) } : event,
   );
-  return setEvents(game, events);
+  return setEvents(game, events.sort(compareEvents));
 }

@@ -1,7 +1,8 @@
+import { toParticipant } from '../draft/participants';
 import type { Game, GamePlayer, StatEvent, Team } from '../generated/api';
-import { TEAM_POINTS_STAT_KEY } from '../generated/catalog';
+import { LIMITS, TEAM_POINTS_STAT_KEY } from '../generated/catalog';
 import { setEvents } from './events';
-import { getOpposingTeam } from './score';
+import { getOpposingTeam, TEAMS } from './score';
 
 export function findPlayerByUserId(game: Pick<Game, 'players'>, userId: string): GamePlayer | undefined {
   return game.players.find(player => player.user?.id === userId);
@@ -29,4 +30,29 @@ function applyPlayerChange(event: StatEvent, previousPlayers: GamePlayer[], play
 export function replacePlayers(game: Game, players: GamePlayer[]): Game {
   const events = game.events.flatMap(event => applyPlayerChange(event, game.players, players));
   return setEvents({ ...game, players }, events);
+}
+
+/** Returns the ids of the players who were added, removed or moved to the other team. */
+export function listChangedPlayerIds(previousPlayers: GamePlayer[], players: GamePlayer[]): string[] {
+  const playerIds = new Set([...previousPlayers, ...players].map(player => player.id));
+  return [...playerIds].filter(id => findPlayerTeam(previousPlayers, id) !== findPlayerTeam(players, id));
+}
+
+/** Takes the players of `changedIds` as `editedPlayers` has them, and all others as `basePlayers` has them. */
+export function mergePlayers(basePlayers: GamePlayer[], editedPlayers: GamePlayer[], changedIds: string[]): GamePlayer[] {
+  const playerIds = new Set([...editedPlayers, ...basePlayers].map(player => player.id));
+  return [...playerIds].flatMap(id => {
+    const sourcePlayers = changedIds.includes(id) ? editedPlayers : basePlayers;
+    return sourcePlayers.filter(player => player.id === id);
+  });
+}
+
+/** True when each team has a player, nobody is listed twice, and the count is within the limit. */
+export function isValidPlayerList(players: GamePlayer[]): boolean {
+  const participantIds = new Set(players.map(player => toParticipant(player).id));
+  return (
+    TEAMS.every(team => players.some(player => player.team === team)) &&
+    participantIds.size === players.length &&
+    players.length <= LIMITS.game.maxPlayerCount
+  );
 }

@@ -25,6 +25,8 @@ export function RejectedGameNotice({ gameId }: { gameId: string }): ReactNode {
   }
   // A game is always visible to its host, so not_found means that it was deleted.
   const reasonCode = rejectionCode === 'not_found' ? 'game_deleted' : rejectionCode;
+  const reason =
+    reasonCode === 'conflict' ? t('games.rejection.conflict') : t([`errors.${reasonCode}`, 'errors.unknown']);
   return (
     <Card role="alert">
       <Row gap="md" align="flex-start">
@@ -32,7 +34,7 @@ export function RejectedGameNotice({ gameId }: { gameId: string }): ReactNode {
         <Column fill gap="xxs">
           <Text variant="bodyStrong">{t('games.rejection.title')}</Text>
           <Text variant="secondary" color="textSecondary">
-            {t('games.rejection.message', { reason: t([`errors.${reasonCode}`, 'errors.unknown']) })}
+            {t('games.rejection.message', { reason })}
           </Text>
         </Column>
       </Row>

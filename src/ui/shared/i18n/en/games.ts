@@ -83,6 +83,7 @@ export const games = {
   rejection: {
     title: "This game couldn't sync",
     message: '{{reason}} Your copy stays on this phone until you discard it.',
+    conflict: "You also changed its players on another phone, and the two changes don't fit together.",
     discard: 'Discard',
     discardTitle: "Discard this phone's copy?",
     discardMessage: "Every play and change that hasn't synced will be lost for good.",

@@ -1,0 +1,70 @@
+import { updateGame } from '@domain/games/lifecycle';
+import { buildEvent, buildFinalGame, buildGuestPlayer, buildPlayer } from '@testing/builders/games';
+import { applyGameEdit, createSyncedRecord } from './gameRecord';
+import { rebaseRecord } from './rebase';
+
+const ANA = buildPlayer();
+const BEN = buildGuestPlayer('Ben', 'B');
+const CAL = buildGuestPlayer('Cal', 'A');
+const DEE = buildGuestPlayer('Dee', 'B');
+const GAME = buildFinalGame({ players: [ANA, BEN, CAL], events: [buildEvent({ playerRef: 'cal' })] });
+
+function buildEditedRecord(...changesList) {
+  return changesList.reduce(
+    (record, changes) => applyGameEdit(record, updateGame(record.game, changes)),
+    createSyncedRecord(GAME),
+  );
+}
+
+test("numbers the unsent revisions after the server's", () => {
+  const record = buildEditedRecord({ squadId: 'squad' });
+
+  expect(rebaseRecord(record, { ...GAME, revision: 4 })).toMatchObject({
+    serverRevision: 4,
+    unsentRevisions: [{ revision: 5 }],
+    game: { revision: 5 },
+  });
+});
+
+test('keeps a squad that only the other phone changed', () => {
+  const record = buildEditedRecord({ players: [ANA, BEN] });
+
+  expect(rebaseRecord(record, updateGame(GAME, { squadId: 'remote' })).game.squadId).toBe('remote');
+});
+
+test('takes the unsent squad when both phones changed it', () => {
+  const record = buildEditedRecord({ squadId: 'local' });
+
+  expect(rebaseRecord(record, updateGame(GAME, { squadId: 'remote' })).game.squadId).toBe('local');
+});
+
+test("combines a removed player with the other phone's added player", () => {
+  const record = buildEditedRecord({ players: [ANA, BEN] });
+
+  const { game } = rebaseRecord(record, updateGame(GAME, { players: [ANA, BEN, CAL, DEE] }));
+
+  expect(game.players).toEqual([ANA, BEN, DEE]);
+});
+
+test('moves the points of a player whom the other phone moved', () => {
+  const record = buildEditedRecord({ squadId: 'squad' });
+
+  const { game } = rebaseRecord(record, updateGame(GAME, { players: [ANA, BEN, { ...CAL, team: 'B' }] }));
+
+  expect(game).toMatchObject({ scoreA: 0, scoreB: 2 });
+});
+
+test('keeps the reversal of a change that the server applied without a reply', () => {
+  const record = buildEditedRecord({ squadId: 'squad' }, { squadId: null });
+
+  expect(rebaseRecord(record, updateGame(GAME, { squadId: 'squad' })).game.squadId).toBeNull();
+});
+
+test.each([
+  ['leave a team empty', [ANA, BEN], [BEN, CAL]],
+  ['list a guest twice', [...GAME.players, DEE], [...GAME.players, { ...DEE, id: 'second-dee' }]],
+])('throws when the two edits %s', (_description, localPlayers, remotePlayers) => {
+  const record = buildEditedRecord({ players: localPlayers });
+
+  expect(() => rebaseRecord(record, updateGame(GAME, { players: remotePlayers }))).toThrow('cannot be merged');
+});
