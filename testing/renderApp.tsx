@@ -35,6 +35,13 @@ export async function renderApp({
   return { device, api, session: authStore.store.getState().session };
 }
 
+/** Ends the app as the system does, without any navigation, and launches it again on the same device. */
+export function restartApp({ device, api, session }) {
+  screen.unmount();
+  session.stop();
+  return renderApp({ device, routes: api.routes });
+}
+
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));

@@ -1,9 +1,11 @@
 import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
-import { startGame } from '../support/draft';
-import { test } from '../support/fixtures';
+import { addGuests, openDraft } from '../support/draft';
+import { expect, test } from '../support/fixtures';
+import { createFinalGame } from '../support/games';
 import { failRequests, getVisibleText, pressButton, restartApp, setOnline, stallRequests } from '../support/phone';
 import { signInWithCode } from '../support/signIn';
+import { createSquad, getSquadLink, LONG_SQUAD_NAME } from '../support/squads';
 
 test('home', async ({ openApp }) => {
   const page = await openApp(await signIn('maya@example.com'));
@@ -23,6 +25,20 @@ test('home', async ({ openApp }) => {
   await checkScreen(page, 'game-log-offline');
 });
 
+test("a squad's game log numbers the games of each day", async ({ openApp }) => {
+  const host = await createUser();
+  const squad = await createSquad(host, [], LONG_SQUAD_NAME);
+  await createFinalGame(host, { squadId: squad.id });
+  await createFinalGame(host, { squadId: squad.id, teamA: ['Cal'] });
+  await createFinalGame(host, { squadId: squad.id, plays: [{ team: 'B', points: 108 }] });
+  const page = await openApp(host, { link: getSquadLink(squad, 'stats') });
+
+  await pressButton(page, 'Game log');
+
+  await expect(page.getByRole('button', { name: /^Game 3, .*0 to 108, Loss$/ })).toBeVisible();
+  await checkScreen(page, 'game-log-squad');
+});
+
 test('empty home', async ({ openApp }) => {
   const page = await openApp(await signIn('rookie@example.com'));
   await getVisibleText(page, 'Log your first game').waitFor();
@@ -32,9 +48,18 @@ test('empty home', async ({ openApp }) => {
   await checkScreen(page, 'home-offline');
 });
 
-test('home during the first game', async ({ openApp }) => {
+test('home before and during the first game', async ({ openApp }) => {
   const page = await openApp(await createUser());
-  await startGame(page);
+  await openDraft(page);
+  await addGuests(page, ['Ben']);
+  await restartApp(page);
+  await getVisibleText(page, 'Log your first game').waitFor();
+  await checkScreen(page, 'home-draft');
+
+  await setOnline(page, false);
+  await pressButton(page, /^Continue your draft/);
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Start');
   await pressButton(page, 'Close');
   await getVisibleText(page, 'Your first game is on').waitFor();
   await checkScreen(page, 'home-first-game-live');

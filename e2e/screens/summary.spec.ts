@@ -3,7 +3,8 @@ import { checkScreen } from '../support/checkScreen';
 import { startGame } from '../support/draft';
 import { test } from '../support/fixtures';
 import { createFinalGame } from '../support/games';
-import { getButton, getVisibleText, openTab, pressButton, stallRequests } from '../support/phone';
+import { getButton, getVisibleText, openTab, pressButton, setOnline, stallRequests } from '../support/phone';
+import { createSquadWithMember } from '../support/squads';
 
 async function openSummary(openApp, user, game) {
   const page = await openApp(user, { link: `runback://games/${game.id}` });
@@ -48,6 +49,9 @@ test('editor of plays', async ({ openApp }) => {
 
   await pressButton(page, 'Change player or stat');
   await checkScreen(page, 'editor-play-picker');
+
+  await pressButton(page, 'Maya');
+  await checkScreen(page, 'editor-stat-picker');
 });
 
 test('editor of players and details', async ({ openApp }) => {
@@ -83,10 +87,19 @@ test('editor of a live game', async ({ openApp }) => {
   await checkScreen(page, 'editor-live-details');
 });
 
-test('editor during a save', async ({ openApp }) => {
-  const host = await createUser();
-  const page = await openSummary(openApp, host, await createFinalGame(host));
+test('editor of a game in a former squad, and during a save', async ({ openApp }) => {
+  const { member: host, squad } = await createSquadWithMember();
+  const game = await createFinalGame(host, { squadId: squad.id });
+  await host.delete(`/squads/${squad.id}/members/${host.id}`);
+  const page = await openSummary(openApp, host, game);
   await pressButton(page, 'Edit game');
+  await openTab(page, 'Details');
+  await getVisibleText(page, 'A squad you left').waitFor();
+  await setOnline(page, false);
+  await checkScreen(page, 'editor-former-squad-offline');
+
+  await setOnline(page, true);
+  await openTab(page, 'Plays');
   await stallRequests(page, /\/api\/games/);
   await pressButton(page, 'Add a play');
   await pressButton(page, '+2 for Team B');

@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 import type { Participant } from '@domain/draft/participants';
 import { isSamePlayDay } from '@domain/draft/playDay';
-import { playerSchema } from '../games/recordSchema';
+import { participantSchema } from '../games/recordSchema';
 import type { SessionContext } from '../session/sessionContext';
 import { openRecordStore } from '../sync/recordStore';
 
 const RECORD_ID = 'current';
 const EMPTY_QUEUE: Participant[] = [];
 
-const recordSchema = v.object({ savedAt: v.string(), participants: v.array(v.omit(playerSchema, ['team'])) });
+const recordSchema = v.object({ savedAt: v.string(), participants: v.array(participantSchema) });
 
 /** The participants who wait for the next game. The queue exists only on this phone, and expires with its play day. */
 export interface PlayerQueueStore {

@@ -7,6 +7,12 @@ import { useGames, useLocalGames } from '../games/queries';
 import { queryKeys } from '../query/queryKeys';
 import { useRuns } from '../runs/queries';
 import { useSession } from '../session/contexts';
+import type { RecordsById } from '../sync/recordStore';
+import type { StoredDraft } from './gameDraftStore';
+
+export function useStoredDrafts(): RecordsById<StoredDraft> {
+  return useStore(useSession().gameDrafts.records);
+}
 
 export function usePlayerQueue(): Participant[] {
   const { subscribe, getQueue } = useSession().playerQueue;

@@ -97,7 +97,9 @@ export function applyGameEdit(record: GameRecord, game: Game): GameRecord {
   return {
     ...record,
     game,
-    unsentRevisions: hasNewRevision ? appendRevision(record.unsentRevisions, createRevision(record.game, game)) : record.unsentRevisions,
+    unsentRevisions: hasNewRevision
+      ? appendRevision(record.unsentRevisions, createRevision(record.game, game))
+      : record.unsentRevisions,
     unsentEventIds: [...subtractIds(record.unsentEventIds, deletedIds), ...addedIds],
     // An unacknowledged event may be on the server, or still on its way there, so its deletion is always sent.
     unsentDeletedEventIds: [...record.unsentDeletedEventIds, ...deletedIds],

@@ -9,7 +9,11 @@ function rebaseRevisions(revisions: GameRevision[], serverGame: Game): GameRevis
     const base = rebasedRevisions.at(-1) ?? serverGame;
     const players = mergePlayers(base.players, revision.players, revision.changedPlayerIds);
     if (!isValidPlayerList(players)) {
-      throw new RequestError('conflict', `revision ${revision.revision} of game ${serverGame.id} cannot be merged`, 409);
+      throw new RequestError(
+        'conflict',
+        `revision ${revision.revision} of game ${serverGame.id} cannot be merged`,
+        409,
+      );
     }
     rebasedRevisions.push({ ...revision, revision: base.revision + 1, players });
   }

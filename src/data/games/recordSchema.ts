@@ -19,7 +19,7 @@ export const userSchema = v.object({
   avatarUrl: nullableStringSchema,
 });
 
-export const playerSchema = v.object({
+const playerSchema = v.object({
   id: v.string(),
   team: teamSchema,
   user: v.nullable(userSchema),
@@ -27,6 +27,8 @@ export const playerSchema = v.object({
   guestName: nullableStringSchema,
   isDeletedUser: v.boolean(),
 });
+
+export const participantSchema = v.omit(playerSchema, ['team']);
 
 const eventSchema = v.object({
   id: v.string(),

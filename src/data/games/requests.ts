@@ -27,7 +27,10 @@ export function sendOperation(api: ApiClient, operation: GameOperation): Promise
     case 'createGame':
       return api.POST('/games', { body: { id: game.id, ...toSettingsBody(game) } });
     case 'updateGame':
-      return api.PUT('/games/{id}', { params, body: { revision: game.revision, baseRevision: operation.baseRevision, ...toSettingsBody(game) } });
+      return api.PUT('/games/{id}', {
+        params,
+        body: { revision: game.revision, baseRevision: operation.baseRevision, ...toSettingsBody(game) },
+      });
     case 'deleteEvent':
       return api.DELETE('/games/{id}/events/{eventId}', {
         params: { path: { id: game.id, eventId: operation.eventId } },

@@ -4,6 +4,7 @@ import type { Credentials } from '@domain/generated/api';
 import { createApiClient } from '../api/client';
 import { startEntitlementSync } from '../billing/entitlementSync';
 import { startChatSync, type ChatSync } from '../chat/chatSync';
+import { openGameDraftStore, type GameDraftStore } from '../draft/gameDraftStore';
 import { openPlayerQueueStore, type PlayerQueueStore } from '../draft/playerQueueStore';
 import { startGameSync, type GameSync } from '../games/gameSync';
 import { startClipSync, type ClipSync } from '../highlights/clipSync';
@@ -30,6 +31,7 @@ export interface Session extends SessionContext, SessionService {
   chat: ChatSync;
   clips: ClipSync;
   notifications: NotificationSync;
+  gameDrafts: GameDraftStore;
   playerQueue: PlayerQueueStore;
   /** Deletes the stored responses and the chat drafts. The queues of unsent items stay. */
   deleteCache(): Promise<void>;
@@ -47,6 +49,7 @@ export async function startSession(
   const context: SessionContext = { userId, token, device, api, queryClient, storage, reportError };
 
   const cache = await openPersistedCache(queryClient, storage);
+  const gameDrafts = await openGameDraftStore(context);
   const playerQueue = await openPlayerQueueStore(context);
   const games = await startGameSync(context);
   const realtime = startRealtime(context, games);
@@ -84,6 +87,7 @@ export async function startSession(
     chat,
     clips,
     notifications,
+    gameDrafts,
     playerQueue,
     synchronize,
     stop,

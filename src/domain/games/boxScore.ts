@@ -1,4 +1,8 @@
-import type { Game, GamePlayer } from '../generated/api';
+import type { Game, GamePlayer, Team } from '../generated/api';
+import { getSportConfig, type StatType } from '../sports';
+import { getTeamScore } from './score';
+
+const MIN_STAT_COLUMN_COUNT = 3;
 
 export interface BoxScoreRow {
   player: GamePlayer;
@@ -21,4 +25,39 @@ export function calculateBoxScore({ players, events }: Pick<Game, 'players' | 'e
     }
   }
   return [...rowsByPlayerId.values()];
+}
+
+export interface TeamBoxScore {
+  /** Highest scorer first. */
+  rows: BoxScoreRow[];
+  columns: StatType[];
+  /** From team events and the opponents' own goals. */
+  uncreditedPoints: number;
+  total: Omit<BoxScoreRow, 'player'>;
+}
+
+/** The sport's leading non-scoring stats, and every other stat that occurred in `game`. */
+function listColumns({ sport, events }: Game): StatType[] {
+  const { statTypes } = getSportConfig(sport);
+  const recordedKeys = new Set(events.map(event => event.statKey));
+  const orderedStatTypes = [
+    ...statTypes.filter(({ points }) => points === 0),
+    ...statTypes.filter(({ points }) => points > 0),
+  ];
+  return orderedStatTypes.filter(({ key }, index) => index < MIN_STAT_COLUMN_COUNT || recordedKeys.has(key));
+}
+
+export function calculateTeamBoxScore(game: Game, team: Team): TeamBoxScore {
+  const rows = calculateBoxScore(game)
+    .filter(row => row.player.team === team)
+    .sort((first, second) => second.points - first.points);
+  const columns = listColumns(game);
+  const points = getTeamScore(game, team);
+  const sumCounts = (statKey: string): number => rows.reduce((sum, row) => sum + (row.statCounts[statKey] ?? 0), 0);
+  return {
+    rows,
+    columns,
+    uncreditedPoints: rows.reduce((remainder, row) => remainder - row.points, points),
+    total: { points, statCounts: Object.fromEntries(columns.map(({ key }) => [key, sumCounts(key)])) },
+  };
 }

@@ -32,7 +32,11 @@ test('an inserted event takes the position and the time of an earlier one', () =
 
   const { events } = insertEvent(game, game.events[0], { team: 'B', points: 1 }, CONTEXT);
 
-  expect(events).toMatchObject([{ id: 'event-1' }, { id: 'new-event', sequenceNumber: 1, atSec: 12 }, { id: 'event-2' }]);
+  expect(events).toMatchObject([
+    { id: 'event-1' },
+    { id: 'new-event', sequenceNumber: 1, atSec: 12 },
+    { id: 'event-2' },
+  ]);
 });
 
 test('rejects a stat of another sport', () => {

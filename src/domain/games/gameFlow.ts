@@ -1,4 +1,4 @@
-import type { StatEvent, Team } from '../generated/api';
+import type { Game, StatEvent, Team } from '../generated/api';
 import type { Score } from './score';
 
 /** An event, with the score after it. */
@@ -20,6 +20,11 @@ export function listPlays(events: StatEvent[]): Play[] {
     totals[event.team] += event.points;
     return { event, scoreA: totals.A, scoreB: totals.B };
   });
+}
+
+/** False for a game that was logged from its final score, whose timer never ran. */
+export function hasPlayTimes({ status, events }: Game): boolean {
+  return status === 'live' || events.some(event => event.atSec > 0);
 }
 
 export function calculateGameFlow(events: StatEvent[]): GameFlow {

@@ -39,7 +39,11 @@ export function listChangedPlayerIds(previousPlayers: GamePlayer[], players: Gam
 }
 
 /** Takes the players of `changedIds` as `editedPlayers` has them, and all others as `basePlayers` has them. */
-export function mergePlayers(basePlayers: GamePlayer[], editedPlayers: GamePlayer[], changedIds: string[]): GamePlayer[] {
+export function mergePlayers(
+  basePlayers: GamePlayer[],
+  editedPlayers: GamePlayer[],
+  changedIds: string[],
+): GamePlayer[] {
   const playerIds = new Set([...editedPlayers, ...basePlayers].map(player => player.id));
   return [...playerIds].flatMap(id => {
     const sourcePlayers = changedIds.includes(id) ? editedPlayers : basePlayers;

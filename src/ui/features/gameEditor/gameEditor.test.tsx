@@ -6,18 +6,23 @@ import {
   buildGameSetup,
   buildGuestPlayer,
   buildPlayer,
+  buildTeamEvent,
   GAME_ID,
 } from '@testing/builders/games';
+import { buildPage } from '@testing/builders/pages';
 import { pressButton, pressControl, renderApp } from '@testing/renderApp';
 
 function openSummary(overrides = {}) {
   const players = [buildPlayer(), buildGuestPlayer('Cal', 'A'), buildGuestPlayer('Ben')];
   const game = buildFinalGame({ players, events: [buildEvent()], ...overrides });
-  return renderApp({ routes: { [`GET /games/${GAME_ID}`]: game }, link: `runback://games/${GAME_ID}` });
+  return renderApp({
+    routes: { [`GET /games/${GAME_ID}`]: game, 'GET /squads': buildPage() },
+    link: `runback://games/${GAME_ID}`,
+  });
 }
 
-async function openEditor(tabName) {
-  const app = await openSummary();
+async function openEditor(tabName, overrides = {}) {
+  const app = await openSummary(overrides);
   await pressButton('Edit game');
   await pressControl('tab', tabName);
   return app;
@@ -38,6 +43,43 @@ test('reassigns a play to a player of the other team', async () => {
   expect(await findScore(0, 3)).toBeOnTheScreen();
 });
 
+test("steps back from a player's stats to pick another player", async () => {
+  await openEditor('Plays');
+  await pressButton('Add a play');
+  await pressButton('Cal');
+
+  await pressButton('Back to players');
+  await pressButton('Ben');
+  await pressButton('3-pointer');
+
+  expect(await findScore(2, 3)).toBeOnTheScreen();
+});
+
+test('adds a missed play at the time of another', async () => {
+  await openEditor('Plays');
+
+  await pressButton(/^Ana hit a two/);
+  await pressButton('Add a play at 0:30');
+  await pressButton('Cal');
+  await pressButton('Assist');
+
+  expect(await screen.findByRole('button', { name: 'Cal got an assist, 0:30' })).toBeOnTheScreen();
+});
+
+test('shows no time for the plays of a game that was logged from its score', async () => {
+  await openEditor('Plays', { elapsedSec: 0, events: [buildTeamEvent({ points: 11, atSec: 0 })] });
+
+  await screen.findByText('Team A scored 11');
+
+  expect(screen.queryByText('0:00')).toBeNull();
+});
+
+test('shows that a game stays in a squad that the host has left', async () => {
+  await openEditor('Details', { squadId: 'former-squad', squadName: null });
+
+  expect(await screen.findByRole('button', { name: 'Squad, A squad you left' })).toBeOnTheScreen();
+});
+
 test('deletes a play', async () => {
   await openEditor('Plays');
 
@@ -51,7 +93,7 @@ test('deletes a play', async () => {
 test("moves a player's points with the player", async () => {
   await openEditor('Players');
 
-  await pressButton('Ana Bell');
+  await pressButton('Ana Bell, 2 pts');
   await pressButton(/^Move to Team B/);
 
   expect(await findScore(0, 2)).toBeOnTheScreen();
@@ -60,7 +102,7 @@ test("moves a player's points with the player", async () => {
 test("does not offer to remove a team's last player", async () => {
   await openEditor('Players');
 
-  await pressButton('Ben');
+  await pressButton('Ben, 0 pts');
 
   expect(await screen.findByText(/^Each team needs a player/)).toBeOnTheScreen();
 });

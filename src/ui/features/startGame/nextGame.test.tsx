@@ -12,7 +12,7 @@ import {
 } from '@testing/builders/games';
 import { buildPage } from '@testing/builders/pages';
 import { getNewestLocalGame, listDraftedNames } from '@testing/draft';
-import { pressButton, renderApp } from '@testing/renderApp';
+import { pressButton, renderApp, restartApp } from '@testing/renderApp';
 
 const PLAYERS = [buildPlayer(), buildGuestPlayer('Bo', 'A'), buildGuestPlayer('Cy'), buildGuestPlayer('Di')];
 
@@ -24,12 +24,17 @@ async function openSummary({ queuedNames = [], ...overrides } = {}) {
     startedAt: new Date().toISOString(),
     ...overrides,
   });
-  const { session } = await renderApp({
+  const app = await renderApp({
     routes: { [`GET /games/${GAME_ID}`]: game, 'GET /roster': buildPage(buildGuestEntry('Zed')) },
     link: `runback://games/${GAME_ID}`,
   });
-  await act(() => session.playerQueue.saveQueue(queuedNames.map(buildGuest)));
-  return session;
+  await act(() => app.session.playerQueue.saveQueue(queuedNames.map(buildGuest)));
+  return app;
+}
+
+async function removeParticipant(label) {
+  await pressButton(label);
+  await pressButton('Remove');
 }
 
 function getStartedTeams(session) {
@@ -38,7 +43,7 @@ function getStartedTeams(session) {
 }
 
 test('a rematch takes one tap from the summary', async () => {
-  const session = await openSummary();
+  const { session } = await openSummary();
 
   await pressButton('Run it back');
 
@@ -47,7 +52,7 @@ test('a rematch takes one tap from the summary', async () => {
 });
 
 test('winner stays takes two taps from the summary', async () => {
-  const session = await openSummary({ queuedNames: ['Ed', 'Flo'] });
+  const { session } = await openSummary({ queuedNames: ['Ed', 'Flo'] });
 
   await pressButton('Winner stays');
   await pressButton('Start next game');
@@ -57,7 +62,7 @@ test('winner stays takes two taps from the summary', async () => {
 });
 
 test('stores the losers at the end of the queue when the next game starts', async () => {
-  const session = await openSummary({ queuedNames: ['Ed', 'Flo', 'Gus'] });
+  const { session } = await openSummary({ queuedNames: ['Ed', 'Flo', 'Gus'] });
   await pressButton('Winner stays');
 
   await pressButton('Start next game');
@@ -66,7 +71,7 @@ test('stores the losers at the end of the queue when the next game starts', asyn
 });
 
 test('keeps the loser who has played fewer games today', async () => {
-  const session = await openSummary({ queuedNames: ['Ed'] });
+  const { session } = await openSummary({ queuedNames: ['Ed'] });
   const earlierGame = buildGameSetup({ id: 'earlier', players: [buildPlayer(), buildGuestPlayer('Cy')] });
   await act(async () => session.games.startGame(earlierGame));
 
@@ -76,7 +81,7 @@ test('keeps the loser who has played fewer games today', async () => {
 });
 
 test("counts today's games that have already synced", async () => {
-  const session = await openSummary({ queuedNames: ['Ed'] });
+  const { session } = await openSummary({ queuedNames: ['Ed'] });
   const players = [buildPlayer(), buildGuestPlayer('Cy')];
   cacheHostedGame(session, buildFinalGame({ id: 'earlier', players, startedAt: new Date().toISOString() }));
 
@@ -107,27 +112,39 @@ test('replaces a winner who leaves with the next in the queue', async () => {
   await openSummary({ queuedNames: ['Ed', 'Flo', 'Gus'] });
   await pressButton('Winner stays');
 
-  await pressButton('Remove Bo');
+  await removeParticipant('Bo, Team A');
 
   expect(listDraftedNames('Team A')).toEqual(['Ana Bell', 'Gus']);
 });
 
 test('stores arrivals and departures before the next game starts', async () => {
-  const session = await openSummary({ queuedNames: ['Ed', 'Flo'] });
+  const { session } = await openSummary({ queuedNames: ['Ed', 'Flo'] });
   await pressButton('Winner stays');
 
   await pressButton('Add Zed to Next up');
-  await pressButton('Remove Ed');
+  await removeParticipant('Ed, Team B');
 
   expect(listNames(session.playerQueue.getQueue())).toEqual(['Flo', 'Zed']);
 });
 
 test('starts the teams as the host adjusted them', async () => {
-  const session = await openSummary({ queuedNames: ['Ed', 'Flo'] });
+  const { session } = await openSummary({ queuedNames: ['Ed', 'Flo'] });
   await pressButton('Winner stays');
 
   await pressButton('Increase Players a side');
   await pressButton('Start next game');
 
   expect(getStartedTeams(session)).toEqual({ A: ['Ana Bell', 'Bo', 'Cy'], B: ['Ed', 'Flo', 'Di'] });
+});
+
+test('Home reopens adjusted teams after the app is killed', async () => {
+  const app = await openSummary({ queuedNames: ['Ed', 'Flo'] });
+  await pressButton('Winner stays');
+  await pressButton('Increase Players a side');
+  await restartApp(app);
+
+  await pressButton('Continue your draft, Basketball · 3 vs 3');
+
+  await screen.findByRole('button', { name: 'Start next game' });
+  expect(listDraftedNames('Team A')).toEqual(['Ana Bell', 'Bo', 'Cy']);
 });

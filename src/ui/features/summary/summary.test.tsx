@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { buildEvent, buildFinalGame, buildTeamEvent, GAME_ID } from '@testing/builders/games';
+import {
+  buildEvent,
+  buildFinalGame,
+  buildGuestPlayer,
+  buildPlayer,
+  buildTeamEvent,
+  GAME_ID,
+} from '@testing/builders/games';
 import { pressButton, renderApp } from '@testing/renderApp';
 
 async function openSummary(overrides = {}) {
@@ -34,4 +41,18 @@ test('lists the points that no player is credited with', async () => {
   await openSummary({ events: [buildEvent(), buildTeamEvent({ sequenceNumber: 2, points: 3 })] });
 
   expect(screen.getByLabelText('Team points 3')).toBeOnTheScreen();
+});
+
+test("totals a team's stats", async () => {
+  const players = [buildPlayer(), buildGuestPlayer('Cal', 'A'), buildGuestPlayer('Ben')];
+
+  await openSummary({ players, events: [buildEvent(), buildEvent({ sequenceNumber: 2, playerRef: 'cal' })] });
+
+  expect(screen.getByLabelText('Total, Points 4, 2-pointer 2')).toBeOnTheScreen();
+});
+
+test("offers a squad member the run of another host's game", async () => {
+  await openSummary({ hostId: 'another-user', squadName: 'Tuesday Hoops', runId: 'run' });
+
+  expect(screen.getByRole('button', { name: 'Open run' })).toBeOnTheScreen();
 });

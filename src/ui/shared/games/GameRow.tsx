@@ -11,6 +11,7 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 import { spacing } from '../theme';
 import { formatGameTitle, listStatPhrases } from './gameText';
 import { SyncBadge } from './SyncBadge';
+import { TEAM_COLORS } from './teamColors';
 
 interface GameRowProps {
   game: ListedGame;
@@ -31,6 +32,22 @@ function formatSubtitle(
   const time = formatTime(startedAt);
   const parts = isDayHidden ? [time, stats] : [formatRelativeDay(startedAt), stats || time];
   return parts.filter(Boolean).join(' · ');
+}
+
+/** The outcome for the list's subject, or the winning team of a game that they did not play. */
+function ResultBadge({ game: { winner, subject } }: { game: ListedGame }): ReactNode {
+  const { t } = useTranslation();
+  if (winner === null) {
+    return <Badge label={t('home.liveGame.live')} color="primary" isSolid />;
+  }
+  if (winner === 'tie') {
+    return <OutcomeBadge outcome="tie" />;
+  }
+  return subject?.outcome ? (
+    <OutcomeBadge outcome={subject.outcome} />
+  ) : (
+    <Badge label={winner} color={TEAM_COLORS[winner]} />
+  );
 }
 
 /** The score of the list's subject comes first. */
@@ -72,8 +89,7 @@ export function GameRow({ game, title = formatGameTitle(game), isDayHidden = fal
         )}
       </Column>
       <Text variant="stat">{`${score.first}–${score.second}`}</Text>
-      {outcome && <OutcomeBadge outcome={outcome} />}
-      {game.status === 'live' && <Badge label={t('home.liveGame.live')} color="primary" isSolid />}
+      <ResultBadge game={game} />
     </Touchable>
   );
 }

@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Play } from '@domain/games/gameFlow';
 import { findStatType } from '@domain/games/statTypes';
 import type { Game, Sport, StatEvent } from '@domain/generated/api';
 import { Badge, ListRow, Text } from '../components';
 import { formatDuration } from '../format/dates';
+import { useHasLargeText } from '../hooks/useHasLargeText';
+import { spacing } from '../theme';
 import { formatPlay } from './plays';
 import { TEAM_COLORS } from './teamColors';
+
+/** Three letters at the default text size. */
+const BADGE_TEXT_WIDTH = 26;
 
 /** "+3" for a scoring event and "REB" for another, in the color of the credited team. */
 export function PlayBadge({ sport, event }: { sport: Sport; event: StatEvent }): ReactNode {
@@ -20,25 +25,29 @@ export function PlayBadge({ sport, event }: { sport: Sport; event: StatEvent }):
 interface PlayRowProps {
   game: Pick<Game, 'sport' | 'players'>;
   play: Play;
+  isTimeHidden?: boolean;
   onPress?: () => void;
 }
 
-export function PlayRow({ game, play, onPress }: PlayRowProps): ReactNode {
+/** With large text the score moves under the sentence, which needs the width. */
+export function PlayRow({ game, play, isTimeHidden, onPress }: PlayRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const { event, scoreA, scoreB } = play;
+  const time = !isTimeHidden && formatDuration(event.atSec);
+  const score = event.points > 0 && `${scoreA}–${scoreB}`;
   return (
     <ListRow
       title={formatPlay(event, game.players)}
-      subtitle={formatDuration(event.atSec)}
+      subtitle={[time, hasLargeText && score].filter(Boolean).join(' · ')}
       leading={
-        <View style={styles.badge}>
+        <View style={{ minWidth: BADGE_TEXT_WIDTH * fontScale + spacing.md }}>
           <PlayBadge sport={game.sport} event={event} />
         </View>
       }
-      trailing={event.points > 0 && <Text variant="tableCellStrong">{`${scoreA}–${scoreB}`}</Text>}
+      trailing={!hasLargeText && score && <Text variant="tableCellStrong">{score}</Text>}
       hasChevron={onPress !== undefined}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({ badge: { minWidth: 38 } });

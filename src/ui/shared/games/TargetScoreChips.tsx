@@ -25,7 +25,7 @@ export function TargetScoreChips({ sport, targetScore, onSelect }: TargetScoreCh
       {[null, ...COMMON_TARGET_SCORES[sport]].map(option => (
         <Chip
           key={option}
-          label={option === null ? t('startGame.options.noTargetScore') : String(option)}
+          label={option === null ? t('startGame.options.noTargetChip') : String(option)}
           isSelected={option === targetScore}
           onPress={() => onSelect(option)}
         />

@@ -2,6 +2,9 @@ import { t } from 'i18next';
 import { findStatType } from '@domain/games/statTypes';
 import type { GameListItem, Sport } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
+import { formatRelativeDay, formatTime } from '../format/dates';
+
+const SUMMARY_PHRASE_COUNT = 3;
 
 /** The squad's name, or else "Pickleball with Jo Reyes". */
 export function formatGameTitle({ sport, squadName, otherPlayerName }: GameListItem): string {
@@ -20,4 +23,17 @@ export function listStatPhrases(sport: Sport, points: number, statCounts: Record
     );
   const pointsPhrase = t(findStatType(sport, 'goal') ? 'home.gameRow.goals' : 'home.gameRow.points', { count: points });
   return points === 0 && countPhrases.length > 0 ? countPhrases : [pointsPhrase, ...countPhrases];
+}
+
+/** "7 pts · 3 reb · 1 assist". */
+export function formatStatSummary(sport: Sport, points: number, statCounts: Record<string, number>): string {
+  return listStatPhrases(sport, points, statCounts).slice(0, SUMMARY_PHRASE_COUNT).join(' · ');
+}
+
+/** "You can edit this game until tomorrow at 6:30 PM." */
+export function formatEditDeadline(editableUntil: string): string {
+  return t('games.editableUntil', {
+    day: formatRelativeDay(editableUntil).toLowerCase(),
+    time: formatTime(editableUntil),
+  });
 }

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { Participant } from '@domain/draft/participants';
 import type { GamePlayer } from '@domain/generated/api';
 import { foldText } from '@domain/text';
 
@@ -9,7 +10,7 @@ export function getPlayerName({ user, guestName, isDeletedUser }: NamedPlayer): 
 }
 
 /** Returns the forms of a name from the shortest to the longest: "Maya", "Maya C.", "Maya Chen". */
-function listNameForms(player: GamePlayer): string[] {
+function listNameForms(player: Participant): string[] {
   const name = getPlayerName(player);
   const [firstWord = name, ...otherWords] = name.split(/\s+/);
   const [lastInitial] = Array.from(otherWords.at(-1) ?? '');
@@ -17,12 +18,12 @@ function listNameForms(player: GamePlayer): string[] {
   return player.user && lastInitial ? [firstWord, `${firstWord} ${lastInitial}.`, name] : [name];
 }
 
-function hasNameForm(player: GamePlayer, form: string): boolean {
+function hasNameForm(player: Participant, form: string): boolean {
   return listNameForms(player).some(otherForm => foldText(otherForm) === foldText(form));
 }
 
 /** Returns the shortest form of the name that no other of `players` has. Players with the same name are numbered. */
-export function getShortPlayerName(player: GamePlayer, players: GamePlayer[]): string {
+export function getShortPlayerName(player: Participant, players: Participant[]): string {
   const otherPlayers = players.filter(({ id }) => id !== player.id);
   const uniqueForm = listNameForms(player).find(form => !otherPlayers.some(other => hasNameForm(other, form)));
   if (uniqueForm) {

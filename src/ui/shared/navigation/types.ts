@@ -19,7 +19,8 @@ export type StackParams = {
   VerifyCode: { email: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  StartGame: { squadId?: string; runId?: string } | undefined;
+  /** `screen` with `initial: false` opens the draft step, above the sport step. */
+  StartGame: { squadId?: string; runId?: string; screen?: 'Draft'; initial?: false } | undefined;
   NextGame: { gameId: string };
   Game: { gameId: string };
   GameEditor: { gameId: string };

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList, Icon, ListRow, Sheet, Text, type ListRowProps } from '../components';
-import { mdiCheck } from '../generated/icons';
+import { CardList, Column, Icon, ListRow, Sheet, Text, type ListRowProps } from '../components';
+import { mdiCheck, mdiMinus } from '../generated/icons';
+import { createThemedStyles, radius } from '../theme';
 
 interface Option extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> {
   id: string | null;
@@ -23,7 +24,14 @@ interface OptionPickerProps {
 export function OptionPicker(props: OptionPickerProps): ReactNode {
   const { icon, label, selectedId, selectedTitle, noneTitle, options, emptyMessage, onSelect } = props;
   const { t } = useTranslation();
+  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const noneTile = (
+    <Column align="center" justify="center" style={styles.noneTile}>
+      <Icon path={mdiMinus} color="textSecondary" />
+    </Column>
+  );
+  const noneOption = { id: null, title: noneTitle, leading: noneTile };
 
   function selectOption(id: string | null): void {
     setIsOpen(false);
@@ -45,7 +53,7 @@ export function OptionPicker(props: OptionPickerProps): ReactNode {
         <Sheet title={label} onClose={() => setIsOpen(false)}>
           {options.length === 0 && <Text color="textSecondary">{emptyMessage}</Text>}
           <CardList>
-            {[{ id: null, title: noneTitle }, ...options].map(({ id, ...option }) => (
+            {[noneOption, ...options].map(({ id, ...option }) => (
               <ListRow
                 key={String(id)}
                 {...option}
@@ -60,3 +68,7 @@ export function OptionPicker(props: OptionPickerProps): ReactNode {
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  noneTile: { width: 40, height: 40, borderRadius: radius.chip, backgroundColor: colors.surfaceRaised },
+}));

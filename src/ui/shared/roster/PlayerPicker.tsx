@@ -4,8 +4,6 @@ import { assignParticipants, createDraft, createGamePlayers, type DraftDestinati
 import { toParticipant, type Participant } from '@domain/draft/participants';
 import { TEAMS } from '@domain/games/score';
 import type { GamePlayer } from '@domain/generated/api';
-import { ChipRow } from '../components';
-import { AddGuestChip } from './AddGuestChip';
 import { RosterList } from './RosterList';
 
 interface PlayerPickerProps {
@@ -28,12 +26,8 @@ export function PlayerPicker({ players, onAdd }: PlayerPickerProps): ReactNode {
     <RosterList
       draft={draft}
       groups={TEAMS}
+      guestDestinations={['smallerTeam', ...TEAMS]}
       onAdd={addPlayers}
-      header={
-        <ChipRow>
-          <AddGuestChip draft={draft} destinations={['smallerTeam', ...TEAMS]} onAdd={addPlayers} />
-        </ChipRow>
-      }
       searchText={searchText}
       onChangeSearchText={setSearchText}
     />

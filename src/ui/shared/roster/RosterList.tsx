@@ -1,5 +1,5 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@data/session/contexts';
@@ -8,12 +8,15 @@ import type { Participant } from '@domain/draft/participants';
 import type { RosterMember } from '@domain/draft/roster';
 import { LIMITS } from '@domain/generated/catalog';
 import { CardRow, Column, Row, SearchBox, Text, TextButton } from '../components';
-import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { sizes, spacing } from '../theme';
 import { showToast } from '../toast/toastStore';
+import { AddGuestButton } from './AddGuestButton';
 import { RosterRow } from './RosterRow';
 import { RosterStatus, SearchStatus } from './RosterStatus';
 import { useRosterSections, type RosterSection } from './useRosterSections';
+
+/** Fits the placeholder at the default text size. */
+const MIN_SEARCH_WIDTH = 180;
 
 export interface AddParticipantsProps {
   draft: Draft;
@@ -23,8 +26,10 @@ export interface AddParticipantsProps {
 interface RosterListProps extends AddParticipantsProps {
   /** Each row has one button for each of these. */
   groups: readonly DraftGroup[];
+  /** Where new guests can go. The first one is preselected. */
+  guestDestinations: DraftDestination[];
   /** Scrolls with the list. It is hidden during a search, so that the results fit above the keyboard. */
-  header: ReactNode;
+  header?: ReactNode;
   firstSection?: RosterSection;
   /** Null outside of a search. */
   searchText: string | null;
@@ -53,10 +58,10 @@ function SectionTitle({ section, onAddAll }: { section: RosterSection; onAddAll:
 
 /** The searchable list of everyone who can join `draft`. */
 export function RosterList(props: RosterListProps): ReactNode {
-  const { draft, groups, onAdd, header, firstSection, searchText, onChangeSearchText } = props;
+  const { draft, groups, guestDestinations, onAdd, header, firstSection, searchText, onChangeSearchText } = props;
   const { t } = useTranslation();
   const { haptics } = useDevice();
-  const isSearchBoxNarrow = useIsNarrowLayout() || searchText !== null;
+  const { fontScale } = useWindowDimensions();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const items = useRosterSections(draft, searchText ?? '', firstSection).flatMap<ListItem>(section => [
     { section },
@@ -111,18 +116,22 @@ export function RosterList(props: RosterListProps): ReactNode {
       ListHeaderComponent={
         <Column gap="sm">
           {searchText === null && header}
-          <Row gap="sm">
-            <Column fill>
+          <Row wrap={searchText === null} gap="sm">
+            <Column style={[styles.search, { flexBasis: MIN_SEARCH_WIDTH * fontScale }]}>
               <SearchBox
                 label={t('startGame.roster.search')}
-                placeholder={t(isSearchBoxNarrow ? 'startGame.roster.shortSearch' : 'startGame.roster.search')}
+                placeholder={t('startGame.roster.shortSearch')}
                 value={searchText ?? ''}
                 autoCapitalize="words"
                 onChangeText={onChangeSearchText}
                 onFocus={startSearch}
               />
             </Column>
-            {searchText !== null && <TextButton label={t('common.done')} onPress={endSearch} />}
+            {searchText === null ? (
+              <AddGuestButton draft={draft} destinations={guestDestinations} onAdd={onAdd} />
+            ) : (
+              <TextButton label={t('common.done')} onPress={endSearch} />
+            )}
           </Row>
         </Column>
       }
@@ -144,6 +153,8 @@ export function RosterList(props: RosterListProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  // Takes the free space of its line. The guest button grows only once it has wrapped onto its own.
+  search: { flexGrow: 1000, flexShrink: 1 },
   sectionTitle: { minHeight: sizes.touchTarget },
   footer: { paddingVertical: spacing.md },
 });

@@ -24,10 +24,12 @@ function formatPlayedDay(playedAt: string): string {
   return ageInDays < DAYS_PER_WEEK ? format(playedAt, 'EEEE') : formatDate(playedAt);
 }
 
-function describeGuest({ lastPlayedAt }: RosterMember): string {
+function describeGuest({ lastPlayedAt }: RosterMember, isShort: boolean): string {
   return lastPlayedAt === null
     ? t('startGame.roster.newGuest')
-    : t('startGame.roster.guestPlayed', { day: formatPlayedDay(lastPlayedAt) });
+    : t(isShort ? 'startGame.roster.shortGuestPlayed' : 'startGame.roster.guestPlayed', {
+        day: formatPlayedDay(lastPlayedAt),
+      });
 }
 
 function AddButton({ name, group, onPress }: { name: string; group: DraftGroup; onPress: () => void }): ReactNode {
@@ -61,7 +63,9 @@ interface RosterRowProps {
 
 export function RosterRow({ member, isNewGuest, groups, onAdd }: RosterRowProps): ReactNode {
   const { userId } = useSession();
-  const isAvatarHidden = useIsNarrowLayout() && groups.includes('playerQueue');
+  const isNarrowLayout = useIsNarrowLayout();
+  const hasQueueButton = groups.includes('playerQueue');
+  const isAvatarHidden = isNarrowLayout && hasQueueButton;
   const name = getPlayerName(member);
   const accessibleName = isNewGuest ? t('startGame.roster.newGuestName', { name }) : name;
   const rowProps = {
@@ -77,7 +81,7 @@ export function RosterRow({ member, isNewGuest, groups, onAdd }: RosterRowProps)
   return member.user ? (
     <UserRow user={member.user} {...rowProps} />
   ) : (
-    <ListRow title={name} subtitle={describeGuest(member)} {...rowProps} />
+    <ListRow title={name} subtitle={describeGuest(member, isNarrowLayout || hasQueueButton)} {...rowProps} />
   );
 }
 

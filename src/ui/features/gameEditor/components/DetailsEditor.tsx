@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
+import { toGameSquad } from '@domain/draft/preselection';
 import type { GameChanges } from '@domain/games/lifecycle';
-import type { Game, Squad } from '@domain/generated/api';
+import type { Game } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
+import { getSportConfig } from '@domain/sports';
 import {
   CardList,
   ConfirmationSheet,
@@ -11,15 +13,18 @@ import {
   Icon,
   ListRow,
   ScrollContent,
+  SportTile,
   Stepper,
   SwitchRow,
+  Text,
 } from '@ui/shared/components';
+import { formatRelativeDay, formatTime } from '@ui/shared/format/dates';
+import { formatEditDeadline } from '@ui/shared/games/gameText';
 import { TargetScoreChips } from '@ui/shared/games/TargetScoreChips';
 import { mdiTrashCanOutline } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { RunPicker } from '@ui/shared/roster/RunPicker';
-import { SquadPicker } from '@ui/shared/roster/SquadPicker';
-import type { EditorTabProps } from '../editorTabProps';
+import { SquadAndRunField } from '@ui/shared/roster/SquadAndRunField';
+import type { EditorTabProps } from '../editorTabs';
 
 /** The editor, and the screen of the game below it. */
 const GAME_SCREEN_COUNT = 2;
@@ -70,11 +75,6 @@ export function DetailsEditor({ game, runEdit }: EditorTabProps): ReactNode {
     runEdit(() => games.updateGame(game.id, changes));
   }
 
-  function changeSquad(squad: Squad | null): void {
-    const { id: squadId = null, name: squadName = null } = squad ?? {};
-    updateGame({ squadId, squadName, runId: squadId === game.squadId ? game.runId : null });
-  }
-
   async function deleteGame(): Promise<void> {
     await games.deleteGame(game.id);
     navigation.pop(GAME_SCREEN_COUNT);
@@ -82,18 +82,22 @@ export function DetailsEditor({ game, runEdit }: EditorTabProps): ReactNode {
 
   return (
     <ScrollContent gap="lg">
-      {game.status === 'live' && <RulesEditor game={game} onChange={updateGame} />}
       <CardList>
-        <SquadPicker squadId={game.squadId} squadName={game.squadName} onChange={changeSquad} />
-        {game.squadId !== null && (
-          <RunPicker
-            squadId={game.squadId}
-            runId={game.runId}
-            date={game.startedAt}
-            onChange={runId => updateGame({ runId })}
-          />
-        )}
+        <ListRow
+          title={getSportConfig(game.sport).label}
+          subtitle={`${formatRelativeDay(game.startedAt)} · ${formatTime(game.startedAt)}`}
+          leading={<SportTile sport={game.sport} />}
+        />
       </CardList>
+      {game.status === 'live' && <RulesEditor game={game} onChange={updateGame} />}
+      <SquadAndRunField
+        squadId={game.squadId}
+        squadName={game.squadName}
+        runId={game.runId}
+        startedAt={game.startedAt}
+        onChangeSquad={squad => updateGame({ ...toGameSquad(squad), runId: null })}
+        onChangeRun={runId => updateGame({ runId })}
+      />
       <CardList>
         <ListRow
           title={t('gameEditor.deletion.action')}
@@ -102,6 +106,11 @@ export function DetailsEditor({ game, runEdit }: EditorTabProps): ReactNode {
           onPress={() => setIsConfirmingDeletion(true)}
         />
       </CardList>
+      {game.editableUntil !== null && (
+        <Text variant="secondary" color="textSecondary" align="center">
+          {formatEditDeadline(game.editableUntil)}
+        </Text>
+      )}
       {isConfirmingDeletion && (
         <ConfirmationSheet
           title={t('gameEditor.deletion.title')}

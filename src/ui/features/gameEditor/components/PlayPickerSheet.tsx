@@ -3,78 +3,73 @@ import { useTranslation } from 'react-i18next';
 import type { EventInput } from '@domain/games/events';
 import { TEAMS } from '@domain/games/score';
 import type { Game, GamePlayer } from '@domain/generated/api';
-import { getSportConfig } from '@domain/sports';
-import { Chip, Column, Row, Sheet, Text } from '@ui/shared/components';
+import { Column, IconButton, Row, Sheet, Text } from '@ui/shared/components';
 import { getShortPlayerName } from '@ui/shared/games/playerNames';
 import { StatButtons } from '@ui/shared/games/StatButtons';
-import { TEAM_COLORS } from '@ui/shared/games/teamColors';
-import { spacing } from '@ui/shared/theme';
+import { mdiChevronLeft } from '@ui/shared/generated/icons';
+import { PlayPickerTeam } from './PlayPickerTeam';
 
 interface PlayPickerSheetProps {
   game: Game;
+  /** Says where in the game the play goes. */
+  subtitle: string;
   onSelect: (input: EventInput) => void;
   onClose: () => void;
 }
 
 /** Asks for a player and then their stat, or for a team's points. */
-export function PlayPickerSheet({ game, onSelect, onClose }: PlayPickerSheetProps): ReactNode {
+export function PlayPickerSheet({ game, subtitle, onSelect, onClose }: PlayPickerSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [selectedPlayer, setSelectedPlayer] = useState<GamePlayer | null>(null);
+  const [player, setPlayer] = useState<GamePlayer | null>(null);
+  const title = player
+    ? t('gameEditor.plays.statTitle', { name: getShortPlayerName(player, game.players) })
+    : t('gameEditor.plays.playerTitle');
 
   function selectPlay(input: EventInput): void {
     onClose();
     onSelect(input);
   }
 
-  if (selectedPlayer) {
-    return (
-      <Sheet
-        title={t('gameEditor.plays.statTitle', { name: getShortPlayerName(selectedPlayer, game.players) })}
-        onClose={onClose}
-      >
+  return (
+    <Sheet title={title} isTitleHidden onClose={onClose}>
+      <Row gap="md">
+        {player && (
+          <IconButton
+            icon={mdiChevronLeft}
+            iconSize={28}
+            isFilled
+            label={t('gameEditor.plays.backToPlayers')}
+            onPress={() => setPlayer(null)}
+          />
+        )}
+        <Column fill>
+          <Text role="heading" variant="cardTitle" numberOfLines={2} aria-live="polite">
+            {title}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {subtitle}
+          </Text>
+        </Column>
+      </Row>
+      {player ? (
         <StatButtons
           sport={game.sport}
-          team={selectedPlayer.team}
-          onSelect={statKey => selectPlay({ playerRef: selectedPlayer.id, statKey })}
+          team={player.team}
+          onSelect={statKey => selectPlay({ playerRef: player.id, statKey })}
         />
-      </Sheet>
-    );
-  }
-  return (
-    <Sheet title={t('gameEditor.plays.playerTitle')} onClose={onClose}>
-      {TEAMS.map(team => (
-        <Column key={team} gap="xs">
-          <Text role="heading" variant="label" color={TEAM_COLORS[team]}>
-            {t(`common.teams.${team}`)}
-          </Text>
-          <Row wrap style={{ columnGap: spacing.sm }}>
-            {game.players
-              .filter(player => player.team === team)
-              .map(player => (
-                <Chip
-                  key={player.id}
-                  role="button"
-                  label={getShortPlayerName(player, game.players)}
-                  onPress={() => setSelectedPlayer(player)}
-                />
-              ))}
-          </Row>
-          <Row wrap style={{ columnGap: spacing.sm }}>
-            <Text variant="secondary" color="textSecondary">
-              {t('summary.boxScore.uncredited')}
-            </Text>
-            {getSportConfig(game.sport).teamPointValues.map(points => (
-              <Chip
-                key={points}
-                role="button"
-                label={t('games.addedPoints', { points })}
-                accessibilityLabel={t('gameEditor.plays.teamPoints', { points, team: t(`common.teams.${team}`) })}
-                onPress={() => selectPlay({ team, points })}
-              />
-            ))}
-          </Row>
-        </Column>
-      ))}
+      ) : (
+        <Row gap="md" align="flex-start">
+          {TEAMS.map(team => (
+            <PlayPickerTeam
+              key={team}
+              game={game}
+              team={team}
+              onSelectPlayer={setPlayer}
+              onSelectPoints={points => selectPlay({ team, points })}
+            />
+          ))}
+        </Row>
+      )}
     </Sheet>
   );
 }

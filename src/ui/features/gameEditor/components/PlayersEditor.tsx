@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
+import { calculateBoxScore } from '@domain/games/boxScore';
 import { getOpposingTeam, TEAMS } from '@domain/games/score';
 import type { GamePlayer } from '@domain/generated/api';
 import {
   Avatar,
-  Button,
   CardList,
   Column,
   ConfirmationSheet,
@@ -14,11 +14,12 @@ import {
   ScrollContent,
   Text,
 } from '@ui/shared/components';
+import { formatStatSummary } from '@ui/shared/games/gameText';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
-import { mdiAccountMinusOutline, mdiAccountPlusOutline, mdiSwapHorizontal } from '@ui/shared/generated/icons';
+import { mdiAccountMinusOutline, mdiSwapHorizontal } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import type { EditorTabProps } from '../editorTabProps';
+import type { EditorTabProps } from '../editorTabs';
 
 interface OpenSheet {
   name: 'menu' | 'remove' | 'lastPlayer';
@@ -49,25 +50,20 @@ export function PlayersEditor({ game, runEdit }: EditorTabProps): ReactNode {
 
   return (
     <ScrollContent gap="lg">
-      <Button
-        label={t('gameEditor.players.add')}
-        icon={mdiAccountPlusOutline}
-        variant="secondary"
-        onPress={openPlayerPicker}
-      />
       {TEAMS.map(team => (
         <Column key={team} gap="sm">
           <Text role="heading" variant="label" color={TEAM_COLORS[team]}>
             {t(`common.teams.${team}`)}
           </Text>
           <CardList>
-            {game.players
-              .filter(player => player.team === team)
-              .map(player => (
+            {calculateBoxScore(game)
+              .filter(({ player }) => player.team === team)
+              .map(({ player, points, statCounts }) => (
                 <ListRow
                   key={player.id}
                   title={getPlayerName(player)}
-                  leading={<Avatar name={getPlayerName(player)} url={player.user?.avatarUrl} size={32} />}
+                  subtitle={formatStatSummary(game.sport, points, statCounts)}
+                  leading={<Avatar name={getPlayerName(player)} url={player.user?.avatarUrl} size={36} />}
                   hasChevron
                   onPress={() => openPlayerMenu(player)}
                 />

@@ -2,28 +2,37 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGame } from '@data/games/queries';
 import { useSession } from '@data/session/contexts';
-import { listPlays } from '@domain/games/gameFlow';
+import { hasPlayTimes, listPlays } from '@domain/games/gameFlow';
 import type { StatEvent } from '@domain/generated/api';
-import { Button, ConfirmationSheet, MenuSheet, QueryList, StateView } from '@ui/shared/components';
+import { ConfirmationSheet, MenuSheet, QueryList, StateView } from '@ui/shared/components';
+import { formatDuration } from '@ui/shared/format/dates';
 import { PlayRow } from '@ui/shared/games/PlayRow';
 import { formatPlay } from '@ui/shared/games/plays';
 import {
   mdiAccountSwitchOutline,
+  mdiClockPlusOutline,
   mdiFormatListBulleted,
-  mdiPlus,
   mdiTrashCanOutline,
 } from '@ui/shared/generated/icons';
-import type { EditorTabProps } from '../editorTabProps';
+import type { EditorTabProps } from '../editorTabs';
 import { PlayPickerSheet } from './PlayPickerSheet';
 
-type OpenSheet = { name: 'add' } | { name: 'menu' | 'reassign' | 'delete'; event: StatEvent };
+interface OpenSheet {
+  name: 'menu' | 'reassign' | 'insert' | 'delete';
+  event: StatEvent;
+}
 
 export function PlaysEditor({ game, runEdit }: EditorTabProps): ReactNode {
   const { t } = useTranslation();
   const { games } = useSession();
   const playsQuery = { ...useGame(game.id), data: listPlays(game.events).reverse() };
+  const hasTimes = hasPlayTimes(game);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
+
+  function describeEvent(event: StatEvent): { play: string; time: string } {
+    return { play: formatPlay(event, game.players), time: formatDuration(event.atSec) };
+  }
 
   return (
     <>
@@ -31,16 +40,8 @@ export function PlaysEditor({ game, runEdit }: EditorTabProps): ReactNode {
         query={playsQuery}
         getKey={play => play.event.id}
         renderItem={play => (
-          <PlayRow game={game} play={play} onPress={() => setSheet({ name: 'menu', event: play.event })} />
+          <PlayRow game={game} play={play} isTimeHidden={!hasTimes} onPress={() => setSheet({ name: 'menu', event: play.event })} />
         )}
-        header={
-          <Button
-            label={t('gameEditor.plays.add')}
-            icon={mdiPlus}
-            variant="secondary"
-            onPress={() => setSheet({ name: 'add' })}
-          />
-        }
         emptyState={
           <StateView
             icon={mdiFormatListBulleted}
@@ -49,13 +50,6 @@ export function PlaysEditor({ game, runEdit }: EditorTabProps): ReactNode {
           />
         }
       />
-      {sheet?.name === 'add' && (
-        <PlayPickerSheet
-          game={game}
-          onSelect={input => runEdit(() => games.addEvent(game.id, input))}
-          onClose={closeSheet}
-        />
-      )}
       {sheet?.name === 'menu' && (
         <MenuSheet
           title={formatPlay(sheet.event, game.players)}
@@ -64,6 +58,11 @@ export function PlaysEditor({ game, runEdit }: EditorTabProps): ReactNode {
               icon: mdiAccountSwitchOutline,
               label: t('gameEditor.plays.reassign'),
               onPress: () => setSheet({ ...sheet, name: 'reassign' }),
+            },
+            hasTimes && {
+              icon: mdiClockPlusOutline,
+              label: t('gameEditor.plays.insert', describeEvent(sheet.event)),
+              onPress: () => setSheet({ ...sheet, name: 'insert' }),
             },
             {
               icon: mdiTrashCanOutline,
@@ -78,14 +77,23 @@ export function PlaysEditor({ game, runEdit }: EditorTabProps): ReactNode {
       {sheet?.name === 'reassign' && (
         <PlayPickerSheet
           game={game}
+          subtitle={t('gameEditor.plays.replaces', describeEvent(sheet.event))}
           onSelect={input => runEdit(() => games.reassignEvent(game.id, sheet.event.id, input))}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'insert' && (
+        <PlayPickerSheet
+          game={game}
+          subtitle={t('gameEditor.plays.addedAt', describeEvent(sheet.event))}
+          onSelect={input => runEdit(() => games.insertEvent(game.id, sheet.event, input))}
           onClose={closeSheet}
         />
       )}
       {sheet?.name === 'delete' && (
         <ConfirmationSheet
           title={t('gameEditor.plays.deleteTitle')}
-          message={t('gameEditor.plays.deleteMessage', { play: formatPlay(sheet.event, game.players) })}
+          message={t('gameEditor.plays.deleteMessage', describeEvent(sheet.event))}
           confirmLabel={t('common.delete')}
           onConfirm={() => games.deleteEvent(game.id, sheet.event.id)}
           onClose={closeSheet}

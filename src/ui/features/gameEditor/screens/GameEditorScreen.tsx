@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { useGame } from '@data/games/queries';
+import { useGame, useSyncStatus } from '@data/games/queries';
 import { useSession } from '@data/session/contexts';
 import { canEditGame } from '@domain/games/lifecycle';
+import type { Game } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
 import {
-  Button,
   Column,
   getVisibleData,
   QueryFallback,
@@ -22,77 +22,72 @@ import { useAction } from '@ui/shared/hooks/useAction';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { DetailsEditor } from '../components/DetailsEditor';
+import { EditorFooter } from '../components/EditorFooter';
 import { EditorScore } from '../components/EditorScore';
 import { PlayersEditor } from '../components/PlayersEditor';
 import { PlaysEditor } from '../components/PlaysEditor';
-import type { EditorTabProps } from '../editorTabProps';
+import { EDITOR_TABS, type EditorTab } from '../editorTabs';
 
-const TAB_KEYS = ['plays', 'players', 'details'] as const;
-
-function GameEditor({ game, runEdit, isSaving }: EditorTabProps & { isSaving: boolean }): ReactNode {
+function GameEditor({ game, isLocal }: { game: Game; isLocal: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { userId } = useSession();
-  const canEdit = canEditGame(game, userId, useCurrentTime());
-  const [tab, setTab] = useState<(typeof TAB_KEYS)[number]>('plays');
-
-  if (!canEdit) {
-    return (
-      <ScrollContent>
-        <StateView
-          icon={mdiLockOutline}
-          iconColor="textSecondary"
-          title={t('errors.edit_window_expired')}
-          message={t('gameEditor.lockedMessage', { hours: LIMITS.game.editWindowHours })}
-        />
-      </ScrollContent>
-    );
-  }
+  const [tab, setTab] = useState<EditorTab>('plays');
+  const isRejected = useSyncStatus(game.id) === 'rejected';
+  const edit = useAction((writeGame: () => Promise<void>) => writeGame());
+  // Only a write to a game that has no record on this phone waits for a request.
+  const isSaving = edit.isPending && !isLocal;
+  const tabProps = { game, runEdit: edit.run };
   return (
-    <Column fill>
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('gameEditor.title')}
+          subtitle={t(isRejected ? 'games.sync.rejected' : 'gameEditor.subtitle')}
+        />
+      }
+      footer={<EditorFooter tab={tab} isSaving={isSaving} {...tabProps} />}
+      offlineMessage={isLocal ? null : t('gameEditor.offline')}
+    >
       <EditorScore game={game} />
       <Tabs
-        tabs={TAB_KEYS.map(key => ({ key, label: t(`gameEditor.tabs.${key}`) }))}
+        tabs={EDITOR_TABS.map(key => ({ key, label: t(`gameEditor.tabs.${key}`) }))}
         selectedKey={tab}
         onSelect={setTab}
       />
       <Column fill style={isSaving && styles.saving}>
-        {tab === 'plays' && <PlaysEditor game={game} runEdit={runEdit} />}
-        {tab === 'players' && <PlayersEditor game={game} runEdit={runEdit} />}
-        {tab === 'details' && <DetailsEditor game={game} runEdit={runEdit} />}
+        {tab === 'plays' && <PlaysEditor {...tabProps} />}
+        {tab === 'players' && <PlayersEditor {...tabProps} />}
+        {tab === 'details' && <DetailsEditor {...tabProps} />}
       </Column>
-    </Column>
+    </Screen>
   );
 }
 
 /** Serves a live game and a final one. Each change takes effect at once. */
 export function GameEditorScreen({ route, navigation }: ScreenProps<'GameEditor'>): ReactNode {
   const { t } = useTranslation();
+  const { userId } = useSession();
+  const now = useCurrentTime();
   const query = useGame(route.params.gameId);
   const game = getVisibleData(query);
-  const edit = useAction((writeGame: () => Promise<void>) => writeGame());
-  // Only a write to a game that has no record on this phone waits for a request.
-  const isSaving = edit.isPending && !query.isLocal;
+
+  if (game && canEditGame(game, userId, now)) {
+    return <GameEditor game={game} isLocal={query.isLocal} />;
+  }
   return (
-    <Screen
-      header={<ScreenHeader title={t('gameEditor.title')} />}
-      footer={
-        game && (
-          <Button
-            label={t(isSaving ? 'gameEditor.saving' : 'common.done')}
-            isPending={isSaving}
-            onPress={() => navigation.goBack()}
+    <Screen header={<ScreenHeader title={t('gameEditor.title')} />}>
+      <ScrollContent>
+        {game ? (
+          <StateView
+            icon={mdiLockOutline}
+            iconColor="textSecondary"
+            title={t('errors.edit_window_expired')}
+            message={t('gameEditor.lockedMessage', { hours: LIMITS.game.editWindowHours })}
+            action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
           />
-        )
-      }
-      offlineMessage={query.isLocal ? null : t('gameEditor.offline')}
-    >
-      {game ? (
-        <GameEditor game={game} runEdit={edit.run} isSaving={isSaving} />
-      ) : (
-        <ScrollContent>
+        ) : (
           <QueryFallback query={query} skeleton={<Skeleton cardHeights={[96]} rowCount={6} />} />
-        </ScrollContent>
-      )}
+        )}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -2,14 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGames } from '@data/games/queries';
 import { useSession } from '@data/session/contexts';
+import { useCareer } from '@data/stats/queries';
 import type { Sport } from '@domain/generated/api';
 import { SPORTS } from '@domain/generated/catalog';
 import { getSportConfig } from '@domain/sports';
-import { Column, QueryList, Screen, ScreenHeader, Skeleton, SportChips, StateView } from '@ui/shared/components';
-import { GameRow } from '@ui/shared/games/GameRow';
+import { Column, Screen, SportChips, StateView } from '@ui/shared/components';
+import { RecordCard } from '@ui/shared/games/RecordCard';
 import { mdiScoreboardOutline } from '@ui/shared/generated/icons';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { spacing } from '@ui/shared/theme';
+import { GameDayList } from '../components/GameDayList';
+import { GameLogHeader } from '../components/GameLogHeader';
 
 export function GameLogScreen({ route, navigation }: ScreenProps<'GameLog'>): ReactNode {
   const { t } = useTranslation();
@@ -18,6 +21,10 @@ export function GameLogScreen({ route, navigation }: ScreenProps<'GameLog'>): Re
   const [sport, setSport] = useState<Sport>();
   const gamesQuery = useGames({ ...filter, sport, status: 'final' });
   const isOtherPlayersLog = filter.userId !== undefined && filter.userId !== userId;
+  const isSquadLog = (filter.squadId ?? filter.seasonId) !== undefined;
+  const career = useCareer(userId).data;
+  const ownRecord = sport ? career?.splits.find(split => split.sport === sport) : career?.overall;
+  const isRecordShown = !isOtherPlayersLog && !isSquadLog && ownRecord !== undefined && ownRecord.gameCount > 0;
   const emptyTitle = sport
     ? t('home.gameLog.emptySportTitle', { sport: getSportConfig(sport).label.toLowerCase() })
     : t('home.gameLog.emptyTitle');
@@ -27,7 +34,7 @@ export function GameLogScreen({ route, navigation }: ScreenProps<'GameLog'>): Re
   };
 
   return (
-    <Screen header={<ScreenHeader title={t('home.gameLog.title')} />}>
+    <Screen header={<GameLogHeader {...filter} />}>
       <Column style={{ paddingHorizontal: spacing.gutter, paddingTop: spacing.xs }}>
         <SportChips
           sports={SPORTS}
@@ -36,12 +43,11 @@ export function GameLogScreen({ route, navigation }: ScreenProps<'GameLog'>): Re
           onSelectAll={() => setSport(undefined)}
         />
       </Column>
-      <QueryList
+      <GameDayList
         key={sport}
         query={gamesQuery}
-        getKey={game => game.id}
-        renderItem={game => <GameRow game={game} />}
-        skeleton={<Skeleton rowCount={9} />}
+        isNumbered={isSquadLog}
+        header={isRecordShown && <RecordCard record={ownRecord} />}
         emptyState={
           <StateView
             icon={mdiScoreboardOutline}

@@ -10,7 +10,6 @@ export function FirstGamePrompt({ isScoring }: { isScoring: boolean }): ReactNod
   if (isScoring) {
     return (
       <StateView
-        isCompact
         icon={mdiScoreboardOutline}
         title={t('home.empty.scoringTitle')}
         message={t('home.empty.scoringMessage')}

@@ -14,20 +14,22 @@ import {
   Wordmark,
 } from '@ui/shared/components';
 import { GameRow } from '@ui/shared/games/GameRow';
+import { RecordCard } from '@ui/shared/games/RecordCard';
 import { mdiAccountSearchOutline, mdiPlay } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { NotificationsButton } from '@ui/shared/notifications/NotificationsButton';
 import { NextRunCard } from '@ui/shared/runs/NextRunCard';
 import { spacing } from '@ui/shared/theme';
+import { DraftCard } from '../components/DraftCard';
 import { FirstGamePrompt } from '../components/FirstGamePrompt';
 import { LiveGameCard } from '../components/LiveGameCard';
-import { RecordCard } from '../components/RecordCard';
+import { SquadPrompt } from '../components/SquadPrompt';
 import { useHome } from '../hooks/useHome';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { gamesQuery, liveGames, recentGames, record, queries } = useHome();
+  const { gamesQuery, liveGames, drafts, recentGames, record, queries } = useHome();
 
   const actions = (
     <Row style={{ marginRight: -spacing.sm }}>
@@ -69,11 +71,19 @@ export function HomeScreen(): ReactNode {
         {liveGames.map(game => (
           <LiveGameCard key={game.id} game={game} />
         ))}
+        {Object.entries(drafts).map(([id, storedDraft]) => (
+          <DraftCard key={id} {...storedDraft} />
+        ))}
         <NextRunCard />
-        {record && record.gameCount > 0 && <RecordCard record={record} />}
-        <QueryContent query={gamesQuery} skeleton={<Skeleton cardHeights={[76]} rowCount={5} />} isCompact>
+        {record && <RecordCard record={record} />}
+        <QueryContent
+          query={gamesQuery}
+          skeleton={<Skeleton cardHeights={[76]} rowCount={5} />}
+          isCompact={record !== undefined}
+        >
           {renderRecentGames}
         </QueryContent>
+        <SquadPrompt />
       </ScrollContent>
     </Screen>
   );

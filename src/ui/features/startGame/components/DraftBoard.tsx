@@ -2,21 +2,19 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRoster } from '@data/roster/queries';
 import { balanceTeams } from '@domain/draft/balance';
-import { DRAFT_GROUPS, shuffleTeams, type Draft, type DraftDestination } from '@domain/draft/draft';
+import { shuffleTeams, type Draft } from '@domain/draft/draft';
 import type { Participant } from '@domain/draft/participants';
 import { getSportRecords } from '@domain/draft/roster';
 import { TEAMS } from '@domain/games/score';
 import type { Sport, Team } from '@domain/generated/api';
-import { Chip, ChipRow, Column, Row } from '@ui/shared/components';
+import { Chip, Column, Row } from '@ui/shared/components';
 import { mdiClockOutline, mdiScaleBalance, mdiShuffleVariant } from '@ui/shared/generated/icons';
-import { AddGuestChip } from '@ui/shared/roster/AddGuestChip';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import type { AddParticipantsProps } from '@ui/shared/roster/RosterList';
+import { spacing } from '@ui/shared/theme';
 import { showSuccessToast } from '@ui/shared/toast/toastStore';
 import { PlayerQueueCard, TeamCard } from './GroupCards';
 import { ParticipantMenu } from './ParticipantMenu';
-
-const FIRST_GAME_DESTINATIONS: DraftDestination[] = ['smallerTeam', ...DRAFT_GROUPS];
-const NEXT_GAME_DESTINATIONS: DraftDestination[] = ['playerQueue', ...TEAMS];
 
 export interface DraftProps extends AddParticipantsProps {
   sport: Sport;
@@ -34,8 +32,9 @@ interface DraftBoardProps extends DraftProps {
 
 /** Both teams, the queue, and the actions on them. */
 export function DraftBoard(props: DraftBoardProps): ReactNode {
-  const { sport, draft, stayingTeam, isQueueShown, onAdd, onRemove, onChange, onShowQueue } = props;
+  const { sport, draft, stayingTeam, isQueueShown, onRemove, onChange, onShowQueue } = props;
   const { t } = useTranslation();
+  const isNarrowLayout = useIsNarrowLayout();
   const roster = useRoster();
   const [selectedParticipant, setSelectedParticipant] = useState<Participant | null>(null);
   const listProps = { draft, onSelect: setSelectedParticipant, onRemove };
@@ -43,6 +42,10 @@ export function DraftBoard(props: DraftBoardProps): ReactNode {
   function handleBalance(): void {
     onChange(balanceTeams(draft, getSportRecords(roster, sport)));
     showSuccessToast(t('startGame.draft.balanced'));
+  }
+
+  function renderAction(icon: string, label: string, onPress: () => void): ReactNode {
+    return <Chip role="button" icon={isNarrowLayout ? undefined : icon} label={label} onPress={onPress} />;
   }
 
   return (
@@ -55,28 +58,13 @@ export function DraftBoard(props: DraftBoardProps): ReactNode {
         </Row>
         {isQueueShown && <PlayerQueueCard onChange={onChange} {...listProps} />}
       </Column>
-      <ChipRow>
-        <AddGuestChip
-          draft={draft}
-          destinations={stayingTeam ? NEXT_GAME_DESTINATIONS : FIRST_GAME_DESTINATIONS}
-          onAdd={onAdd}
-        />
-        <Chip role="button" icon={mdiScaleBalance} label={t('startGame.draft.balance')} onPress={handleBalance} />
-        <Chip
-          role="button"
-          icon={mdiShuffleVariant}
-          label={t('startGame.draft.shuffle')}
-          onPress={() => onChange(shuffleTeams(draft, Math.random))}
-        />
-        {!isQueueShown && (
-          <Chip
-            role="button"
-            icon={mdiClockOutline}
-            label={t('startGame.destinations.playerQueue')}
-            onPress={onShowQueue}
-          />
+      <Row wrap style={{ columnGap: spacing.sm }}>
+        {renderAction(mdiScaleBalance, t('startGame.draft.balance'), handleBalance)}
+        {renderAction(mdiShuffleVariant, t('startGame.draft.shuffle'), () =>
+          onChange(shuffleTeams(draft, Math.random)),
         )}
-      </ChipRow>
+        {!isQueueShown && renderAction(mdiClockOutline, t('startGame.destinations.playerQueue'), onShowQueue)}
+      </Row>
       {selectedParticipant && (
         <ParticipantMenu
           participant={selectedParticipant}

@@ -1,26 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DRAFT_GROUPS, findEmptyTeam, type Draft } from '@domain/draft/draft';
+import { DRAFT_GROUPS, findEmptyTeam, type DraftDestination } from '@domain/draft/draft';
 import { TEAMS } from '@domain/games/score';
-import { Button, Column, Screen, Text, type ButtonProps } from '@ui/shared/components';
+import { Button, Screen, Text, type ButtonProps } from '@ui/shared/components';
 import { RosterList } from '@ui/shared/roster/RosterList';
 import type { RosterSection } from '@ui/shared/roster/useRosterSections';
 import { DraftBoard, type DraftProps } from './DraftBoard';
 
-/** Keeps the team sizes in view while the teams are scrolled away or hidden by a search. */
-export function DraftTitle({ title, draft }: { title: string; draft: Draft }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Column>
-      <Text role="heading" variant="sectionTitle" align="center" numberOfLines={1}>
-        {title}
-      </Text>
-      <Text variant="caption" color="textSecondary" align="center" aria-live="polite">
-        {t('startGame.teamSizes', { sizeA: draft.A.length, sizeB: draft.B.length })}
-      </Text>
-    </Column>
-  );
-}
+const FIRST_GAME_DESTINATIONS: DraftDestination[] = ['smallerTeam', ...DRAFT_GROUPS];
+const NEXT_GAME_DESTINATIONS: DraftDestination[] = ['playerQueue', ...TEAMS];
 
 interface DraftEditorProps extends DraftProps {
   header: ReactNode;
@@ -54,6 +42,7 @@ export function DraftEditor({ header, firstSection, submitButton, ...draftProps 
       <RosterList
         draft={draft}
         groups={isQueueShown ? DRAFT_GROUPS : TEAMS}
+        guestDestinations={stayingTeam ? NEXT_GAME_DESTINATIONS : FIRST_GAME_DESTINATIONS}
         onAdd={onAdd}
         header={
           <DraftBoard {...draftProps} isQueueShown={isQueueShown} onShowQueue={() => setIsQueueRequested(true)} />

@@ -1,17 +1,31 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StoredDraft } from '@data/draft/gameDraftStore';
+import { useSession } from '@data/session/contexts';
 import { DiscardGuard } from '@ui/shared/components';
 
-interface DraftGuardProps {
-  hasUnsavedChanges: boolean;
+interface DraftGuardProps extends StoredDraft {
+  /** True once the host has changed the teams that the screen opened with. */
+  isChanged: boolean;
   createdGameId: string | null;
   onOpenGame: (gameId: string) => void;
 }
 
-/** Asks before a draft is lost. Once there is a `createdGameId`, it stops asking and then calls `onOpenGame`. */
-export function DraftGuard({ hasUnsavedChanges, createdGameId, onOpenGame }: DraftGuardProps): ReactNode {
+/**
+ * Keeps a changed draft in storage, and asks before it is discarded. Once there is a `createdGameId`, it stops doing
+ * both and then calls `onOpenGame`.
+ */
+export function DraftGuard({ origin, sport, draft, isChanged, createdGameId, onOpenGame }: DraftGuardProps): ReactNode {
   const { t } = useTranslation();
+  const { gameDrafts } = useSession();
   const openGame = useEffectEvent(onOpenGame);
+  const isGuarded = isChanged && createdGameId === null;
+  const { squadId, runId, previousGameId } = origin;
+
+  useEffect(() => {
+    const storedDraft = { origin: { squadId, runId, previousGameId }, sport, draft };
+    void (isGuarded ? gameDrafts.saveDraft(storedDraft) : gameDrafts.deleteDraft(storedDraft.origin));
+  }, [gameDrafts, isGuarded, squadId, runId, previousGameId, sport, draft]);
 
   useEffect(() => {
     if (createdGameId !== null) {
@@ -21,9 +35,10 @@ export function DraftGuard({ hasUnsavedChanges, createdGameId, onOpenGame }: Dra
 
   return (
     <DiscardGuard
-      hasUnsavedChanges={hasUnsavedChanges && createdGameId === null}
+      hasUnsavedChanges={isGuarded}
       title={t('startGame.discard.title')}
       message={t('startGame.discard.message')}
+      onDiscard={() => void gameDrafts.deleteDraft(origin)}
     />
   );
 }

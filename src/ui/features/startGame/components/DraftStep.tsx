@@ -5,10 +5,11 @@ import { assignParticipants, removeParticipant } from '@domain/draft/draft';
 import type { GameSquad } from '@domain/draft/preselection';
 import { listGoingMembers, type RosterMember } from '@domain/draft/roster';
 import type { Run } from '@domain/generated/api';
+import { formatTeamSizes } from '@ui/shared/roster/draftText';
 import type { RosterSection } from '@ui/shared/roster/useRosterSections';
 import type { GameOrigin } from '../hooks/useGameOptions';
 import type { StartGameState } from '../hooks/useStartGame';
-import { DraftEditor, DraftTitle } from './DraftEditor';
+import { DraftEditor } from './DraftEditor';
 import { StepHeader } from './StepHeader';
 
 function createRunSection(run: Run): RosterSection {
@@ -37,7 +38,7 @@ export function DraftStep({ state: { sport, draft, options, setDraft }, origin, 
   const squadSection = origin.squadId ? createSquadSection(options, roster) : undefined;
   return (
     <DraftEditor
-      header={<StepHeader title={<DraftTitle title={t('startGame.draft.title')} draft={draft} />} />}
+      header={<StepHeader title={t('startGame.draft.title')} subtitle={formatTeamSizes(draft)} />}
       sport={sport}
       draft={draft}
       firstSection={origin.run ? createRunSection(origin.run) : squadSection}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getTeamSize, listParticipants, resizeTeams, type Draft, type DraftGroup } from '@domain/draft/draft';
 import type { Team } from '@domain/generated/api';
 import { Badge, Card, Column, Row, Stepper, Text } from '@ui/shared/components';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { GROUP_COLORS } from '@ui/shared/roster/groupColors';
 import { sizes, spacing, useTheme } from '@ui/shared/theme';
 import { ParticipantRow, type ParticipantListProps } from './ParticipantRow';
@@ -18,6 +19,7 @@ interface GroupCardProps {
 function GroupCard({ draft, group, emptyMessage, isStaying, children }: PropsWithChildren<GroupCardProps>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const color = GROUP_COLORS[group];
   return (
     <Card style={[styles.card, { borderTopColor: colors[color] }]}>
@@ -26,7 +28,7 @@ function GroupCard({ draft, group, emptyMessage, isStaying, children }: PropsWit
           <Text role="heading" variant="label" color={color}>
             {t(`startGame.destinations.${group}`)}
           </Text>
-          {isStaying && <Badge label={t('startGame.nextGame.stays')} color={color} />}
+          {isStaying && !hasLargeText && <Badge label={t('startGame.nextGame.stays')} color={color} />}
         </Row>
         <Text variant="secondary" color="textSecondary">
           {draft[group].length}
@@ -65,12 +67,13 @@ export function PlayerQueueCard({
   ...props
 }: ParticipantListProps & { onChange: (draft: Draft) => void }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { draft } = props;
   return (
     <GroupCard draft={draft} group="playerQueue" emptyMessage={t('startGame.playerQueue.empty')}>
       <Row wrap>
         {draft.playerQueue.map(participant => (
-          <Column key={participant.id} style={styles.queueCell}>
+          <Column key={participant.id} style={{ width: hasLargeText ? '100%' : '50%' }}>
             <ParticipantRow participant={participant} group="playerQueue" {...props} />
           </Column>
         ))}
@@ -96,7 +99,6 @@ export function PlayerQueueCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 0, paddingBottom: spacing.xs, borderTopWidth: 3 },
   header: { minHeight: 36, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
-  emptyMessage: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
-  queueCell: { width: '50%' },
+  emptyMessage: { minHeight: sizes.touchTarget, padding: spacing.md },
   teamSize: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });

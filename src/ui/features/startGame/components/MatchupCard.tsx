@@ -5,7 +5,7 @@ import { TEAMS } from '@domain/games/score';
 import type { Sport } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
 import { Column, HeroCard, Row, Text } from '@ui/shared/components';
-import { formatParticipantNames } from '@ui/shared/roster/participantNames';
+import { formatTeamNames, formatTeamSizes } from '@ui/shared/roster/draftText';
 
 export function MatchupCard({ sport, draft }: { sport: Sport; draft: Draft }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function MatchupCard({ sport, draft }: { sport: Sport; draft: Draft }): R
             {getSportConfig(sport).label}
           </Text>
           <Text variant="cardTitle" color="onArtwork">
-            {t('startGame.teamSizes', { sizeA: draft.A.length, sizeB: draft.B.length })}
+            {formatTeamSizes(draft)}
           </Text>
         </Row>
         <Row gap="lg" align="flex-start">
@@ -27,7 +27,7 @@ export function MatchupCard({ sport, draft }: { sport: Sport; draft: Draft }): R
                 {t(`common.teams.${team}`)}
               </Text>
               <Text variant="secondary" color="onArtwork" numberOfLines={2}>
-                {formatParticipantNames(draft[team])}
+                {formatTeamNames(draft, team)}
               </Text>
             </Column>
           ))}

@@ -7,6 +7,7 @@ import type { Participant } from '@domain/draft/participants';
 import { Avatar, Badge, IconButton, Row, Text, Touchable } from '@ui/shared/components';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { mdiClose } from '@ui/shared/generated/icons';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { spacing } from '@ui/shared/theme';
 
@@ -21,9 +22,11 @@ interface ParticipantRowProps extends ParticipantListProps {
   group: DraftGroup;
 }
 
+/** With large text the name takes the whole row. The menu that it opens can also remove the participant. */
 export function ParticipantRow({ draft, participant, group, onSelect, onRemove }: ParticipantRowProps): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
+  const hasLargeText = useHasLargeText();
   const isNarrowLayout = useIsNarrowLayout();
   const name = getPlayerName(participant);
   return (
@@ -39,17 +42,19 @@ export function ParticipantRow({ draft, participant, group, onSelect, onRemove }
         ) : (
           !isNarrowLayout && <Avatar name={name} url={participant.user?.avatarUrl} size={28} />
         )}
-        <Text variant="secondaryStrong" numberOfLines={2} style={styles.name}>
+        <Text variant="secondaryStrong" numberOfLines={hasLargeText ? 1 : 2} style={styles.name}>
           {participant.id === userId ? t('common.you') : name}
         </Text>
       </Touchable>
-      <IconButton
-        icon={mdiClose}
-        iconSize={18}
-        color="textSecondary"
-        label={t('startGame.draft.remove', { name })}
-        onPress={() => onRemove(participant)}
-      />
+      {!hasLargeText && (
+        <IconButton
+          icon={mdiClose}
+          iconSize={18}
+          color="textSecondary"
+          label={t('startGame.draft.remove', { name })}
+          onPress={() => onRemove(participant)}
+        />
+      )}
     </Row>
   );
 }

@@ -3,9 +3,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Sport } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
-import { CardList, Column, SwitchRow, TextField } from '@ui/shared/components';
+import { CardList, Column, Icon, ListRow, SwitchRow, TextField } from '@ui/shared/components';
 import { TargetScoreChips } from '@ui/shared/games/TargetScoreChips';
-import { mdiFlagCheckered } from '@ui/shared/generated/icons';
+import { mdiFlagCheckered, mdiTimerOutline, mdiTrophyOutline } from '@ui/shared/generated/icons';
 import type { RulesForm } from '../hooks/useGameForms';
 
 export function RulesFields({ sport, form: { control } }: { sport: Sport; form: RulesForm }): ReactNode {
@@ -21,7 +21,6 @@ export function RulesFields({ sport, form: { control } }: { sport: Sport; form: 
         name="targetScore"
         label={t('startGame.options.targetScore')}
         placeholder={t('startGame.options.noTargetScore')}
-        hint={hasTarget ? t('startGame.options.targetHint') : t('startGame.options.timerHint', { timerMinutes })}
         icon={mdiFlagCheckered}
         inputMode="numeric"
         returnKeyType="done"
@@ -32,15 +31,20 @@ export function RulesFields({ sport, form: { control } }: { sport: Sport; form: 
         targetScore={hasTarget ? Number(targetField.value) : null}
         onSelect={targetScore => targetField.onChange(String(targetScore ?? ''))}
       />
-      {hasTarget && (
-        <CardList>
+      <CardList>
+        {hasTarget && (
           <SwitchRow
             title={t('startGame.options.winByTwo')}
+            leading={<Icon path={mdiTrophyOutline} color="textSecondary" />}
             value={winByTwoField.value}
             onChange={winByTwoField.onChange}
           />
-        </CardList>
-      )}
+        )}
+        <ListRow
+          title={hasTarget ? t('startGame.options.stopwatch') : t('startGame.options.countdown', { timerMinutes })}
+          leading={<Icon path={mdiTimerOutline} color="textSecondary" />}
+        />
+      </CardList>
     </Column>
   );
 }

@@ -22,8 +22,10 @@ import {
   Touchable,
 } from '@ui/shared/components';
 import { useRematch } from '@ui/shared/games/useRematch';
-import { mdiReplay } from '@ui/shared/generated/icons';
+import { mdiAccountGroupOutline, mdiReplay } from '@ui/shared/generated/icons';
+import { formatDraftSummary } from '@ui/shared/roster/draftText';
 import { spacing } from '@ui/shared/theme';
+import type { StartGameState } from '../hooks/useStartGame';
 import { StepHeader } from './StepHeader';
 
 /** Undefined while the career is not on the phone. */
@@ -78,13 +80,28 @@ function RematchRow({ gameId, onCreated }: { gameId: string; onCreated: (gameId:
   );
 }
 
+function DraftRow({ state, onPress }: { state: StartGameState; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <CardList>
+      <ListRow
+        title={t('startGame.continueDraft')}
+        subtitle={formatDraftSummary(state.sport, state.draft)}
+        leading={<Icon path={mdiAccountGroupOutline} color="primary" />}
+        hasChevron
+        onPress={onPress}
+      />
+    </CardList>
+  );
+}
+
 interface SportStepProps {
-  isRematchOffered: boolean;
+  state: StartGameState;
   onSelect: (sport: Sport) => void;
   onRematchCreated: (gameId: string) => void;
 }
 
-export function SportStep({ isRematchOffered, onSelect, onRematchCreated }: SportStepProps): ReactNode {
+export function SportStep({ state, onSelect, onRematchCreated }: SportStepProps): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const lastGame = useGames().data?.find(game => game.hostId === userId && game.status === 'final');
@@ -100,7 +117,11 @@ export function SportStep({ isRematchOffered, onSelect, onRematchCreated }: Spor
           ))}
         </Row>
         <Column style={styles.rematch}>
-          {isRematchOffered && lastGame && <RematchRow gameId={lastGame.id} onCreated={onRematchCreated} />}
+          {state.hasDraftedPlayers ? (
+            <DraftRow state={state} onPress={() => onSelect(state.sport)} />
+          ) : (
+            lastGame && <RematchRow gameId={lastGame.id} onCreated={onRematchCreated} />
+          )}
         </Column>
       </ScrollContent>
     </Screen>

@@ -6,7 +6,7 @@ import type { Game, Team } from '@domain/generated/api';
 import { Card, Column, Icon, Row, Text, Touchable } from '@ui/shared/components';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
 import { mdiChevronRight } from '@ui/shared/generated/icons';
-import { formatParticipantNames } from '@ui/shared/roster/participantNames';
+import { formatTeamNames } from '@ui/shared/roster/draftText';
 import { getTint, useTheme } from '@ui/shared/theme';
 
 /** Asks which team plays again after the tied `game`. */
@@ -27,7 +27,7 @@ export function StayingTeamPicker({ game, onSelect }: { game: Game; onSelect: (t
       {TEAMS.map(team => {
         const color = TEAM_COLORS[team];
         const title = t('startGame.nextGame.teamStays', { team });
-        const names = formatParticipantNames(draft[team]);
+        const names = formatTeamNames(draft, team);
         return (
           <Touchable key={team} role="button" label={`${title}, ${names}`} onPress={() => onSelect(team)}>
             <Card style={{ borderColor: colors[color], backgroundColor: getTint(colors[color]) }}>

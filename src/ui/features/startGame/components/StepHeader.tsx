@@ -6,13 +6,14 @@ import { ScreenHeader, Text } from '@ui/shared/components';
 import { spacing } from '@ui/shared/theme';
 
 /** The header of one step, numbered by its position among the screens of its navigator. */
-export function StepHeader({ title }: { title: ReactNode }): ReactNode {
+export function StepHeader({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
   const { t } = useTranslation();
   const stepNames = useNavigationState(state => state.routeNames);
   const stepNumber = stepNames.indexOf(useRoute().name) + 1;
   return (
     <ScreenHeader
       title={title}
+      subtitle={subtitle}
       backButton={stepNumber === 1 ? 'close' : 'back'}
       actions={
         <Text variant="secondary" color="textSecondary" style={styles.counter}>

@@ -32,7 +32,8 @@ export function useNextGame(game: Game, stayingTeam: Team, onCreated: (gameId: s
   const todaysGames = useHostedGames().filter(({ startedAt }) => isSamePlayDay(startedAt, game.startedAt));
   const [gameId] = useState(() => createId());
   const [departures, setDepartures] = useState<Participant[]>([]);
-  const [adjustedDraft, setAdjustedDraft] = useState<Draft | null>(null);
+  const storedDraft = session.gameDrafts.findDraft({ previousGameId: game.id });
+  const [adjustedDraft, setAdjustedDraft] = useState(storedDraft?.draft ?? null);
 
   const rotatedDraft = rotateLosingTeam(
     createDraft(game.players, playerQueue),

@@ -25,8 +25,11 @@ export function useStartGame(origin: GameOrigin, onCreated: (gameId: string) => 
   const session = useSession();
   const user = useCurrentUser();
   const [gameId] = useState(() => createId());
-  const [sport, setSport] = useState<Sport>(origin.run?.sport ?? SPORTS[0]);
-  const [draft, setDraft] = useState<Draft>({ A: [createUserParticipant(user)], B: [], playerQueue: [] });
+  const storedDraft = session.gameDrafts.findDraft(origin);
+  const [sport, setSport] = useState<Sport>(storedDraft?.sport ?? origin.run?.sport ?? SPORTS[0]);
+  const [draft, setDraft] = useState(
+    storedDraft?.draft ?? { A: [createUserParticipant(user)], B: [], playerQueue: [] },
+  );
   const options = useGameOptions(sport, origin);
   const setup = { id: gameId, sport, squadId: options.squadId, squadName: options.squadName, runId: options.runId };
 

@@ -7,7 +7,8 @@ import { getVisibleData, QueryContent, Screen, ScreenHeader, ScrollContent, Skel
 import { mdiPlay } from '@ui/shared/generated/icons';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { DraftEditor, DraftTitle } from '../components/DraftEditor';
+import { formatTeamSizes } from '@ui/shared/roster/draftText';
+import { DraftEditor } from '../components/DraftEditor';
 import { DraftGuard } from '../components/DraftGuard';
 import { StayingTeamPicker } from '../components/StayingTeamPicker';
 import { useNextGame } from '../hooks/useNextGame';
@@ -26,7 +27,7 @@ function NextGameDraft({ game, stayingTeam }: { game: Game; stayingTeam: Team })
   return (
     <>
       <DraftEditor
-        header={<ScreenHeader title={<DraftTitle title={t('startGame.nextGame.title')} draft={nextGame.draft} />} />}
+        header={<ScreenHeader title={t('startGame.nextGame.title')} subtitle={formatTeamSizes(nextGame.draft)} />}
         sport={game.sport}
         draft={nextGame.draft}
         stayingTeam={stayingTeam}
@@ -36,7 +37,10 @@ function NextGameDraft({ game, stayingTeam }: { game: Game; stayingTeam: Team })
         submitButton={{ label: t('startGame.nextGame.start'), icon: mdiPlay, onPress: nextGame.startGame }}
       />
       <DraftGuard
-        hasUnsavedChanges={nextGame.isAdjusted}
+        origin={{ previousGameId: game.id }}
+        sport={game.sport}
+        draft={nextGame.draft}
+        isChanged={nextGame.isAdjusted}
         createdGameId={createdGameId}
         onOpenGame={gameId => navigation.dispatch(state => replaceWithGame(state, gameId))}
       />

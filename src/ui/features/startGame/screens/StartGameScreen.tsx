@@ -30,7 +30,7 @@ function StartGameSteps(origin: GameOrigin): ReactNode {
           <StepStack.Screen name="Sport">
             {({ navigation }: StepProps) => (
               <SportStep
-                isRematchOffered={!state.hasDraftedPlayers}
+                state={state}
                 onRematchCreated={setCreatedGameId}
                 onSelect={sport => {
                   state.selectSport(sport);
@@ -48,7 +48,10 @@ function StartGameSteps(origin: GameOrigin): ReactNode {
         <StepStack.Screen name="Options">{() => <OptionsStep state={state} />}</StepStack.Screen>
       </StepStack.Navigator>
       <DraftGuard
-        hasUnsavedChanges={state.hasDraftedPlayers}
+        origin={origin}
+        sport={state.sport}
+        draft={state.draft}
+        isChanged={state.hasDraftedPlayers}
         createdGameId={createdGameId}
         onOpenGame={gameId => appNavigation.replace('Game', { gameId })}
       />

@@ -64,7 +64,6 @@ export function GameFlowCard({ events }: { events: StatEvent[] }): ReactNode {
   if (!biggestLead || margins.length < MIN_SCORING_EVENT_COUNT) {
     return null;
   }
-  const leadingTeams = TEAMS.filter(team => margins.some(margin => (team === 'A' ? margin > 0 : margin < 0)));
   return (
     <Card>
       <Row wrap justify="space-between">
@@ -82,13 +81,15 @@ export function GameFlowCard({ events }: { events: StatEvent[] }): ReactNode {
         gap="sm"
         align="stretch"
       >
-        <Column justify="space-between">
-          {leadingTeams.map(team => (
-            <Text key={team} variant="label" color={TEAM_COLORS[team]}>
-              {team}
-            </Text>
-          ))}
-        </Column>
+        {leadChangeCount > 0 && (
+          <Column justify="space-between">
+            {TEAMS.map(team => (
+              <Text key={team} variant="label" color={TEAM_COLORS[team]}>
+                {team}
+              </Text>
+            ))}
+          </Column>
+        )}
         <Column fill>
           <MarginChart margins={margins} />
         </Column>

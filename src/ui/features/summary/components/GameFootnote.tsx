@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Game } from '@domain/generated/api';
 import { Column, Text, TextButton } from '@ui/shared/components';
-import { formatRelativeDay, formatTime } from '@ui/shared/format/dates';
+import { formatEditDeadline } from '@ui/shared/games/gameText';
 import { RemoveSelfSheet } from '@ui/shared/games/RemoveSelfSheet';
 
 export function GameFootnote({ game, canEdit }: { game: Game; canEdit: boolean }): ReactNode {
@@ -13,10 +13,7 @@ export function GameFootnote({ game, canEdit }: { game: Game; canEdit: boolean }
     <Column align="center">
       <Text variant="secondary" color="textSecondary" align="center">
         {canEdit && editableUntil
-          ? t('summary.editableUntil', {
-              day: formatRelativeDay(editableUntil).toLowerCase(),
-              time: formatTime(editableUntil),
-            })
+          ? formatEditDeadline(editableUntil)
           : t('summary.scorekeeper', { name: host?.displayName ?? t('games.formerPlayer') })}
       </Text>
       {game.canRemoveSelf && (

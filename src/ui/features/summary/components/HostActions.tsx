@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { usePlayerQueue } from '@data/draft/queries';
 import { isSamePlayDay } from '@domain/draft/playDay';
 import type { Game } from '@domain/generated/api';
 import { Button, Row } from '@ui/shared/components';
@@ -18,13 +19,14 @@ export function HostActions({ game }: { game: Game }): ReactNode {
   const isNarrowLayout = useIsNarrowLayout();
   const canRotateTeams = isSamePlayDay(game.startedAt, useCurrentTime());
   const startRematch = useRematch(gameId => navigation.replace('Game', { gameId }));
+  const isRotationExpected = usePlayerQueue().length > 0 && canRotateTeams;
   return (
     <Row wrap gap="sm">
       <Button label={t('common.done')} variant="secondary" style={styles.button} onPress={() => navigation.goBack()} />
       {canRotateTeams && (
         <Button
           label={t('startGame.winnerStays')}
-          variant="secondary"
+          variant={isRotationExpected ? 'primary' : 'secondary'}
           style={styles.button}
           onPress={() => navigation.navigate('NextGame', { gameId: game.id })}
         />
@@ -32,6 +34,7 @@ export function HostActions({ game }: { game: Game }): ReactNode {
       <Button
         label={t('startGame.rematch')}
         icon={isNarrowLayout ? undefined : mdiReplay}
+        variant={isRotationExpected ? 'secondary' : 'primary'}
         style={styles.button}
         onPress={() => startRematch(game)}
       />

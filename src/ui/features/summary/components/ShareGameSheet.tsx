@@ -4,7 +4,7 @@ import { calculateBoxScore } from '@domain/games/boxScore';
 import type { Game } from '@domain/generated/api';
 import { Avatar, Badge, CardList, ListRow } from '@ui/shared/components';
 import { formatDate } from '@ui/shared/format/dates';
-import { listStatPhrases } from '@ui/shared/games/gameText';
+import { formatStatSummary } from '@ui/shared/games/gameText';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
 import { ShareImageSheet } from '@ui/shared/sharing/ShareImageSheet';
@@ -12,7 +12,6 @@ import { FinalScoreCard } from './FinalScoreCard';
 import { GameFlowCard } from './GameFlowCard';
 
 const TOP_SCORER_COUNT = 3;
-const MAX_STAT_PHRASE_COUNT = 3;
 
 export function ShareGameSheet({ game, onClose }: { game: Game; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +29,7 @@ export function ShareGameSheet({ game, onClose }: { game: Game; onClose: () => v
             <ListRow
               key={player.id}
               title={getPlayerName(player)}
-              subtitle={listStatPhrases(game.sport, points, statCounts).slice(0, MAX_STAT_PHRASE_COUNT).join(' · ')}
+              subtitle={formatStatSummary(game.sport, points, statCounts)}
               leading={<Avatar name={getPlayerName(player)} url={player.user?.avatarUrl} size={36} />}
               trailing={<Badge label={player.team} color={TEAM_COLORS[player.team]} />}
             />

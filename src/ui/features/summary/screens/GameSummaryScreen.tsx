@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useGame, useSyncStatus } from '@data/games/queries';
 import { useHighlights } from '@data/highlights/queries';
 import { useSession } from '@data/session/contexts';
-import { listPlays } from '@domain/games/gameFlow';
+import { hasPlayTimes, listPlays } from '@domain/games/gameFlow';
 import { canEditGame } from '@domain/games/lifecycle';
 import { TEAMS } from '@domain/games/score';
 import type { Game } from '@domain/generated/api';
-import { CardRow, Column, Screen, StateView, Tabs } from '@ui/shared/components';
+import { Button, CardRow, Column, Screen, StateView, Tabs } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { PlayRow } from '@ui/shared/games/PlayRow';
 import { RejectedGameNotice } from '@ui/shared/games/RejectedGameNotice';
@@ -17,6 +17,7 @@ import { mdiFormatListBulleted } from '@ui/shared/generated/icons';
 import { GameHighlights } from '@ui/shared/highlights/GameHighlights';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import { useRefreshControl } from '@ui/shared/hooks/useRefreshControl';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
 import { BoxScore } from '../components/BoxScore';
 import { FinalScoreCard } from '../components/FinalScoreCard';
@@ -31,9 +32,12 @@ const TAB_KEYS = ['boxScore', 'plays', 'highlights'] as const;
 export function GameSummaryScreen({ game }: { game: Game }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
+  const navigation = useAppNavigation();
   const canEdit = canEditGame(game, userId, useCurrentTime());
   const syncStatus = useSyncStatus(game.id);
-  const refreshControl = useRefreshControl([useGame(game.id), useHighlights({ type: 'game', gameId: game.id })]);
+  const highlightsQuery = useHighlights({ type: 'game', gameId: game.id });
+  const highlightCount = highlightsQuery.data?.length ?? 0;
+  const refreshControl = useRefreshControl([useGame(game.id), highlightsQuery]);
   const [tab, setTab] = useState<(typeof TAB_KEYS)[number]>('boxScore');
   const plays = tab === 'plays' ? listPlays(game.events) : [];
 
@@ -44,7 +48,7 @@ export function GameSummaryScreen({ game }: { game: Game }): ReactNode {
       <FinalScoreCard game={game} dateText={formatRelativeDay(game.startedAt)} />
       <GameFlowCard events={game.events} />
       <Tabs
-        tabs={TAB_KEYS.map(key => ({ key, label: t(`summary.tabs.${key}`) }))}
+        tabs={TAB_KEYS.map(key => ({ key, label: t(`summary.tabs.${key}`, { count: highlightCount }) }))}
         selectedKey={tab}
         onSelect={setTab}
         isInsideGutter
@@ -68,10 +72,16 @@ export function GameSummaryScreen({ game }: { game: Game }): ReactNode {
     </Column>
   );
 
+  // Only the members of a squad get its name, and only they can open its runs.
+  const runId = game.squadName === null ? null : game.runId;
+  const runButton = runId !== null && (
+    <Button label={t('summary.openRun')} variant="secondary" onPress={() => navigation.push('RunDetail', { runId })} />
+  );
+
   return (
     <Screen
       header={<SummaryHeader game={game} canEdit={canEdit} />}
-      footer={game.hostId === userId && <HostActions game={game} />}
+      footer={game.hostId === userId ? <HostActions game={game} /> : runButton}
       offlineMessage={syncStatus === 'synced' ? undefined : null}
     >
       <FlashList
@@ -79,7 +89,7 @@ export function GameSummaryScreen({ game }: { game: Game }): ReactNode {
         keyExtractor={play => play.event.id}
         renderItem={({ item, index }) => (
           <CardRow index={index} rowCount={plays.length}>
-            <PlayRow game={game} play={item} />
+            <PlayRow game={game} play={item} isTimeHidden={!hasPlayTimes(game)} />
           </CardRow>
         )}
         ListHeaderComponent={overview}

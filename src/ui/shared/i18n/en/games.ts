@@ -79,6 +79,7 @@ export const games = {
     turnover_one: '{{count}} turnover',
     turnover_other: '{{count}} turnovers',
   },
+  editableUntil: 'You can edit this game until {{day}} at {{time}}.',
   sync: { pending: 'Not synced yet', rejected: "Couldn't sync" },
   rejection: {
     title: "This game couldn't sync",

@@ -10,6 +10,14 @@ export const home = {
     scoringMessage: 'End it from the scoreboard, and your record starts here.',
   },
   record: { record: 'Record', winRate: 'Win rate', recentForm_one: 'Last game', recentForm_other: 'Last {{count}}' },
+  discardDraft: 'Discard draft',
+  squadPrompt: {
+    title: 'Play with a regular group?',
+    subtitle: 'Create or join a squad',
+    inviteTitle_one: 'You have a squad invite',
+    inviteTitle_other: 'You have {{count}} squad invites',
+    inviteSubtitle: 'See who wants you on their squad',
+  },
   liveGame: {
     live: 'LIVE',
     resume: 'Resume',
@@ -27,9 +35,10 @@ export const home = {
   },
   gameLog: {
     title: 'Game log',
+    dayRecord: 'Went {{record}}',
     emptyTitle: 'No games yet',
     emptySportTitle: 'No {{sport}} games yet',
-    emptyMessage: 'Finished games land here, newest first.',
+    emptyMessage: 'Every finished game shows up here.',
     emptyVisibleMessage: "You'll see games here once they involve you, your friends or your squads.",
   },
 } as const;

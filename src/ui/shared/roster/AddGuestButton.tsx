@@ -4,8 +4,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { DraftDestination } from '@domain/draft/draft';
 import { Button, CardList, Chip, ChipRow, Row, Sheet, SwitchRow, Text, TextField } from '../components';
+import { getPlayerName } from '../games/playerNames';
 import { mdiAccountPlusOutline } from '../generated/icons';
-import { formatParticipantNames } from './participantNames';
 import { useGuestsForm, type AddGuestsProps, type GuestsForm } from './useGuestsForm';
 
 function GuestsFields({ form, destinations }: { form: GuestsForm; destinations: DraftDestination[] }): ReactNode {
@@ -47,7 +47,7 @@ function GuestsFields({ form, destinations }: { form: GuestsForm; destinations: 
         <CardList>
           <SwitchRow
             title={t('startGame.guests.matchRoster')}
-            subtitle={formatParticipantNames(rosterMatches)}
+            subtitle={rosterMatches.map(getPlayerName).join(', ')}
             value={matchField.value}
             onChange={matchField.onChange}
           />
@@ -58,7 +58,7 @@ function GuestsFields({ form, destinations }: { form: GuestsForm; destinations: 
 }
 
 /** Opens a sheet that takes one name or a pasted list. The text stays when the sheet closes without a submit. */
-export function AddGuestChip(props: AddGuestsProps): ReactNode {
+export function AddGuestButton(props: AddGuestsProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -70,11 +70,14 @@ export function AddGuestChip(props: AddGuestsProps): ReactNode {
   const form = useGuestsForm(props, closeSheet);
   return (
     <>
-      <Chip
-        role="button"
+      <Button
+        label={t('startGame.guests.shortAction')}
+        accessibilityLabel={t('startGame.guests.action')}
         icon={mdiAccountPlusOutline}
-        label={t('startGame.guests.action')}
+        variant="secondary"
+        isCompact
         onPress={() => setIsOpen(true)}
+        style={styles.button}
       />
       {isOpen && (
         <Sheet title={t('startGame.guests.title')} isTitleHidden onClose={closeSheet}>
@@ -85,4 +88,4 @@ export function AddGuestChip(props: AddGuestsProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ input: { maxHeight: 96 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, alignSelf: 'stretch' }, input: { maxHeight: 96 } });

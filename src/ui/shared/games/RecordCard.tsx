@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CareerRecord } from '@domain/generated/api';
-import { Card, StatGroup } from '@ui/shared/components';
-import { formatPercentage, formatRecord } from '@ui/shared/format/stats';
-import { RecentForm } from '@ui/shared/stats/RecentForm';
+import { Card, StatGroup } from '../components';
+import { formatPercentage, formatRecord } from '../format/stats';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { RecentForm } from '../stats/RecentForm';
+
+const NARROW_OUTCOME_COUNT = 3;
 
 export function RecordCard({ record }: { record: CareerRecord }): ReactNode {
   const { t } = useTranslation();
-  const { recentOutcomes } = record;
+  const isNarrowLayout = useIsNarrowLayout();
+  const recentOutcomes = isNarrowLayout ? record.recentOutcomes.slice(0, NARROW_OUTCOME_COUNT) : record.recentOutcomes;
   return (
     <Card>
       <StatGroup
