@@ -23,7 +23,7 @@ async function changePlayer({ games, localGame }, choice, replacePlayer) {
   const chosenPlayer = pickItem(localGame.players, choice);
   const players = localGame.players.flatMap(player => (player === chosenPlayer ? replacePlayer(player) : player));
   if (TEAMS.every(team => players.some(player => player.team === team))) {
-    await games.updateGame(localGame.id, { players });
+    await games.updatePlayers(localGame.id, () => players);
   }
 }
 

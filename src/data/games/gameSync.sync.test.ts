@@ -100,7 +100,7 @@ test("an edit that waited offline is applied on top of an edit from the host's o
   await phone.games.synchronize();
   const game = await fetchGame(host.api, gameId);
   const [localGuest, remoteGuest] = [createGuest('A'), createGuest('B')];
-  await phone.games.updateGame(gameId, { players: [...game.players, localGuest] });
+  await phone.games.updatePlayers(gameId, players => [...players, localGuest]);
   phone.games.stop();
 
   await sendOperation(host.api, {

@@ -87,8 +87,8 @@ describe('a live game', () => {
   test("sends a player's team change before their removal", async () => {
     const { api, games } = await startLiveGame({ routes: buildRoutes() });
     const guests = [buildGuestPlayer('Ben', 'B'), buildGuestPlayer('Cy', 'A')];
-    await games.updateGame(GAME_ID, { players: [buildPlayer({ team: 'B' }), ...guests] });
-    await games.updateGame(GAME_ID, { players: guests });
+    await games.updatePlayers(GAME_ID, () => [buildPlayer({ team: 'B' }), ...guests]);
+    await games.updatePlayers(GAME_ID, () => guests);
 
     await games.synchronize();
 

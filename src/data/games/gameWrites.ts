@@ -3,8 +3,9 @@ import { addEvent, deleteEvent, insertEvent, reassignEvent, undoLastEvent } from
 import type { EditContext, EventInput, EventPosition } from '@domain/games/events';
 import { createFinishedGame, createLiveGame, endGame, updateGame } from '@domain/games/lifecycle';
 import type { FinishedGameSetup, GameChanges, GameHost, GameSetup } from '@domain/games/lifecycle';
+import { isValidPlayerList } from '@domain/games/players';
 import type { Score } from '@domain/games/score';
-import type { Game, GameTimer } from '@domain/generated/api';
+import type { Game, GamePlayer, GameTimer } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
 import { RequestError } from '../api/errors';
 import type { UserWithProfile } from '../currentUser/queries';
@@ -27,7 +28,9 @@ export interface GameWrites {
   undoLastEvent: (gameId: string) => Promise<void>;
   deleteEvent: (gameId: string, eventId: string) => Promise<void>;
   reassignEvent: (gameId: string, eventId: string, input: EventInput) => Promise<void>;
-  updateGame: (gameId: string, changes: GameChanges) => Promise<void>;
+  updateGame: (gameId: string, changes: Omit<GameChanges, 'players' | 'timer'>) => Promise<void>;
+  /** `changePlayers` receives the current players, which can be newer than the ones on screen. */
+  updatePlayers: (gameId: string, changePlayers: (players: GamePlayer[]) => GamePlayer[]) => Promise<void>;
   updateTimer: (gameId: string, changeTimer: (timer: GameTimer, now: Date) => GameTimer) => Promise<void>;
   /** `finalScore` can raise the score of either team. */
   endGame: (gameId: string, finalScore?: Score) => Promise<void>;
@@ -50,6 +53,12 @@ function getHost({ userId, queryClient }: SessionContext): GameHost {
 function requireEventLimit({ id, events }: Game): void {
   if (events.length > LIMITS.game.maxEventCount) {
     throw new RequestError('event_limit_reached', `game ${id} exceeds ${LIMITS.game.maxEventCount} events`, 409);
+  }
+}
+
+function requireValidPlayers(gameId: string, players: GamePlayer[]): void {
+  if (!isValidPlayerList(players)) {
+    throw new RequestError('conflict', `game ${gameId} would have an empty team, a duplicate or too many players`, 409);
   }
 }
 
@@ -102,6 +111,12 @@ export function createGameWrites(context: SessionContext, { getRecord, submitRec
     reassignEvent: (gameId, eventId, input) =>
       editGame(gameId, (game, editContext) => reassignEvent(game, eventId, input, editContext)),
     updateGame: (gameId, changes) => editGame(gameId, game => updateGame(game, changes)),
+    updatePlayers: (gameId, changePlayers) =>
+      editGame(gameId, game => {
+        const players = changePlayers(game.players);
+        requireValidPlayers(gameId, players);
+        return updateGame(game, { players });
+      }),
     updateTimer: (gameId, changeTimer) =>
       editGame(gameId, (game, { now }) => updateGame(game, { timer: changeTimer(game.timer, now) })),
     endGame: (gameId, finalScore) =>

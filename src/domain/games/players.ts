@@ -8,6 +8,15 @@ export function findPlayerByUserId(game: Pick<Game, 'players'>, userId: string):
   return game.players.find(player => player.user?.id === userId);
 }
 
+export function removePlayer(players: GamePlayer[], player: GamePlayer): GamePlayer[] {
+  return players.filter(({ id }) => id !== player.id);
+}
+
+/** Makes `player` the last of the team that opposes `player.team`. */
+export function switchTeam(players: GamePlayer[], player: GamePlayer): GamePlayer[] {
+  return [...removePlayer(players, player), { ...player, team: getOpposingTeam(player.team) }];
+}
+
 function findPlayerTeam(players: GamePlayer[], playerId: string | null): Team | undefined {
   return players.find(player => player.id === playerId)?.team;
 }

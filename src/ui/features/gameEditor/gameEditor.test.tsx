@@ -99,6 +99,16 @@ test("moves a player's points with the player", async () => {
   expect(await findScore(0, 2)).toBeOnTheScreen();
 });
 
+test('keeps a player whom another phone added while the editor was open', async () => {
+  const { api } = await openEditor('Players');
+  api.routes[`GET /games/${GAME_ID}`].players.push(buildGuestPlayer('Dee'));
+
+  await pressButton('Ana Bell, 2 pts');
+  await pressButton(/^Move to Team B/);
+
+  expect(await screen.findByRole('button', { name: 'Dee, 0 pts' })).toBeOnTheScreen();
+});
+
 test("does not offer to remove a team's last player", async () => {
   await openEditor('Players');
 

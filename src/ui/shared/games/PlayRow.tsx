@@ -29,24 +29,21 @@ interface PlayRowProps {
   onPress?: () => void;
 }
 
-/** With large text the score moves under the sentence, which needs the width. */
 export function PlayRow({ game, play, isTimeHidden, onPress }: PlayRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const hasLargeText = useHasLargeText();
   const { event, scoreA, scoreB } = play;
-  const time = !isTimeHidden && formatDuration(event.atSec);
-  const score = event.points > 0 && `${scoreA}–${scoreB}`;
   return (
     <ListRow
       title={formatPlay(event, game.players)}
-      subtitle={[time, hasLargeText && score].filter(Boolean).join(' · ')}
+      subtitle={isTimeHidden ? undefined : formatDuration(event.atSec)}
       leading={
         <View style={{ minWidth: BADGE_TEXT_WIDTH * fontScale + spacing.md }}>
           <PlayBadge sport={game.sport} event={event} />
         </View>
       }
-      trailing={!hasLargeText && score && <Text variant="tableCellStrong">{score}</Text>}
-      hasChevron={onPress !== undefined}
+      trailing={event.points > 0 && <Text variant="tableCellStrong">{`${scoreA}–${scoreB}`}</Text>}
+      hasChevron={onPress !== undefined && !hasLargeText}
       onPress={onPress}
     />
   );

@@ -5,7 +5,6 @@ import { getSportConfig } from '@domain/sports';
 import { Avatar, Column, Row, Text, Touchable } from '@ui/shared/components';
 import { getPlayerName, getShortPlayerName } from '@ui/shared/games/playerNames';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
-import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { createThemedStyles, getTint, radius, spacing, useTheme } from '@ui/shared/theme';
 
@@ -21,7 +20,6 @@ export function PlayPickerTeam({ game, team, onSelectPlayer, onSelectPoints }: P
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
   const isNarrowLayout = useIsNarrowLayout();
   const color = TEAM_COLORS[team];
   const teamName = t(`common.teams.${team}`);
@@ -36,7 +34,7 @@ export function PlayPickerTeam({ game, team, onSelectPlayer, onSelectPoints }: P
         onPress={() => onSelectPlayer(player)}
         style={styles.player}
       >
-        {!hasLargeText && <Avatar name={getPlayerName(player)} url={player.user?.avatarUrl} size={28} />}
+        {!isNarrowLayout && <Avatar name={getPlayerName(player)} url={player.user?.avatarUrl} size={28} />}
         <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {shortName}
         </Text>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
 import { calculateBoxScore } from '@domain/games/boxScore';
+import { removePlayer, switchTeam } from '@domain/games/players';
 import { getOpposingTeam, TEAMS } from '@domain/games/score';
 import type { GamePlayer } from '@domain/generated/api';
 import {
@@ -34,18 +35,9 @@ export function PlayersEditor({ game, runEdit }: EditorTabProps): ReactNode {
   const closeSheet = (): void => setSheet(null);
   const openPlayerPicker = (): void => navigation.navigate('AddPlayers', { gameId: game.id });
 
-  function listOtherPlayers(player: GamePlayer): GamePlayer[] {
-    return game.players.filter(({ id }) => id !== player.id);
-  }
-
   function openPlayerMenu(player: GamePlayer): void {
-    const hasTeammate = listOtherPlayers(player).some(({ team }) => team === player.team);
+    const hasTeammate = removePlayer(game.players, player).some(({ team }) => team === player.team);
     setSheet({ name: hasTeammate ? 'menu' : 'lastPlayer', player });
-  }
-
-  function movePlayer(player: GamePlayer): void {
-    const players = [...listOtherPlayers(player), { ...player, team: getOpposingTeam(player.team) }];
-    runEdit(() => games.updateGame(game.id, { players }));
   }
 
   return (
@@ -79,7 +71,7 @@ export function PlayersEditor({ game, runEdit }: EditorTabProps): ReactNode {
               icon: mdiSwapHorizontal,
               label: t('gameEditor.players.move', { team: t(`common.teams.${getOpposingTeam(sheet.player.team)}`) }),
               description: t('gameEditor.players.moveDescription'),
-              onPress: () => movePlayer(sheet.player),
+              onPress: () => runEdit(() => games.updatePlayers(game.id, players => switchTeam(players, sheet.player))),
             },
             {
               icon: mdiAccountMinusOutline,
@@ -96,7 +88,7 @@ export function PlayersEditor({ game, runEdit }: EditorTabProps): ReactNode {
           title={t('gameEditor.players.removeTitle', { name: getPlayerName(sheet.player) })}
           message={t('gameEditor.players.removeMessage')}
           confirmLabel={t('common.remove')}
-          onConfirm={() => games.updateGame(game.id, { players: listOtherPlayers(sheet.player) })}
+          onConfirm={() => games.updatePlayers(game.id, players => removePlayer(players, sheet.player))}
           onClose={closeSheet}
         />
       )}

@@ -20,7 +20,7 @@ export function AddPlayersScreen({ route, navigation }: ScreenProps<'AddPlayers'
   const [newPlayers, setNewPlayers] = useState<GamePlayer[]>([]);
   const players = [...(useGame(gameId).data?.players ?? []), ...newPlayers];
   const save = useAction(async () => {
-    await games.updateGame(gameId, { players });
+    await games.updatePlayers(gameId, currentPlayers => [...currentPlayers, ...newPlayers]);
     navigation.goBack();
   });
 

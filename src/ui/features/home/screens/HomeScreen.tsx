@@ -76,11 +76,7 @@ export function HomeScreen(): ReactNode {
         ))}
         <NextRunCard />
         {record && <RecordCard record={record} />}
-        <QueryContent
-          query={gamesQuery}
-          skeleton={<Skeleton cardHeights={[76]} rowCount={5} />}
-          isCompact={record !== undefined}
-        >
+        <QueryContent query={gamesQuery} skeleton={<Skeleton cardHeights={[76]} rowCount={5} />} isCompact>
           {renderRecentGames}
         </QueryContent>
         <SquadPrompt />

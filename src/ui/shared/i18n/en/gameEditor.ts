@@ -2,7 +2,7 @@ export const gameEditor = {
   title: 'Edit game',
   subtitle: 'Changes save as you go',
   score: 'Score: Team A {{scoreA}}, Team B {{scoreB}}',
-  offline: "You're offline. Editing this game needs a connection.",
+  offline: "You're offline. Editing needs a connection.",
   lockedMessage: 'The host can edit a game for {{hours}} hours after its result syncs.',
   firstTo: 'First to',
   saving: 'Saving…',

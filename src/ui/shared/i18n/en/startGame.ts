@@ -80,7 +80,7 @@ export const startGame = {
     section: 'Counts toward',
     label: 'Squad',
     left: 'A squad you left',
-    leftHint: "The game stays in that squad's stats. If you change its squad, you can't change it back.",
+    leftHint: "The game still counts in their stats. If you take it out, you can't put it back.",
     none: 'No squad',
     unavailable: "Your squads aren't on this phone yet. You can add the squad later by editing the game.",
     empty: 'Create or join a squad to count games toward its stats and seasons.',
