@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList, Column, Icon, ListRow, Sheet, Text, type ListRowProps } from '../components';
+import { CardList, Icon, IconTile, ListRow, Sheet, Text, type ListRowProps } from '../components';
 import { mdiCheck, mdiMinus } from '../generated/icons';
-import { createThemedStyles, radius } from '../theme';
 
 interface Option extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> {
   id: string | null;
@@ -24,14 +23,12 @@ interface OptionPickerProps {
 export function OptionPicker(props: OptionPickerProps): ReactNode {
   const { icon, label, selectedId, selectedTitle, noneTitle, options, emptyMessage, onSelect } = props;
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const noneTile = (
-    <Column align="center" justify="center" style={styles.noneTile}>
-      <Icon path={mdiMinus} color="textSecondary" />
-    </Column>
-  );
-  const noneOption = { id: null, title: noneTitle, leading: noneTile };
+  const noneOption = {
+    id: null,
+    title: noneTitle,
+    leading: <IconTile icon={mdiMinus} color="textSecondary" size={40} />,
+  };
 
   function selectOption(id: string | null): void {
     setIsOpen(false);
@@ -68,7 +65,3 @@ export function OptionPicker(props: OptionPickerProps): ReactNode {
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  noneTile: { width: 40, height: 40, borderRadius: radius.chip, backgroundColor: colors.surfaceRaised },
-}));

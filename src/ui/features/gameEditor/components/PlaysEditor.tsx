@@ -40,7 +40,12 @@ export function PlaysEditor({ game, runEdit }: EditorTabProps): ReactNode {
         query={playsQuery}
         getKey={play => play.event.id}
         renderItem={play => (
-          <PlayRow game={game} play={play} isTimeHidden={!hasTimes} onPress={() => setSheet({ name: 'menu', event: play.event })} />
+          <PlayRow
+            game={game}
+            play={play}
+            isTimeHidden={!hasTimes}
+            onPress={() => setSheet({ name: 'menu', event: play.event })}
+          />
         )}
         emptyState={
           <StateView

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReceivedInvites, useSquads } from '@data/squads/queries';
-import { CardList, Icon, ListRow } from '@ui/shared/components';
+import { CardList, IconTile, ListRow } from '@ui/shared/components';
 import { mdiAccountGroupOutline, mdiEmailOutline } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 
@@ -20,7 +20,7 @@ export function SquadPrompt(): ReactNode {
       <ListRow
         title={isInvited ? t('home.squadPrompt.inviteTitle', { count: inviteCount }) : t('home.squadPrompt.title')}
         subtitle={t(isInvited ? 'home.squadPrompt.inviteSubtitle' : 'home.squadPrompt.subtitle')}
-        leading={<Icon path={isInvited ? mdiEmailOutline : mdiAccountGroupOutline} color="primary" />}
+        leading={<IconTile icon={isInvited ? mdiEmailOutline : mdiAccountGroupOutline} size={40} />}
         hasChevron
         onPress={() => navigation.navigate('Tabs', { screen: 'Squads' })}
       />
