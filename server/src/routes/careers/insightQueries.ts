@@ -3,7 +3,7 @@ import { LIMITS } from '../../catalog/limits.ts';
 import type { Sport } from '../../catalog/sports.ts';
 import { buildBlockCondition, buildGameVisibilityCondition } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
-import { buildJsonArray } from '../../lib/sqlJson.ts';
+import type { Outcome } from '../../lib/schemas.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { WIN_LOSS_RECORD_COLUMNS, type WinLossRecord } from '../../lib/winLossRecord.ts';
 import type { GameResult } from './insights.ts';
@@ -16,18 +16,33 @@ export interface InsightScope {
   sport?: Sport;
 }
 
+/** For a long career, JSON arrays take a quarter less time to build and parse than objects. */
+type GameResultTuple = [
+  gameId: string,
+  sport: Sport,
+  startedAt: string,
+  outcome: Outcome,
+  points: number,
+  statCounts: Record<string, number>,
+];
+
 interface InsightRow {
-  results: GameResult[];
+  results: GameResultTuple[];
   bestTeammate: { user: UserSummaryRow; record: WinLossRecord } | null;
   headToHead: CareerInsights['headToHead'];
 }
 
+export function toGameResult([gameId, sport, startedAt, outcome, points, statCounts]: GameResultTuple): GameResult {
+  return { gameId, sport, startedAt, outcome, points, statCounts };
+}
+
 function buildGameResultsJson({ userId, sport }: InsightScope): Sql {
-  return buildJsonArray(sql`
-    SELECT game_id AS "gameId", sport, started_at AS "startedAt", outcome, points, stat_counts AS "statCounts"
+  return sql`to_json(ARRAY(
+    SELECT json_build_array(game_id, sport, started_at, outcome, points, stat_counts)
     FROM game_results
     WHERE user_id = ${userId} AND ${buildSportCondition(sport)}
-    ORDER BY started_at, game_id`);
+    ORDER BY started_at, game_id
+  ))`;
 }
 
 /** Skips a teammate whom the user has blocked, and one who has blocked the viewer. */

@@ -2,7 +2,7 @@ import { SPORT_CONFIGS } from '../../catalog/sports.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../lib/errors.ts';
 import { toUserSummary } from '../../lib/userSummary.ts';
-import { filterVisibleGameIds, findInsightRow, type InsightScope } from './insightQueries.ts';
+import { filterVisibleGameIds, findInsightRow, toGameResult, type InsightScope } from './insightQueries.ts';
 import { computePersonalBests, computeStreaks, computeWinPercentageHistory } from './insights.ts';
 import { findCareer, type CareerSplitRow } from './queries.ts';
 import type { Career, CareerInsights, CareerSplit } from './schemas.ts';
@@ -36,7 +36,8 @@ export async function getCareerInsights(
   if (!row) {
     throw createNotFoundError('user', scope.userId);
   }
-  const { results, bestTeammate, headToHead } = row;
+  const { bestTeammate, headToHead } = row;
+  const results = row.results.map(toGameResult);
   const personalBests = computePersonalBests(results);
   const gameIds = personalBests.map(best => best.gameId);
   const visibleGameIds =

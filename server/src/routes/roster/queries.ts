@@ -2,7 +2,6 @@ import sql, { type Sql } from 'sql-template-tag';
 import { LIMITS } from '../../catalog/limits.ts';
 import { buildBlockCondition, buildSquadIdsQuery } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
-import { buildJsonArray } from '../../lib/sqlJson.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { RESULT_COUNTS } from '../../lib/winLossRecord.ts';
 import type { RosterEntry } from './schemas.ts';
@@ -14,6 +13,10 @@ export const RECENT_GAME_COUNT = 30;
 /** The number of `guest_appearances` rows that are read of the viewer as host, and of each squad. */
 export const RECENT_APPEARANCE_COUNT = 300;
 export const MAX_ROSTER_SIZE = LIMITS.friends.maxCount + 1;
+
+function buildRecordsJson(recordsQuery: Sql): Sql {
+  return sql`to_json(ARRAY(SELECT record FROM (${recordsQuery}) record))`;
+}
 
 function buildRecentGamesQuery(viewerId: string): Sql {
   const newestFirst = sql`ORDER BY started_at DESC LIMIT ${RECENT_GAME_COUNT}`;
@@ -29,7 +32,7 @@ function buildUserEntriesQuery(viewerId: string): Sql {
   return sql`
     SELECT users.id, users.display_name AS name, ${buildUserSummaryJson('users')} AS "user", squad_ids,
       last_shared_at AS last_played_at, last_shared_at,
-      ${buildJsonArray(sql`
+      ${buildRecordsJson(sql`
         SELECT sport, win_count AS "winCount", loss_count AS "lossCount"
         FROM user_totals
         WHERE user_id = users.id AND win_count + loss_count + tie_count > 0
@@ -72,7 +75,7 @@ function buildGuestEntriesQuery(viewerId: string): Sql {
       coalesce(array_agg(DISTINCT squad_id) FILTER (WHERE squad_id IN (SELECT id FROM viewer_squads)), '{}') AS squad_ids,
       max(started_at) AS last_played_at,
       max(started_at) FILTER (WHERE game_id IN (SELECT id FROM recent_games)) AS last_shared_at,
-      ${buildJsonArray(sql`
+      ${buildRecordsJson(sql`
         SELECT sport, ${winCount} AS "winCount", ${lossCount} AS "lossCount"
         FROM unnest(array_agg(appearances.sport), array_agg(appearances.outcome)) AS game_results (sport, outcome)
         WHERE outcome IS NOT NULL
