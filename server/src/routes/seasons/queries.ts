@@ -3,15 +3,15 @@ import { buildMemberCondition, type Viewer } from '../../lib/access.ts';
 import type { Queryable, Transaction } from '../../lib/database.ts';
 import { SEASON_MATCH_CONDITION } from '../games/expressions.ts';
 import type { NewSeason, SeasonSummary } from './schemas.ts';
-import { CHAMPION_EXPRESSION, STANDINGS_EXPRESSION, type StandingRow } from './standingQueries.ts';
+import { CHAMPION_EXPRESSION, STANDINGS_EXPRESSION, type SeasonStandingRow } from './standingQueries.ts';
 
 export type SeasonSummaryRow = Omit<SeasonSummary, 'progress' | 'champion'> & {
   /** The current date in the squad's time zone. */
   today: string;
-  champion: StandingRow | null;
+  champion: SeasonStandingRow | null;
 };
 
-export type SeasonRow = SeasonSummaryRow & { standings: StandingRow[]; liveGameCount: number };
+export type SeasonRow = SeasonSummaryRow & { standings: SeasonStandingRow[]; liveGameCount: number };
 
 function buildSummaryColumns(now: Date): Sql {
   return sql`

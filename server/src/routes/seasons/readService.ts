@@ -6,9 +6,9 @@ import { toUserSummary } from '../../lib/userSummary.ts';
 import { computeSeasonProgress } from './progress.ts';
 import { findActiveSeason, findSeason, listSeasonRows, type SeasonRow, type SeasonSummaryRow } from './queries.ts';
 import type { Season, SeasonSummary, Standing } from './schemas.ts';
-import type { StandingRow } from './standingQueries.ts';
+import type { SeasonStandingRow } from './standingQueries.ts';
 
-function toStanding(urlSigner: UrlSigner, row: StandingRow): Standing {
+function toStanding(urlSigner: UrlSigner, row: SeasonStandingRow): Standing {
   return { ...row, user: row.user && toUserSummary(urlSigner, row.user) };
 }
 

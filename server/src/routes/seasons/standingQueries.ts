@@ -4,7 +4,7 @@ import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary
 import { WIN_LOSS_RECORD_COLUMNS } from '../../lib/winLossRecord.ts';
 import type { Standing } from './schemas.ts';
 
-export type StandingRow = Omit<Standing, 'user'> & { user: UserSummaryRow | null };
+export type SeasonStandingRow = Omit<Standing, 'user'> & { user: UserSummaryRow | null };
 
 function buildCurrentStandingsQuery(seasonId: string | Sql): Sql {
   return sql`
@@ -32,14 +32,14 @@ function buildStandingsArray(standingsQuery: Sql): Sql {
   ))`;
 }
 
-/** The StandingRow list of the `seasons` row in scope. */
+/** The SeasonStandingRow list of the `seasons` row in scope. */
 export const STANDINGS_EXPRESSION = sql`
   CASE seasons.status
     WHEN 'active' THEN ${buildStandingsArray(buildCurrentStandingsQuery(sql`seasons.id`))}
     ELSE ${buildStandingsArray(STORED_STANDINGS_QUERY)}
   END`;
 
-/** The champion's StandingRow of the `seasons` row in scope, or null. */
+/** The champion's SeasonStandingRow of the `seasons` row in scope, or null. */
 export const CHAMPION_EXPRESSION = sql`(
   SELECT to_json(standing) FROM (${STORED_STANDINGS_QUERY}) standing WHERE is_champion
 )`;
