@@ -12,7 +12,7 @@ interface TileCaptionProps {
 export function TileCaption({ title, subtitle, score }: TileCaptionProps): ReactNode {
   return (
     <Column gap="xxs" style={styles.caption}>
-      <Row gap="xs">
+      <Row gap="sm">
         <Text variant="secondaryStrong" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
@@ -27,5 +27,5 @@ export function TileCaption({ title, subtitle, score }: TileCaptionProps): React
 
 const styles = StyleSheet.create({
   caption: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xxs },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
 });

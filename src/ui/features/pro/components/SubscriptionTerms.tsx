@@ -5,15 +5,17 @@ import { useDevice } from '@data/session/contexts';
 import { Column, Row, Text, TextButton } from '@ui/shared/components';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { spacing } from '@ui/shared/theme';
+import { useIsCompactPaywall } from '../hooks/useIsCompactPaywall';
 
 export function SubscriptionTerms(): ReactNode {
   const { t } = useTranslation();
   const { config, links } = useDevice();
+  const isCompact = useIsCompactPaywall();
   const openUrl = useAction((url: string) => links.openUrl(url));
   return (
     <Column>
       <Text variant="secondary" color="textSecondary" align="center">
-        {t('pro.renewal')}
+        {t(isCompact ? 'pro.shortRenewal' : 'pro.renewal')}
       </Text>
       <Row wrap justify="center" style={styles.links}>
         <TextButton

@@ -28,7 +28,7 @@ export const highlights = {
     otherEmptyMessage: "Clips from games you're in, and from your friends' and squads' games, show up here.",
   },
   upload: {
-    badges: { queued: 'Waiting', failed: 'Retry', rejected: 'Not sent' },
+    badges: { queued: 'Waiting', failed: 'Retry', rejected: 'Failed' },
     percentage: '{{percentage}}%',
     uploading: 'Uploading · {{percentage}}%',
     titles: { queued: 'Waiting to upload', failed: 'Upload interrupted', rejected: "Couldn't upload" },

@@ -29,6 +29,7 @@ export const pro = {
   restoring: 'Restoring…',
   manage: 'Manage subscription',
   renewal: 'Renews monthly. Cancel any time in your store account.',
+  shortRenewal: 'Renews monthly. Cancel any time.',
   offline: "You're offline. Subscribing needs a connection.",
   outcomes: {
     active: 'Welcome to Runback Pro.',
