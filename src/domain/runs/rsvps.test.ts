@@ -26,7 +26,7 @@ test('moves a viewer who answers going from No reply into the headcount', () => 
   });
 });
 
-test('leaves a maybe out of the headcount', () => {
+test('excludes a maybe from the headcount', () => {
   expect(applyRsvp(buildUnansweredRun(), viewer, 'maybe').headcount).toBe(1);
 });
 
@@ -36,7 +36,7 @@ test('waitlists the viewer when members and guests fill the capacity', () => {
   expect(applyRsvp(run, viewer, 'going')).toMatchObject({ headcount: 3, viewerWaitlistPosition: 1 });
 });
 
-test('promotes the first waitlisted player when the viewer drops out', () => {
+test('promotes the first waitlisted player when the viewer answers out', () => {
   expect(applyRsvp(buildRunWithWaitlist(), viewer, 'out').firstGoingUsers).toEqual([ben]);
 });
 

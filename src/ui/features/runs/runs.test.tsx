@@ -110,7 +110,7 @@ describe('Schedule', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
-  test('leads a user without a squad to create one', async () => {
+  test('offers squad creation to a user without a squad', async () => {
     await openSchedule({}, { 'GET /squads': buildPage() });
 
     expect(await screen.findByRole('button', { name: 'Create a squad' })).toBeOnTheScreen();
@@ -167,7 +167,7 @@ describe('Run Detail', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('takes no answer after the start', async () => {
+  test('hides the RSVP options after the start', async () => {
     await openRun({ startsAt: addHours(new Date(), -1).toISOString() });
 
     expect(screen.queryByRole('radio', { name: 'Going' })).toBeNull();
@@ -192,7 +192,7 @@ describe('Run Detail', () => {
     expect(device.links.openDirections).toHaveBeenCalledWith(expected);
   });
 
-  test("hands the server's calendar file to the system", async () => {
+  test("shares the server's calendar file", async () => {
     const calendar = new Response('BEGIN:VCALENDAR', { headers: { 'content-type': 'text/calendar' } });
     const { device } = await openRun({}, { [`${RUN_ROUTE}/calendar.ics`]: calendar });
 
@@ -202,7 +202,7 @@ describe('Run Detail', () => {
     await waitFor(() => expect(device.sharing.shareTextFile).toHaveBeenCalledWith(expected));
   });
 
-  test('offers a plain member neither Edit nor Cancel', async () => {
+  test('omits Edit and Cancel when canManage is false', async () => {
     await openRun({ canManage: false });
 
     await pressButton('More options');

@@ -14,7 +14,7 @@ import { RelationshipRow } from './RelationshipRow';
 
 const PREVIEW_REQUEST_COUNT = 3;
 
-function EmptyFriendList(): ReactNode {
+function EmptyFriendList({ isCompact }: { isCompact: boolean }): ReactNode {
   const { t } = useTranslation();
   const { handle } = useCurrentUser();
   const shareHandle = useShareHandle();
@@ -24,6 +24,7 @@ function EmptyFriendList(): ReactNode {
       title={t('friends.list.emptyTitle')}
       message={t('friends.list.emptyMessage', { handle })}
       action={{ label: t('friends.list.shareHandle'), icon: mdiExportVariant, onPress: shareHandle.run }}
+      isCompact={isCompact}
     />
   );
 }
@@ -108,7 +109,7 @@ export function FriendList({ onShowAllRequests }: { onShowAllRequests: () => voi
       emptyState={
         <>
           <Suggestions users={suggestedUsers} />
-          <EmptyFriendList />
+          <EmptyFriendList isCompact={requests.length + suggestedUsers.length > 0} />
         </>
       }
     />

@@ -29,7 +29,7 @@ export function AveragesSheet({ split, onClose }: { split: CareerSplit; onClose:
         {statTypes.map(({ key }) => (
           <Column key={key} accessible align="center" style={[styles.tile, { flexBasis }]}>
             <Text variant="stat">{formatDecimal(getStatAverage(split, key))}</Text>
-            <Text variant="secondary" color="textSecondary" align="center">
+            <Text variant="caption" color="textSecondary" align="center">
               {formatStatName(key)}
             </Text>
           </Column>

@@ -59,11 +59,11 @@ function Identity({ identity }: { identity: ProfileIdentity }): ReactNode {
             </ThemeContext>
           )}
         </Row>
-        <Row wrap style={styles.details}>
+        <Row wrap style={styles.subtitle}>
           <Text color="onArtwork" numberOfLines={1} adjustsFontSizeToFit>
             @{handle}
           </Text>
-          {friendCount ? <Text color="onArtwork">{t('profile.friendCount', { count: friendCount })}</Text> : null}
+          {friendCount ? <Text color="onArtwork">· {t('profile.friendCount', { count: friendCount })}</Text> : null}
         </Row>
         <Row wrap style={styles.details}>
           {sports.length > 0 && <FavoriteSports sports={sports} />}
@@ -114,6 +114,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   identityRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   identityColumn: { gap: spacing.sm },
   name: { flexShrink: 1 },
+  subtitle: { columnGap: spacing.xs },
   details: { columnGap: spacing.md },
   detail: { marginTop: spacing.xs },
   skeleton: { borderRadius: radius.round, backgroundColor: getTint(colors.onArtwork) },

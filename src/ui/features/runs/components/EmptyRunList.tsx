@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSquads } from '@data/squads/queries';
 import type { RunFilter } from '@domain/generated/api';
-import { StateView } from '@ui/shared/components';
+import { StateView, type ButtonProps } from '@ui/shared/components';
 import { mdiCalendarAccountOutline, mdiCalendarPlus, mdiCheckAll, mdiHistory } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { NoSquadState } from './NoSquadState';
@@ -22,7 +22,12 @@ export function EmptyRunList({ filter, squadId }: { filter: RunFilter; squadId?:
     return <NoSquadState />;
   }
 
-  const action = { label: t('runs.empty.scheduleRun'), onPress: () => navigation.navigate('RunEditor', { squadId }) };
+  // New Run, above the list, is the screen's primary button.
+  const action: ButtonProps = {
+    label: t('runs.empty.scheduleRun'),
+    variant: 'secondary',
+    onPress: () => navigation.navigate('RunEditor', { squadId }),
+  };
   return (
     <StateView
       icon={ICON_BY_FILTER[filter]}
