@@ -2,7 +2,6 @@ import { createUser, signIn } from '../support/api';
 import {
   attachPhoto,
   createChat,
-  getBubble,
   getComposer,
   openMessageMenu,
   postMessage,
@@ -11,7 +10,7 @@ import {
   sendMessage,
 } from '../support/chat';
 import { checkScreen } from '../support/checkScreen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { LONG_NAME } from '../support/people';
 import { failRequests, getButton, openLink, pressButton, setOnline, stallRequests } from '../support/phone';
 import { createSquad, findSquad, getSquadLink } from '../support/squads';
@@ -53,7 +52,8 @@ test('message options', async ({ openApp }) => {
   await postMessage(member, squad, '🏀');
   await postMessage(member, squad, text);
   const page = await openApp(admin, { link: getSquadLink(squad) });
-  await getBubble(page, text).waitFor();
+  await page.getByRole('heading', { name: 'New messages' }).waitFor();
+  await expect(page.getByRole('button', { name: /^Jump to first unread/ })).toBeHidden();
   await checkScreen(page, 'chat-long-text');
 
   await openMessageMenu(page, text);

@@ -1,6 +1,6 @@
 import { buildDeletedMessage, buildMessage, buildUnsentMessage } from '@testing/builders/chat';
 import { buildUserSummary, USER_ID } from '@testing/builders/users';
-import { findFirstUnreadMessage, getRowLayout, listChatMessages } from './rows';
+import { findFirstUnreadIndex, getRowLayout, listChatMessages } from './rows';
 
 const SNAPSHOT = { viewerId: USER_ID, lastReadSequenceNumber: 1, openedAt: '2026-01-06T00:00:00.000Z' };
 
@@ -50,15 +50,13 @@ test("skips the viewer's own and deleted messages when it finds the first unread
     buildMessage(4),
   ];
 
-  expect(findFirstUnreadMessage(messages, SNAPSHOT).sequenceNumber).toBe(4);
+  expect(findFirstUnreadIndex(messages, SNAPSHOT)).toBe(3);
 });
 
 test('does not treat a message that arrives in the open chat as unread', () => {
-  expect(
-    findFirstUnreadMessage([buildMessage(2, { createdAt: '2026-01-06T00:00:01.000Z' })], SNAPSHOT),
-  ).toBeUndefined();
+  expect(findFirstUnreadIndex([buildMessage(2, { createdAt: '2026-01-06T00:00:01.000Z' })], SNAPSHOT)).toBe(-1);
 });
 
 test('finds no first unread message while earlier unread ones are not loaded', () => {
-  expect(findFirstUnreadMessage([buildMessage(3)], SNAPSHOT)).toBeUndefined();
+  expect(findFirstUnreadIndex([buildMessage(3)], SNAPSHOT)).toBe(-1);
 });

@@ -54,12 +54,12 @@ export interface ReadSnapshot {
   openedAt: string;
 }
 
-/** Returns the first received message that was unread when the chat opened, if `messages` reaches back to it. */
-export function findFirstUnreadMessage(messages: Message[], snapshot: ReadSnapshot): Message | undefined {
+/** Finds the first received message that was unread when the chat opened. Returns -1 unless `messages` holds it. */
+export function findFirstUnreadIndex(messages: Message[], snapshot: ReadSnapshot): number {
   if (messages[0] && messages[0].sequenceNumber > snapshot.lastReadSequenceNumber + 1) {
-    return undefined;
+    return -1;
   }
-  return messages.find(
+  return messages.findIndex(
     ({ sequenceNumber, sender, createdAt }) =>
       sequenceNumber > snapshot.lastReadSequenceNumber &&
       sender !== null &&

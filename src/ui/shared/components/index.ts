@@ -15,7 +15,6 @@ export * from './IconTile';
 export * from './ListRow';
 export * from './MenuSheet';
 export * from './OutcomeBadge';
-export * from './PhotoField';
 export * from './ProgressBar';
 export * from './QueryContent';
 export * from './QueryList';

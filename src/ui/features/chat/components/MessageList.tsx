@@ -32,6 +32,9 @@ const BOTTOM_ANCHORING = {
   animateAutoScrollToBottom: false,
 };
 
+/** A row counts as seen also when the user scrolls quickly past it. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+
 function OlderMessagesStatus({ status, loadPage }: OlderMessagesState): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -59,11 +62,11 @@ interface MessageListProps {
 }
 
 export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
-  const { messages, olderMessages, firstUnreadMessageId, unreadCount } = chat;
+  const { messages, olderMessages, firstUnreadIndex, unreadCount } = chat;
   const { t } = useTranslation();
   const { userId } = useSession();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
-  const unreadDivider = useUnreadDivider(firstUnreadMessageId);
+  const unreadDivider = useUnreadDivider(listRef, firstUnreadIndex);
 
   const measurementsRef = useRef({ remainingHeight: 0, listHeight: 0 });
   const lastMessage = messages.at(-1);
@@ -90,11 +93,6 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
     }
   }
 
-  function scrollToFirstUnread(): void {
-    const index = messages.findIndex(({ id }) => id === firstUnreadMessageId);
-    void listRef.current?.scrollToIndex({ index, animated: false });
-  }
-
   return (
     <Column fill onLayout={handleLayout}>
       <FlashList
@@ -106,7 +104,7 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
           <MessageRow
             message={item}
             {...getRowLayout(item, { previous: messages[index - 1], next: messages[index + 1] }, userId)}
-            isFirstUnread={item.id === firstUnreadMessageId}
+            isFirstUnread={index === firstUnreadIndex}
             onSelect={onSelect}
           />
         )}
@@ -115,6 +113,7 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
         onStartReached={olderMessages.loadPage}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
+        viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={unreadDivider.handleViewableItemsChange}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -124,7 +123,7 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
           direction="up"
           label={t('chat.jumpToFirstUnread')}
           text={t('chat.newMessages')}
-          onPress={scrollToFirstUnread}
+          onPress={unreadDivider.scrollToDivider}
         />
       )}
       {!chat.isAtLatest && (

@@ -6,7 +6,7 @@ import { useIsForeground } from '@data/query/useIsForeground';
 import { useSession } from '@data/session/contexts';
 import { getLastSequenceNumber, type MessageHistory } from '@domain/chat/history';
 import type { ChatMessage } from '@domain/chat/messages';
-import { findFirstUnreadMessage, listChatMessages, type ReadSnapshot } from '@domain/chat/rows';
+import { findFirstUnreadIndex, listChatMessages, type ReadSnapshot } from '@domain/chat/rows';
 import type { Channel, Squad } from '@domain/generated/api';
 import { getVisibleData, type QueryState } from '@ui/shared/components';
 import { useOlderMessages, type OlderMessagesState } from './useOlderMessages';
@@ -16,7 +16,8 @@ export interface ChatState {
   /** Oldest first. The unsent messages come last. */
   messages: ChatMessage[];
   olderMessages: OlderMessagesState;
-  firstUnreadMessageId: string | undefined;
+  /** An index into `messages`, or -1. */
+  firstUnreadIndex: number;
   unreadCount: number;
   isAtLatest: boolean;
   setIsAtLatest: (isAtLatest: boolean) => void;
@@ -36,10 +37,7 @@ function useChatVisibility(squadId: string): boolean {
   return isVisible;
 }
 
-function useFirstUnreadMessageId(
-  history: MessageHistory | undefined,
-  channel: Channel | undefined,
-): string | undefined {
+function useFirstUnreadIndex(history: MessageHistory | undefined, channel: Channel | undefined): number {
   const { userId } = useSession();
   const [snapshot, setSnapshot] = useState<ReadSnapshot>();
   // A chat that a link opens can render before the channels have loaded.
@@ -48,7 +46,7 @@ function useFirstUnreadMessageId(
     setSnapshot({ viewerId: userId, lastReadSequenceNumber, openedAt: new Date().toISOString() });
   }
   return useMemo(
-    () => history && snapshot && findFirstUnreadMessage(history.messages, snapshot)?.id,
+    () => (history && snapshot ? findFirstUnreadIndex(history.messages, snapshot) : -1),
     [history, snapshot],
   );
 }
@@ -80,7 +78,7 @@ export function useChat({ id: squadId, chatChannelId: channelId }: Squad): ChatS
     historyQuery,
     messages: useMemo(() => listChatMessages(history?.messages ?? [], unsentMessages), [history, unsentMessages]),
     olderMessages: useOlderMessages(channelId, history),
-    firstUnreadMessageId: useFirstUnreadMessageId(history, channel),
+    firstUnreadIndex: useFirstUnreadIndex(history, channel),
     unreadCount: channel?.unreadCount ?? 0,
     isAtLatest,
     setIsAtLatest,

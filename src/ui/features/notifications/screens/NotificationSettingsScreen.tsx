@@ -48,7 +48,7 @@ export function NotificationSettingsScreen(): ReactNode {
   const permission = useNotificationPermission();
   return (
     <Screen
-      header={<ScreenHeader title={t('notifications.settings.title')} />}
+      header={<ScreenHeader title={t('notifications.title')} subtitle={t('notifications.settings.subtitle')} />}
       offlineMessage={t('common.states.offlineForm')}
     >
       <ScrollContent queries={[settingsQuery]}>

@@ -22,7 +22,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const settingsButton = (
     <IconButton
       icon={mdiCogOutline}
-      label={t('notifications.settings.title')}
+      label={t('notifications.settings.open')}
       onPress={() => navigation.navigate('NotificationSettings')}
     />
   );

@@ -44,7 +44,7 @@ function Champion({ champion, seasonName }: { champion: Standing; seasonName: st
 export function SeasonResultCard({ season }: { season: SeasonSummary }): ReactNode {
   const { t } = useTranslation();
   return (
-    <HeroCard sport={season.sport} style={styles.card}>
+    <HeroCard sport={season.sport} courtPlacement="center" style={styles.card}>
       {season.champion ? (
         <Champion champion={season.champion} seasonName={season.name} />
       ) : (

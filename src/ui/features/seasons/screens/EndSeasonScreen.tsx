@@ -25,7 +25,7 @@ export function EndSeasonScreen({ route, navigation }: ScreenProps<'EndSeason'>)
 
   return (
     <Screen
-      header={<ScreenHeader title={t('seasons.end.title')} subtitle={season?.squadName} backButton="close" />}
+      header={<ScreenHeader title={t('seasons.end.title')} subtitle={season?.name} backButton="close" />}
       footer={season && <EndSeasonButton season={season} champion={champion} />}
       offlineMessage={t('common.states.offlineForm')}
     >

@@ -36,6 +36,7 @@ export function StartSeasonScreen({ route, navigation }: ScreenProps<'StartSeaso
           label={t('seasons.start.name.label')}
           placeholder={t('seasons.start.name.placeholder')}
           maxLength={LIMITS.season.maxNameLength}
+          selectTextOnFocus
           autoCapitalize="words"
           returnKeyType="done"
         />

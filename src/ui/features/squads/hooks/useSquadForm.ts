@@ -26,8 +26,10 @@ const squadSchema = v.object({
 
 type SquadValues = v.InferOutput<typeof squadSchema>;
 
+export type SquadControl = Control<SquadValues>;
+
 interface SquadFormState {
-  control: Control<SquadValues>;
+  control: SquadControl;
   isDirty: boolean;
   submit: Action;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  Column,
   Field,
   QueryContent,
   Screen,
@@ -14,6 +15,7 @@ import {
 import { mdiQrcodeScan, mdiTicketConfirmationOutline } from '@ui/shared/generated/icons';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { InvitePreviewCard } from '../components/InvitePreviewCard';
+import { SquadFeatureList } from '../components/SquadFeatureList';
 import { useJoinForm } from '../hooks/useJoinForm';
 
 export function JoinSquadScreen({ route }: ScreenProps<'JoinSquad'>): ReactNode {
@@ -51,7 +53,12 @@ export function JoinSquadScreen({ route }: ScreenProps<'JoinSquad'>): ReactNode 
         </Field>
         {previewQuery ? (
           <QueryContent query={previewQuery} skeleton={<Skeleton cardHeights={[244]} />} isCompact>
-            {squad => <InvitePreviewCard squad={squad} />}
+            {squad => (
+              <Column gap="md">
+                <InvitePreviewCard squad={squad} />
+                {!squad.isMember && <SquadFeatureList />}
+              </Column>
+            )}
           </QueryContent>
         ) : (
           <StateView

@@ -33,7 +33,7 @@ export function SquadDetailScreen({ route, navigation, tabs }: SquadDetailScreen
     <SquadBoundary key={squadId} squadId={squadId}>
       {squad => (
         <Screen
-          hasFixedContent
+          hasFixedContent={selectedTab === 'chat'}
           offlineMessage={selectedTab === 'chat' ? t('squads.chatOffline') : undefined}
           header={
             <>

@@ -1,21 +1,12 @@
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Squad } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
-import {
-  Button,
-  DiscardGuard,
-  PhotoField,
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-  StateView,
-  TextField,
-} from '@ui/shared/components';
+import { Button, DiscardGuard, Screen, ScreenHeader, ScrollContent, StateView, TextField } from '@ui/shared/components';
 import { mdiShieldAccountOutline } from '@ui/shared/generated/icons';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { SquadBoundary } from '../components/SquadBoundary';
+import { SquadPhotoField } from '../components/SquadPhotoField';
 import { useSquadForm } from '../hooks/useSquadForm';
 
 function SquadForm({ squad }: { squad?: Squad }): ReactNode {
@@ -36,18 +27,7 @@ function SquadForm({ squad }: { squad?: Squad }): ReactNode {
       offlineMessage={t('common.states.offlineForm')}
     >
       <ScrollContent gap="xl">
-        <Controller
-          control={control}
-          name="photoChange"
-          render={({ field }) => (
-            <PhotoField
-              shape="card"
-              savedUrl={squad?.photoUrl ?? null}
-              change={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <SquadPhotoField control={control} squad={squad} />
         <TextField
           control={control}
           name="name"

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSquad, useSquadMembers, useSquadStats } from '@data/squads/queries';
 import type { SquadMember } from '@domain/generated/api';
 import { filterMembers, isLastAdmin } from '@domain/squads/members';
-import { CardList, Icon, ListRow, QueryList, SearchBox, StateView } from '@ui/shared/components';
+import { CardList, IconTile, ListRow, QueryList, SearchBox, StateView } from '@ui/shared/components';
 import { mdiAccountGroup, mdiAccountPlusOutline, mdiAccountSearchOutline } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
-import { createThemedStyles, getTint, radius, spacing } from '@ui/shared/theme';
+import { spacing } from '@ui/shared/theme';
 import { MemberRow } from '../components/MemberRow';
 import { MemberChangeSheet, MemberMenuSheet, type MemberChangeRequest } from '../components/MemberSheets';
 
@@ -16,12 +16,6 @@ const MIN_SEARCHABLE_MEMBER_COUNT = 10;
 
 function InviteRow({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const icon = (
-    <View style={styles.inviteIcon}>
-      <Icon path={mdiAccountPlusOutline} color="primary" />
-    </View>
-  );
   return (
     <CardList>
       <ListRow
@@ -29,7 +23,7 @@ function InviteRow({ onPress }: { onPress: () => void }): ReactNode {
         titleColor="primary"
         subtitle={t('squads.members.inviteDescription')}
         accessibilityLabel={t('squads.members.invite')}
-        leading={icon}
+        leading={<IconTile icon={mdiAccountPlusOutline} size={40} />}
         hasChevron
         onPress={onPress}
       />
@@ -40,7 +34,6 @@ function InviteRow({ onPress }: { onPress: () => void }): ReactNode {
 export function SquadMembersTab({ squadId }: { squadId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const styles = useStyles();
   const isAdmin = useSquad(squadId).data?.role === 'admin';
   const membersQuery = useSquadMembers(squadId);
   const members = membersQuery.data ?? [];
@@ -106,7 +99,4 @@ export function SquadMembersTab({ squadId }: { squadId: string }): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
-  inviteIcon: { padding: spacing.sm, borderRadius: radius.round, backgroundColor: getTint(colors.primary) },
-}));
+const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md } });

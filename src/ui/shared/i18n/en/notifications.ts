@@ -31,7 +31,8 @@ export const notifications = {
     },
   },
   settings: {
-    title: 'Notification settings',
+    open: 'Notification settings',
+    subtitle: 'Settings',
     sections: { runs: 'Runs', squads: 'Squads', people: 'Friends and games' },
     reminderNote: "You also get a reminder an hour before each run you're going to.",
     kinds: {

@@ -29,6 +29,7 @@ export const squads = {
     createTitle: 'New squad',
     editTitle: 'Edit squad',
     create: 'Create squad',
+    unnamed: 'Your squad',
     saved: 'Squad saved.',
     name: {
       label: 'Squad name',
@@ -49,6 +50,11 @@ export const squads = {
     helpMessage: "Anyone in the squad can send you one, or show a QR code to scan with your phone's camera.",
     invited: "You're invited to join",
     alreadyMember: "You're already in",
+    features: {
+      chat: { title: 'Chat', subtitle: 'Messages and photos' },
+      runs: { title: 'Runs', subtitle: "RSVP and see who's in" },
+      seasons: { title: 'Stats and seasons', subtitle: 'Play for the title' },
+    },
     submit: 'Join squad',
     open: 'Open squad',
     offline: "You're offline. Joining needs a connection.",
