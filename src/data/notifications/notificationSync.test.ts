@@ -1,4 +1,4 @@
-import { buildChannel, buildMessage } from '@testing/builders/chat';
+import { buildChannel, buildDeletedMessage, buildMessage } from '@testing/builders/chat';
 import { buildNotification, NOTIFICATION_SQUAD } from '@testing/builders/notifications';
 import { buildPage } from '@testing/builders/pages';
 import { buildRun, RUN_ID } from '@testing/builders/runs';
@@ -106,6 +106,15 @@ test("displays the squad's last message in a chat notification", async () => {
   const { notifications } = await startNotifications({ pending: [CHAT_NOTIFICATION], routes });
 
   expect(notifications.displayNotification.mock.lastCall[0].body).toBe('Message 7');
+});
+
+test('cancels a chat notification when the message that it quotes is deleted', async () => {
+  const routes = { 'GET /channels': buildPage(buildChannel({ lastMessage: buildMessage(7) })) };
+  const { emitFrame, listCancelledIds } = await startNotifications({ pending: [CHAT_NOTIFICATION], routes });
+
+  await emitFrame({ type: 'message.deleted', message: buildDeletedMessage(7) });
+
+  expect(listCancelledIds()).toEqual([`chat:${SQUAD_ID}`]);
 });
 
 test('displays the general text of a chat notification when its message cannot be fetched', async () => {

@@ -33,12 +33,12 @@ export async function startNotificationSync(
   const unreadTracker = await openUnreadTracker(context, notifications);
   const deliveryWorker = startDeliveryWorker(context, realtime, handleNotification);
   const reminderSync = startReminderSync(context, notifications, formatter);
+  const quotedMessageIdsByTrayId = new Map<string, string | undefined>();
 
-  /** A chat notification carries no text. Returns undefined when the squad's last message cannot be fetched. */
-  async function fetchMessagePreview(squadId: string): Promise<string | undefined> {
+  /** A chat notification carries no text. Returns null when the squad's last message cannot be fetched. */
+  async function fetchLastMessage(squadId: string): Promise<Message | null> {
     const channels = await readBody(api.GET('/channels')).catch(() => undefined);
-    const message = channels?.items.find(channel => channel.squadId === squadId)?.lastMessage;
-    return message ? formatter.formatMessage(message, userId) : undefined;
+    return channels?.items.find(channel => channel.squadId === squadId)?.lastMessage ?? null;
   }
 
   async function displayNotification(id: string, trayId: string, content: NotificationContent): Promise<void> {
@@ -53,10 +53,13 @@ export async function startNotificationSync(
     if (chat.visibleSquadIds.has(squadId)) {
       return;
     }
-    const body = (await fetchMessagePreview(squadId)) ?? content.body;
+    const message = await fetchLastMessage(squadId);
     // The user can open the chat during that request.
     if (!chat.visibleSquadIds.has(squadId)) {
-      await displayNotification(id, `chat:${squadId}`, { ...content, body });
+      const trayId = `chat:${squadId}`;
+      const body = message ? formatter.formatMessage(message, userId) : content.body;
+      quotedMessageIdsByTrayId.set(trayId, message?.id);
+      await displayNotification(id, trayId, { ...content, body });
     }
   }
 
@@ -72,8 +75,18 @@ export async function startNotificationSync(
       : displayNotification(id, id, content);
   }
 
-  const unsubscribe = realtime.subscribeToFrames(({ type }) => {
-    if (type === 'ready' || type === 'notifications.updated') {
+  function cancelNotificationOfMessage(messageId: string): void {
+    for (const [trayId, quotedMessageId] of quotedMessageIdsByTrayId) {
+      if (quotedMessageId === messageId) {
+        notifications.cancelNotification(trayId).catch(reportError);
+      }
+    }
+  }
+
+  const unsubscribe = realtime.subscribeToFrames(frame => {
+    if (frame.type === 'message.deleted') {
+      cancelNotificationOfMessage(frame.message.id);
+    } else if (frame.type === 'ready' || frame.type === 'notifications.updated') {
       // After a failure, the next of these frames repeats it.
       void Promise.allSettled([unreadTracker.removeStaleNotifications()]);
     }

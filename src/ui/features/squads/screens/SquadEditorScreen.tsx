@@ -27,7 +27,6 @@ function SquadForm({ squad }: { squad?: Squad }): ReactNode {
       offlineMessage={t('common.states.offlineForm')}
     >
       <ScrollContent gap="xl">
-        <SquadPhotoField control={control} squad={squad} />
         <TextField
           control={control}
           name="name"
@@ -38,6 +37,7 @@ function SquadForm({ squad }: { squad?: Squad }): ReactNode {
           autoCapitalize="words"
           returnKeyType="done"
         />
+        <SquadPhotoField control={control} squad={squad} />
         {!squad && (
           <StateView
             isCompact
