@@ -93,7 +93,7 @@ test('a user who is invited by handle joins by accepting', async ({ openApp }) =
   const invitee = await createUser('Ben Cole');
   const { adminPage } = await openInviteScreen(openApp);
   await openTab(adminPage, 'Find players');
-  await adminPage.getByLabel('Search friends or any @handle').fill(`@${invitee.handle.toUpperCase()}`);
+  await adminPage.getByLabel('Name or @handle').fill(`@${invitee.handle.toUpperCase()}`);
   await pressButton(adminPage, 'Invite Ben Cole');
   await getVisibleText(adminPage, 'Invited').waitFor();
   const page = await openApp(invitee, { link: 'runback://squads' });
