@@ -1,5 +1,6 @@
 import { toPng } from 'html-to-image';
 import type { Sharing } from '@device/sharing';
+import { toProxiedUrl } from './proxy';
 import { recordOutput } from './stores';
 
 function downloadFile(url: string, fileName: string): Promise<void> {
@@ -12,7 +13,7 @@ function downloadFile(url: string, fileName: string): Promise<void> {
 
 export const sharing: Sharing = {
   shareText: text => recordOutput('sharedText', text),
-  shareFile: (uri, mimeType) => downloadFile(uri, `runback.${mimeType.split('/')[1]}`),
+  shareFile: (uri, mimeType) => downloadFile(toProxiedUrl(uri), `runback.${mimeType.split('/')[1]}`),
   shareTextFile: ({ fileName, mimeType, content }) =>
     downloadFile(URL.createObjectURL(new File([content], fileName, { type: mimeType })), fileName),
   async shareViewImage(view) {
