@@ -13,6 +13,7 @@ import {
 import { buildCurrentUser, USER_ID } from '@testing/builders/users';
 import { createErrorResponse } from '@testing/fakeApi';
 import { enterText, openTab, pressButton, pressControl, renderApp } from '@testing/renderApp';
+import { stallRequest } from '@testing/stalledRequests';
 
 const CAREER_ROUTE = `GET /users/${USER_ID}/career`;
 const SAM_ROUTE = `GET /users/${SAM.id}`;
@@ -106,9 +107,7 @@ describe('status bar in the light theme', () => {
 
 describe("another player's profile", () => {
   test('requests the career and insights without waiting for the profile', async () => {
-    const neverRespond = () => new Promise(() => undefined);
-
-    const { api } = await openSamProfile({ [SAM_ROUTE]: neverRespond, [`${SAM_ROUTE}/career`]: neverRespond });
+    const { api } = await openSamProfile({ [SAM_ROUTE]: stallRequest, [`${SAM_ROUTE}/career`]: stallRequest });
 
     await waitFor(() => expect(api.listRequests(`${SAM_ROUTE}/insights`)).toHaveLength(1));
     expect(api.listRequests(`${SAM_ROUTE}/career`)).toHaveLength(1);

@@ -6,19 +6,11 @@ import { buildSquad } from '@testing/builders/squads';
 import { buildUserSummary } from '@testing/builders/users';
 import { createErrorResponse } from '@testing/fakeApi';
 import { openTab, pressButton, pressControl, renderApp } from '@testing/renderApp';
+import { stallRequest } from '@testing/stalledRequests';
 
 const RUN_ROUTE = `GET /runs/${RUN_ID}`;
 const RSVP_ROUTE = `PUT /runs/${RUN_ID}/rsvp`;
 const RUN_CARD_NAME = /^Basketball · Tuesday Hoops/;
-
-let answerStalledRequest;
-
-// An unanswered request keeps its timeout, and with it the test process, alive.
-afterAll(() => answerStalledRequest?.(buildRun()));
-
-function stallRequest() {
-  return new Promise(resolve => (answerStalledRequest = resolve));
-}
 
 function openHome(runsByFilter, routes = {}) {
   return renderApp({
