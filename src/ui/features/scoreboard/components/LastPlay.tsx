@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { listScoringStatTypes } from '@domain/games/statTypes';
 import type { Game } from '@domain/generated/api';
 import { Text, Touchable } from '@ui/shared/components';
+import { formatDuration } from '@ui/shared/format/dates';
 import { PlayBadge } from '@ui/shared/games/PlayRow';
 import { formatPlay } from '@ui/shared/games/plays';
 import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
-import { formatClock } from '../formatClock';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
 
 interface LastPlayProps {
@@ -42,7 +42,7 @@ export function LastPlay({ game, controls }: LastPlayProps): ReactNode {
     <>
       <PlayBadge sport={game.sport} event={event} />
       <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.sentence}>
-        {hasLargeText ? sentence : `${sentence} · ${formatClock(atSec)}`}
+        {hasLargeText ? sentence : `${sentence} · ${formatDuration(atSec)}`}
       </Text>
     </>
   );

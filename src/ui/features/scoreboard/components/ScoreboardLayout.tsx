@@ -19,6 +19,8 @@ import { TimerRow } from './TimerRow';
 const MAX_SCORE_HEIGHT_RATIO = 0.16;
 /** Below this height, relative to the text size, a pinned score would leave no room for the rosters. */
 const MIN_PINNED_SCORE_HEIGHT = 500;
+/** With more players, the rosters push the recent plays out of view, and a watcher gets the last play pinned. */
+const MAX_SHORT_ROSTER_PLAYER_COUNT = 8;
 
 interface ScoreboardLayoutProps {
   game: Game;
@@ -42,6 +44,7 @@ export function ScoreboardLayout({ game, controls, headerActions, footer }: Scor
   }
 
   const isScorePinned = height / fontScale >= MIN_PINNED_SCORE_HEIGHT;
+  const isLastPlayPinned = controls !== undefined || game.players.length > MAX_SHORT_ROSTER_PLAYER_COUNT;
   const scoreSection = (
     <>
       <TimerRow sport={sport} targetScore={targetScore} timer={timer} controls={controls} />
@@ -58,7 +61,7 @@ export function ScoreboardLayout({ game, controls, headerActions, footer }: Scor
     >
       {isScorePinned && scoreSection}
       <ScoreboardBody game={game} controls={controls} header={!isScorePinned && scoreSection} />
-      <LastPlay game={game} controls={controls} />
+      {isLastPlayPinned && <LastPlay game={game} controls={controls} />}
       {controls && <TargetPrompt game={game} controls={controls} />}
     </Screen>
   );
