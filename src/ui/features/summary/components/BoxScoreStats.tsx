@@ -5,7 +5,7 @@ import type { TeamBoxScore } from '@domain/games/boxScore';
 import type { GamePlayer } from '@domain/generated/api';
 import { Icon, Text } from '@ui/shared/components';
 import { mdiChevronRight } from '@ui/shared/generated/icons';
-import { createThemedStyles, spacing, type TextVariant } from '@ui/shared/theme';
+import { createThemedStyles, type TextVariant } from '@ui/shared/theme';
 import { useBoxScoreRowStyle } from '../hooks/useBoxScoreRowStyle';
 
 const CELL_WIDTH = 38;
