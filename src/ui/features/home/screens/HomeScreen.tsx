@@ -16,6 +16,7 @@ import {
 import { GameRow } from '@ui/shared/games/GameRow';
 import { RecordCard } from '@ui/shared/games/RecordCard';
 import { mdiAccountSearchOutline, mdiPlay } from '@ui/shared/generated/icons';
+import { ClipDraftList } from '@ui/shared/highlights/ClipDraftList';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { NotificationsButton } from '@ui/shared/notifications/NotificationsButton';
 import { NextRunCard } from '@ui/shared/runs/NextRunCard';
@@ -74,6 +75,7 @@ export function HomeScreen(): ReactNode {
         {Object.entries(drafts).map(([id, storedDraft]) => (
           <DraftCard key={id} {...storedDraft} />
         ))}
+        <ClipDraftList />
         <NextRunCard />
         {record && <RecordCard record={record} />}
         <QueryContent query={gamesQuery} skeleton={<Skeleton cardHeights={[76]} rowCount={5} />} isCompact>
