@@ -107,6 +107,21 @@ test('does not repeat the requests of a cold start', async () => {
   expect(countRefetches()).toBe(0);
 });
 
+test('fetches a restored query once when the socket is ready before its screen', async () => {
+  const { context, completeHandshake } = await startTestRealtime();
+  const queryKey = queryKeys.squads.list;
+  const queryFn = jest.fn(delayResponse('data', 500));
+  context.queryClient.setQueryData(queryKey, 'restored data', { updatedAt: 1 });
+  await context.queryClient.invalidateQueries({ queryKey });
+
+  const handshake = completeHandshake();
+  new QueryObserver(context.queryClient, { queryKey, queryFn }).subscribe(() => {});
+  await handshake;
+  await advanceTime(2000);
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
 test('refetches after a slow first handshake', async () => {
   const { countRefetches } = await startWithQuery(queryKeys.squads.list, { handshakeDurationMs: 5000 });
 

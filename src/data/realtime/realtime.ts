@@ -25,8 +25,10 @@ function createStoppedError(): RequestError {
   return new RequestError('network', 'the session has stopped');
 }
 
-function predatesColdStart({ state }: Query): boolean {
-  return state.fetchStatus === 'idle' && Date.now() - state.dataUpdatedAt > COLD_START_WINDOW_MS;
+function predatesColdStart(query: Query): boolean {
+  const { state } = query;
+  const refetchesOnMount = state.isInvalidated && !query.isActive();
+  return !refetchesOnMount && state.fetchStatus === 'idle' && Date.now() - state.dataUpdatedAt > COLD_START_WINDOW_MS;
 }
 
 /** Owns the session's socket, and invalidates the queries that its frames make stale. */
