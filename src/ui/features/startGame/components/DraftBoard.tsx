@@ -11,7 +11,6 @@ import { Chip, Column, Row } from '@ui/shared/components';
 import { mdiClockOutline, mdiScaleBalance, mdiShuffleVariant } from '@ui/shared/generated/icons';
 import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import type { AddParticipantsProps } from '@ui/shared/roster/RosterList';
-import { spacing } from '@ui/shared/theme';
 import { showSuccessToast } from '@ui/shared/toast/toastStore';
 import { PlayerQueueCard, TeamCard } from './GroupCards';
 import { ParticipantMenu } from './ParticipantMenu';
@@ -58,7 +57,7 @@ export function DraftBoard(props: DraftBoardProps): ReactNode {
         </Row>
         {isQueueShown && <PlayerQueueCard onChange={onChange} {...listProps} />}
       </Column>
-      <Row wrap style={{ columnGap: spacing.sm }}>
+      <Row wrap gap="sm">
         {renderAction(mdiScaleBalance, t('startGame.draft.balance'), handleBalance)}
         {renderAction(mdiShuffleVariant, t('startGame.draft.shuffle'), () =>
           onChange(shuffleTeams(draft, Math.random)),

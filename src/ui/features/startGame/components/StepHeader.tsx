@@ -5,6 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ScreenHeader, Text } from '@ui/shared/components';
 import { spacing } from '@ui/shared/theme';
 
+/** Keeps the counter smaller than the title beside it. */
+const MAX_COUNTER_FONT_SCALE = 1.4;
+
 /** The header of one step, numbered by its position among the screens of its navigator. */
 export function StepHeader({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +19,12 @@ export function StepHeader({ title, subtitle }: { title: string; subtitle?: stri
       subtitle={subtitle}
       backButton={stepNumber === 1 ? 'close' : 'back'}
       actions={
-        <Text variant="secondary" color="textSecondary" style={styles.counter}>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COUNTER_FONT_SCALE}
+          style={styles.counter}
+        >
           {t('startGame.step', { stepNumber, stepCount: stepNames.length })}
         </Text>
       }
