@@ -41,13 +41,18 @@ function buildLockedGamesQuery(expectedStatus: GameStatus): Sql {
     FOR NO KEY UPDATE SKIP LOCKED`;
 }
 
+/** A text array of `values`, none of which may contain a comma. pg's escaping took a fifth of Node's time on a batch. */
+function buildUnescapedArray(values: (string | number | null | undefined)[]): Sql {
+  return sql`string_to_array(${values.join(',')}, ',', '')`;
+}
+
 /** Selects the events of `requests` for `locked_games`. An unknown player gives a null team, an unknown stat null points. */
 function buildSentEventsQuery(requests: readonly EventRequest[]): Sql {
   const events = requests.flatMap(request => request.events);
   const requestNumbers = requests.flatMap((request, index) => request.events.map(() => index + 1));
-  const listValues = (key: keyof NewEvent): unknown[] => events.map(event => event[key]);
-  const statKeys = new Set(listValues('statKey'));
-  const statTypes = STAT_TYPES.filter(statType => statKeys.has(statType.key));
+  const statKeys = events.map(event => event.statKey);
+  const distinctStatKeys = new Set(statKeys);
+  const statTypes = STAT_TYPES.filter(statType => distinctStatKeys.has(statType.key));
   const playerTeam = sql`teams_by_player_id ->> player_id::text`;
   return sql`
     SELECT game_id, sent.id, sequence_number, player_id, stat_key, at_sec,
@@ -58,9 +63,14 @@ function buildSentEventsQuery(requests: readonly EventRequest[]): Sql {
       END AS team,
       CASE WHEN player_id IS NULL THEN sent.points ELSE stat_type.points END AS points
     FROM unnest(
-      ${requestNumbers}::integer[], ${listValues('id')}::uuid[], ${listValues('sequenceNumber')}::integer[],
-      ${listValues('playerRef')}::uuid[], ${listValues('statKey')}::text[], ${listValues('atSec')}::integer[],
-      ${listValues('team')}::text[], ${listValues('points')}::integer[]
+      ${buildUnescapedArray(requestNumbers)}::integer[],
+      ${buildUnescapedArray(events.map(event => event.id))}::uuid[],
+      ${buildUnescapedArray(events.map(event => event.sequenceNumber))}::integer[],
+      ${buildUnescapedArray(events.map(event => event.playerRef))}::uuid[],
+      ${statKeys}::text[],
+      ${buildUnescapedArray(events.map(event => event.atSec))}::integer[],
+      ${buildUnescapedArray(events.map(event => event.team))},
+      ${buildUnescapedArray(events.map(event => event.points))}::integer[]
     ) AS sent (request_number, id, sequence_number, player_id, stat_key, at_sec, team, points)
     JOIN requests USING (request_number)
     JOIN locked_games ON (locked_games.id, locked_games.host_id) = (game_id, user_id)
