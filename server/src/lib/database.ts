@@ -1,11 +1,15 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { MINUTE_MS } from './clock.ts';
-import { toIsoTimestamp } from './timestamps.ts';
 
 export interface Queryable {
   queryRows<Row>(statement: Sql): Promise<Row[]>;
+  /**
+   * Transfers the rows as one JSON value, which Node parses faster than a list of wide rows.
+   * `statement` must select its timestamps with `buildIsoTimestamp`.
+   */
+  queryRowsAsJson<Row>(statement: Sql): Promise<Row[]>;
   queryOptionalRow<Row>(statement: Sql): Promise<Row | undefined>;
   /** Throws when `statement` returns no row. */
   queryRow<Row>(statement: Sql): Promise<Row>;
@@ -44,7 +48,7 @@ const { builtins } = pg.types;
 
 /** Rows hold JSON-ready values: ISO 8601 strings for timestamps and dates, numbers for int8 and numeric. */
 const typeParsers = new pg.TypeOverrides();
-typeParsers.setTypeParser(builtins.TIMESTAMPTZ, toIsoTimestamp);
+typeParsers.setTypeParser(builtins.TIMESTAMPTZ, value => new Date(value).toISOString());
 typeParsers.setTypeParser(builtins.DATE, value => value);
 typeParsers.setTypeParser(builtins.INT8, Number);
 typeParsers.setTypeParser(builtins.NUMERIC, Number);
@@ -84,6 +88,13 @@ function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
     return row;
   }
 
+  async function queryRowsAsJson<Row>(statement: Sql): Promise<Row[]> {
+    const { rows } = await queryRow<{ rows: Row[] }>(
+      sql`SELECT to_json(ARRAY(SELECT json_row FROM (${statement}) json_row)) AS rows`,
+    );
+    return rows;
+  }
+
   async function queryIds(statement: Sql): Promise<string[]> {
     const rows = await queryRows<{ id: string }>(statement);
     return rows.map(row => row.id);
@@ -99,7 +110,7 @@ function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
     return result.rowCount ?? 0;
   }
 
-  return { queryRows, queryOptionalRow, queryRow, queryIds, hasRow, executeStatement };
+  return { queryRows, queryRowsAsJson, queryOptionalRow, queryRow, queryIds, hasRow, executeStatement };
 }
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {

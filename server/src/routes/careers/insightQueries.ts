@@ -4,6 +4,7 @@ import type { Sport } from '../../catalog/sports.ts';
 import { buildBlockCondition, buildGameVisibilityCondition } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import type { Outcome } from '../../lib/schemas.ts';
+import { buildIsoTimestamp } from '../../lib/timestamps.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { WIN_LOSS_RECORD_COLUMNS, type WinLossRecord } from '../../lib/winLossRecord.ts';
 import type { GameResult } from './insights.ts';
@@ -26,23 +27,24 @@ type GameResultTuple = [
   statCounts: Record<string, number>,
 ];
 
-interface InsightRow {
-  results: GameResultTuple[];
+interface TeammateRecords {
   bestTeammate: { user: UserSummaryRow; record: WinLossRecord } | null;
   headToHead: CareerInsights['headToHead'];
 }
 
-export function toGameResult([gameId, sport, startedAt, outcome, points, statCounts]: GameResultTuple): GameResult {
+function toGameResult([gameId, sport, startedAt, outcome, points, statCounts]: GameResultTuple): GameResult {
   return { gameId, sport, startedAt, outcome, points, statCounts };
 }
 
-function buildGameResultsJson({ userId, sport }: InsightScope): Sql {
-  return sql`to_json(ARRAY(
-    SELECT json_build_array(game_id, sport, started_at, outcome, points, stat_counts)
-    FROM game_results
-    WHERE user_id = ${userId} AND ${buildSportCondition(sport)}
-    ORDER BY started_at, game_id
-  ))`;
+export async function listGameResults(database: Queryable, { userId, sport }: InsightScope): Promise<GameResult[]> {
+  const { tuples } = await database.queryRow<{ tuples: GameResultTuple[] }>(sql`
+    SELECT to_json(ARRAY(
+      SELECT json_build_array(game_id, sport, ${buildIsoTimestamp(sql`started_at`)}, outcome, points, stat_counts)
+      FROM game_results
+      WHERE user_id = ${userId} AND ${buildSportCondition(sport)}
+      ORDER BY started_at, game_id
+    )) AS tuples`);
+  return tuples.map(toGameResult);
 }
 
 /** Skips a teammate whom the user has blocked, and one who has blocked the viewer. */
@@ -83,11 +85,10 @@ function buildHeadToHeadJson({ userId, viewerId, sport }: InsightScope): Sql {
 }
 
 /** Returns undefined when `scope.userId` does not exist. */
-export function findInsightRow(database: Queryable, scope: InsightScope): Promise<InsightRow | undefined> {
+export function findTeammateRecords(database: Queryable, scope: InsightScope): Promise<TeammateRecords | undefined> {
   const headToHeadJson = scope.userId === scope.viewerId ? sql`NULL` : buildHeadToHeadJson(scope);
   return database.queryOptionalRow(sql`
-    SELECT ${buildGameResultsJson(scope)} AS results,
-      ${buildBestTeammateJson(scope)} AS "bestTeammate", ${headToHeadJson} AS "headToHead"
+    SELECT ${buildBestTeammateJson(scope)} AS "bestTeammate", ${headToHeadJson} AS "headToHead"
     FROM users
     WHERE users.id = ${scope.userId}`);
 }

@@ -1,7 +1,6 @@
 /** Pure functions over one user's game results, which are ordered oldest first. */
 import { SPORT_CONFIGS, SPORTS, type Sport } from '../../catalog/sports.ts';
 import type { Outcome } from '../../lib/schemas.ts';
-import { toIsoTimestamp } from '../../lib/timestamps.ts';
 import {
   MAX_HISTORY_POINT_COUNT,
   POINTS_STAT_KEY,
@@ -14,7 +13,6 @@ import {
 export interface GameResult {
   gameId: string;
   sport: Sport;
-  /** In PostgreSQL's JSON form. Only the few that reach the response are converted. */
   startedAt: string;
   outcome: Outcome;
   points: number;
@@ -44,7 +42,7 @@ function findPersonalBest(results: GameResult[], statKey: string): PersonalBestW
   for (const { gameId, sport, startedAt, points, statCounts } of results) {
     const value = statKey === POINTS_STAT_KEY ? points : (statCounts[statKey] ?? 0);
     if (value > (best?.value ?? 0)) {
-      best = { sport, statKey, value, startedAt: toIsoTimestamp(startedAt), gameId };
+      best = { sport, statKey, value, startedAt, gameId };
     }
   }
   return best;
@@ -79,9 +77,5 @@ export function computeWinPercentageHistory(results: GameResult[]): WinPercentag
       points.push({ startedAt, gameCount: index + 1, winPercentage });
     }
   }
-  return sampleItems(points, MAX_HISTORY_POINT_COUNT).map(({ startedAt, gameCount, winPercentage }) => ({
-    startedAt: toIsoTimestamp(startedAt),
-    gameCount,
-    winPercentage,
-  }));
+  return sampleItems(points, MAX_HISTORY_POINT_COUNT);
 }

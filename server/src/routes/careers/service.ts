@@ -2,7 +2,7 @@ import { SPORT_CONFIGS } from '../../catalog/sports.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../lib/errors.ts';
 import { toUserSummary } from '../../lib/userSummary.ts';
-import { filterVisibleGameIds, findInsightRow, toGameResult, type InsightScope } from './insightQueries.ts';
+import { filterVisibleGameIds, findTeammateRecords, listGameResults, type InsightScope } from './insightQueries.ts';
 import { computePersonalBests, computeStreaks, computeWinPercentageHistory } from './insights.ts';
 import { findCareer, type CareerSplitRow } from './queries.ts';
 import type { Career, CareerInsights, CareerSplit } from './schemas.ts';
@@ -32,12 +32,14 @@ export async function getCareerInsights(
   { database, urlSigner }: Dependencies,
   scope: InsightScope,
 ): Promise<CareerInsights> {
-  const row = await findInsightRow(database, scope);
-  if (!row) {
+  const [results, teammateRecords] = await Promise.all([
+    listGameResults(database, scope),
+    findTeammateRecords(database, scope),
+  ]);
+  if (!teammateRecords) {
     throw createNotFoundError('user', scope.userId);
   }
-  const { bestTeammate, headToHead } = row;
-  const results = row.results.map(toGameResult);
+  const { bestTeammate, headToHead } = teammateRecords;
   const personalBests = computePersonalBests(results);
   const gameIds = personalBests.map(best => best.gameId);
   const visibleGameIds =

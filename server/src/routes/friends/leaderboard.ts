@@ -11,7 +11,7 @@ type LeaderboardRow = Omit<LeaderboardEntry, 'user'> & { user: UserSummaryRow };
 
 /** Ranked players come first, by win percentage. Unranked players follow, by game count. */
 export function listLeaderboardRows(database: Queryable, userId: string, sport?: Sport): Promise<LeaderboardRow[]> {
-  return database.queryRows(sql`
+  return database.queryRowsAsJson(sql`
     WITH players AS (
       SELECT ${userId}::uuid AS id
       UNION ALL

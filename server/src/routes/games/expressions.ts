@@ -1,5 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { buildGameSquadName } from '../../lib/access.ts';
+import { buildIsoTimestamp } from '../../lib/timestamps.ts';
 
 /** The winner of the `games` row in scope: 'A', 'B', 'tie', or null while it is live. */
 export const GAME_WINNER = sql`CASE
@@ -16,7 +17,8 @@ export function buildGameColumns(viewerId: string): Sql {
     ${buildGameSquadName(viewerId)} AS "squadName",
     games.run_id AS "runId", games.season_id AS "seasonId", games.score_a AS "scoreA", games.score_b AS "scoreB",
     ${GAME_WINNER} AS winner,
-    games.target_score AS "targetScore", games.win_by_two AS "winByTwo", games.started_at AS "startedAt"`;
+    games.target_score AS "targetScore", games.win_by_two AS "winByTwo",
+    ${buildIsoTimestamp(sql`games.started_at`)} AS "startedAt"`;
 }
 
 /** Aggregates events into the `games` columns of the same names. */

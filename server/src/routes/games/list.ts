@@ -57,7 +57,7 @@ export async function listGames(
   const scope = getSquadScope(query);
   const isAllowed = scope ? buildMemberCondition(scope.squadId, viewerId) : sql`true`;
   const subjectId = query.userId ?? viewerId;
-  const rows = await database.queryRows<GameListItem>(sql`
+  const rows = await database.queryRowsAsJson<GameListItem>(sql`
     SELECT ${buildGameColumns(viewerId)}, ${buildSubjectColumns(subjectId, viewerId)}
     FROM games
     LEFT JOIN game_results result

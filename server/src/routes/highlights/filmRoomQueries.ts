@@ -28,7 +28,7 @@ function buildFilterCondition(userId: string, { sport, gameId, taggedUserId }: F
 }
 
 export function listFilmRoomRows(database: Queryable, viewer: Viewer, query: FilmRoomQuery): Promise<HighlightRow[]> {
-  return database.queryRows(sql`
+  return database.queryRowsAsJson(sql`
     WITH page AS (${buildReelPageStatement(buildFilterCondition(viewer.viewerId, query), query)})
     SELECT ${buildHighlightColumns(viewer)}
     FROM page JOIN highlights ON highlights.id = page.highlight_id JOIN games ON games.id = highlights.game_id
@@ -41,7 +41,7 @@ export function listFilmRoomGameRows(
   query: FilmRoomQuery,
 ): Promise<FilmRoomGame[]> {
   const { limit, cursor = DESCENDING_START_CURSOR } = query;
-  return database.queryRows(sql`
+  return database.queryRowsAsJson(sql`
     WITH page AS (
       SELECT games.id, highlight_count
       FROM (

@@ -2,6 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { buildGameSquadName, type Viewer } from '../../lib/access.ts';
 import { getMediaUrl, type MediaKey } from '../../lib/mediaStore.ts';
 import { createPage, type Page } from '../../lib/pagination.ts';
+import { buildIsoTimestamp } from '../../lib/timestamps.ts';
 import type { UrlSigner } from '../../lib/urlSigner.ts';
 import { buildUserSummaryJson, toUserSummary, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { buildVisiblePinIds } from './pinQueries.ts';
@@ -21,7 +22,8 @@ export interface HighlightRow extends Omit<HighlightGame, 'id'> {
 /** The fields of a HighlightGame except `id`, from the `games` row in scope. */
 export function buildHighlightGameColumns(viewerId: string): Sql {
   return sql`
-    games.sport, games.status, games.started_at AS "startedAt", games.score_a AS "scoreA", games.score_b AS "scoreB",
+    games.sport, games.status, ${buildIsoTimestamp(sql`games.started_at`)} AS "startedAt",
+    games.score_a AS "scoreA", games.score_b AS "scoreB",
     ${buildGameSquadName(viewerId)} AS "squadName"`;
 }
 
@@ -29,7 +31,8 @@ export function buildHighlightGameColumns(viewerId: string): Sql {
 export function buildHighlightColumns({ viewerId, now }: Viewer): Sql {
   return sql`
     highlights.id, highlights.game_id AS "gameId", highlights.upload_state AS "uploadState",
-    highlights.duration_sec AS "durationSec", highlights.recorded_at AS "recordedAt", ${buildHighlightGameColumns(viewerId)},
+    highlights.duration_sec AS "durationSec", ${buildIsoTimestamp(sql`highlights.recorded_at`)} AS "recordedAt",
+    ${buildHighlightGameColumns(viewerId)},
     (SELECT ${buildUserSummaryJson('users')} FROM users WHERE users.id = highlights.uploader_id) AS uploader,
     (
       SELECT coalesce(json_agg(${buildUserSummaryJson('users')} ORDER BY users.display_name, users.id), '[]')

@@ -27,7 +27,7 @@ export function listGameHighlightRows(
   gameId: string,
   { limit, cursor = ASCENDING_START_CURSOR }: PageQuery,
 ): Promise<HighlightRow[]> {
-  return database.queryRows(sql`
+  return database.queryRowsAsJson(sql`
     SELECT ${buildHighlightColumns(viewer)}
     FROM games JOIN highlights ON highlights.game_id = games.id
     WHERE games.id = ${gameId} AND ${buildGameVisibilityCondition(viewer.viewerId)}
@@ -58,7 +58,7 @@ export function listReelRows(
   const isUnpinnedEntry = sql`${buildReelCondition(ownerId)} AND ${pinPosition} IS NULL`;
   const isVisibleEntry = ownerId === viewerId ? sql`true` : buildVisibilityCondition('reel_entries', viewerId);
   const isVisibleHighlight = ownerId === viewerId ? sql`true` : buildVisibilityCondition('highlights', viewerId);
-  return database.queryRows(sql`
+  return database.queryRowsAsJson(sql`
     WITH pins AS (
       SELECT ${buildVisiblePinIds(ownerId, now)} AS ids
     ), page AS (

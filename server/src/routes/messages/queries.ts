@@ -1,6 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable, Transaction } from '../../lib/database.ts';
 import { UNREFERENCED_IMAGE_CONDITION } from '../../lib/images.ts';
+import { buildIsoTimestamp } from '../../lib/timestamps.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import type { Image } from '../images/schemas.ts';
 import type { Message, NewMessage } from './schemas.ts';
@@ -20,7 +21,7 @@ export interface SequenceRange {
 /** Selects the MessageRow of the `messages` row in scope. */
 export const MESSAGE_COLUMNS = sql`
   messages.id, messages.channel_id AS "channelId", messages.sequence_number AS "sequenceNumber", messages.text,
-  messages.is_deleted AS "isDeleted", messages.created_at AS "createdAt",
+  messages.is_deleted AS "isDeleted", ${buildIsoTimestamp(sql`messages.created_at`)} AS "createdAt",
   (SELECT ${buildUserSummaryJson('users')} FROM users WHERE users.id = messages.sender_id) AS sender,
   (
     SELECT json_build_object('id', images.id, 'width', images.width, 'height', images.height)
@@ -38,7 +39,7 @@ export function listMessages(
   { first, last }: SequenceRange,
   viewerIds: string[],
 ): Promise<(MessageRow & { blockingViewerIds: string[] })[]> {
-  return database.queryRows(sql`
+  return database.queryRowsAsJson(sql`
     SELECT ${MESSAGE_COLUMNS},
       to_json(ARRAY(
         SELECT user_id FROM blocks WHERE user_id = ANY(${viewerIds}) AND blocked_user_id = messages.sender_id

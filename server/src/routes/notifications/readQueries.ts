@@ -1,26 +1,26 @@
 import sql, { type Sql } from 'sql-template-tag';
-import type { Sport } from '../../catalog/sports.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { ASCENDING_START_CURSOR, DESCENDING_START_CURSOR, type PageQuery } from '../../lib/pagination.ts';
+import { buildIsoTimestamp } from '../../lib/timestamps.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { MAX_UNREAD_COUNT, type Notification, type NotificationSettings } from './schemas.ts';
 import { VISIBLE_NOTIFICATION_CONDITION } from './visibility.ts';
 
-export interface NotificationRow extends Omit<Notification, 'actor' | 'run' | 'season'> {
+export interface NotificationRow extends Omit<Notification, 'actor' | 'season'> {
   userId: string;
   actor: UserSummaryRow | null;
-  /** `startsAt` is a PostgreSQL JSON timestamp, which ends in +00:00. */
-  run: { id: string; sport: Sport; startsAt: string; locationText: string } | null;
   season: { id: string; name: string; champion: UserSummaryRow | null } | null;
 }
 
 function buildNotificationSelect(condition: Sql): Sql {
   return sql`
-    SELECT id, user_id AS "userId", kind, is_read AS "isRead", created_at AS "createdAt",
+    SELECT id, user_id AS "userId", kind, is_read AS "isRead", ${buildIsoTimestamp(sql`created_at`)} AS "createdAt",
       (SELECT ${buildUserSummaryJson('users')} FROM users WHERE id = notifications.actor_id) AS actor,
       (SELECT json_build_object('id', id, 'name', name) FROM squads WHERE id = notifications.squad_id) AS squad,
       (
-        SELECT json_build_object('id', id, 'sport', sport, 'startsAt', starts_at, 'locationText', location_text)
+        SELECT json_build_object(
+          'id', id, 'sport', sport, 'startsAt', ${buildIsoTimestamp(sql`starts_at`)}, 'locationText', location_text
+        )
         FROM runs WHERE id = notifications.run_id
       ) AS run,
       (SELECT json_build_object('id', id, 'sport', sport) FROM games WHERE id = notifications.game_id) AS game,
@@ -39,7 +39,7 @@ export function listNotifications(
   { cursor = DESCENDING_START_CURSOR, limit }: PageQuery,
 ): Promise<NotificationRow[]> {
   const condition = sql`user_id = ${userId} AND (created_at, id) < (${cursor.timestamp}, ${cursor.id})`;
-  return database.queryRows(
+  return database.queryRowsAsJson(
     sql`${buildNotificationSelect(condition)} ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`,
   );
 }
@@ -51,14 +51,16 @@ export function listPendingNotifications(
 ): Promise<NotificationRow[]> {
   const condition = sql`id IN (SELECT notification_id FROM pending_notifications WHERE auth_token_id = ${authTokenId})
     AND NOT is_read AND (created_at, id) > (${cursor.timestamp}, ${cursor.id})`;
-  return database.queryRows(sql`${buildNotificationSelect(condition)} ORDER BY created_at, id LIMIT ${limit + 1}`);
+  return database.queryRowsAsJson(
+    sql`${buildNotificationSelect(condition)} ORDER BY created_at, id LIMIT ${limit + 1}`,
+  );
 }
 
 export function listUnreadNotificationsById(
   database: Queryable,
   notificationIds: string[],
 ): Promise<NotificationRow[]> {
-  return database.queryRows(buildNotificationSelect(sql`id = ANY(${notificationIds}) AND NOT is_read`));
+  return database.queryRowsAsJson(buildNotificationSelect(sql`id = ANY(${notificationIds}) AND NOT is_read`));
 }
 
 export function countUnreadNotifications(database: Queryable, userId: string): Promise<{ unreadCount: number }> {

@@ -1,5 +1,4 @@
 import { createPage, type Page } from '../../lib/pagination.ts';
-import { toIsoTimestamp } from '../../lib/timestamps.ts';
 import type { UrlSigner } from '../../lib/urlSigner.ts';
 import { toUserSummary } from '../../lib/userSummary.ts';
 import type { NotificationRow } from './readQueries.ts';
@@ -14,7 +13,7 @@ export function toNotification(urlSigner: UrlSigner, row: NotificationRow): Noti
     createdAt,
     actor: actor && toUserSummary(urlSigner, actor),
     squad,
-    run: run && { ...run, startsAt: toIsoTimestamp(run.startsAt) },
+    run,
     game,
     season: season && { ...season, champion: season.champion && toUserSummary(urlSigner, season.champion) },
   };

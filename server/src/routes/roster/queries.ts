@@ -2,6 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { LIMITS } from '../../catalog/limits.ts';
 import { buildBlockCondition, buildSquadIdsQuery } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
+import { buildIsoTimestamp } from '../../lib/timestamps.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { RESULT_COUNTS } from '../../lib/winLossRecord.ts';
 import type { RosterEntry } from './schemas.ts';
@@ -86,10 +87,10 @@ function buildGuestEntriesQuery(viewerId: string): Sql {
 }
 
 export function listRosterRows(database: Queryable, viewerId: string): Promise<RosterRow[]> {
-  return database.queryRows(sql`
+  return database.queryRowsAsJson(sql`
     WITH viewer_squads (id) AS (${buildSquadIdsQuery(viewerId)}), recent_games AS (${buildRecentGamesQuery(viewerId)})
     SELECT "user", CASE WHEN "user" IS NULL THEN id END AS "guestId", CASE WHEN "user" IS NULL THEN name END AS "guestName",
-      to_json(squad_ids) AS "squadIds", last_played_at AS "lastPlayedAt", records
+      to_json(squad_ids) AS "squadIds", ${buildIsoTimestamp(sql`last_played_at`)} AS "lastPlayedAt", records
     FROM (${buildUserEntriesQuery(viewerId)} UNION ALL ${buildGuestEntriesQuery(viewerId)}) entries
     ORDER BY id <> ${viewerId}, last_shared_at DESC NULLS LAST, lower(name), id
     LIMIT ${MAX_ROSTER_SIZE}`);

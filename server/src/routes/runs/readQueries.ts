@@ -2,6 +2,7 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 import type { Viewer } from '../../lib/access.ts';
 import type { Queryable } from '../../lib/database.ts';
 import { ASCENDING_START_CURSOR, DESCENDING_START_CURSOR } from '../../lib/pagination.ts';
+import { buildIsoTimestamp } from '../../lib/timestamps.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { CAN_MANAGE, HEADCOUNT, IS_IN_HEADCOUNT } from './queries.ts';
 import type { RsvpAnswer, Run, RunFilter, RunListQuery, RunSummary } from './schemas.ts';
@@ -29,7 +30,7 @@ const WAITLIST = sql`(
 
 function buildSummaryColumns({ viewerId, now }: Viewer): Sql {
   return sql`
-    runs.id, runs.squad_id AS "squadId", runs.sport, runs.starts_at AS "startsAt",
+    runs.id, runs.squad_id AS "squadId", runs.sport, ${buildIsoTimestamp(sql`runs.starts_at`)} AS "startsAt",
     runs.location_text AS "locationText", runs.status, runs.capacity, ${HEADCOUNT} AS headcount,
     runs.series_id IS NOT NULL AS "repeatsWeekly", ${buildOverdueCondition(now)} AS "isOverdue",
     (SELECT name FROM squads WHERE squads.id = runs.squad_id) AS "squadName",
@@ -72,7 +73,7 @@ export function listRunRows(database: Queryable, viewer: Viewer, query: RunListQ
     filter === 'past' || filter === 'overdue' ? DESCENDING_ORDER : ASCENDING_ORDER;
   const cursor = query.cursor ?? startCursor;
   const pageClause = sql`ORDER BY runs.starts_at ${direction}, runs.id ${direction} LIMIT ${limit + 1}`;
-  return database.queryRows(sql`
+  return database.queryRowsAsJson(sql`
     SELECT ${buildSummaryColumns(viewer)}
     FROM squad_members
     CROSS JOIN LATERAL (

@@ -11,7 +11,7 @@ type PlayerRow = Omit<RunRecapPlayer, 'user'> & { user: UserSummaryRow | null };
 
 /** Omits deleted users, whose rows in different games can no longer be matched to each other. */
 function listPlayerRows(database: Queryable, runId: string): Promise<PlayerRow[]> {
-  return database.queryRows(sql`
+  return database.queryRowsAsJson(sql`
     SELECT ${buildUserSummaryJson('users')} AS "user", game_results.guest_id AS "guestId",
       (array_agg(game_players.guest_name ORDER BY games.started_at DESC))[1] AS "guestName",
       ${WIN_LOSS_RECORD_COLUMNS}, sum(game_results.points) AS points
