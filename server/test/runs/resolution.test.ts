@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../src/lib/clock.ts';
-import { getGame, playGame, startGame } from '../support/games.ts';
+import { getGame, playGame, startGame, updateGame } from '../support/games.ts';
 import { createRun, createRunFixture, getRun, listRuns } from '../support/runs.ts';
 import { createSquad } from '../support/squads.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -75,6 +75,36 @@ test("moves a linked game without a squad into the run's squad", async () => {
   await linkGame(host, run, game);
 
   assert.equal((await getGame(ana, game)).squadId, squad.id);
+});
+
+test('answers conflict to an edit that was made before the game was linked', async () => {
+  const { run, squad, host, ana } = await createOverdueRunFixture();
+  const game = await playGame(ana, { squadId: squad.id });
+  await linkGame(host, run, game);
+
+  const response = await updateGame(ana, game, { baseRevision: game.revision });
+
+  assert.equal(response.body.code, 'conflict');
+});
+
+test('keeps the revision of a game when its link is repeated', async () => {
+  const { run, host } = await createOverdueRunFixture();
+  const game = await playGame(host);
+  await linkGame(host, run, game);
+
+  await linkGame(host, run, game);
+
+  assert.equal((await getGame(host, game)).revision, 1);
+});
+
+test('links a game that has the highest revision', async () => {
+  const { run, host } = await createOverdueRunFixture();
+  const game = await playGame(host);
+  await updateGame(host, game, { revision: 2 ** 31 - 1 });
+
+  const response = await linkGame(host, run, game);
+
+  assert.equal(response.body.gameId, game.id);
 });
 
 test("links the host's game of another squad within its edit window", async () => {

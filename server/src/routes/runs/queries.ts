@@ -3,6 +3,8 @@ import type { Sport } from '../../catalog/sports.ts';
 import type { Queryable, Transaction } from '../../lib/database.ts';
 import type { NewRun, RunFields, RunStatus } from './schemas.ts';
 
+const MAX_GAME_REVISION = 2 ** 31 - 1;
+
 export interface RunReference {
   id: string;
   squadId: string;
@@ -109,8 +111,10 @@ export async function updateRunStatus(transaction: Transaction, runId: string, s
   return rowCount > 0;
 }
 
+/** Raises the game's revision, so that an unsent edit on its host's phone is rebased and does not undo the move. */
 export async function moveGameToRun(transaction: Transaction, gameId: string, run: RunReference): Promise<void> {
-  await transaction.executeStatement(
-    sql`UPDATE games SET squad_id = ${run.squadId}, run_id = ${run.id} WHERE id = ${gameId}`,
-  );
+  await transaction.executeStatement(sql`
+    UPDATE games
+    SET squad_id = ${run.squadId}, run_id = ${run.id}, revision = least(revision::bigint + 1, ${MAX_GAME_REVISION})
+    WHERE id = ${gameId} AND run_id IS DISTINCT FROM ${run.id}`);
 }
