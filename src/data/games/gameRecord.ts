@@ -13,7 +13,10 @@ export interface GameRecord {
   game: Game;
   /** Null until the server has acknowledged the creation. */
   serverStatus: GameStatus | null;
-  /** The revision that `unsentRevisions` follow. A record from an earlier version of the app can lack it. */
+  /**
+   * The revision that `unsentRevisions` follow. It stays undefined in a record from an earlier version of the app,
+   * whose revisions lack `changedPlayerIds` and so cannot be rebased.
+   */
   serverRevision?: number;
   unsentRevisions: GameRevision[];
   unsentEventIds: string[];

@@ -158,17 +158,36 @@ describe('a live game', () => {
   });
 });
 
-test('sends the revision of a record from an earlier version of the app', async () => {
-  const { device, storage } = await startSync();
-  const game = buildGame({ revision: 1, targetScore: 11 });
-  const unsentRevisions = [{ revision: 1, players: game.players }];
-  const record = { ...createSyncedRecord(game), serverRevision: undefined, unsentRevisions };
-  await storage.setItem(`game:${GAME_ID}`, JSON.stringify({ version: 1, record }));
-  const { api, games } = await startSync({ device, routes: buildRoutes() });
+describe('a record from an earlier version of the app', () => {
+  async function startWithStoredRevisions(game, unsentRevisions) {
+    const { device, storage } = await startSync();
+    const record = { ...createSyncedRecord(game), serverRevision: undefined, unsentRevisions };
+    await storage.setItem(`game:${GAME_ID}`, JSON.stringify({ version: 1, record }));
+    return startSync({ device, routes: buildRoutes() });
+  }
 
-  await games.synchronize();
+  test('sends its revision', async () => {
+    const game = buildGame({ revision: 1, targetScore: 11 });
+    const { api, games } = await startWithStoredRevisions(game, [{ revision: 1, players: game.players }]);
 
-  expect(api.listRequests(UPDATE_GAME)).toMatchObject([{ body: { revision: 1, targetScore: 11 } }]);
+    await games.synchronize();
+
+    expect(api.listRequests(UPDATE_GAME)).toMatchObject([{ body: { revision: 1, targetScore: 11 } }]);
+  });
+
+  test('keeps the player of its last revision when the server already has the one before', async () => {
+    const players = [buildPlayer(), ...['Ben', 'Cal', 'Dee'].map(name => buildGuestPlayer(name))];
+    const revisions = [1, 2, 3].map(revision => ({ revision, players: players.slice(0, revision + 1) }));
+    const { api, games, getRecord } = await startWithStoredRevisions(buildGame(revisions[2]), revisions);
+    const serverGame = buildGame(revisions[1]);
+    const conflict = createErrorResponse(409, 'conflict');
+    api.routes[GET_GAME] = serverGame;
+    api.routes[UPDATE_GAME] = ({ body }) => (body.baseRevision < serverGame.revision ? conflict : serverGame);
+
+    await games.synchronize();
+
+    expect(getRecord().game.players).toEqual(players);
+  });
 });
 
 describe('a game with 3,000 unsent events', () => {

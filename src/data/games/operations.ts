@@ -46,7 +46,7 @@ export function acknowledgeOperation(record: GameRecord, operation: GameOperatio
     case 'updateGame':
       return {
         ...record,
-        serverRevision: operation.game.revision,
+        serverRevision: record.serverRevision === undefined ? undefined : operation.game.revision,
         unsentRevisions: record.unsentRevisions.filter(({ revision }) => revision > operation.game.revision),
       };
     case 'deleteEvent':

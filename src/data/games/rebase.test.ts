@@ -1,5 +1,6 @@
 import { updateGame } from '@domain/games/lifecycle';
-import { buildEvent, buildFinalGame, buildGuestPlayer, buildPlayer } from '@testing/builders/games';
+import { buildEvent, buildFinalGame, buildGame, buildGuestPlayer, buildPlayer } from '@testing/builders/games';
+import { buildUserSummary } from '@testing/builders/users';
 import { applyGameEdit, createSyncedRecord } from './gameRecord';
 import { rebaseRecord } from './rebase';
 
@@ -58,6 +59,30 @@ test('keeps the reversal of a change that the server applied without a reply', (
   const record = buildEditedRecord({ squadId: 'squad' }, { squadId: null });
 
   expect(rebaseRecord(record, updateGame(GAME, { squadId: 'squad' })).game.squadId).toBeNull();
+});
+
+test('drops an edit of a final game that the server applied without a reply', () => {
+  const record = buildEditedRecord({ players: [ANA, BEN] });
+
+  expect(rebaseRecord(record, record.game).unsentRevisions).toEqual([]);
+});
+
+test('keeps a change of the timer of a live game', () => {
+  const liveGame = buildGame();
+  const timer = { accumulatedSec: 30, runningSince: null };
+  const record = applyGameEdit(createSyncedRecord(liveGame), updateGame(liveGame, { timer }));
+
+  expect(rebaseRecord(record, { ...liveGame, revision: 1 }).unsentRevisions).toMatchObject([{ revision: 2 }]);
+});
+
+test('adds a user to whom the server has linked a guest of the game', () => {
+  const user = buildUserSummary({ id: 'user-cal' });
+  const record = buildEditedRecord({ players: [ANA, BEN, CAL, buildPlayer({ id: 'second-cal', user })] });
+  const serverGame = updateGame(GAME, { players: [ANA, BEN, buildPlayer({ id: 'cal', user })] });
+
+  const { game } = rebaseRecord(record, serverGame);
+
+  expect(game.players.map(player => player.id)).toEqual(['ana', 'ben', 'cal', 'second-cal']);
 });
 
 test.each([

@@ -1,7 +1,26 @@
 import { isValidPlayerList, mergePlayers, replacePlayers } from '@domain/games/players';
-import type { Game } from '@domain/generated/api';
+import type { Game, GamePlayer } from '@domain/generated/api';
 import { RequestError } from '../api/errors';
 import { applyGameEdit, type GameRecord, type GameRevision } from './gameRecord';
+
+/** With the players, these are all that an update changes in a final game. */
+const SETTING_KEYS = ['squadId', 'runId', 'targetScore', 'winByTwo'] as const;
+
+function hasSameTeamsAndOrder(first: GamePlayer[], second: GamePlayer[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every(({ id, team }, index) => second[index]?.id === id && second[index].team === team)
+  );
+}
+
+/** True after an update whose reply was lost. To send it again would fail once the edit window has closed. */
+function isAppliedToFinalGame({ game, unsentRevisions }: GameRecord, serverGame: Game): boolean {
+  return (
+    serverGame.status === 'final' &&
+    SETTING_KEYS.every(key => game[key] === serverGame[key]) &&
+    unsentRevisions.every(({ players }) => hasSameTeamsAndOrder(players, serverGame.players))
+  );
+}
 
 function rebaseRevisions(revisions: GameRevision[], serverGame: Game): GameRevision[] {
   const rebasedRevisions: GameRevision[] = [];
@@ -27,7 +46,8 @@ function rebaseRevisions(revisions: GameRevision[], serverGame: Game): GameRevis
  * Throws conflict when the two edits together give an invalid list of players.
  */
 export function rebaseRecord(record: GameRecord, serverGame: Game): GameRecord {
-  const unsentRevisions = rebaseRevisions(record.unsentRevisions, serverGame);
+  const unappliedRevisions = isAppliedToFinalGame(record, serverGame) ? [] : record.unsentRevisions;
+  const unsentRevisions = rebaseRevisions(unappliedRevisions, serverGame);
   const { revision, players } = unsentRevisions.at(-1) ?? serverGame;
   const isSquadOrRunChanged = unsentRevisions.some(unsentRevision => unsentRevision.isSquadOrRunChanged);
   const { squadId, squadName, runId } = isSquadOrRunChanged ? record.game : serverGame;

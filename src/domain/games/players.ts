@@ -47,16 +47,19 @@ export function listChangedPlayerIds(previousPlayers: GamePlayer[], players: Gam
   return [...playerIds].filter(id => findPlayerTeam(previousPlayers, id) !== findPlayerTeam(players, id));
 }
 
-/** Takes the players of `changedIds` as `editedPlayers` has them, and all others as `basePlayers` has them. */
+/**
+ * Takes the team, or the removal, of each player of `changedIds` from `editedPlayers`, and of each other player from
+ * `basePlayers`. A player in both keeps the user or guest of `editedPlayers`, which the server ignores for a stored id.
+ */
 export function mergePlayers(
   basePlayers: GamePlayer[],
   editedPlayers: GamePlayer[],
   changedIds: string[],
 ): GamePlayer[] {
-  const playerIds = new Set([...editedPlayers, ...basePlayers].map(player => player.id));
-  return [...playerIds].flatMap(id => {
-    const sourcePlayers = changedIds.includes(id) ? editedPlayers : basePlayers;
-    return sourcePlayers.filter(player => player.id === id);
+  const baseOnlyPlayers = basePlayers.filter(player => !editedPlayers.some(({ id }) => id === player.id));
+  return [...editedPlayers, ...baseOnlyPlayers].flatMap(player => {
+    const team = findPlayerTeam(changedIds.includes(player.id) ? editedPlayers : basePlayers, player.id);
+    return team ? [{ ...player, team }] : [];
   });
 }
 
