@@ -34,7 +34,7 @@ async function enqueueGooglePlayRefreshes({ database, clock, purchaseVerifiers }
   });
 }
 
-/** A token that Google rejects keeps its stored period, and is not retried. */
+/** A token that Google rejects keeps its stored period, and does not fail the job. */
 async function refreshGooglePlayPurchase(
   { database, logger, purchaseVerifiers }: Dependencies,
   { purchaseId }: { purchaseId: string },

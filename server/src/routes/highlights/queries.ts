@@ -37,7 +37,10 @@ export function listGameHighlightRows(
     LIMIT ${limit + 1}`);
 }
 
-/** Selects the `highlight_id` of `limit + 1` reel entries that match `condition`, newest first. */
+/**
+ * Selects the `highlight_id` of `limit + 1` reel entries that match `condition`, newest first. PostgreSQL omits the
+ * LEFT JOIN unless `condition` reads `games`.
+ */
 export function buildReelPageStatement(condition: Sql, { limit, cursor = DESCENDING_START_CURSOR }: PageQuery): Sql {
   return sql`
     SELECT reel_entries.highlight_id FROM reel_entries LEFT JOIN games ON games.id = reel_entries.game_id
