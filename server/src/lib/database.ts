@@ -36,8 +36,8 @@ export interface Database extends Queryable {
 const DEADLOCK_DETECTED = '40P01';
 
 const SESSION_SETTINGS = [
-  // The type parsers read only ISO output in UTC.
   'TimeZone=UTC',
+  // The type parsers read only ISO output.
   'DateStyle=ISO',
   // JIT compilation, or planning on each call, takes longer than this server's statements take to run.
   'jit=off',
