@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
-import { endSeason, startSeason } from '../support/seasons.ts';
+import { endSeason, startSeason, updateSeason } from '../support/seasons.ts';
 import { createSquadWithMember, getMemberUrl, inviteUser, joinSquad } from '../support/squads.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -61,6 +61,15 @@ test('sends season.updated to the squad when a season starts', async () => {
   const { admin, squad } = await createSquadWithMember(server);
 
   const audiences = await recordAudiences('season.updated', () => startSeason(admin, squad));
+
+  assert.deepEqual(audiences, [{ squadId: squad.id }]);
+});
+
+test('sends season.updated to the squad when a season is edited', async () => {
+  const { admin, squad } = await createSquadWithMember(server);
+  const season = await startSeason(admin, squad);
+
+  const audiences = await recordAudiences('season.updated', () => updateSeason(admin, season, { name: 'Winter Cup' }));
 
   assert.deepEqual(audiences, [{ squadId: squad.id }]);
 });

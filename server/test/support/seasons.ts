@@ -2,15 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 /** The default dates include START_TIME. */
+export function buildSeasonFields(fields = {}) {
+  return { name: 'Winter 2027', startsOn: '2026-12-01', endsOn: '2027-02-28', ...fields };
+}
+
 export function buildNewSeason(squad, fields = {}) {
-  return {
-    id: randomUUID(),
-    squadId: squad.id,
-    name: 'Winter 2027',
-    startsOn: '2026-12-01',
-    endsOn: '2027-02-28',
-    ...fields,
-  };
+  return { id: randomUUID(), squadId: squad.id, ...buildSeasonFields(fields) };
 }
 
 export async function startSeason(admin, squad, fields = {}) {
@@ -21,6 +18,10 @@ export async function startSeason(admin, squad, fields = {}) {
 
 export async function getSeason(viewer, season) {
   return (await viewer.get(`/seasons/${season.id}`)).body;
+}
+
+export function updateSeason(admin, season, fields = {}) {
+  return admin.put(`/seasons/${season.id}`, buildSeasonFields(fields));
 }
 
 export function endSeason(admin, season, champion = null) {

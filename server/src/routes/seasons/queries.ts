@@ -2,7 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { buildMemberCondition, type Viewer } from '../../lib/access.ts';
 import type { Queryable, Transaction } from '../../lib/database.ts';
 import { SEASON_MATCH_CONDITION } from '../games/expressions.ts';
-import type { NewSeason, SeasonSummary } from './schemas.ts';
+import type { NewSeason, SeasonFields, SeasonSummary } from './schemas.ts';
 import { CHAMPION_EXPRESSION, STANDINGS_EXPRESSION, type SeasonStandingRow } from './standingQueries.ts';
 
 export type SeasonSummaryRow = Omit<SeasonSummary, 'progress' | 'champion'> & {
@@ -79,6 +79,15 @@ export async function insertSeason(database: Queryable, season: NewSeason, now: 
     INSERT INTO seasons (id, squad_id, name, sport, starts_on, ends_on, created_at)
     VALUES (${id}, ${squadId}, ${name}, ${sport}, ${startsOn}, ${endsOn}, ${now})
     ON CONFLICT DO NOTHING`);
+  return rowCount > 0;
+}
+
+/** Returns false when the season has already ended. */
+export async function updateSeasonRow(database: Queryable, seasonId: string, fields: SeasonFields): Promise<boolean> {
+  const { name, sport, startsOn, endsOn } = fields;
+  const rowCount = await database.executeStatement(sql`
+    UPDATE seasons SET name = ${name}, sport = ${sport}, starts_on = ${startsOn}, ends_on = ${endsOn}
+    WHERE id = ${seasonId} AND status = 'active'`);
   return rowCount > 0;
 }
 

@@ -7,10 +7,11 @@ import {
   activeSeasonResponseSchema,
   endSeasonBodySchema,
   newSeasonSchema,
+  seasonFieldsSchema,
   seasonSchema,
   seasonSummarySchema,
 } from './schemas.ts';
-import { endSeason, startSeason } from './service.ts';
+import { endSeason, startSeason, updateSeason } from './service.ts';
 
 export function registerSeasonRoutes(app: App, dependencies: Dependencies): void {
   app.get(
@@ -54,6 +55,20 @@ export function registerSeasonRoutes(app: App, dependencies: Dependencies): void
     '/seasons/:id',
     { schema: { summary: 'Get a season with its standings', params: idParamsSchema, response: { 200: seasonSchema } } },
     ({ params, userId }) => getSeason(dependencies, userId, params.id),
+  );
+
+  app.put(
+    '/seasons/:id',
+    {
+      schema: {
+        summary: "Replace an active season's name, dates and sport, as an admin",
+        description: 'Games that no longer fit leave the season. Final games that fit and have no season are added.',
+        params: idParamsSchema,
+        body: seasonFieldsSchema,
+        response: { 200: seasonSchema },
+      },
+    },
+    ({ params, body, userId }) => updateSeason(dependencies, userId, { seasonId: params.id, ...body }),
   );
 
   app.post(

@@ -58,16 +58,19 @@ export const seasonSchema = seasonSummarySchema
 
 export const activeSeasonResponseSchema = z.object({ season: seasonSchema.nullable() });
 
-export const newSeasonSchema = z
+export const seasonFieldsSchema = z
   .object({
-    id: idSchema,
-    squadId: idSchema,
     name: lineSchema.min(1).max(LIMITS.season.maxNameLength),
-    sport: sportSchema.nullable().optional().describe('Limits the season to one sport.'),
+    sport: sportSchema
+      .nullable()
+      .optional()
+      .describe('Limits the season to one sport. Without it, every sport counts.'),
     startsOn: dateSchema,
     endsOn: dateSchema,
   })
   .refine(season => season.endsOn >= season.startsOn, { path: ['endsOn'], error: 'expected startsOn or a later date' });
+
+export const newSeasonSchema = seasonFieldsSchema.safeExtend({ id: idSchema, squadId: idSchema });
 
 export const endSeasonBodySchema = z.object({
   championUserId: idSchema.nullable().describe('A user in the standings. Null only when the standings are empty.'),
@@ -77,4 +80,5 @@ export type Standing = z.infer<typeof standingSchema>;
 export type SeasonProgress = z.infer<typeof seasonProgressSchema>;
 export type SeasonSummary = z.infer<typeof seasonSummarySchema>;
 export type Season = z.infer<typeof seasonSchema>;
+export type SeasonFields = z.infer<typeof seasonFieldsSchema>;
 export type NewSeason = z.infer<typeof newSeasonSchema>;

@@ -12,9 +12,10 @@ import {
   insertSeason,
   markSeasonEnded,
   updateChampion,
+  updateSeasonRow,
 } from './queries.ts';
 import { getSeason } from './readService.ts';
-import type { NewSeason, Season } from './schemas.ts';
+import type { NewSeason, Season, SeasonFields } from './schemas.ts';
 import { storeStandings } from './standingQueries.ts';
 
 interface SeasonResult {
@@ -59,6 +60,23 @@ export async function startSeason(dependencies: Dependencies, userId: string, se
     }
   });
   return getSeason(dependencies, userId, season.id);
+}
+
+export async function updateSeason(
+  dependencies: Dependencies,
+  userId: string,
+  { seasonId, ...fields }: SeasonFields & { seasonId: string },
+): Promise<Season> {
+  const { squadId } = await getSeason(dependencies, userId, seasonId);
+  await dependencies.database.runTransaction(async transaction => {
+    await lockSquad(transaction, squadId);
+    await requireSquadAdmin(transaction, squadId, userId);
+    if (!(await updateSeasonRow(transaction, seasonId, fields))) {
+      throw new ApiError('season_ended', `season ${seasonId} has status ended, expected active`);
+    }
+    await refreshActiveSeason(dependencies, transaction, squadId);
+  });
+  return getSeason(dependencies, userId, seasonId);
 }
 
 async function storeSeasonResult(transaction: Transaction, { seasonId, championUserId }: SeasonResult): Promise<void> {

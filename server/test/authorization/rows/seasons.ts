@@ -1,4 +1,4 @@
-import { buildNewSeason, startSeason } from '../../support/seasons.ts';
+import { buildNewSeason, buildSeasonFields, startSeason } from '../../support/seasons.ts';
 import { expectAdminOnly, expectMembersOnly } from '../table.ts';
 
 function prepareSeasonRequest(buildRequest) {
@@ -25,6 +25,11 @@ export const rows = [
     route: 'GET /seasons/{id}',
     expected: expectMembersOnly(200),
     prepareRequest: prepareSeasonRequest(season => ({ url: `/seasons/${season.id}` })),
+  },
+  {
+    route: 'PUT /seasons/{id}',
+    expected: expectAdminOnly(200),
+    prepareRequest: prepareSeasonRequest(season => ({ url: `/seasons/${season.id}`, body: buildSeasonFields() })),
   },
   {
     route: 'POST /seasons/{id}/end',
