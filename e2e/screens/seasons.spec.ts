@@ -59,6 +59,13 @@ test('season without games', async ({ openApp }) => {
   await getVisibleText(page, 'No games yet').waitFor();
   await checkScreen(page, 'seasons-no-games');
 
+  await pressButton(page, 'Edit season');
+  await page.getByLabel('Season name').fill('Summer Cup');
+  await checkScreen(page, 'season-edit');
+
+  await pressButton(page, 'Save');
+  await page.getByRole('heading', { name: 'Summer Cup' }).waitFor();
+  await getVisibleText(page, 'Season saved.').waitFor({ state: 'detached' });
   await pressButton(page, 'End Season & Crown Champion');
   await getVisibleText(page, 'Nobody to crown').waitFor();
   await checkScreen(page, 'season-end-no-games');
@@ -70,6 +77,12 @@ test('season without games', async ({ openApp }) => {
 
   await pressButton(page, 'Back');
   await checkScreen(page, 'seasons-only-past');
+
+  const nextSeason = await createSeason(admin, squad);
+  await pressButton(page, 'Edit season');
+  await admin.post(`/seasons/${nextSeason.id}/end`, { championUserId: null });
+  await getVisibleText(page, 'This season has ended').waitFor();
+  await checkScreen(page, 'season-edit-ended');
 });
 
 test('overdue season with a tie and long names', async ({ openApp }) => {

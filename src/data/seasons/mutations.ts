@@ -1,15 +1,24 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { Season, SeasonSummary } from '@domain/generated/api';
 import { readBody } from '../api/client';
 import { invalidateQueries } from '../query/cacheUpdates';
 import { queryKeys } from '../query/queryKeys';
 import type { SessionContext } from '../session/sessionContext';
 
-type NewSeason = Pick<Season, 'id' | 'squadId' | 'name' | 'sport' | 'startsOn' | 'endsOn'>;
+type SeasonFields = Pick<Season, 'id' | 'name' | 'sport' | 'startsOn' | 'endsOn'>;
+type NewSeason = SeasonFields & Pick<Season, 'squadId'>;
 
-export async function startSeason({ api, queryClient }: SessionContext, body: NewSeason): Promise<void> {
-  const season = await readBody(api.POST('/seasons', { body }));
+function storeActiveSeason(queryClient: QueryClient, season: Season): void {
   queryClient.setQueryData(queryKeys.seasons.active(season.squadId), season);
   invalidateQueries(queryClient, queryKeys.seasons.all, queryKeys.games.all);
+}
+
+export async function startSeason({ api, queryClient }: SessionContext, body: NewSeason): Promise<void> {
+  storeActiveSeason(queryClient, await readBody(api.POST('/seasons', { body })));
+}
+
+export async function updateSeason({ api, queryClient }: SessionContext, { id, ...body }: SeasonFields): Promise<void> {
+  storeActiveSeason(queryClient, await readBody(api.PUT('/seasons/{id}', { params: { path: { id } }, body })));
 }
 
 export async function endSeason(

@@ -22,7 +22,7 @@ import { RunEditorScreen } from '@ui/features/runs/screens/RunEditorScreen';
 import { RunRecapScreen } from '@ui/features/runs/screens/RunRecapScreen';
 import { EndSeasonScreen } from '@ui/features/seasons/screens/EndSeasonScreen';
 import { SeasonDetailScreen } from '@ui/features/seasons/screens/SeasonDetailScreen';
-import { StartSeasonScreen } from '@ui/features/seasons/screens/StartSeasonScreen';
+import { SeasonEditorScreen } from '@ui/features/seasons/screens/SeasonEditorScreen';
 import { SettingsScreen } from '@ui/features/settings/screens/SettingsScreen';
 import { JoinSquadScreen } from '@ui/features/squads/screens/JoinSquadScreen';
 import { SquadEditorScreen } from '@ui/features/squads/screens/SquadEditorScreen';
@@ -64,7 +64,7 @@ export const SignedInStack = memo(function SignedInStack(): ReactNode {
       <Stack.Screen name="SquadInvite" getComponent={() => SquadInviteScreen} />
       <Stack.Screen name="JoinSquad" getComponent={() => JoinSquadScreen} />
       <Stack.Screen name="ImageViewer" getComponent={() => ImageViewerScreen} options={FULL_SCREEN_OPTIONS} />
-      <Stack.Screen name="StartSeason" getComponent={() => StartSeasonScreen} options={MODAL_OPTIONS} />
+      <Stack.Screen name="SeasonEditor" getComponent={() => SeasonEditorScreen} options={MODAL_OPTIONS} />
       <Stack.Screen name="EndSeason" getComponent={() => EndSeasonScreen} options={MODAL_OPTIONS} />
       <Stack.Screen name="SeasonDetail" getComponent={() => SeasonDetailScreen} />
       <Stack.Screen name="RunDetail" getComponent={() => RunDetailScreen} />

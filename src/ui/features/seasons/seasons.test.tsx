@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { queryKeys } from '@data/query/queryKeys';
 import { createRange } from '@testing/builders/chat';
 import { buildGameSetup } from '@testing/builders/games';
 import { buildPage } from '@testing/builders/pages';
@@ -7,6 +8,8 @@ import { buildSquad, SQUAD_ID } from '@testing/builders/squads';
 import { createErrorResponse } from '@testing/fakeApi';
 import { enterText, pressButton, pressControl, renderApp } from '@testing/renderApp';
 
+const ACTIVE_SEASON_ROUTE = `GET /squads/${SQUAD_ID}/active-season`;
+const UPDATE_ROUTE = `PUT /seasons/${SEASON_ID}`;
 const END_ROUTE = `POST /seasons/${SEASON_ID}/end`;
 
 function openSeasonsTab(season, routes = {}) {
@@ -14,7 +17,7 @@ function openSeasonsTab(season, routes = {}) {
     link: `runback://squads/${SQUAD_ID}/seasons`,
     routes: {
       [`GET /squads/${SQUAD_ID}`]: buildSquad(),
-      [`GET /squads/${SQUAD_ID}/active-season`]: { season },
+      [ACTIVE_SEASON_ROUTE]: { season },
       [`GET /squads/${SQUAD_ID}/seasons`]: buildPage(),
       [`GET /seasons/${SEASON_ID}`]: season,
       ...routes,
@@ -27,6 +30,12 @@ async function openStartSeason(routes = {}) {
   await screen.findByRole('heading', { name: 'No season under way' });
   await pressButton('Start Season');
   await enterText('Season name', 'Summer League');
+  return app;
+}
+
+async function openEditSeason(routes = {}) {
+  const app = await openSeasonsTab(buildSeason({ sport: 'soccer' }), { [UPDATE_ROUTE]: buildSeason(), ...routes });
+  await pressButton('Edit season');
   return app;
 }
 
@@ -119,6 +128,46 @@ test('retries a failed start with the same id', async () => {
 
   const [firstRequest, secondRequest] = api.listRequests('POST /seasons');
   expect(secondRequest.body.id).toBe(firstRequest.body.id);
+});
+
+test('sends an edited name with the unchanged dates and sport', async () => {
+  const { api } = await openEditSeason();
+  await enterText('Season name', 'Winter Cup');
+
+  await pressButton('Save');
+
+  expect(api.listRequests(UPDATE_ROUTE)[0].body).toEqual({
+    name: 'Winter Cup',
+    startsOn: '2020-12-01',
+    endsOn: '2021-02-28',
+    sport: 'soccer',
+  });
+});
+
+test('shows the saved season on the tab although its refetch fails', async () => {
+  const { api } = await openEditSeason({ [UPDATE_ROUTE]: buildSeason({ name: 'Winter Cup' }) });
+  await enterText('Season name', 'Winter Cup');
+  delete api.routes[ACTIVE_SEASON_ROUTE];
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Winter Cup' })).toBeOnTheScreen();
+});
+
+test('says in the editor that another admin has ended the season', async () => {
+  const { api, session } = await openEditSeason();
+  api.routes[ACTIVE_SEASON_ROUTE] = { season: null };
+
+  await act(() => session.queryClient.invalidateQueries({ queryKey: queryKeys.seasons.all }));
+
+  expect(await screen.findByRole('heading', { name: 'This season has ended' })).toBeOnTheScreen();
+});
+
+test('omits the edit button for a non-admin', async () => {
+  await openSeasonsTab(buildSeason(), { [`GET /squads/${SQUAD_ID}`]: buildSquad({ role: 'member' }) });
+
+  await screen.findByRole('heading', { name: 'Winter League' });
+  expect(screen.queryByRole('button', { name: 'Edit season' })).toBeNull();
 });
 
 test('sends the champion that the admin picked', async () => {

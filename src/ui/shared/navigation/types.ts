@@ -39,7 +39,7 @@ export type StackParams = {
   SquadInvite: { squadId: string };
   JoinSquad: { inviteCode: string } | undefined;
   ImageViewer: { uri: string; senderName: string; createdAt: string };
-  StartSeason: { squadId: string };
+  SeasonEditor: { squadId: string; seasonId?: string };
   EndSeason: { seasonId: string };
   SeasonDetail: { seasonId: string };
 

@@ -7,7 +7,7 @@ import type { SeasonControl } from '../hooks/useSeasonForm';
 
 const PRESET_WEEK_COUNTS = [4, 8, 12, 26];
 
-export function SeasonDateFields({ control }: { control: SeasonControl }): ReactNode {
+export function SeasonDateFields({ control, hint }: { control: SeasonControl; hint: string }): ReactNode {
   const { t } = useTranslation();
   const { field: startsOn } = useController({ control, name: 'startsOn', rules: { deps: 'endsOn' } });
   const { field: endsOn, fieldState: endsOnState } = useController({ control, name: 'endsOn' });
@@ -27,15 +27,15 @@ export function SeasonDateFields({ control }: { control: SeasonControl }): React
     <>
       <DateTimeField
         mode="date"
-        label={t('seasons.start.startsOn.label')}
-        hint={t('seasons.start.startsOn.hint')}
+        label={t('seasons.editor.startsOn.label')}
+        hint={hint}
         value={parseCalendarDate(startsOn.value)}
         onChange={date => setStartDate(toCalendarDate(date))}
       />
       <Column gap="xs">
         <DateTimeField
           mode="date"
-          label={t('seasons.start.endsOn.label')}
+          label={t('seasons.editor.endsOn.label')}
           error={endsOnState.error?.message}
           value={parseCalendarDate(endsOn.value)}
           onChange={date => endsOn.onChange(toCalendarDate(date))}
@@ -44,7 +44,7 @@ export function SeasonDateFields({ control }: { control: SeasonControl }): React
           {PRESET_WEEK_COUNTS.map(weekCount => (
             <Chip
               key={weekCount}
-              label={t('seasons.start.weekCount', { count: weekCount })}
+              label={t('seasons.editor.weekCount', { count: weekCount })}
               isSelected={weekCount === selectedWeekCount}
               onPress={() => endsOn.onChange(calculateEndDate(startsOn.value, weekCount))}
             />

@@ -13,7 +13,7 @@ export function SeasonPreviewCard({ control }: { control: SeasonControl }): Reac
   const [name, startsOn, endsOn, sport] = useWatch({ control, name: ['name', 'startsOn', 'endsOn', 'sport'] });
   const details = [
     endsOn >= startsOn && formatDateRange(startsOn, endsOn),
-    sport ? getSportConfig(sport).label : t('seasons.start.allSports'),
+    sport ? getSportConfig(sport).label : t('seasons.editor.allSports'),
   ];
   return (
     <HeroCard accessible sport={sport}>
@@ -21,7 +21,7 @@ export function SeasonPreviewCard({ control }: { control: SeasonControl }): Reac
         <Icon path={mdiTrophy} size={40} color="gold" />
         <Column fill>
           <Text variant="cardTitle" color="onArtwork" numberOfLines={1}>
-            {name.trim() || t('seasons.start.unnamed')}
+            {name.trim() || t('seasons.editor.unnamed')}
           </Text>
           <Text variant="secondaryStrong" color="onArtwork">
             {details.filter(Boolean).join(' · ')}

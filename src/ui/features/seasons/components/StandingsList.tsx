@@ -30,6 +30,8 @@ interface StandingsListProps {
   footer?: ReactNode;
   /** Lists only the top players until the user expands the table, so that `footer` is within reach. */
   startsCollapsed?: boolean;
+  /** Adds an edit button to the card of an active season. */
+  onEditSeason?: () => void;
 }
 
 /** A season's card above its virtualized standings. */
@@ -40,6 +42,7 @@ export function StandingsList({
   notice,
   footer,
   startsCollapsed = false,
+  onEditSeason,
 }: StandingsListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -71,7 +74,7 @@ export function StandingsList({
       header={
         <>
           {season.progress ? (
-            <SeasonProgressCard season={season} progress={season.progress} />
+            <SeasonProgressCard season={season} progress={season.progress} onEdit={onEditSeason} />
           ) : (
             <SeasonResultCard season={season} />
           )}

@@ -4,13 +4,16 @@ import { t } from 'i18next';
 import { useForm, type Control } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import * as v from 'valibot';
-import { startSeason } from '@data/seasons/mutations';
+import { startSeason, updateSeason } from '@data/seasons/mutations';
 import { useEndedSeasons } from '@data/seasons/queries';
 import { useSession } from '@data/session/contexts';
+import type { Season } from '@domain/generated/api';
 import { LIMITS, SPORTS } from '@domain/generated/catalog';
 import { calculateEndDate, toCalendarDate } from '@domain/seasons';
 import { createTextSchema } from '@ui/shared/forms/schemas';
 import { useAction, type Action } from '@ui/shared/hooks/useAction';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { showSuccessToast } from '@ui/shared/toast/toastStore';
 
 const DEFAULT_WEEK_COUNT = 12;
 
@@ -20,7 +23,7 @@ const seasonSchema = v.pipe(
   v.object({
     name: v.pipe(
       createTextSchema(LIMITS.season.maxNameLength),
-      v.nonEmpty(() => t('seasons.start.name.missing')),
+      v.nonEmpty(() => t('seasons.editor.name.missing')),
     ),
     startsOn: calendarDateSchema,
     endsOn: calendarDateSchema,
@@ -29,38 +32,55 @@ const seasonSchema = v.pipe(
   v.forward(
     v.check(
       ({ startsOn, endsOn }) => endsOn >= startsOn,
-      () => t('seasons.start.endsOn.beforeStart'),
+      () => t('seasons.editor.endsOn.beforeStart'),
     ),
     ['endsOn'],
   ),
 );
 
-export type SeasonControl = Control<v.InferOutput<typeof seasonSchema>>;
+type SeasonValues = v.InferOutput<typeof seasonSchema>;
 
-interface SeasonForm {
+export type SeasonControl = Control<SeasonValues>;
+
+interface SeasonFormState {
   control: SeasonControl;
   isDirty: boolean;
   submit: Action;
 }
 
-export function useSeasonForm(squadId: string, onStarted: () => void): SeasonForm {
-  const session = useSession();
-  const [id] = useState(() => generateUuid());
-  const endedSeasonCount = useEndedSeasons(squadId).data?.length ?? 0;
-  const name = t('seasons.start.name.default', { number: endedSeasonCount + 1 });
+function createDefaultValues(seasonNumber: number): SeasonValues {
+  const name = t('seasons.editor.name.default', { number: seasonNumber });
   const today = toCalendarDate(new Date());
+  return { name, startsOn: today, endsOn: calculateEndDate(today, DEFAULT_WEEK_COUNT), sport: null };
+}
+
+function toSeasonValues({ name, startsOn, endsOn, sport }: Season): SeasonValues {
+  return { name, startsOn, endsOn, sport };
+}
+
+/** Edits `season`, or starts a season when it is undefined. */
+export function useSeasonForm(squadId: string, season: Season | undefined): SeasonFormState {
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const [id] = useState(() => season?.id ?? generateUuid());
+  const endedSeasonCount = useEndedSeasons(squadId).data?.length ?? 0;
   const { control, formState, handleSubmit } = useForm({
     resolver: standardSchemaResolver(seasonSchema),
-    defaultValues: { name, startsOn: today, endsOn: calculateEndDate(today, DEFAULT_WEEK_COUNT), sport: null },
+    defaultValues: season ? toSeasonValues(season) : createDefaultValues(endedSeasonCount + 1),
   });
 
-  const submit = useAction(
-    handleSubmit(async values => {
-      await startSeason(session, { id, squadId, ...values });
-      session.device.haptics.playHaptic('success');
-      onStarted();
-    }),
-  );
+  async function saveNewSeason(values: SeasonValues): Promise<void> {
+    await startSeason(session, { id, squadId, ...values });
+    session.device.haptics.playHaptic('success');
+    navigation.goBack();
+  }
 
+  async function saveChanges(values: SeasonValues): Promise<void> {
+    await updateSeason(session, { id, ...values });
+    showSuccessToast(t('seasons.editor.saved'));
+    navigation.goBack();
+  }
+
+  const submit = useAction(handleSubmit(season ? saveChanges : saveNewSeason));
   return { control, isDirty: formState.isDirty, submit };
 }

@@ -30,8 +30,8 @@ export function SquadSeasonsTab({ squadId }: { squadId: string }): ReactNode {
 
   if (season === null) {
     const startAction = {
-      label: t('seasons.start.action'),
-      onPress: () => navigation.navigate('StartSeason', { squadId }),
+      label: t('seasons.editor.start'),
+      onPress: () => navigation.navigate('SeasonEditor', { squadId }),
     };
     return (
       <ScrollContent queries={[activeQuery, endedQuery]}>
@@ -59,6 +59,7 @@ export function SquadSeasonsTab({ squadId }: { squadId: string }): ReactNode {
       query={activeQuery}
       otherQueries={[endedQuery]}
       startsCollapsed
+      onEditSeason={isAdmin ? () => navigation.navigate('SeasonEditor', { squadId, seasonId: season.id }) : undefined}
       notice={
         isOverdue && (
           <StateView

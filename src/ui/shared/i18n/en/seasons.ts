@@ -34,9 +34,15 @@ export const seasons = {
     active: { title: 'No games yet', message: 'Finish a squad game between these dates to enter the standings.' },
     ended: { title: 'No standings', message: 'No members played in this season.' },
   },
-  start: {
-    title: 'New season',
-    action: 'Start Season',
+  editor: {
+    createTitle: 'New season',
+    editTitle: 'Edit season',
+    createHint: "Pick a past day to count games you've already played, unless they're in another season.",
+    editHint: 'Games outside these dates leave the standings, but stay in every career.',
+    start: 'Start Season',
+    saved: 'Season saved.',
+    endedTitle: 'This season has ended',
+    endedMessage: 'Its name, dates and standings are locked. Find it under Past seasons.',
     unnamed: 'Your next season',
     allSports: 'All sports',
     name: {
@@ -45,13 +51,10 @@ export const seasons = {
       placeholder: 'e.g. Summer League',
       missing: 'Give the season a name.',
     },
-    startsOn: {
-      label: 'First day',
-      hint: "Pick a past day to count games you've already played, unless they're in another season.",
-    },
+    startsOn: { label: 'First day' },
     endsOn: { label: 'Last day', beforeStart: "The last day can't be before the first day." },
     weekCount: '{{count}} weeks',
-    sport: { label: 'Sport', allHint: 'Games of every sport count.', oneHint: 'Only games of this sport count.' },
+    sport: { label: 'Sport', allHint: 'Games of every sport count.', oneHint: 'Only {{sport}} games count.' },
   },
   end: {
     title: 'End season',

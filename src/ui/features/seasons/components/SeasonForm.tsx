@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { Season } from '@domain/generated/api';
 import { LIMITS, SPORTS } from '@domain/generated/catalog';
+import { getSportConfig } from '@domain/sports';
 import {
   Button,
   DiscardGuard,
@@ -13,19 +15,29 @@ import {
   TextField,
 } from '@ui/shared/components';
 import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
-import type { ScreenProps } from '@ui/shared/navigation/types';
-import { SeasonDateFields } from '../components/SeasonDateFields';
-import { SeasonPreviewCard } from '../components/SeasonPreviewCard';
 import { useSeasonForm } from '../hooks/useSeasonForm';
+import { SeasonDateFields } from './SeasonDateFields';
+import { SeasonPreviewCard } from './SeasonPreviewCard';
 
-export function StartSeasonScreen({ route, navigation }: ScreenProps<'StartSeason'>): ReactNode {
+export function SeasonForm({ squadId, season }: { squadId: string; season?: Season }): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
-  const { control, isDirty, submit } = useSeasonForm(route.params.squadId, () => navigation.goBack());
+  const { control, isDirty, submit } = useSeasonForm(squadId, season);
   return (
     <Screen
-      header={<ScreenHeader title={t('seasons.start.title')} backButton="close" />}
-      footer={<Button label={t('seasons.start.action')} onPress={submit.run} isPending={submit.isPending} />}
+      header={
+        <ScreenHeader
+          title={t(season ? 'seasons.editor.editTitle' : 'seasons.editor.createTitle')}
+          backButton="close"
+        />
+      }
+      footer={
+        <Button
+          label={t(season ? 'common.save' : 'seasons.editor.start')}
+          onPress={submit.run}
+          isPending={submit.isPending}
+        />
+      }
       offlineMessage={t('common.states.offlineForm')}
     >
       <ScrollContent gap="lg">
@@ -33,21 +45,28 @@ export function StartSeasonScreen({ route, navigation }: ScreenProps<'StartSeaso
         <TextField
           control={control}
           name="name"
-          label={t('seasons.start.name.label')}
-          placeholder={t('seasons.start.name.placeholder')}
+          label={t('seasons.editor.name.label')}
+          placeholder={t('seasons.editor.name.placeholder')}
           maxLength={LIMITS.season.maxNameLength}
-          selectTextOnFocus
+          selectTextOnFocus={!season}
           autoCapitalize="words"
           returnKeyType="done"
         />
-        <SeasonDateFields control={control} />
+        <SeasonDateFields
+          control={control}
+          hint={t(season ? 'seasons.editor.editHint' : 'seasons.editor.createHint')}
+        />
         <Controller
           control={control}
           name="sport"
           render={({ field }) => (
             <Field
-              label={t('seasons.start.sport.label')}
-              hint={t(field.value ? 'seasons.start.sport.oneHint' : 'seasons.start.sport.allHint')}
+              label={t('seasons.editor.sport.label')}
+              hint={
+                field.value
+                  ? t('seasons.editor.sport.oneHint', { sport: getSportConfig(field.value).label })
+                  : t('seasons.editor.sport.allHint')
+              }
             >
               <SportChips
                 sports={SPORTS}
