@@ -52,6 +52,7 @@ export const queryKeys = {
     all: ['runs'],
     lists: ['runs', 'list'],
     list: (filter: object) => ['runs', 'list', filter],
+    details: ['runs', 'detail'],
     detail: (runId: string) => ['runs', 'detail', runId],
   },
   messages: {

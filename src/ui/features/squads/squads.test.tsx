@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createRange } from '@testing/builders/chat';
 import { buildPage } from '@testing/builders/pages';
-import { buildRun } from '@testing/builders/runs';
+import { buildRun, RUN_ID } from '@testing/builders/runs';
 import { buildSquad, buildSquadMember, CHANNEL_ID, SQUAD_ID } from '@testing/builders/squads';
 import { buildUserSummary, USER_ID } from '@testing/builders/users';
 import { createErrorResponse } from '@testing/fakeApi';
@@ -35,6 +35,14 @@ function openSquad(tab, routes = {}) {
       ...routes,
     },
   });
+}
+
+async function leaveSquad() {
+  await pressButton('Squad options');
+  await pressButton('Leave squad');
+  const sheet = within(await screen.findByLabelText('Leave Tuesday Hoops?'));
+  await act(async () => fireEvent.press(sheet.getByRole('button', { name: 'Leave squad' })));
+  await screen.findByText('You left Tuesday Hoops.');
 }
 
 test('describes the last message, the unread count and the muted state of a squad', async () => {
@@ -170,14 +178,27 @@ test('does not request the members of a squad again after leaving it', async () 
     [`DELETE ${SQUAD_PATH}/members/${USER_ID}`]: undefined,
   });
   await screen.findByText('Jo Reyes');
-  await pressButton('Squad options');
-  await pressButton('Leave squad');
-  const sheet = within(await screen.findByLabelText('Leave Tuesday Hoops?'));
 
-  await act(async () => fireEvent.press(sheet.getByRole('button', { name: 'Leave squad' })));
+  await leaveSquad();
 
-  await screen.findByText('You left Tuesday Hoops.');
   expect(api.listRequests(`GET ${SQUAD_PATH}/members`)).toHaveLength(1);
+});
+
+test('does not request an open run again after leaving its squad', async () => {
+  const { api } = await renderApp({
+    link: `runback://runs/${RUN_ID}`,
+    routes: {
+      [`GET /runs/${RUN_ID}`]: buildRun(),
+      [`GET ${SQUAD_PATH}`]: buildSquad({ role: 'member' }),
+      [`DELETE ${SQUAD_PATH}/members/${USER_ID}`]: undefined,
+    },
+  });
+  await pressButton('More options');
+  await pressButton('Open squad');
+
+  await leaveSquad();
+
+  expect(api.listRequests(`GET /runs/${RUN_ID}`)).toHaveLength(1);
 });
 
 test('omits the member options for a non-admin', async () => {
