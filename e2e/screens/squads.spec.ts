@@ -1,7 +1,7 @@
 import { createUser, signIn } from '../support/api';
-import { getComposer } from '../support/chat';
+import { attachPhoto, getComposer, sendMessage } from '../support/chat';
 import { checkScreen } from '../support/checkScreen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { createFinalGame } from '../support/games';
 import { LONG_NAME } from '../support/people';
 import {
@@ -161,8 +161,23 @@ test('squad states', async ({ openApp }) => {
   await checkScreen(page, 'squad-editor-offline');
 
   await pressButton(page, 'Close');
+  await openTab(page, 'Chat');
+  await attachPhoto(page);
+  await sendMessage(page, 'The new nets');
+  await sendMessage(page, 'Running ten minutes late, start without me and I will take the next game');
+  await getComposer(page).fill('Who is in for Wednesday');
   await admin.delete(`/squads/${squad.id}`);
   await setOnline(page, true);
   await getVisibleText(page, "You're not in this squad").waitFor();
   await checkScreen(page, 'squad-gone');
+
+  await openLink(page, 'runback://squads');
+  await getVisibleText(page, '3 unsent messages').waitFor();
+  await checkScreen(page, 'squads-unsent');
+
+  await pressButton(page, 'Review messages');
+  await checkScreen(page, 'squads-unsent-review');
+
+  await pressButton(page, 'Discard all');
+  await expect(page.getByText(/unsent message/)).toHaveCount(0);
 });

@@ -9,7 +9,7 @@ export interface ChatSync extends Outbox, ReadPositionSync {
   drafts: DraftStore;
   /** The squads whose chat the user is looking at. Their messages are not displayed as notifications. */
   visibleSquadIds: Set<string>;
-  /** Deletes the draft and the unsent messages of a channel that the user has left. */
+  /** Deletes the draft and the unsent messages of a channel that the user is no longer in. */
   discardUnsentContent: (channelId: string) => Promise<void>;
 }
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
+import type { StoreApi } from 'zustand';
 import type { SessionContext } from '../session/sessionContext';
-import { openRecordStore } from '../sync/recordStore';
+import { openRecordStore, type RecordsById } from '../sync/recordStore';
 import type { MessageDraft } from './outbox';
 
 export const EMPTY_DRAFT: MessageDraft = { text: '', image: null };
@@ -10,10 +11,14 @@ const storedDraftSchema = v.object({ text: v.string() });
 
 /** What the user has typed and not sent, by channel. It exists only on this phone. */
 export interface DraftStore {
+  records: StoreApi<RecordsById<MessageDraft>>;
   getDraft: (channelId: string) => MessageDraft;
   updateDraft: (channelId: string, change: Partial<MessageDraft>) => void;
   deleteDrafts: () => Promise<void>;
-  subscribe: (listener: () => void) => () => void;
+}
+
+export function hasDraftContent({ text, image }: MessageDraft): boolean {
+  return text.trim() !== '' || image !== null;
 }
 
 export async function openDraftStore({ storage }: SessionContext): Promise<DraftStore> {
@@ -32,6 +37,7 @@ export async function openDraftStore({ storage }: SessionContext): Promise<Draft
   }
 
   return {
+    records: store,
     getDraft,
     updateDraft(channelId, change) {
       const draft = { ...getDraft(channelId), ...change };
@@ -41,6 +47,5 @@ export async function openDraftStore({ storage }: SessionContext): Promise<Draft
     async deleteDrafts() {
       await Promise.all(Object.keys(store.getState()).map(deleteRecord));
     },
-    subscribe: store.subscribe,
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
@@ -8,7 +8,9 @@ import type { Channel } from '@domain/generated/api';
 import { readBody } from '../api/client';
 import { queryKeys } from '../query/queryKeys';
 import { useSession } from '../session/contexts';
+import { useSquads } from '../squads/queries';
 import { getImageFileName } from './delivery';
+import { EMPTY_DRAFT, hasDraftContent } from './draftStore';
 import { createHistoryOptions } from './history';
 import { listUnsentMessages, type MessageDraft } from './outbox';
 
@@ -34,8 +36,7 @@ export function useMessageHistory(channelId: string): UseQueryResult<MessageHist
 }
 
 export function useMessageDraft(channelId: string): MessageDraft {
-  const { drafts } = useSession().chat;
-  return useSyncExternalStore(drafts.subscribe, () => drafts.getDraft(channelId));
+  return useStore(useSession().chat.drafts.records, drafts => drafts[channelId] ?? EMPTY_DRAFT);
 }
 
 /** In sending order. */
@@ -44,6 +45,22 @@ export function useUnsentMessages(channelId: string): UnsentMessage[] {
     useSession().chat.unsentMessages,
     useShallow(records => listUnsentMessages(records, channelId)),
   );
+}
+
+/** The channels of former squads that have a draft or an unsent message. Empty until the squads have loaded. */
+export function useOrphanedChannelIds(): string[] {
+  const { chat } = useSession();
+  const squads = useSquads().data;
+  const messageChannelIds = useStore(
+    chat.unsentMessages,
+    useShallow(messages => Object.values(messages).map(message => message.channelId)),
+  );
+  const draftChannelIds = useStore(
+    chat.drafts.records,
+    useShallow(drafts => Object.entries(drafts).flatMap(([id, draft]) => (hasDraftContent(draft) ? id : []))),
+  );
+  const channelIds = [...new Set([...messageChannelIds, ...draftChannelIds])];
+  return squads ? channelIds.filter(channelId => !squads.some(squad => squad.chatChannelId === channelId)) : [];
 }
 
 /** The local URI of an unsent message's image. Null while it is looked up, and when the file is missing. */

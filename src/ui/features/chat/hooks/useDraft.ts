@@ -1,4 +1,4 @@
-import { EMPTY_DRAFT } from '@data/chat/draftStore';
+import { EMPTY_DRAFT, hasDraftContent } from '@data/chat/draftStore';
 import type { MessageDraft } from '@data/chat/outbox';
 import { useMessageDraft } from '@data/chat/queries';
 import { useSession } from '@data/session/contexts';
@@ -55,6 +55,6 @@ export function useDraft(channelId: string): DraftState {
   };
 }
 
-function isSendable({ text, image }: MessageDraft): boolean {
-  return (text.trim() !== '' || image !== null) && countRemainingCharacters(text) >= 0;
+function isSendable(draft: MessageDraft): boolean {
+  return hasDraftContent(draft) && countRemainingCharacters(draft.text) >= 0;
 }

@@ -1,5 +1,6 @@
 import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
+import { hasDraftContent } from '@data/chat/draftStore';
 import { useMessageDraft, useUnsentMessages } from '@data/chat/queries';
 import { useSession } from '@data/session/contexts';
 import type { SquadActivity } from '@domain/squads/activity';
@@ -38,7 +39,7 @@ export function useChatPreview({ squad, channel }: SquadActivity): ChatPreview |
     const text = formatMessagePreview(t('squads.list.notSent'), rejectedMessage.text);
     return { icon: mdiAlertCircleOutline, text, isError: true };
   }
-  if (draft.text.trim() !== '' || draft.image) {
+  if (hasDraftContent(draft)) {
     return { icon: mdiPencilOutline, text: formatMessagePreview(t('squads.list.draft'), draft.text) };
   }
   if (pendingMessage) {

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChannels } from '@data/chat/queries';
+import { useChannels, useOrphanedChannelIds } from '@data/chat/queries';
 import { useRuns } from '@data/runs/queries';
 import { useReceivedInvites, useSquads } from '@data/squads/queries';
 import { sortSquadsByActivity } from '@domain/squads/activity';
 import { Button, QueryList, Row, Screen, SectionHeader, Skeleton, StateView, TabHeader } from '@ui/shared/components';
 import { mdiAccountGroup, mdiPlus } from '@ui/shared/generated/icons';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
+import { OrphanedMessagesCard } from '../components/OrphanedMessagesCard';
 import { ReceivedInviteCard } from '../components/ReceivedInviteCard';
 import { SquadCard } from '../components/SquadCard';
 
@@ -45,10 +47,13 @@ export function SquadsScreen(): ReactNode {
   const channelsQuery = useChannels();
   const invitesQuery = useReceivedInvites();
   const runsQuery = useRuns({ filter: 'upcoming' });
+  const orphanedChannelIds = useOrphanedChannelIds();
   const now = useCurrentTime();
+  const isNarrow = useIsNarrowLayout();
   const activities = squadsQuery.data && sortSquadsByActivity(squadsQuery.data, channelsQuery.data ?? []);
   const invites = invitesQuery.data ?? [];
   const hasInvites = invites.length > 0;
+  const hasOrphanedMessages = orphanedChannelIds.length > 0;
   const isEmpty = activities?.length === 0 && !hasInvites;
 
   const headerActions = (
@@ -63,6 +68,22 @@ export function SquadsScreen(): ReactNode {
       <JoinButton />
     </>
   );
+  const listHeader = (
+    <>
+      {orphanedChannelIds.map(channelId => (
+        <OrphanedMessagesCard key={channelId} channelId={channelId} />
+      ))}
+      {hasInvites && (
+        <>
+          <SectionHeader title={t('squads.receivedInvites.title')} />
+          {invites.map(invite => (
+            <ReceivedInviteCard key={invite.squad.id} invite={invite} />
+          ))}
+          <SectionHeader title={t('squads.list.title')} />
+        </>
+      )}
+    </>
+  );
 
   return (
     <Screen
@@ -75,24 +96,14 @@ export function SquadsScreen(): ReactNode {
         layout="plain"
         getKey={({ squad }) => squad.id}
         renderItem={activity => <SquadCard activity={activity} now={now} />}
-        header={
-          hasInvites && (
-            <>
-              <SectionHeader title={t('squads.receivedInvites.title')} />
-              {invites.map(invite => (
-                <ReceivedInviteCard key={invite.squad.id} invite={invite} />
-              ))}
-              <SectionHeader title={t('squads.list.title')} />
-            </>
-          )
-        }
+        header={(hasInvites || hasOrphanedMessages) && listHeader}
         skeleton={<Skeleton cardHeights={[76]} rowCount={2} />}
         emptyState={
           <StateView
             icon={mdiAccountGroup}
             title={t('squads.list.emptyTitle')}
             message={t('squads.list.emptyMessage')}
-            isCompact={hasInvites}
+            isCompact={hasInvites || (hasOrphanedMessages && isNarrow)}
           />
         }
       />
