@@ -3,11 +3,12 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { createThemedStyles, radius, sizes, spacing } from '../theme';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface TabsProps<Key extends string> {
-  tabs: { key: Key; label: string }[];
+  tabs: { key: Key; label: string; badge?: string }[];
   selectedKey: Key;
   onSelect: (key: Key) => void;
   /** Extends the bar through the screen gutter of its parent. */
@@ -36,19 +37,28 @@ export function Tabs<Key extends string>({ tabs, selectedKey, onSelect, isInside
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.tabs, isNarrowLayout && styles.narrowTabs]}
       >
-        {tabs.map(({ key, label }) => (
+        {tabs.map(({ key, label, badge }) => (
           <Touchable
             key={key}
             role="tab"
-            label={label}
+            label={badge ? `${label} ${badge}` : label}
             aria-selected={key === selectedKey}
             onPress={() => onSelect(key)}
             onLayout={event => revealIfSelected(key, event)}
             style={[styles.tab, hasLargeText && styles.largeTextTab]}
           >
-            <Text variant="bodyStrong" align="center" color={key === selectedKey ? 'primary' : 'textSecondary'}>
-              {label}
-            </Text>
+            <Row gap="xs" justify="center">
+              <Text variant="bodyStrong" color={key === selectedKey ? 'primary' : 'textSecondary'}>
+                {label}
+              </Text>
+              {badge && (
+                <View style={styles.badge}>
+                  <Text variant="badge" color="onAccent" align="center">
+                    {badge}
+                  </Text>
+                </View>
+              )}
+            </Row>
             {key === selectedKey && <View style={styles.underline} />}
           </Touchable>
         ))}
@@ -64,6 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   narrowTabs: { paddingHorizontal: spacing.xs },
   tab: { flexGrow: 1, paddingHorizontal: spacing.xs + spacing.xxs },
   largeTextTab: { paddingHorizontal: spacing.sm + spacing.xxs, paddingVertical: spacing.xs },
+  badge: { minWidth: spacing.lg, paddingHorizontal: spacing.xs, borderRadius: radius.badge, backgroundColor: colors.primary },
   underline: {
     position: 'absolute',
     left: spacing.xs,

@@ -23,10 +23,9 @@ export function SquadDetailScreen({ route, navigation, tabs }: SquadDetailScreen
   const TabContent = componentByTab[selectedTab];
   const unreadCount = useSquadChannel(squadId)?.unreadCount ?? 0;
 
-  function formatTabLabel(tab: SquadTab): string {
-    const name = t(`squads.tabs.${tab}`);
+  function formatTabBadge(tab: SquadTab): string | undefined {
     const hasUnread = tab === 'chat' && tab !== selectedTab && unreadCount > 0;
-    return hasUnread ? `${name} ${formatUnreadCount(unreadCount)}` : name;
+    return hasUnread ? formatUnreadCount(unreadCount) : undefined;
   }
 
   return (
@@ -39,7 +38,7 @@ export function SquadDetailScreen({ route, navigation, tabs }: SquadDetailScreen
             <>
               <SquadHeader squad={squad} />
               <Tabs
-                tabs={TAB_KEYS.map(key => ({ key, label: formatTabLabel(key) }))}
+                tabs={TAB_KEYS.map(key => ({ key, label: t(`squads.tabs.${key}`), badge: formatTabBadge(key) }))}
                 selectedKey={selectedTab}
                 onSelect={tab => navigation.setParams({ tab })}
               />
