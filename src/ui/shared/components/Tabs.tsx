@@ -74,7 +74,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   narrowTabs: { paddingHorizontal: spacing.xs },
   tab: { flexGrow: 1, paddingHorizontal: spacing.xs + spacing.xxs },
   largeTextTab: { paddingHorizontal: spacing.sm + spacing.xxs, paddingVertical: spacing.xs },
-  badge: { minWidth: spacing.lg, paddingHorizontal: spacing.xs, borderRadius: radius.badge, backgroundColor: colors.primary },
+  badge: {
+    minWidth: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.badge,
+    backgroundColor: colors.primary,
+  },
   underline: {
     position: 'absolute',
     left: spacing.xs,
