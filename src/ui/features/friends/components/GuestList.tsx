@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGuestLinks, useGuests } from '@data/people/queries';
 import type { Guest } from '@domain/generated/api';
-import { Avatar, Badge, Button, CardList, Column, ListRow, QueryList, StateView, Text } from '@ui/shared/components';
+import { Avatar, Badge, Button, CardList, ListRow, QueryList, SectionIntro, StateView } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { mdiAccountSwitchOutline, mdiClockOutline } from '@ui/shared/generated/icons';
 import { GuestOfferSheet } from './GuestOfferSheet';
@@ -49,16 +49,7 @@ export function GuestList(): ReactNode {
           <ReceivedOffer key={newestLink.id} link={newestLink} />
         </CardList>
       )}
-      {hasGuests && (
-        <Column gap="xxs">
-          <Text role="heading" variant="sectionTitle">
-            {t('friends.guests.introTitle')}
-          </Text>
-          <Text variant="secondary" color="textSecondary">
-            {t('friends.guests.introMessage')}
-          </Text>
-        </Column>
-      )}
+      {hasGuests && <SectionIntro title={t('friends.guests.introTitle')} message={t('friends.guests.introMessage')} />}
     </>
   );
 

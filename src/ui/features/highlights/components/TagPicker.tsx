@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { GamePlayer, Team, UserSummary } from '@domain/generated/api';
 import { isUserTagged } from '@domain/highlights';
-import { Card, Column, Row, Text } from '@ui/shared/components';
+import { Card, Column, Row, SectionIntro, Text } from '@ui/shared/components';
 import { getShortPlayerName } from '@ui/shared/games/playerNames';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
 import { spacing } from '@ui/shared/theme';
@@ -52,14 +52,7 @@ export function TagPicker(props: TagPickerProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="sm">
-      <Column gap="xxs">
-        <Text role="heading" variant="sectionTitle">
-          {t('highlights.review.tagTitle')}
-        </Text>
-        <Text variant="secondary" color="textSecondary">
-          {t('highlights.review.tagHint')}
-        </Text>
-      </Column>
+      <SectionIntro title={t('highlights.review.tagTitle')} message={t('highlights.review.tagHint')} />
       <TeamTags team="A" {...props} />
       <TeamTags team="B" {...props} />
       {props.players.some(player => player.user === null) && (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Season } from '@domain/generated/api';
 import { countLeaders } from '@domain/seasons';
-import { Column, QueryList, StateView, Text, type QueryState } from '@ui/shared/components';
+import { QueryList, SectionIntro, StateView, type QueryState } from '@ui/shared/components';
 import { mdiCrownOutline } from '@ui/shared/generated/icons';
 import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { ChampionOption } from './ChampionOption';
@@ -31,14 +31,10 @@ export function ChampionPicker({ season, query, selectedUserId, onSelect }: Cham
           {season.progress && !isNarrow && <SeasonProgressCard season={season} progress={season.progress} />}
           <UncountedGameWarnings season={season} />
           {options.length > 0 && (
-            <Column gap="xxs">
-              <Text role="heading" variant="sectionTitle">
-                {t('seasons.end.pickChampion')}
-              </Text>
-              <Text variant="secondary" color="textSecondary">
-                {leaderCount > 1 ? t('seasons.end.tie', { count: leaderCount }) : t('seasons.end.leaderHint')}
-              </Text>
-            </Column>
+            <SectionIntro
+              title={t('seasons.end.pickChampion')}
+              message={leaderCount > 1 ? t('seasons.end.tie', { count: leaderCount }) : t('seasons.end.leaderHint')}
+            />
           )}
         </>
       }

@@ -1,16 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveSeason } from '@data/seasons/queries';
-import {
-  getVisibleData,
-  QueryContent,
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-  Skeleton,
-  StateView,
-} from '@ui/shared/components';
-import { mdiLockOutline } from '@ui/shared/generated/icons';
+import { EditorFallback, getVisibleData, ReadOnlyState } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { SeasonForm } from '../components/SeasonForm';
 
@@ -22,24 +13,9 @@ function ActiveSeasonEditor({ squadId, seasonId }: { squadId: string; seasonId: 
     return <SeasonForm squadId={squadId} season={season} />;
   }
   return (
-    <Screen header={<ScreenHeader title={t('seasons.editor.editTitle')} backButton="close" />} offlineMessage={null}>
-      <ScrollContent>
-        <QueryContent
-          query={query}
-          goneTitle={t('seasons.goneTitle')}
-          skeleton={<Skeleton cardHeights={[84, 64, 64, 64]} />}
-        >
-          {() => (
-            <StateView
-              icon={mdiLockOutline}
-              iconColor="textSecondary"
-              title={t('seasons.editor.endedTitle')}
-              message={t('seasons.editor.endedMessage')}
-            />
-          )}
-        </QueryContent>
-      </ScrollContent>
-    </Screen>
+    <EditorFallback title={t('seasons.editor.editTitle')} goneTitle={t('seasons.goneTitle')} query={query}>
+      <ReadOnlyState title={t('seasons.editor.endedTitle')} message={t('seasons.editor.endedMessage')} />
+    </EditorFallback>
   );
 }
 
