@@ -11,6 +11,14 @@ function createDirectedRoute(direction, item) {
   return ({ query }) => ({ [direction]: buildPage(item) })[query.direction] ?? buildPage();
 }
 
+test('the Requests tab counts the received requests', async () => {
+  const routes = { 'GET /friend-requests': createDirectedRoute('incoming', { user: SAM }) };
+
+  await renderApp({ routes, link: 'runback://friends' });
+
+  expect(await screen.findByRole('tab', { name: 'Requests 1' })).toBeOnTheScreen();
+});
+
 describe('search', () => {
   async function searchUsers(searchText, routes = {}) {
     const app = await renderApp({ routes, link: 'runback://friends' });

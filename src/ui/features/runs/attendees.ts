@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { RsvpAnswer, Run, UserSummary } from '@domain/generated/api';
+import type { Tab } from '@ui/shared/components';
 
 export type AttendeeGroup = RsvpAnswer | 'noReply';
 
@@ -19,11 +20,12 @@ function listMembers(run: Run, group: AttendeeGroup): Member[] {
 }
 
 /** The count of Going is the headcount: it includes guests and excludes the waitlist. */
-export function listAttendeeTabs(run: Run): { key: AttendeeGroup; label: string }[] {
-  return GROUPS.map(group => {
-    const name = group === 'noReply' ? t('runs.attendees.noReply') : t(`runs.answers.${group}`);
-    return { key: group, label: `${name} ${group === 'going' ? run.headcount : listMembers(run, group).length}` };
-  });
+export function listAttendeeTabs(run: Run): Tab<AttendeeGroup>[] {
+  return GROUPS.map(group => ({
+    key: group,
+    label: group === 'noReply' ? t('runs.attendees.noReply') : t(`runs.answers.${group}`),
+    count: group === 'going' ? run.headcount : listMembers(run, group).length,
+  }));
 }
 
 /** An empty group has a placeholder row, so that the list keeps its scroll position when the tab changes. */

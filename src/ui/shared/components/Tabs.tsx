@@ -2,17 +2,38 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { formatUnreadCount } from '../notifications/unreadCount';
 import { createThemedStyles, radius, sizes, spacing } from '../theme';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export interface Tab<Key extends string> {
+  key: Key;
+  label: string;
+  /** Shown in a badge after the label, unless it is 0. */
+  count?: number;
+  /** Highlights the badge: `count` is of items that the user has yet to read or answer. */
+  isCountUnread?: boolean;
+}
+
 interface TabsProps<Key extends string> {
-  tabs: { key: Key; label: string; badge?: string }[];
+  tabs: Tab<Key>[];
   selectedKey: Key;
   onSelect: (key: Key) => void;
   /** Extends the bar through the screen gutter of its parent. */
   isInsideGutter?: boolean;
+}
+
+function CountBadge({ count, isUnread }: { count: number; isUnread?: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, isUnread && styles.unreadBadge]}>
+      <Text variant="badge" color={isUnread ? 'onAccent' : 'text'} align="center">
+        {isUnread ? formatUnreadCount(count) : count}
+      </Text>
+    </View>
+  );
 }
 
 export function Tabs<Key extends string>({ tabs, selectedKey, onSelect, isInsideGutter }: TabsProps<Key>): ReactNode {
@@ -37,11 +58,11 @@ export function Tabs<Key extends string>({ tabs, selectedKey, onSelect, isInside
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.tabs, isNarrowLayout && styles.narrowTabs]}
       >
-        {tabs.map(({ key, label, badge }) => (
+        {tabs.map(({ key, label, count = 0, isCountUnread }) => (
           <Touchable
             key={key}
             role="tab"
-            label={badge ? `${label} ${badge}` : label}
+            label={count > 0 ? `${label} ${count}` : label}
             aria-selected={key === selectedKey}
             onPress={() => onSelect(key)}
             onLayout={event => revealIfSelected(key, event)}
@@ -51,13 +72,7 @@ export function Tabs<Key extends string>({ tabs, selectedKey, onSelect, isInside
               <Text variant="bodyStrong" color={key === selectedKey ? 'primary' : 'textSecondary'}>
                 {label}
               </Text>
-              {badge && (
-                <View style={styles.badge}>
-                  <Text variant="badge" color="onAccent" align="center">
-                    {badge}
-                  </Text>
-                </View>
-              )}
+              {count > 0 && <CountBadge count={count} isUnread={isCountUnread} />}
             </Row>
             {key === selectedKey && <View style={styles.underline} />}
           </Touchable>
@@ -78,8 +93,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: spacing.lg,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.badge,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.border,
   },
+  unreadBadge: { backgroundColor: colors.primary },
   underline: {
     position: 'absolute',
     left: spacing.xs,

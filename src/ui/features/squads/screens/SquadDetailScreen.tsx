@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useSquadChannel } from '@data/chat/queries';
 import { Screen, Tabs } from '@ui/shared/components';
 import type { ScreenProps, SquadTab } from '@ui/shared/navigation/types';
-import { formatUnreadCount } from '@ui/shared/notifications/unreadCount';
 import { SquadBoundary } from '../components/SquadBoundary';
 import { SquadHeader } from '../components/SquadHeader';
 import { SquadMembersTab } from './SquadMembersTab';
@@ -23,11 +22,6 @@ export function SquadDetailScreen({ route, navigation, tabs }: SquadDetailScreen
   const TabContent = componentByTab[selectedTab];
   const unreadCount = useSquadChannel(squadId)?.unreadCount ?? 0;
 
-  function formatTabBadge(tab: SquadTab): string | undefined {
-    const hasUnread = tab === 'chat' && tab !== selectedTab && unreadCount > 0;
-    return hasUnread ? formatUnreadCount(unreadCount) : undefined;
-  }
-
   return (
     <SquadBoundary key={squadId} squadId={squadId}>
       {squad => (
@@ -38,7 +32,12 @@ export function SquadDetailScreen({ route, navigation, tabs }: SquadDetailScreen
             <>
               <SquadHeader squad={squad} />
               <Tabs
-                tabs={TAB_KEYS.map(key => ({ key, label: t(`squads.tabs.${key}`), badge: formatTabBadge(key) }))}
+                tabs={TAB_KEYS.map(key => ({
+                  key,
+                  label: t(`squads.tabs.${key}`),
+                  count: key === 'chat' && key !== selectedTab ? unreadCount : 0,
+                  isCountUnread: true,
+                }))}
                 selectedKey={selectedTab}
                 onSelect={tab => navigation.setParams({ tab })}
               />

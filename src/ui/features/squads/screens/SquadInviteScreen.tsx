@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSentInvites } from '@data/squads/queries';
 import type { Squad } from '@domain/generated/api';
-import { Button, Screen, ScreenHeader, Tabs } from '@ui/shared/components';
+import { Button, Screen, ScreenHeader, Tabs, type Tab } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { InviteCodeTab } from '../components/InviteCodeTab';
 import { InvitePlayersTab } from '../components/InvitePlayersTab';
@@ -20,12 +20,11 @@ export function SquadInviteScreen({ route }: ScreenProps<'SquadInvite'>): ReactN
   const { t } = useTranslation();
   const { squadId } = route.params;
   const [selectedTab, setSelectedTab] = useState<InviteTab>('code');
-  const pendingCount = useSentInvites(squadId).data?.length ?? 0;
-  const pendingLabel = t('squads.invite.tabs.pending');
-  const tabs: { key: InviteTab; label: string }[] = [
+  const pendingCount = useSentInvites(squadId).data?.length;
+  const tabs: Tab<InviteTab>[] = [
     { key: 'code', label: t('squads.invite.tabs.code') },
     { key: 'players', label: t('squads.invite.tabs.players') },
-    { key: 'pending', label: pendingCount > 0 ? `${pendingLabel} ${pendingCount}` : pendingLabel },
+    { key: 'pending', label: t('squads.invite.tabs.pending'), count: pendingCount },
   ];
 
   return (

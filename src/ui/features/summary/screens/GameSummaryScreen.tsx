@@ -48,7 +48,11 @@ export function GameSummaryScreen({ game }: { game: Game }): ReactNode {
       <FinalScoreCard game={game} dateText={formatRelativeDay(game.startedAt)} />
       <GameFlowCard events={game.events} />
       <Tabs
-        tabs={TAB_KEYS.map(key => ({ key, label: t(`summary.tabs.${key}`, { count: highlightCount }) }))}
+        tabs={TAB_KEYS.map(key => ({
+          key,
+          label: t(`summary.tabs.${key}`),
+          count: key === 'highlights' ? highlightCount : 0,
+        }))}
         selectedKey={tab}
         onSelect={setTab}
         isInsideGutter

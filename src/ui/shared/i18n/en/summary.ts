@@ -9,9 +9,7 @@ export const summary = {
   tabs: {
     boxScore: 'Box score',
     plays: 'Plays',
-    highlights_zero: 'Highlights',
-    highlights_one: 'Highlights ({{count}})',
-    highlights_other: 'Highlights ({{count}})',
+    highlights: 'Highlights',
   },
   flow: {
     title: 'Game flow',
