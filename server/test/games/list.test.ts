@@ -37,6 +37,7 @@ test('describes a final game from the side of the viewer', async () => {
       startedAt: START_TIME,
       subject: { team: 'B', outcome: 'loss', points: 4, statCounts: { two_pointer: 2 } },
       otherPlayerName: null,
+      isOtherPlayerOpponent: false,
     },
   ]);
 });
@@ -47,7 +48,7 @@ test("names the subject's teammate in a game without a squad", async () => {
 
   const [item] = await listGames(host);
 
-  assert.equal(item.otherPlayerName, 'Ben');
+  assert.deepEqual([item.otherPlayerName, item.isOtherPlayerOpponent], ['Ben', false]);
 });
 
 test('names an opponent when the subject has no teammate', async () => {
@@ -56,7 +57,25 @@ test('names an opponent when the subject has no teammate', async () => {
 
   const [item] = await listGames(host);
 
-  assert.equal(item.otherPlayerName, 'Big Mike');
+  assert.deepEqual([item.otherPlayerName, item.isOtherPlayerOpponent], ['Big Mike', true]);
+});
+
+test('names the opponent in a live game', async () => {
+  const host = await server.createUser();
+  await startGame(host, { teamB: ['Big Mike'] });
+
+  const [item] = await listGames(host);
+
+  assert.deepEqual([item.otherPlayerName, item.isOtherPlayerOpponent], ['Big Mike', true]);
+});
+
+test('names no opponent of a host who only kept score', async () => {
+  const host = await server.createUser();
+  await playGame(host, { teamA: ['Ben'], teamB: ['Big Mike'] });
+
+  const [item] = await listGames(host);
+
+  assert.deepEqual([item.otherPlayerName, item.isOtherPlayerOpponent], ['Ben', false]);
 });
 
 test('gives the team and no outcome for a live game', async () => {

@@ -1,7 +1,7 @@
 import type { Game, GameListItem, GamePlayer, GameStatus, GameSubject, Sport } from '../generated/api';
 import { calculateBoxScore } from './boxScore';
 import { findPlayerByUserId } from './players';
-import { getOutcome } from './score';
+import { getOpposingTeam, getOutcome } from './score';
 
 export interface GameFilter {
   /** Games that this user plays in. */
@@ -34,14 +34,16 @@ function createSubject(game: Game, subjectUserId: string): GameSubject | null {
     : { team: player.team, outcome: getOutcome(game.winner, player.team), points, statCounts };
 }
 
-function getOtherPlayerName(game: Game, subject: GamePlayer | undefined): string | null {
+/** Returns the first teammate of `subject` who has a name, or else the first other player who has one. */
+function findOtherPlayer(game: Game, subject: GamePlayer | undefined): GamePlayer | undefined {
   const namedPlayers = game.players.filter(player => player !== subject && (player.user ?? player.guestName) !== null);
-  const otherPlayer = namedPlayers.find(player => player.team === subject?.team) ?? namedPlayers[0];
-  return otherPlayer?.user?.displayName ?? otherPlayer?.guestName ?? null;
+  return namedPlayers.find(player => player.team === subject?.team) ?? namedPlayers[0];
 }
 
 /** Returns what the API lists for `game`, from the point of view of `subjectUserId`. */
 export function toGameListItem(game: Game, subjectUserId: string): GameListItem {
+  const subjectPlayer = findPlayerByUserId(game, subjectUserId);
+  const otherPlayer = game.squadName === null ? findOtherPlayer(game, subjectPlayer) : undefined;
   return {
     id: game.id,
     sport: game.sport,
@@ -58,6 +60,7 @@ export function toGameListItem(game: Game, subjectUserId: string): GameListItem 
     winByTwo: game.winByTwo,
     startedAt: game.startedAt,
     subject: createSubject(game, subjectUserId),
-    otherPlayerName: game.squadName === null ? getOtherPlayerName(game, findPlayerByUserId(game, subjectUserId)) : null,
+    otherPlayerName: otherPlayer?.user?.displayName ?? otherPlayer?.guestName ?? null,
+    isOtherPlayerOpponent: subjectPlayer !== undefined && otherPlayer?.team === getOpposingTeam(subjectPlayer.team),
   };
 }

@@ -29,24 +29,32 @@ function getSquadScope({ squadId, seasonId, runId }: GameListQuery): SquadScope 
   return squadId ? { resourceName: 'squad', id: squadId, squadId } : undefined;
 }
 
-/** Selects `subject` and `otherPlayerName`, from the `games` row in scope and the `result` row of `subjectId`. */
-function buildSubjectColumns(subjectId: string, viewerId: string): Sql {
-  const team = sql`CASE games.status
+/** The team of `subjectId`, from the `games` row in scope and the `result` row of `subjectId`. Null unless they play. */
+function buildSubjectTeam(subjectId: string): Sql {
+  return sql`CASE games.status
     WHEN 'final' THEN result.team
     ELSE (SELECT team FROM game_players WHERE user_id = ${subjectId} AND game_id = games.id)
   END`;
+}
+
+function buildSubjectJson(subjectId: string): Sql {
+  const team = buildSubjectTeam(subjectId);
+  return sql`CASE WHEN ${team} IS NOT NULL THEN json_build_object(
+    'team', ${team}, 'outcome', result.outcome, 'points', result.points,
+    'statCounts', coalesce(result.stat_counts, '{}')
+  ) END`;
+}
+
+/** Selects the first teammate of `subjectId`, or else the first other player. It reads no row for a squad's game. */
+function buildOtherPlayerQuery(subjectId: string, viewerId: string): Sql {
   return sql`
-    CASE WHEN ${team} IS NOT NULL THEN json_build_object(
-      'team', ${team}, 'outcome', result.outcome, 'points', result.points,
-      'statCounts', coalesce(result.stat_counts, '{}')
-    ) END AS subject,
-    CASE WHEN ${buildGameSquadName(viewerId)} IS NULL THEN (
-      SELECT coalesce(guest_name, (SELECT display_name FROM users WHERE users.id = other.user_id))
-      FROM game_players other
-      WHERE other.game_id = games.id AND (other.user_id <> ${subjectId} OR other.guest_name IS NOT NULL)
-      ORDER BY other.team <> ${team}, other.draft_index
-      LIMIT 1
-    ) END AS "otherPlayerName"`;
+    SELECT coalesce(guest_name, (SELECT display_name FROM users WHERE users.id = other.user_id)) AS name,
+      other.team <> ${buildSubjectTeam(subjectId)} AS is_opponent
+    FROM game_players other
+    WHERE ${buildGameSquadName(viewerId)} IS NULL
+      AND other.game_id = games.id AND (other.user_id <> ${subjectId} OR other.guest_name IS NOT NULL)
+    ORDER BY is_opponent, other.draft_index
+    LIMIT 1`;
 }
 
 export async function listGames(
@@ -58,10 +66,12 @@ export async function listGames(
   const isAllowed = scope ? buildMemberCondition(scope.squadId, viewerId) : sql`true`;
   const subjectId = query.userId ?? viewerId;
   const rows = await database.queryRowsAsJson<GameListItem>(sql`
-    SELECT ${buildGameColumns(viewerId)}, ${buildSubjectColumns(subjectId, viewerId)}
+    SELECT ${buildGameColumns(viewerId)}, ${buildSubjectJson(subjectId)} AS subject,
+      other_player.name AS "otherPlayerName", other_player.is_opponent IS TRUE AS "isOtherPlayerOpponent"
     FROM games
     LEFT JOIN game_results result
       ON (result.user_id, result.started_at, result.game_id) = (${subjectId}, games.started_at, games.id)
+    LEFT JOIN LATERAL (${buildOtherPlayerQuery(subjectId, viewerId)}) other_player ON true
     WHERE ${isAllowed} AND games.id = ANY(ARRAY(${buildPageIdsQuery(viewerId, query)}))
     ORDER BY games.started_at DESC, games.id DESC`);
 

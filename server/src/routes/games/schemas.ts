@@ -91,6 +91,7 @@ export const gameListItemSchema = gameFieldsSchema
       .string()
       .nullable()
       .describe('The name of a teammate of the subject, or else of another player. Null when `squadName` is set.'),
+    isOtherPlayerOpponent: z.boolean().describe('Whether `otherPlayerName` names an opponent of the subject.'),
   })
   .meta({ id: 'GameListItem' });
 

@@ -1,9 +1,24 @@
+import { toGameListItem } from '@domain/games/listItems';
 import { SPORT_CONFIGS } from '@domain/generated/catalog';
+import { buildGame, buildGameListItem, buildGuestPlayer, buildPlayer } from '@testing/builders/games';
+import { USER_ID } from '@testing/builders/users';
 import { initializeI18n } from '../i18n';
 import { games } from '../i18n/en/games';
-import { listStatPhrases } from './gameText';
+import { formatGameTitle, listStatPhrases } from './gameText';
 
 beforeAll(initializeI18n);
+
+test.each([
+  ['one opponent', [buildPlayer(), buildGuestPlayer('Ben')], 'Basketball vs Ben'],
+  ['a teammate', [buildPlayer(), buildGuestPlayer('Ben'), buildGuestPlayer('Cy', 'A')], 'Basketball with Cy'],
+  ['no team', [buildGuestPlayer('Cy', 'A'), buildGuestPlayer('Ben')], 'Basketball with Cy'],
+])('titles a game in which the user has %s', (_description, players, expectedTitle) => {
+  expect(formatGameTitle(toGameListItem(buildGame({ players }), USER_ID))).toBe(expectedTitle);
+});
+
+test('titles a game that an earlier version of the app cached', () => {
+  expect(formatGameTitle(buildGameListItem({ isOtherPlayerOpponent: undefined }))).toBe('Basketball with Ben');
+});
 
 test('lists the points and then the other stats in words', () => {
   const phrases = listStatPhrases('basketball', 7, { two_pointer: 2, turnover: 1, rebound: 3 });

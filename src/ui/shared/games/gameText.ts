@@ -6,12 +6,11 @@ import { formatRelativeDay, formatTime } from '../format/dates';
 
 const SUMMARY_PHRASE_COUNT = 3;
 
-/** The squad's name, or else "Pickleball with Jo Reyes". */
-export function formatGameTitle({ sport, squadName, otherPlayerName }: GameListItem): string {
+/** The squad's name, or else "Pickleball with Jo Reyes" or "Basketball vs Ben". */
+export function formatGameTitle({ sport, squadName, otherPlayerName, isOtherPlayerOpponent }: GameListItem): string {
   const { label } = getSportConfig(sport);
-  return (
-    squadName ?? (otherPlayerName ? t('home.gameRow.titleWithPlayer', { sport: label, name: otherPlayerName }) : label)
-  );
+  const titleKey = isOtherPlayerOpponent ? 'home.gameRow.titleWithOpponent' : 'home.gameRow.titleWithPlayer';
+  return squadName ?? (otherPlayerName ? t(titleKey, { sport: label, name: otherPlayerName }) : label);
 }
 
 /** ["7 pts", "3 reb", "1 assist"]. Zero points are omitted when there is another stat. */

@@ -26,6 +26,7 @@ export const home = {
   },
   gameRow: {
     titleWithPlayer: '{{sport}} with {{name}}',
+    titleWithOpponent: '{{sport}} vs {{name}}',
     numberedTitle: 'Game {{gameNumber}}',
     score: '{{first}} to {{second}}',
     points_one: '{{count}} pt',
