@@ -48,6 +48,8 @@ const ACTIONS = {
   reassignEvent: ({ games, localGame }, choice) =>
     games.reassignEvent(localGame.id, pickItem(localGame.events, choice)?.id, pickStat(localGame, choice)),
   addPlayer: (phone, choice) => changePlayer(phone, choice, player => [player, createGuest(player.team)]),
+  renameGuest: (phone, choice) =>
+    changePlayer(phone, choice, player => [{ ...player, guestName: player.guestName && `Guest ${choice}` }]),
   movePlayer,
   removePlayer,
   async moveAndRemovePlayer(phone, choice) {

@@ -1,7 +1,10 @@
 import type { ErrorCode, ErrorResponse } from '@domain/generated/api';
 
-/** 'network' and 'timeout' mean that no API response arrived, so the request may or may not have been applied. */
-export type RequestErrorCode = ErrorCode | 'network' | 'timeout';
+/**
+ * 'network' and 'timeout' mean that no API response arrived, so the request may or may not have been applied.
+ * 'edit_conflict' means that the request was not sent, because it would overwrite an edit from another phone.
+ */
+export type RequestErrorCode = ErrorCode | 'network' | 'timeout' | 'edit_conflict';
 
 export class RequestError extends Error {
   readonly code: RequestErrorCode;

@@ -1,11 +1,17 @@
-import { listChangedPlayerIds } from '@domain/games/players';
+import { getPlayerState, listChangedPlayerIds, type PlayerState } from '@domain/games/playerStates';
 import type { Game, GamePlayer, GameStatus, StatEvent } from '@domain/generated/api';
 import type { RequestErrorCode } from '../api/errors';
+
+type SquadAndRun = Pick<Game, 'squadId' | 'runId'>;
 
 /** The players of a game at one `revision`, and what the host changed since the revision before it. */
 export interface GameRevision extends Pick<Game, 'revision' | 'players'> {
   changedPlayerIds: string[];
   isSquadOrRunChanged: boolean;
+  /** The earlier states of the changed players. Any other state on the server comes from another phone. */
+  replacedPlayerStates: PlayerState[];
+  /** Likewise for the squad and run. */
+  replacedSquadsAndRuns: SquadAndRun[];
 }
 
 /** A game that this phone is the source of truth for, and what the server has not acknowledged of it. */
@@ -54,12 +60,20 @@ function hasSameIds(first: GamePlayer[], second: GamePlayer[]): boolean {
   return first.length === second.length && first.every(player => second.some(({ id }) => id === player.id));
 }
 
-function createRevision(previousGame: Game, { revision, players, squadId, runId }: Game): GameRevision {
+export function hasSameSquadAndRun(first: SquadAndRun, second: SquadAndRun): boolean {
+  return first.squadId === second.squadId && first.runId === second.runId;
+}
+
+function createRevision(previousGame: Game, game: Game): GameRevision {
+  const changedPlayerIds = listChangedPlayerIds(previousGame.players, game.players);
+  const isSquadOrRunChanged = !hasSameSquadAndRun(previousGame, game);
   return {
-    revision,
-    players,
-    changedPlayerIds: listChangedPlayerIds(previousGame.players, players),
-    isSquadOrRunChanged: squadId !== previousGame.squadId || runId !== previousGame.runId,
+    revision: game.revision,
+    players: game.players,
+    changedPlayerIds,
+    isSquadOrRunChanged,
+    replacedPlayerStates: changedPlayerIds.map(id => getPlayerState(previousGame.players, id)),
+    replacedSquadsAndRuns: isSquadOrRunChanged ? [{ squadId: previousGame.squadId, runId: previousGame.runId }] : [],
   };
 }
 
@@ -76,6 +90,8 @@ function appendRevision(revisions: GameRevision[], newRevision: GameRevision): G
     ...newRevision,
     changedPlayerIds: [...new Set([...lastRevision.changedPlayerIds, ...newRevision.changedPlayerIds])],
     isSquadOrRunChanged: lastRevision.isSquadOrRunChanged || newRevision.isSquadOrRunChanged,
+    replacedPlayerStates: [...lastRevision.replacedPlayerStates, ...newRevision.replacedPlayerStates],
+    replacedSquadsAndRuns: [...lastRevision.replacedSquadsAndRuns, ...newRevision.replacedSquadsAndRuns],
   };
   return [...revisions.slice(0, -1), combinedRevision];
 }

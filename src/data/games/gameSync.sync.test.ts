@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { updateGame } from '@domain/games/lifecycle';
 import { toGameListItem } from '@domain/games/listItems';
+import { removePlayer, switchTeam } from '@domain/games/players';
 import { SPORTS } from '@domain/generated/catalog';
 import { buildGameSetup, buildPlayer } from '@testing/builders/games';
 import { FAULTS } from '@testing/sync/faultyNetwork';
@@ -93,24 +94,63 @@ test("a game syncs without a negative duration after the phone's clock jumps bac
   });
 });
 
-test("an edit that waited offline is applied on top of an edit from the host's other phone", async () => {
+/** Syncs a final game in which the guest at index 2 has a two-pointer and a rebound, and then edits it on two phones. */
+async function editOnTwoPhones({ changeLocalPlayers, changeRemotePlayers }) {
   const phone = await startGame();
-  const gameId = phone.localGame.id;
+  const { id: gameId, players } = phone.localGame;
+  await phone.games.addEvent(gameId, { playerRef: players[2].id, statKey: 'two_pointer' });
+  await phone.games.addEvent(gameId, { playerRef: players[2].id, statKey: 'rebound' });
   await phone.games.endGame(gameId);
   await phone.games.synchronize();
   const game = await fetchGame(host.api, gameId);
-  const [localGuest, remoteGuest] = [createGuest('A'), createGuest('B')];
-  await phone.games.updatePlayers(gameId, players => [...players, localGuest]);
+  await phone.games.updatePlayers(gameId, changeLocalPlayers);
   phone.games.stop();
 
-  await sendOperation(host.api, {
-    type: 'updateGame',
-    game: updateGame(game, { players: [...game.players, remoteGuest] }),
-  });
+  const remoteGame = updateGame(game, { players: changeRemotePlayers(game.players) });
+  await sendOperation(host.api, { type: 'updateGame', game: remoteGame });
   await phone.restartApp();
+  await phone.games.synchronize();
+  return { phone, game };
+}
+
+test("an edit that waited offline is applied on top of an edit from the host's other phone", async () => {
+  const [localGuest, remoteGuest] = [createGuest('A'), createGuest('B')];
+  const { phone, game } = await editOnTwoPhones({
+    changeLocalPlayers: players => [...players, localGuest],
+    changeRemotePlayers: players => [...players, remoteGuest],
+  });
+
   await phone.finishSync();
 
-  expect((await fetchGame(host.api, gameId)).players).toEqual([...game.players, localGuest, remoteGuest]);
+  expect((await fetchGame(host.api, game.id)).players).toEqual([...game.players, localGuest, remoteGuest]);
+});
+
+describe("the move of a player whom the host's other phone removed", () => {
+  const EDITS = {
+    changeLocalPlayers: players => switchTeam(players, players[2]),
+    changeRemotePlayers: players => removePlayer(players, players[2]),
+  };
+
+  test('does not reach the server without a choice of the user', async () => {
+    const { phone, game } = await editOnTwoPhones(EDITS);
+
+    await phone.finishSync();
+
+    expect((await fetchGame(host.api, game.id)).players).toHaveLength(3);
+  });
+
+  test("restores the player's stats when the user keeps it", async () => {
+    const { phone, game } = await editOnTwoPhones(EDITS);
+    const playerRef = game.players[2].id;
+
+    await phone.games.retryRejectedGame(game.id);
+    await phone.finishSync();
+
+    expect((await fetchGame(host.api, game.id)).events).toMatchObject([
+      { playerRef, statKey: 'two_pointer', team: 'B' },
+      { playerRef, statKey: 'rebound', team: 'B' },
+    ]);
+  });
 });
 
 const actionArbitrary = fc.record({

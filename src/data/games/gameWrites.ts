@@ -4,6 +4,7 @@ import type { EditContext, EventInput, EventPosition } from '@domain/games/event
 import { createFinishedGame, createLiveGame, endGame, updateGame } from '@domain/games/lifecycle';
 import type { FinishedGameSetup, GameChanges, GameHost, GameSetup } from '@domain/games/lifecycle';
 import { isValidPlayerList } from '@domain/games/players';
+import { getPlayerState, isSamePlayerState } from '@domain/games/playerStates';
 import type { Score } from '@domain/games/score';
 import type { Game, GamePlayer, GameTimer } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
@@ -13,6 +14,8 @@ import { queryKeys } from '../query/queryKeys';
 import type { SessionContext } from '../session/sessionContext';
 import { applyGameEdit, createSyncedRecord, createUnsentRecord, type GameRecord } from './gameRecord';
 import { fetchGame } from './requests';
+
+type PlayersChange = (players: GamePlayer[]) => GamePlayer[];
 
 /**
  * A write to a game that has a record on this phone takes effect synchronously. A write to any other game fetches it
@@ -30,7 +33,9 @@ export interface GameWrites {
   reassignEvent: (gameId: string, eventId: string, input: EventInput) => Promise<void>;
   updateGame: (gameId: string, changes: Omit<GameChanges, 'players' | 'timer'>) => Promise<void>;
   /** `changePlayers` receives the current players, which can be newer than the ones on screen. */
-  updatePlayers: (gameId: string, changePlayers: (players: GamePlayer[]) => GamePlayer[]) => Promise<void>;
+  updatePlayers: (gameId: string, changePlayers: PlayersChange) => Promise<void>;
+  /** For a change to one player. Rejects with edit_conflict when the current game no longer has `shownPlayer` as shown. */
+  updatePlayer: (gameId: string, shownPlayer: GamePlayer, changePlayers: PlayersChange) => Promise<void>;
   updateTimer: (gameId: string, changeTimer: (timer: GameTimer, now: Date) => GameTimer) => Promise<void>;
   /** `finalScore` can raise the score of either team. */
   endGame: (gameId: string, finalScore?: Score) => Promise<void>;
@@ -62,6 +67,12 @@ function requireValidPlayers(gameId: string, players: GamePlayer[]): void {
   }
 }
 
+function requireUnchangedPlayer(players: GamePlayer[], shownPlayer: GamePlayer): void {
+  if (!isSamePlayerState(getPlayerState(players, shownPlayer.id), shownPlayer)) {
+    throw new RequestError('edit_conflict', `player ${shownPlayer.id} was changed on another phone`, 409);
+  }
+}
+
 export function createGameWrites(context: SessionContext, { getRecord, submitRecord }: RecordAccess): GameWrites {
   function insertGame(game: Game): void {
     if (!getRecord(game.id)) {
@@ -71,6 +82,8 @@ export function createGameWrites(context: SessionContext, { getRecord, submitRec
 
   async function editFetchedRecord(gameId: string, edit: (record: GameRecord) => GameRecord): Promise<void> {
     const fetchedGame = await fetchGame(context.api, gameId);
+    // When `edit` throws, the screen must show the game that it was refused for.
+    context.queryClient.setQueryData(queryKeys.games.detail(gameId), fetchedGame);
     // A concurrent write can have created the record during the request.
     const record = edit(getRecord(gameId) ?? createSyncedRecord(fetchedGame));
     if (record.game.status === 'live' && !record.isDeleted) {
@@ -100,6 +113,14 @@ export function createGameWrites(context: SessionContext, { getRecord, submitRec
     });
   }
 
+  function updatePlayers(gameId: string, changePlayers: PlayersChange): Promise<void> {
+    return editGame(gameId, game => {
+      const players = changePlayers(game.players);
+      requireValidPlayers(gameId, players);
+      return updateGame(game, { players });
+    });
+  }
+
   return {
     startGame: setup => insertGame(createLiveGame(setup, getHost(context), new Date())),
     logFinishedGame: setup => insertGame(createFinishedGame(setup, getHost(context), createId)),
@@ -111,11 +132,11 @@ export function createGameWrites(context: SessionContext, { getRecord, submitRec
     reassignEvent: (gameId, eventId, input) =>
       editGame(gameId, (game, editContext) => reassignEvent(game, eventId, input, editContext)),
     updateGame: (gameId, changes) => editGame(gameId, game => updateGame(game, changes)),
-    updatePlayers: (gameId, changePlayers) =>
-      editGame(gameId, game => {
-        const players = changePlayers(game.players);
-        requireValidPlayers(gameId, players);
-        return updateGame(game, { players });
+    updatePlayers,
+    updatePlayer: (gameId, shownPlayer, changePlayers) =>
+      updatePlayers(gameId, players => {
+        requireUnchangedPlayer(players, shownPlayer);
+        return changePlayers(players);
       }),
     updateTimer: (gameId, changeTimer) =>
       editGame(gameId, (game, { now }) => updateGame(game, { timer: changeTimer(game.timer, now) })),

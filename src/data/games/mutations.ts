@@ -1,5 +1,9 @@
+import { toParticipant } from '@domain/draft/participants';
+import { setGuestName } from '@domain/games/players';
+import type { GamePlayer } from '@domain/generated/api';
 import { invalidateQueries } from '../query/cacheUpdates';
 import { queryKeys } from '../query/queryKeys';
+import type { Session } from '../session/session';
 import type { SessionContext } from '../session/sessionContext';
 import { invalidateGameDependents } from './gameCache';
 
@@ -8,4 +12,14 @@ export async function removeSelfFromGame({ api, queryClient }: SessionContext, g
   await api.DELETE('/games/{id}/players/me', { params: { path: { id: gameId } } });
   invalidateQueries(queryClient, queryKeys.games.detail(gameId));
   invalidateGameDependents(queryClient);
+}
+
+/** Also renames `guest` in the player queue, from which the next game would otherwise take the old name. */
+export async function renameGuest(
+  { games, playerQueue }: Session,
+  { gameId, guest, guestName }: { gameId: string; guest: GamePlayer; guestName: string },
+): Promise<void> {
+  const guestId = toParticipant(guest).id;
+  await games.updatePlayer(gameId, guest, players => setGuestName(players, guestId, guestName));
+  await playerQueue.saveQueue(setGuestName(playerQueue.getQueue(), guestId, guestName));
 }

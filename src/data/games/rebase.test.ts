@@ -9,6 +9,12 @@ const BEN = buildGuestPlayer('Ben', 'B');
 const CAL = buildGuestPlayer('Cal', 'A');
 const DEE = buildGuestPlayer('Dee', 'B');
 const GAME = buildFinalGame({ players: [ANA, BEN, CAL], events: [buildEvent({ playerRef: 'cal' })] });
+const MOVE_CAL = { players: [ANA, BEN, { ...CAL, team: 'B' }] };
+const REMOVE_CAL = { players: [ANA, BEN] };
+
+function renameCal(guestName) {
+  return { players: [ANA, BEN, { ...CAL, guestName }] };
+}
 
 function buildEditedRecord(...changesList) {
   return changesList.reduce(
@@ -33,10 +39,16 @@ test('keeps a squad that only the other phone changed', () => {
   expect(rebaseRecord(record, updateGame(GAME, { squadId: 'remote' })).game.squadId).toBe('remote');
 });
 
-test('takes the unsent squad when both phones changed it', () => {
-  const record = buildEditedRecord({ squadId: 'local' });
+test('keeps the name of a guest whom only the other phone renamed', () => {
+  const record = buildEditedRecord({ squadId: 'squad' });
 
-  expect(rebaseRecord(record, updateGame(GAME, { squadId: 'remote' })).game.squadId).toBe('local');
+  expect(rebaseRecord(record, updateGame(GAME, renameCal('Kal'))).game.players[2].guestName).toBe('Kal');
+});
+
+test('sends a new name again that the server does not have', () => {
+  const record = buildEditedRecord(renameCal('Kal'));
+
+  expect(rebaseRecord(record, { ...GAME, revision: 1 }).unsentRevisions).toMatchObject([renameCal('Kal')]);
 });
 
 test("combines a removed player with the other phone's added player", () => {
@@ -92,4 +104,28 @@ test.each([
   const record = buildEditedRecord({ players: localPlayers });
 
   expect(() => rebaseRecord(record, updateGame(GAME, { players: remotePlayers }))).toThrow('cannot be merged');
+});
+
+describe('an edit conflict', () => {
+  test.each([
+    ['moves a player whom the other phone removed', MOVE_CAL, REMOVE_CAL],
+    ['removes a player whom the other phone moved', REMOVE_CAL, MOVE_CAL],
+    ['renames a guest whom the other phone renamed', renameCal('Kal'), renameCal('Calvin')],
+    ['changes a squad that the other phone changed', { squadId: 'local' }, { squadId: 'remote' }],
+  ])('stops an edit that %s, and keeps it', (_description, localChanges, remoteChanges) => {
+    const record = rebaseRecord(buildEditedRecord(localChanges), updateGame(GAME, remoteChanges));
+
+    expect(record).toMatchObject({ rejectionCode: 'edit_conflict', game: localChanges });
+  });
+
+  test.each([
+    ['the same change', [MOVE_CAL], MOVE_CAL],
+    ['a change to another player', [MOVE_CAL], { players: [ANA, BEN, CAL, DEE] }],
+    ["this phone's earlier name for a guest", [renameCal('Kla'), renameCal('Kal')], renameCal('Kla')],
+    ["this phone's earlier squad", [{ squadId: 'first' }, { squadId: 'second' }], { squadId: 'first' }],
+  ])('does not arise when the server has %s', (_description, localChangesList, serverChanges) => {
+    const record = rebaseRecord(buildEditedRecord(...localChangesList), updateGame(GAME, serverChanges));
+
+    expect(record.rejectionCode).toBeNull();
+  });
 });

@@ -66,12 +66,17 @@ const gameSchema: v.GenericSchema<Game> = v.object({
   canRemoveSelf: v.boolean(),
 });
 
+const playerStateSchema = v.object({ id: v.string(), team: v.nullable(teamSchema), guestName: nullableStringSchema });
+const squadAndRunSchema = v.object({ squadId: nullableStringSchema, runId: nullableStringSchema });
+
 /** The defaults open a record from an earlier version of the app. */
 const revisionSchema = v.object({
   revision: v.number(),
   players: v.array(playerSchema),
   changedPlayerIds: v.optional(v.array(v.string()), []),
   isSquadOrRunChanged: v.optional(v.boolean(), true),
+  replacedPlayerStates: v.optional(v.array(playerStateSchema), []),
+  replacedSquadsAndRuns: v.optional(v.array(squadAndRunSchema), []),
 });
 
 export const gameRecordSchema: v.GenericSchema<unknown, GameRecord> = v.object({

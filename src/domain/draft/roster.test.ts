@@ -58,6 +58,15 @@ test('does not count a game again that the stored roster covers', () => {
   expect(getSportRecords(roster, 'basketball').get('guest-ben')).toMatchObject({ winCount: 3, lossCount: 1 });
 });
 
+test.each([
+  ['their latest game', GAME.startedAt, 'Ben'],
+  ['an earlier game', '2100-01-01T00:00:00.000Z', 'Bne'],
+])('names a guest who was renamed in %s', (_description, lastPlayedAt, expectedName) => {
+  const entries = [buildGuestEntry('Bne', { guestId: 'guest-ben', lastPlayedAt })];
+
+  expect(listNames(buildRoster({ entries, newerGames: [GAME] }))).toEqual(['Ana Bell', expectedName]);
+});
+
 test('ignores the record in another sport', () => {
   const roster = buildRoster({ entries: [buildGuestEntry('Ben', { records: RECORDS })] });
 

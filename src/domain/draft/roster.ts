@@ -1,5 +1,5 @@
 import { getOutcome } from '../games/score';
-import type { Game, RosterEntry, RosterRecord, Run, Sport, Team } from '../generated/api';
+import type { Game, GamePlayer, RosterEntry, RosterRecord, Run, Sport, Team } from '../generated/api';
 import { filterBySearchText, foldText } from '../text';
 import { listUserSearchKeys } from '../users';
 import { EMPTY_RECORD, type RecordsByParticipant, type WinLossCounts } from './balance';
@@ -51,14 +51,19 @@ function findOrCreateMember(members: RosterMember[], participant: Participant): 
   return members.find(({ id }) => id === participant.id) ?? createRosterMember(participant);
 }
 
+/** Counts `game` unless `member` already covers it. A guest has the name that their latest game gives them. */
+function addAppearance(member: RosterMember, game: Game, { team, guestName }: GamePlayer): RosterMember {
+  const { startedAt } = game;
+  if (member.lastPlayedAt === null || Date.parse(member.lastPlayedAt) < Date.parse(startedAt)) {
+    return { ...member, guestName, lastPlayedAt: startedAt, records: addResult(member, game, team) };
+  }
+  return Date.parse(member.lastPlayedAt) === Date.parse(startedAt) ? { ...member, guestName } : member;
+}
+
 function addGame(members: RosterMember[], game: Game): RosterMember[] {
-  const players = game.players.map(player => {
-    const member = findOrCreateMember(members, toParticipant(player));
-    const isCovered = member.lastPlayedAt !== null && Date.parse(member.lastPlayedAt) >= Date.parse(game.startedAt);
-    return isCovered
-      ? member
-      : { ...member, lastPlayedAt: game.startedAt, records: addResult(member, game, player.team) };
-  });
+  const players = game.players.map(player =>
+    addAppearance(findOrCreateMember(members, toParticipant(player)), game, player),
+  );
   return moveToFront(members, players);
 }
 

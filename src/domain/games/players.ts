@@ -1,4 +1,4 @@
-import { toParticipant } from '../draft/participants';
+import { toParticipant, type Participant } from '../draft/participants';
 import type { Game, GamePlayer, StatEvent, Team } from '../generated/api';
 import { LIMITS, TEAM_POINTS_STAT_KEY } from '../generated/catalog';
 import { setEvents } from './events';
@@ -15,6 +15,10 @@ export function removePlayer(players: GamePlayer[], player: GamePlayer): GamePla
 /** Makes `player` the last of the team that opposes `player.team`. */
 export function switchTeam(players: GamePlayer[], player: GamePlayer): GamePlayer[] {
   return [...removePlayer(players, player), { ...player, team: getOpposingTeam(player.team) }];
+}
+
+export function setGuestName<Item extends Participant>(items: Item[], guestId: string, guestName: string): Item[] {
+  return items.map(item => (item.guestId === guestId ? { ...item, guestName } : item));
 }
 
 function findPlayerTeam(players: GamePlayer[], playerId: string | null): Team | undefined {
@@ -39,28 +43,6 @@ function applyPlayerChange(event: StatEvent, previousPlayers: GamePlayer[], play
 export function replacePlayers(game: Game, players: GamePlayer[]): Game {
   const events = game.events.flatMap(event => applyPlayerChange(event, game.players, players));
   return setEvents({ ...game, players }, events);
-}
-
-/** Returns the ids of the players who were added, removed or moved to the other team. */
-export function listChangedPlayerIds(previousPlayers: GamePlayer[], players: GamePlayer[]): string[] {
-  const playerIds = new Set([...previousPlayers, ...players].map(player => player.id));
-  return [...playerIds].filter(id => findPlayerTeam(previousPlayers, id) !== findPlayerTeam(players, id));
-}
-
-/**
- * Takes the team, or the removal, of each player of `changedIds` from `editedPlayers`, and of each other player from
- * `basePlayers`. A player in both keeps the user or guest of `editedPlayers`, which the server ignores for a stored id.
- */
-export function mergePlayers(
-  basePlayers: GamePlayer[],
-  editedPlayers: GamePlayer[],
-  changedIds: string[],
-): GamePlayer[] {
-  const baseOnlyPlayers = basePlayers.filter(player => !editedPlayers.some(({ id }) => id === player.id));
-  return [...editedPlayers, ...baseOnlyPlayers].flatMap(player => {
-    const team = findPlayerTeam(changedIds.includes(player.id) ? editedPlayers : basePlayers, player.id);
-    return team ? [{ ...player, team }] : [];
-  });
 }
 
 /** True when each team has a player, nobody is listed twice, and the count is within the limit. */

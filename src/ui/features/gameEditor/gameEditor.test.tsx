@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { queryKeys } from '@data/query/queryKeys';
+import { buildGuest, listNames } from '@testing/builders/draft';
 import {
   buildEvent,
   buildFinalGame,
@@ -10,7 +11,8 @@ import {
   GAME_ID,
 } from '@testing/builders/games';
 import { buildPage } from '@testing/builders/pages';
-import { pressButton, pressControl, renderApp } from '@testing/renderApp';
+import { createErrorResponse } from '@testing/fakeApi';
+import { enterText, pressButton, pressControl, renderApp } from '@testing/renderApp';
 
 function openSummary(overrides = {}) {
   const players = [buildPlayer(), buildGuestPlayer('Cal', 'A'), buildGuestPlayer('Ben')];
@@ -26,6 +28,13 @@ async function openEditor(tabName, overrides = {}) {
   await pressButton('Edit game');
   await pressControl('tab', tabName);
   return app;
+}
+
+async function renameBen(guestName) {
+  await pressButton(/^Ben, /);
+  await pressButton(/^Rename guest/);
+  await enterText('Guest name', guestName);
+  await pressButton('Save');
 }
 
 function findScore(scoreA, scoreB) {
@@ -115,6 +124,93 @@ test("does not offer to remove a team's last player", async () => {
   await pressButton('Ben, 0 pts');
 
   expect(await screen.findByText(/^Each team needs a player/)).toBeOnTheScreen();
+});
+
+describe('renaming a guest', () => {
+  test('keeps their stats', async () => {
+    await openEditor('Players', { events: [buildEvent({ playerRef: 'ben', team: 'B' })] });
+
+    await renameBen('  Big   Ben ');
+
+    expect(await screen.findByRole('button', { name: 'Big Ben, 2 pts' })).toBeOnTheScreen();
+  });
+
+  test('renames them in the player queue', async () => {
+    const { session } = await openEditor('Players');
+    await act(() => session.playerQueue.saveQueue([buildGuest('Ben'), buildGuest('Di')]));
+
+    await renameBen('Big Ben');
+
+    expect(listNames(session.playerQueue.getQueue())).toEqual(['Big Ben', 'Di']);
+  });
+
+  test.each([
+    ['  ', 'Enter a name.'],
+    ['x'.repeat(41), 'Use 40 characters or fewer.'],
+  ])('rejects the name %j', async (guestName, expectedMessage) => {
+    await openEditor('Players');
+
+    await renameBen(guestName);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('is not offered for a user', async () => {
+    await openEditor('Players');
+
+    await pressButton('Ana Bell, 2 pts');
+
+    expect(screen.queryByRole('button', { name: /^Rename guest/ })).toBeNull();
+  });
+});
+
+describe('a guest whom another phone renamed', () => {
+  const REMOTE_GAME = buildFinalGame({
+    revision: 1,
+    players: [buildPlayer(), { ...buildGuestPlayer('Ben'), guestName: 'Benny' }],
+  });
+
+  /** The other phone's edit arrives first, so the server rejects this phone's first update. */
+  async function openEditConflict() {
+    const app = await openEditor('Players');
+    app.api.routes[`PUT /games/${GAME_ID}`] = jest.fn().mockImplementationOnce(() => {
+      app.api.routes[`GET /games/${GAME_ID}`] = REMOTE_GAME;
+      return createErrorResponse(409, 'conflict');
+    });
+    await renameBen('Big Ben');
+    await pressButton('Done');
+    await screen.findByText('Edited on two phones');
+    return app;
+  }
+
+  test('is not renamed from an outdated screen', async () => {
+    const { api } = await openEditor('Players');
+    api.routes[`GET /games/${GAME_ID}`] = REMOTE_GAME;
+
+    await renameBen('Big Ben');
+
+    expect(await screen.findByText(/^That was just changed on another phone/)).toBeOnTheScreen();
+  });
+
+  test("gets this phone's name when the user keeps the conflicting edit", async () => {
+    const { api } = await openEditConflict();
+
+    await pressButton('Keep this one');
+
+    expect(api.listRequests(`PUT /games/${GAME_ID}`)[1].body).toMatchObject({
+      baseRevision: 1,
+      players: [{}, { guestName: 'Big Ben' }],
+    });
+  });
+
+  test("has the other phone's name when the user discards the conflicting edit", async () => {
+    await openEditConflict();
+
+    await pressButton('Discard');
+    await pressButton('Discard copy');
+
+    expect(await screen.findByLabelText(/^Benny, /)).toBeOnTheScreen();
+  });
 });
 
 test('shows a pending state while the edit of a synced game waits for the server', async () => {

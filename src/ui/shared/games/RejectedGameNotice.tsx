@@ -1,40 +1,58 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
+import type { RequestErrorCode } from '@data/api/errors';
 import { useRejectionCode } from '@data/games/queries';
 import { useSession } from '@data/session/contexts';
 import { Button, Card, Column, ConfirmationSheet, Icon, Row, Text } from '../components';
 import { mdiCloudAlertOutline } from '../generated/icons';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
-/** Renders nothing unless the server has rejected the game. Discarding the game leaves the screen. */
+function describeRejection(code: RequestErrorCode): { title: string; message: string; retryLabel: string } {
+  if (code === 'edit_conflict') {
+    return {
+      title: t('games.editConflict.title'),
+      message: t('games.editConflict.message'),
+      retryLabel: t('games.editConflict.keep'),
+    };
+  }
+  // A game is always visible to its host, so not_found means that it was deleted.
+  const reasonCode = code === 'not_found' ? 'game_deleted' : code;
+  const reason = code === 'conflict' ? t('games.rejection.conflict') : t([`errors.${reasonCode}`, 'errors.unknown']);
+  return {
+    title: t('games.rejection.title'),
+    message: t('games.rejection.message', { reason }),
+    retryLabel: t('common.retry'),
+  };
+}
+
+/** Renders nothing unless the sync of the game has stopped. */
 export function RejectedGameNotice({ gameId }: { gameId: string }): ReactNode {
-  const { t } = useTranslation();
   const { games } = useSession();
   const navigation = useAppNavigation();
   const rejectionCode = useRejectionCode(gameId);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function discardGame(): Promise<void> {
-    navigation.goBack();
+    // After any other rejection, the server may have no game for this screen to show.
+    if (rejectionCode !== 'edit_conflict') {
+      navigation.goBack();
+    }
     return games.discardRejectedGame(gameId);
   }
 
   if (rejectionCode === null) {
     return null;
   }
-  // A game is always visible to its host, so not_found means that it was deleted.
-  const reasonCode = rejectionCode === 'not_found' ? 'game_deleted' : rejectionCode;
-  const reason =
-    reasonCode === 'conflict' ? t('games.rejection.conflict') : t([`errors.${reasonCode}`, 'errors.unknown']);
+  const { title, message, retryLabel } = describeRejection(rejectionCode);
   return (
     <Card role="alert">
       <Row gap="md" align="flex-start">
         <Icon path={mdiCloudAlertOutline} color="danger" />
         <Column fill gap="xxs">
-          <Text variant="bodyStrong">{t('games.rejection.title')}</Text>
+          <Text variant="bodyStrong">{title}</Text>
           <Text variant="secondary" color="textSecondary">
-            {t('games.rejection.message', { reason })}
+            {message}
           </Text>
         </Column>
       </Row>
@@ -47,7 +65,7 @@ export function RejectedGameNotice({ gameId }: { gameId: string }): ReactNode {
           style={styles.button}
         />
         <Button
-          label={t('common.retry')}
+          label={retryLabel}
           variant="secondary"
           isCompact
           onPress={() => void games.retryRejectedGame(gameId)}

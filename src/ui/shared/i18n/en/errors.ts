@@ -24,6 +24,7 @@ export const errors = {
   not_found: "That was deleted, or it isn't shared with you.",
   invalid_invite_code: "That code doesn't match a squad. It may have been reset.",
   conflict: 'That changed in the meantime. Refresh and try again.',
+  edit_conflict: 'That was just changed on another phone. Check it, then try again.',
   id_in_use: "That couldn't be saved because it clashes with something else.",
   handle_taken: 'That handle is taken. Try another.',
   edit_window_expired: 'This game can no longer be edited.',

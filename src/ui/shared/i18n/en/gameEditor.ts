@@ -32,8 +32,16 @@ export const gameEditor = {
     moveDescription: 'Their points move with them',
     remove: 'Remove from game',
     removeTitle: 'Remove {{name}}?',
-    removeMessage: 'Their points stay with the team. Their other stats are deleted, and the game leaves their career.',
+    removeGuestMessage: 'Their points stay with the team. Their other stats are deleted.',
+    removeUserMessage: 'Their points stay with the team. Their other stats are deleted, and the game leaves their career.',
     lastPlayer: 'Each team needs a player. Add someone to {{team}} before you move or remove {{name}}.',
+  },
+  rename: {
+    title: 'Rename guest',
+    description: 'They keep their stats',
+    label: 'Guest name',
+    hint: "Other games they've played keep the old name.",
+    missing: 'Enter a name.',
   },
   deletion: {
     action: 'Delete game',

@@ -90,6 +90,11 @@ export const games = {
     discardMessage: "Every play and change that hasn't synced will be lost for good.",
     discardConfirm: 'Discard copy',
   },
+  editConflict: {
+    title: 'Edited on two phones',
+    message: 'Your other phone changed the same player, squad or run. Keep the version shown here, or discard it to use that one.',
+    keep: 'Keep this one',
+  },
   removeSelf: {
     action: 'Remove me from this game',
     title: 'Remove yourself from this game?',
