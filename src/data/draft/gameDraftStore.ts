@@ -13,10 +13,25 @@ interface DraftOrigin {
   previousGameId?: string;
 }
 
+const optionsSchema = v.object({
+  mode: v.picklist(['live', 'finished']),
+  /** Undefined while the squad is the preselected one. `runId` is undefined while the run is. */
+  selection: v.optional(
+    v.object({ squadId: v.nullable(v.string()), squadName: v.nullable(v.string()), runId: v.nullish(v.string()) }),
+  ),
+  rules: v.object({ targetScore: v.string(), winByTwo: v.boolean() }),
+  result: v.object({ scoreA: v.string(), scoreB: v.string(), startedAt: v.pipe(v.string(), v.toDate()) }),
+});
+
+/** The options step as the host left it. Its text is not validated yet. */
+export type StoredOptions = v.InferOutput<typeof optionsSchema>;
+
 export interface StoredDraft {
   origin: DraftOrigin;
   sport: Sport;
   draft: Draft;
+  /** Undefined for the game after `previousGameId`, and in a record from an earlier version of the app. */
+  options?: StoredOptions;
 }
 
 /** The drafts that were neither started nor discarded, one for each origin. They exist only on this phone. */
@@ -34,6 +49,7 @@ const storedDraftSchema = v.object({
   origin: v.object({ squadId: idSchema, runId: idSchema, previousGameId: idSchema }),
   sport: sportSchema,
   draft: v.object({ A: groupSchema, B: groupSchema, playerQueue: groupSchema }),
+  options: v.optional(optionsSchema),
 });
 
 function getRecordId({ squadId, runId, previousGameId }: DraftOrigin): string {

@@ -10,9 +10,7 @@ import { applyGameEdit, type GameRecord, type GameRevision } from './gameRecord'
 const SETTING_KEYS = ['squadId', 'runId', 'targetScore', 'winByTwo'] as const;
 
 function hasSameStatesAndOrder(first: GamePlayer[], second: GamePlayer[]): boolean {
-  return (
-    listChangedPlayerIds(first, second).length === 0 && first.every(({ id }, index) => second[index]?.id === id)
-  );
+  return listChangedPlayerIds(first, second).length === 0 && first.every(({ id }, index) => second[index]?.id === id);
 }
 
 /** True after an update whose reply was lost. To send it again would fail once the edit window has closed. */

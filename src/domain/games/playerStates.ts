@@ -22,7 +22,9 @@ export function isSamePlayerState(first: PlayerState, second: PlayerState): bool
 /** Returns the ids of the players who were added, removed, renamed or moved to the other team. */
 export function listChangedPlayerIds(previousPlayers: GamePlayer[], players: GamePlayer[]): string[] {
   const playerIds = new Set([...previousPlayers, ...players].map(player => player.id));
-  return [...playerIds].filter(id => !isSamePlayerState(getPlayerState(previousPlayers, id), getPlayerState(players, id)));
+  return [...playerIds].filter(
+    id => !isSamePlayerState(getPlayerState(previousPlayers, id), getPlayerState(players, id)),
+  );
 }
 
 /**

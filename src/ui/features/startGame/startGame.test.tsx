@@ -4,28 +4,8 @@ import { buildGameListItem, buildGameSetup } from '@testing/builders/games';
 import { buildPage } from '@testing/builders/pages';
 import { buildRun, RUN_ID } from '@testing/builders/runs';
 import { buildSquad, SQUAD_ID } from '@testing/builders/squads';
-import { getNewestLocalGame, listDraftedNames } from '@testing/draft';
-import { enterText, pressButton, pressControl, renderApp, restartApp } from '@testing/renderApp';
-
-async function openDraft(routes = {}) {
-  const app = await renderApp({ routes: { 'GET /games': buildPage(), 'GET /roster': buildPage(), ...routes } });
-  await pressButton('Start Game');
-  await pressButton('Basketball');
-  return app;
-}
-
-async function addGuests(text) {
-  await pressButton('Add guest');
-  await enterText('Guest names', text);
-  await pressButton(/^Add (\d+ )?players?$/);
-}
-
-async function openOptions(routes = {}) {
-  const app = await openDraft({ 'GET /roster': buildPage(buildGuestEntry('Ben')), ...routes });
-  await pressButton('Add Ben to Team B');
-  await pressButton('Next');
-  return app;
-}
+import { addGuests, getNewestLocalGame, listDraftedNames, openDraft, openOptions } from '@testing/draft';
+import { enterText, pressButton, pressControl } from '@testing/renderApp';
 
 describe('draft', () => {
   test('opens with the host on Team A', async () => {
@@ -125,60 +105,6 @@ describe('draft', () => {
     await pressButton('Close');
 
     expect(await screen.findByText('Discard these teams?')).toBeOnTheScreen();
-  });
-});
-
-describe('after the app is killed', () => {
-  const DRAFT_CARD = 'Continue your draft, Basketball · 1 vs 1';
-
-  test('Home reopens an unstarted draft', async () => {
-    await restartApp(await openOptions());
-
-    await pressButton(DRAFT_CARD);
-
-    expect(listDraftedNames('Team B')).toEqual(['Ben']);
-  });
-
-  test('a reopened draft steps back to the sports', async () => {
-    await restartApp(await openOptions());
-    await pressButton(DRAFT_CARD);
-
-    await pressButton('Back');
-
-    expect(await screen.findByText('What are you playing?')).toBeOnTheScreen();
-  });
-
-  test('Start Game still has the teams', async () => {
-    await restartApp(await openOptions());
-
-    await pressButton('Start Game');
-    await pressButton('Soccer');
-
-    expect(listDraftedNames('Team B')).toEqual(['Ben']);
-  });
-
-  test('Home discards an unstarted draft', async () => {
-    await restartApp(await openOptions());
-
-    await pressButton('Discard draft');
-    await pressButton('Discard');
-
-    expect(screen.queryByRole('button', { name: DRAFT_CARD })).toBeNull();
-  });
-
-  test.each([
-    ['started', ['Start']],
-    ['discarded', ['Back', 'Back', 'Close', 'Discard']],
-  ])('Home does not offer a draft that was %s', async (_description, buttonNames) => {
-    const app = await openOptions();
-    for (const buttonName of buttonNames) {
-      await pressButton(buttonName);
-    }
-
-    await restartApp(app);
-
-    await screen.findByRole('button', { name: 'Start Game' });
-    expect(screen.queryByRole('button', { name: DRAFT_CARD })).toBeNull();
   });
 });
 

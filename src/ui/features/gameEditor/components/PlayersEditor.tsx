@@ -4,15 +4,7 @@ import { useSession } from '@data/session/contexts';
 import { calculateBoxScore } from '@domain/games/boxScore';
 import { removePlayer } from '@domain/games/players';
 import { TEAMS } from '@domain/games/score';
-import {
-  Avatar,
-  CardList,
-  Column,
-  ConfirmationSheet,
-  ListRow,
-  ScrollContent,
-  Text,
-} from '@ui/shared/components';
+import { Avatar, CardList, Column, ConfirmationSheet, ListRow, ScrollContent, Text } from '@ui/shared/components';
 import { formatStatSummary } from '@ui/shared/games/gameText';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
@@ -71,9 +63,13 @@ export function PlayersEditor({ game, runEdit }: EditorTabProps): ReactNode {
       {selectedPlayer && sheet?.name === 'remove' && (
         <ConfirmationSheet
           title={t('gameEditor.players.removeTitle', { name: getPlayerName(selectedPlayer) })}
-          message={t(selectedPlayer.user ? 'gameEditor.players.removeUserMessage' : 'gameEditor.players.removeGuestMessage')}
+          message={t(
+            selectedPlayer.user ? 'gameEditor.players.removeUserMessage' : 'gameEditor.players.removeGuestMessage',
+          )}
           confirmLabel={t('common.remove')}
-          onConfirm={() => games.updatePlayer(game.id, selectedPlayer, players => removePlayer(players, selectedPlayer))}
+          onConfirm={() =>
+            games.updatePlayer(game.id, selectedPlayer, players => removePlayer(players, selectedPlayer))
+          }
           onClose={closeSheet}
         />
       )}

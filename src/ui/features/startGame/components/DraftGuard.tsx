@@ -15,7 +15,8 @@ interface DraftGuardProps extends StoredDraft {
  * Keeps a changed draft in storage, and asks before it is discarded. Once there is a `createdGameId`, it stops doing
  * both and then calls `onOpenGame`.
  */
-export function DraftGuard({ origin, sport, draft, isChanged, createdGameId, onOpenGame }: DraftGuardProps): ReactNode {
+export function DraftGuard(props: DraftGuardProps): ReactNode {
+  const { origin, sport, draft, options, isChanged, createdGameId, onOpenGame } = props;
   const { t } = useTranslation();
   const { gameDrafts } = useSession();
   const openGame = useEffectEvent(onOpenGame);
@@ -23,9 +24,9 @@ export function DraftGuard({ origin, sport, draft, isChanged, createdGameId, onO
   const { squadId, runId, previousGameId } = origin;
 
   useEffect(() => {
-    const storedDraft = { origin: { squadId, runId, previousGameId }, sport, draft };
+    const storedDraft = { origin: { squadId, runId, previousGameId }, sport, draft, options };
     void (isGuarded ? gameDrafts.saveDraft(storedDraft) : gameDrafts.deleteDraft(storedDraft.origin));
-  }, [gameDrafts, isGuarded, squadId, runId, previousGameId, sport, draft]);
+  }, [gameDrafts, isGuarded, squadId, runId, previousGameId, sport, draft, options]);
 
   useEffect(() => {
     if (createdGameId !== null) {

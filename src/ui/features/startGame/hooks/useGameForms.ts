@@ -1,6 +1,7 @@
+import { useMemo } from 'react';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import type { GameRules } from '@domain/games/score';
 import { LIMITS } from '@domain/generated/catalog';
@@ -47,21 +48,40 @@ const resultSchema = v.object({
   ),
 });
 
-export type RulesForm = UseFormReturn<v.InferInput<typeof rulesSchema>, unknown, v.InferOutput<typeof rulesSchema>>;
-export type ResultForm = UseFormReturn<v.InferInput<typeof resultSchema>, unknown, v.InferOutput<typeof resultSchema>>;
+type RulesValues = v.InferInput<typeof rulesSchema>;
+type ResultValues = v.InferInput<typeof resultSchema>;
 
-/** A field follows the preselected rules, which can load late, until the user changes it. */
-export function useRulesForm({ targetScore, winByTwo }: GameRules): RulesForm {
+export type RulesForm = UseFormReturn<RulesValues, unknown, v.InferOutput<typeof rulesSchema>>;
+export type ResultForm = UseFormReturn<ResultValues, unknown, v.InferOutput<typeof resultSchema>>;
+
+/** Without `restoredValues`, a field follows the preselected rules, which can load late, until the user changes it. */
+export function useRulesForm({ targetScore, winByTwo }: GameRules, restoredValues: RulesValues | undefined): RulesForm {
   return useForm({
     resolver: standardSchemaResolver(rulesSchema),
-    values: { targetScore: String(targetScore ?? ''), winByTwo },
+    values: restoredValues ?? { targetScore: String(targetScore ?? ''), winByTwo },
     resetOptions: { keepDirtyValues: true },
   });
 }
 
-export function useResultForm(startedAt: Date): ResultForm {
+export function useResultForm(startedAt: Date, restoredValues: ResultValues | undefined): ResultForm {
   return useForm({
     resolver: standardSchemaResolver(resultSchema),
-    defaultValues: { scoreA: '', scoreB: '', startedAt },
+    defaultValues: restoredValues ?? { scoreA: '', scoreB: '', startedAt },
   });
+}
+
+/** The result keeps its identity until a field changes. */
+export function useFormValues(
+  rulesForm: RulesForm,
+  resultForm: ResultForm,
+): { rules: RulesValues; result: ResultValues } {
+  const [targetScore, winByTwo] = useWatch({ control: rulesForm.control, name: ['targetScore', 'winByTwo'] });
+  const [scoreA, scoreB, startedAt] = useWatch({
+    control: resultForm.control,
+    name: ['scoreA', 'scoreB', 'startedAt'],
+  });
+  return useMemo(
+    () => ({ rules: { targetScore, winByTwo }, result: { scoreA, scoreB, startedAt } }),
+    [targetScore, winByTwo, scoreA, scoreB, startedAt],
+  );
 }

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useMemo, useState } from 'react';
+import type { StoredOptions } from '@data/draft/gameDraftStore';
 import { useLastHostedGame, useRecentRuns } from '@data/draft/queries';
 import { useSquads } from '@data/squads/queries';
 import {
@@ -12,7 +12,7 @@ import {
 import type { GameRules } from '@domain/games/score';
 import type { Run, Sport, Squad } from '@domain/generated/api';
 import { hasStarted, isOverdue } from '@domain/runs/timing';
-import { useResultForm, useRulesForm, type ResultForm, type RulesForm } from './useGameForms';
+import { useFormValues, useResultForm, useRulesForm, type ResultForm, type RulesForm } from './useGameForms';
 
 /** The squad or run from which Start Game was opened. `run` is undefined until `runId` has loaded. */
 export interface GameOrigin {
@@ -21,7 +21,7 @@ export interface GameOrigin {
   run?: Run;
 }
 
-export type GameMode = 'live' | 'finished';
+export type GameMode = StoredOptions['mode'];
 
 export interface GameOptions extends GameSquad {
   mode: GameMode;
@@ -30,32 +30,38 @@ export interface GameOptions extends GameSquad {
   preselectedRules: GameRules;
   rulesForm: RulesForm;
   resultForm: ResultForm;
+  storedOptions: StoredOptions;
   selectMode: (mode: GameMode) => void;
   selectSquad: (squad: Squad | null) => void;
   selectRun: (runId: string | null) => void;
   restorePreselection: () => void;
 }
 
-export function useGameOptions(sport: Sport, origin: GameOrigin): GameOptions {
+export function useGameOptions(sport: Sport, origin: GameOrigin, restored: StoredOptions | undefined): GameOptions {
   const { run } = origin;
   const squads = useSquads().data;
   const runs = useRecentRuns();
   const lastGame = useLastHostedGame(sport);
   const [openedAt] = useState(() => new Date());
-  const [mode, selectMode] = useState<GameMode>(run && isOverdue(run, openedAt) ? 'finished' : 'live');
-  const [selectedSquad, setSelectedSquad] = useState<GameSquad>();
-  const [selectedRunId, setSelectedRunId] = useState<string | null>();
+  const [mode, selectMode] = useState(restored?.mode ?? (run && isOverdue(run, openedAt) ? 'finished' : 'live'));
+  const [selection, setSelection] = useState(restored?.selection);
+  const [restoredRules, setRestoredRules] = useState(restored?.rules);
 
   const preselectedRules = preselectRules(sport, lastGame);
-  const rulesForm = useRulesForm(preselectedRules);
-  const resultForm = useResultForm(run && hasStarted(run, openedAt) ? new Date(run.startsAt) : openedAt);
-  const loggedStartedAt = useWatch({ control: resultForm.control, name: 'startedAt' });
-  const startedAt = mode === 'live' ? openedAt : loggedStartedAt;
+  const rulesForm = useRulesForm(preselectedRules, restoredRules);
+  const resultForm = useResultForm(
+    run && hasStarted(run, openedAt) ? new Date(run.startsAt) : openedAt,
+    restored?.result,
+  );
+  const formValues = useFormValues(rulesForm, resultForm);
+  const storedOptions = useMemo(() => ({ mode, selection, ...formValues }), [mode, selection, formValues]);
+  const startedAt = mode === 'live' ? openedAt : formValues.result.startedAt;
 
   const originSquad = origin.squadId ? { squadId: origin.squadId, squadName: run?.squadName ?? null } : undefined;
-  const squad = selectedSquad ?? preselectSquad(originSquad ?? lastGame, squads);
+  const squad = preselectSquad(selection ?? originSquad ?? lastGame, squads);
   const originRunId = squad.squadId === origin.squadId ? origin.runId : undefined;
   const preselectedRunId = originRunId ?? preselectRunId(runs, { ...squad, sport }, startedAt);
+  const selectedRunId = squad.squadId === selection?.squadId ? selection.runId : undefined;
 
   return {
     ...squad,
@@ -65,15 +71,13 @@ export function useGameOptions(sport: Sport, origin: GameOrigin): GameOptions {
     preselectedRules,
     rulesForm,
     resultForm,
+    storedOptions,
     selectMode,
-    selectRun: setSelectedRunId,
-    selectSquad(newSquad) {
-      setSelectedSquad(toGameSquad(newSquad));
-      setSelectedRunId(undefined);
-    },
+    selectSquad: newSquad => setSelection(toGameSquad(newSquad)),
+    selectRun: runId => setSelection({ ...squad, runId }),
     restorePreselection() {
-      setSelectedSquad(undefined);
-      setSelectedRunId(undefined);
+      setSelection(undefined);
+      setRestoredRules(undefined);
       rulesForm.reset(undefined, { keepDirtyValues: false });
     },
   };

@@ -30,7 +30,7 @@ export function useStartGame(origin: GameOrigin, onCreated: (gameId: string) => 
   const [draft, setDraft] = useState(
     storedDraft?.draft ?? { A: [createUserParticipant(user)], B: [], playerQueue: [] },
   );
-  const options = useGameOptions(sport, origin);
+  const options = useGameOptions(sport, origin, storedDraft?.options);
   const setup = { id: gameId, sport, squadId: options.squadId, squadName: options.squadName, runId: options.runId };
 
   const startLiveGame = options.rulesForm.handleSubmit(({ targetScore, winByTwo }) => {

@@ -51,6 +51,7 @@ function StartGameSteps(origin: GameOrigin): ReactNode {
         origin={origin}
         sport={state.sport}
         draft={state.draft}
+        options={state.options.storedOptions}
         isChanged={state.hasDraftedPlayers}
         createdGameId={createdGameId}
         onOpenGame={gameId => appNavigation.replace('Game', { gameId })}

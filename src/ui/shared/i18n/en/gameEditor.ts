@@ -33,7 +33,8 @@ export const gameEditor = {
     remove: 'Remove from game',
     removeTitle: 'Remove {{name}}?',
     removeGuestMessage: 'Their points stay with the team. Their other stats are deleted.',
-    removeUserMessage: 'Their points stay with the team. Their other stats are deleted, and the game leaves their career.',
+    removeUserMessage:
+      'Their points stay with the team. Their other stats are deleted, and the game leaves their career.',
     lastPlayer: 'Each team needs a player. Add someone to {{team}} before you move or remove {{name}}.',
   },
   rename: {

@@ -92,7 +92,8 @@ export const games = {
   },
   editConflict: {
     title: 'Edited on two phones',
-    message: 'Your other phone changed the same player, squad or run. Keep the version shown here, or discard it to use that one.',
+    message:
+      'Your other phone changed the same player, squad or run. Keep the version shown here, or discard it to use that one.',
     keep: 'Keep this one',
   },
   removeSelf: {
