@@ -4,10 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
 import { pino } from 'pino';
-import type { Config } from '../src/config.ts';
+import { ConfigurationError, type Config } from '../src/config.ts';
 import { migrateDatabase } from '../src/lib/migrations.ts';
-
-export class DatabaseUnreachableError extends Error {}
 
 export interface TemporaryStorage {
   config: Pick<Config, 'DATABASE_URL' | 'MEDIA_DIRECTORY'>;
@@ -34,7 +32,7 @@ async function runMaintenanceQuery(databaseUrl: string, text: string, values: st
     await client.connect();
   } catch (error) {
     const { code = '', message } = error as NodeJS.ErrnoException;
-    throw new DatabaseUnreachableError(
+    throw new ConfigurationError(
       `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${message || code}). ` +
         'Start PostgreSQL, or set DATABASE_URL in the environment or in server/.env (see server/.env.example).',
     );
@@ -46,7 +44,7 @@ async function runMaintenanceQuery(databaseUrl: string, text: string, values: st
   }
 }
 
-export async function checkDatabaseConnection(databaseUrl: string): Promise<void> {
+export async function checkDatabaseServer(databaseUrl: string): Promise<void> {
   await runMaintenanceQuery(databaseUrl, 'SELECT');
 }
 

@@ -2,8 +2,9 @@ import { parseArgs } from 'node:util';
 import { buildApp } from '../src/app.ts';
 import { systemClock } from '../src/lib/clock.ts';
 import { startServer } from '../src/server.ts';
+import { runEntryPoint } from '../src/startup.ts';
 import { createDevelopmentConfig } from './config.ts';
-import { createTemporaryStorage, DatabaseUnreachableError, prepareDatabase } from './databases.ts';
+import { createTemporaryStorage, prepareDatabase } from './databases.ts';
 import { loadDemoDataOnce } from './demo/index.ts';
 import { TEST_LOGINS } from './demo/users.ts';
 import { createDevelopmentDependencies } from './dependencies.ts';
@@ -45,9 +46,4 @@ async function startDevelopmentServer(): Promise<void> {
   }
 }
 
-try {
-  await startDevelopmentServer();
-} catch (error) {
-  console.error(error instanceof DatabaseUnreachableError ? error.message : error);
-  process.exit(1);
-}
+await runEntryPoint(startDevelopmentServer);

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { ConfigurationError, loadEnvironmentFile } from './config.ts';
 import type { Queryable } from './lib/database.ts';
 
-/** Runs a production entry point. A ConfigurationError ends the process with its message and no stack trace. */
+/** Loads `.env` and calls `runCommand`. A ConfigurationError ends the process with its message and no stack trace. */
 export async function runEntryPoint(runCommand: () => Promise<void>): Promise<void> {
   try {
     loadEnvironmentFile();
