@@ -134,6 +134,6 @@ test('deletes an account that has no profile yet', async () => {
   assert.equal(response.status, 204);
 });
 
-test('returns false from deleteAccount for an unknown id', async () => {
-  assert.equal(await deleteAccount(server.dependencies, randomUUID()), false);
+test('ignores the deletion of an account that does not exist', async () => {
+  await assert.doesNotReject(deleteAccount(server.dependencies, randomUUID()));
 });

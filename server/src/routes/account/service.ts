@@ -85,13 +85,12 @@ async function publishDeletion(dependencies: Dependencies, userId: string, chang
   await publishHighlightUpdates(dependencies, changes.highlightGameIds);
 }
 
-/** Jobs delete the user's files afterwards. Returns false when `userId` does not exist. */
-export async function deleteAccount(dependencies: Dependencies, userId: string): Promise<boolean> {
+/** Jobs delete the user's files afterwards. Does nothing when `userId` does not exist. */
+export async function deleteAccount(dependencies: Dependencies, userId: string): Promise<void> {
   const changes = await dependencies.database.runTransaction(transaction =>
     deleteAccountRows(transaction, dependencies, userId),
   );
   if (changes) {
     await publishDeletion(dependencies, userId, changes);
   }
-  return changes !== undefined;
 }
