@@ -1,5 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
-import { v4 as createUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import type { Billing, Entitlement } from '@device/billing';
 import type { KeyValueStorage } from '@device/storage';
 
@@ -60,7 +60,7 @@ export function createFakeBilling(storage: KeyValueStorage, getOutcome: () => Bi
       }
       const purchaseTime = new Date();
       const entitlement = await savePurchase({
-        purchaseId: createUuid(),
+        purchaseId: createId(),
         userId,
         purchasedAt: purchaseTime.toISOString(),
         expiresAt: addMonths(purchaseTime, 1).toISOString(),

@@ -1,4 +1,4 @@
-/** The demo squads have this machine's time zone, so its local time is theirs. */
+/** The demo squads have the system time zone, so the local time of a Date is theirs. */
 export function getLocalTime(date: Date, dayOffset: number, hour: number, minute = 0): Date {
   return new Date(date.getFullYear(), date.getMonth(), date.getDate() + dayOffset, hour, minute);
 }

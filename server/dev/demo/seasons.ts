@@ -16,7 +16,7 @@ const DEMO_SEASONS: DemoSeason[] = [
   { squad: DEMO_SQUADS.soccer, startOffset: -63, endOffset: 21 },
 ];
 
-/** The ISO 8601 date in this machine's time zone, which is that of the demo squads. */
+/** The ISO 8601 date in the system time zone, which is that of the demo squads. */
 function formatDate(time: Date): string {
   return time.toLocaleDateString('sv-SE');
 }

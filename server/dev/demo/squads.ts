@@ -4,7 +4,7 @@ import { DEMO_SQUADS, type DemoContext } from './context.ts';
 
 const SQUAD_AGE_DAYS = 150;
 
-/** The squads take this machine's time zone, as they would take that of their creator's phone. */
+/** The squads take the system time zone, as they would take that of their creator's phone. */
 export async function createDemoSquads({ users, now, clock }: DemoContext): Promise<void> {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   clock.setTime(addMilliseconds(now, -SQUAD_AGE_DAYS * DAY_MS));

@@ -1,4 +1,4 @@
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import type { Files, UploadRequest } from '@device/files';
 import type { Image } from '@domain/generated/api';
 import type { SessionContext } from '../session/sessionContext';
@@ -41,6 +41,6 @@ export async function uploadAvatarChange(
   if (typeof change !== 'string') {
     return change;
   }
-  const image = await uploadImage(session, { id: generateUuid(), uri: change, kind: 'avatar' });
+  const image = await uploadImage(session, { id: createId(), uri: change, kind: 'avatar' });
   return image.id;
 }

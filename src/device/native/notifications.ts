@@ -8,7 +8,7 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { v4 as createUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import type { LocalNotification, LocalNotifications } from '../notifications';
 
 // Android's settings show the channel names to the user.
@@ -36,7 +36,7 @@ function toNativeNotification({ id, title, body, url }: LocalNotification, chann
     title: escapeText(title),
     body: escapeText(body),
     // `instanceId` tells apart notifications that share an `id`.
-    data: { url, instanceId: createUuid() },
+    data: { url, instanceId: createId() },
     android: {
       channelId,
       smallIcon: 'ic_notification',

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { v4 as createUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import type { PushRegistrar } from '../notifications';
 import type { KeyValueStorage } from '../storage';
 import { registerBackgroundTask } from './backgroundFetch';
@@ -9,7 +9,7 @@ const TOKEN_KEY = 'pushToken';
 /** No push vendor issues a token, so a random id identifies the installation. */
 export function createPushRegistrar(installationStorage: KeyValueStorage): PushRegistrar {
   // Created once, so that concurrent first calls agree.
-  const initialToken = createUuid();
+  const initialToken = createId();
   return {
     async getRegistration() {
       const token = (await installationStorage.getItem(TOKEN_KEY)) ?? initialToken;
