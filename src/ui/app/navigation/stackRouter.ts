@@ -3,14 +3,14 @@ import type { StackParams } from '@ui/shared/navigation/types';
 
 type StackRouter<Action extends NavigationAction> = Router<StackNavigationState<StackParams>, Action>;
 
-const CLOSING_ACTION_TYPES = ['GO_BACK', 'REPLACE'];
+const CLOSING_ACTION_TYPES = ['GO_BACK', 'POP', 'REPLACE'];
 
 /** A route's key starts with its name, which tells this stack's routes from those of a nested navigator. */
 function isClosedRoute({ routeNames, routes }: StackNavigationState<StackParams>, routeKey = ''): boolean {
   return routeNames.some(name => routeKey.startsWith(`${name}-`)) && !routes.some(({ key }) => key === routeKey);
 }
 
-/** A save can finish after the user has left its screen. Its `goBack` or `replace` would then close another screen. */
+/** A save can finish after the user has left its screen. Its `goBack`, `pop` or `replace` would then close another. */
 export function ignoreClosedScreens<Action extends NavigationAction>(
   router: StackRouter<Action>,
 ): Partial<StackRouter<Action>> {
