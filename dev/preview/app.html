@@ -19,6 +19,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A browser scrolls a view with hidden overflow to reveal a focused field, which displaces a sheet. A phone cannot. */
+      [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
       input,
       textarea {
         outline: none;
