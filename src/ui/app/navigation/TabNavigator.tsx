@@ -64,6 +64,7 @@ export function TabNavigator(): ReactNode {
           <Icon
             path={TAB_ICONS[route.name][focused ? 'selected' : 'unselected']}
             color={focused ? 'primary' : 'textSecondary'}
+            hasFixedSize
           />
         ),
       })}

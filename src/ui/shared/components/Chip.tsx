@@ -64,7 +64,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { maxWidth: 280 },
+  target: { maxWidth: 280, paddingVertical: spacing.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -18,7 +18,7 @@ export function IconTile({ icon, color = 'primary', size = 36 }: IconTileProps):
       justify="center"
       style={{ width: size, height: size, borderRadius: radius.chip, backgroundColor: getTint(colors[color]) }}
     >
-      <Icon path={icon} size={size * 0.55} color={color} />
+      <Icon path={icon} size={size * 0.55} color={color} hasFixedSize />
     </Column>
   );
 }

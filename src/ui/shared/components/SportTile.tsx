@@ -12,7 +12,7 @@ export function SportTile({ sport, size = 40 }: { sport: Sport; size?: number })
       justify="center"
       style={{ width: size, height: size, borderRadius: radius.chip, backgroundColor: getSportColor(sport) }}
     >
-      <Icon path={getSportIcon(sport)} size={size * 0.6} color="onArtwork" />
+      <Icon path={getSportIcon(sport)} size={size * 0.6} color="onArtwork" hasFixedSize />
     </Column>
   );
 }

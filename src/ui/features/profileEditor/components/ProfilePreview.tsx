@@ -31,7 +31,7 @@ function PhotoButton({ name, photoUri, onPick }: PhotoButtonProps): ReactNode {
         </Column>
       )}
       <Column style={styles.cameraBadge}>
-        <Icon path={mdiCamera} size={16} color="artworkShade" />
+        <Icon path={mdiCamera} size={16} color="artworkShade" hasFixedSize />
       </Column>
     </Touchable>
   );

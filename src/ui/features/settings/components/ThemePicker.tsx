@@ -61,7 +61,7 @@ export function ThemePicker(): ReactNode {
               <ThemeThumbnail colorSchemes={colorSchemes} />
             </Row>
             <Row wrap gap="xs" justify="center">
-              {isSelected && <Icon path={mdiCheckCircle} size={16} color="primary" />}
+              {isSelected && <Icon path={mdiCheckCircle} size={16} color="primary" hasFixedSize />}
               <Text variant="secondaryStrong" color={isSelected ? 'primary' : 'textSecondary'} numberOfLines={1}>
                 {label}
               </Text>
