@@ -23,6 +23,12 @@ test('stores the chosen theme', async () => {
   expect(await device.storage.getItem('themePreference')).toBe('dark');
 });
 
+test('shows the app version', async () => {
+  await openSettings();
+
+  expect(screen.getByText(/^Runback version \d+\.\d+\.\d+$/)).toBeOnTheScreen();
+});
+
 test('signs out without a connection', async () => {
   const { device } = await openSettings();
   await pressButton('Sign out');

@@ -13,6 +13,7 @@ import {
   ScreenHeader,
   ScrollContent,
   SectionHeader,
+  Text,
 } from '@ui/shared/components';
 import { formatDate } from '@ui/shared/format/dates';
 import {
@@ -30,6 +31,7 @@ import { usePlan } from '@ui/shared/highlights/usePlan';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { useTheme } from '@ui/shared/theme';
+import { version } from '../../../../../package.json';
 import { AccountCard } from '../components/AccountCard';
 import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
 import { SignOutSheet } from '../components/SignOutSheet';
@@ -128,6 +130,9 @@ export function SettingsScreen(): ReactNode {
             onPress={() => setOpenSheet('deleteAccount')}
           />
         </CardList>
+        <Text variant="secondary" color="textSecondary" align="center">
+          {t('settings.version', { version })}
+        </Text>
       </ScrollContent>
       {openSheet === 'signOut' && <SignOutSheet onClose={() => setOpenSheet(null)} />}
       {openSheet === 'deleteAccount' && <DeleteAccountSheet onClose={() => setOpenSheet(null)} />}

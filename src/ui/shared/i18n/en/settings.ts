@@ -9,6 +9,7 @@ export const settings = {
   export: { title: 'Export my games', description: 'Every game, as a spreadsheet' },
   privacyPolicy: 'Privacy policy',
   termsOfUse: 'Terms of use',
+  version: 'Runback version {{version}}',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
