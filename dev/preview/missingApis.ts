@@ -1,7 +1,8 @@
-import { Appearance, BackHandler, Dimensions, TextInput } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler, Dimensions, TextInput } from 'react-native';
 
 /** Adds the React Native APIs that the app uses and that react-native-web lacks. */
 export function installMissingApis(): void {
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
   Object.assign(Appearance, { setColorScheme: () => undefined });
   Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createUser } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import {
   addPlayerStat,
   addPlays,
@@ -13,9 +13,18 @@ import {
   getPlayerButton,
   listGuestNames,
 } from '../support/games';
-import { failRequests, getVisibleText, openLink, pressButton, setOnline, stallRequests } from '../support/phone';
+import {
+  failRequests,
+  getButton,
+  getVisibleText,
+  openLink,
+  pressButton,
+  setOnline,
+  stallRequests,
+} from '../support/phone';
 import { openScoreboard } from '../support/scoreboard';
 
+const PORTRAIT_VIEWPORT = { width: 390, height: 844 };
 const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen Jr.';
 
@@ -25,6 +34,22 @@ function getTimeBefore(durationSec) {
 
 function listPlays(statKey, playerIndexes) {
   return playerIndexes.map(playerIndex => ({ playerIndex, statKey }));
+}
+
+function hasOverlap(firstBox, secondBox) {
+  return firstBox.y < secondBox.y + secondBox.height && secondBox.y < firstBox.y + firstBox.height;
+}
+
+/** Returns the names of the parts of the scoreboard that share any vertical space with the toast. */
+async function listCoveredParts(page, buttonName) {
+  const locatorsByName = {
+    timer: page.getByRole('timer'),
+    score: page.getByRole('heading', { name: /^Team A: / }),
+    button: getButton(page, buttonName),
+  };
+  const toastBox = await page.getByRole('alert').boundingBox();
+  const boxes = await Promise.all(Object.values(locatorsByName).map(locator => locator.boundingBox()));
+  return Object.keys(locatorsByName).filter((_, index) => hasOverlap(toastBox, boxes[index]));
 }
 
 test('scoreboard', async ({ openApp }) => {
@@ -80,6 +105,23 @@ test('scoreboard with 11 a side and a three-digit score', async ({ openApp }) =>
   await page.setViewportSize(LANDSCAPE_VIEWPORT);
   await checkScreen(page, 'scoreboard-landscape');
 });
+
+for (const { orientation, viewport, buttonName } of [
+  { orientation: 'portrait', viewport: PORTRAIT_VIEWPORT, buttonName: 'End Game' },
+  { orientation: 'landscape', viewport: LANDSCAPE_VIEWPORT, buttonName: 'Add 1 to Team A' },
+]) {
+  test(`a toast covers neither the timer, the score nor the main action in ${orientation}`, async ({ openApp }) => {
+    const host = await createUser();
+    const page = await openScoreboard(openApp, host, await createLiveGame(host, { targetScore: 21 }));
+    await page.setViewportSize(viewport);
+    await failRequests(page, '**/events');
+
+    await addTeamPoints(page, 'A', 2);
+
+    await expect.poll(() => listCoveredParts(page, buttonName)).toEqual([]);
+    await checkScreen(page, `scoreboard-error-${orientation}`);
+  });
+}
 
 test('scoreboard options and rejection', async ({ openApp }) => {
   const host = await createUser();

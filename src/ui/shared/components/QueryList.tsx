@@ -7,8 +7,8 @@ import { useRefreshControl, type Refetchable } from '../hooks/useRefreshControl'
 import { spacing, useTheme } from '../theme';
 import { CardRow } from './Card';
 import { getVisibleData, QueryFallback, type QueryState } from './QueryContent';
-import { ScrollInsetContext } from './Screen';
 import { ScrollContent } from './ScrollContent';
+import { ScrollInsetContext } from './ScrollInset';
 import { Skeleton } from './Skeleton';
 import { TextButton } from './TextButton';
 

@@ -1,21 +1,21 @@
-import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@data/query/useIsOnline';
 import { mdiCloudOffOutline } from '../generated/icons';
 import { createThemedStyles, spacing } from '../theme';
+import { ToastOutlet } from '../toast/ToastOutlet';
 import { Banner } from './Banner';
-
-/** The space that a screen's scrolling content adds at its end, where it extends under the home indicator. */
-export const ScrollInsetContext = createContext(0);
+import { ScrollInsetContext } from './ScrollInset';
 
 interface ScreenProps {
   header?: ReactNode;
   /** Stays above the keyboard and the home indicator. It holds the screen's primary action. */
   footer?: ReactNode;
-  /** Keeps the content above the home indicator. Set it when there is no `footer` and the bottom does not scroll. */
+  /** Set it when the bottom of the content does not scroll. Neither the home indicator nor a toast then covers it. */
   hasFixedContent?: boolean;
   /** Artwork behind the content, which also extends under the status bar. */
   background?: ReactNode;
@@ -26,7 +26,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
-  hasFixedContent = footer !== undefined,
+  hasFixedContent,
   background,
   offlineMessage,
   children,
@@ -36,8 +36,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInNavigator = useContext(NavigationContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
-  const paddingBottom = hasFixedContent ? bottomInset : 0;
+  const paddingBottom = footer || hasFixedContent ? bottomInset : 0;
   return (
     <View
       style={[
@@ -56,7 +57,10 @@ export function Screen({
           />
         )}
         <View style={styles.fill}>
-          <ScrollInsetContext value={bottomInset - paddingBottom}>{children}</ScrollInsetContext>
+          <ScrollInsetContext value={bottomInset - paddingBottom}>
+            {children}
+            {isInNavigator && !hasFixedContent && <ToastOutlet />}
+          </ScrollInsetContext>
         </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>

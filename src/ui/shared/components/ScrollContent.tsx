@@ -2,7 +2,7 @@ import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useRefreshControl, type Refetchable } from '../hooks/useRefreshControl';
 import { spacing } from '../theme';
-import { ScrollInsetContext } from './Screen';
+import { ScrollInsetContext } from './ScrollInset';
 
 interface ScrollContentProps {
   /** Pull to refresh refetches these. */

@@ -1,5 +1,5 @@
 import { AccessibilityInfo, Text } from 'react-native';
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initializeI18n } from '../i18n';
 import { Sheet } from './Sheet';
@@ -10,8 +10,8 @@ function ScreenWithSheets({ titles }) {
     <GestureHandlerRootView>
       <SheetHost>
         <Text>Screen</Text>
-        {titles.map(title => (
-          <Sheet key={title} title={title} onClose={jest.fn()} />
+        {titles.map((title, index) => (
+          <Sheet key={index} title={title} onClose={jest.fn()} />
         ))}
       </SheetHost>
     </GestureHandlerRootView>
@@ -35,7 +35,19 @@ function getHiddenState(text) {
   };
 }
 
+/** Jest has no layout, so the opening animation never starts. */
+function finishOpening(title) {
+  fireEvent(screen.getByText(title), 'change', 0);
+}
+
+function listFocusedTexts() {
+  return AccessibilityInfo.sendAccessibilityEvent.mock.calls
+    .filter(([, eventType]) => eventType === 'focus')
+    .map(([text]) => text.props.children);
+}
+
 beforeAll(initializeI18n);
+beforeEach(() => AccessibilityInfo.sendAccessibilityEvent.mockClear());
 
 test('a sheet hides the screen from screen readers', async () => {
   await openSheets('Options');
@@ -57,8 +69,27 @@ test('screen readers reach the screen again when the sheet closes', async () => 
   expect(await screen.findByText('Screen')).toBeOnTheScreen();
 });
 
-test('a sheet announces its title', async () => {
+test("a sheet leaves the screen reader's focus alone while it opens", async () => {
   await openSheets('Options');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Options');
+  expect(listFocusedTexts()).toEqual([]);
+});
+
+test("a sheet moves the screen reader's focus to its title when it has opened", async () => {
+  await openSheets('Options');
+
+  finishOpening('Options');
+
+  expect(listFocusedTexts()).toEqual(['Options']);
+});
+
+test("a sheet moves the screen reader's focus to a new title", async () => {
+  await openSheets('Who scored?');
+  finishOpening('Who scored?');
+  AccessibilityInfo.sendAccessibilityEvent.mockClear();
+
+  screen.rerender(<ScreenWithSheets titles={['How?']} />);
+
+  await screen.findByText('How?');
+  expect(listFocusedTexts()).toEqual(['How?']);
 });

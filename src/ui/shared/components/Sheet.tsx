@@ -4,10 +4,11 @@ import {
   useEffect,
   useEffectEvent,
   useRef,
+  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
@@ -19,8 +20,9 @@ import { NavigationContext } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, spacing, ThemeContext, useTheme } from '../theme';
+import { registerOpenSheet } from '../toast/toastPlacement';
 import { SheetLayer } from './SheetLayers';
-import { Text } from './Text';
+import { HasSheetOpenedContext, SheetTitle } from './SheetTitle';
 
 const ANIMATION_CONFIG = { duration: 220 };
 
@@ -29,6 +31,7 @@ export const IsInsideSheetContext = createContext(false);
 interface SheetProps {
   /** The accessible name, and the heading unless `isTitleHidden` is set. */
   title: string;
+  /** Set it when `children` lay out their own `SheetTitle`. */
   isTitleHidden?: boolean;
   onClose: () => void;
 }
@@ -59,6 +62,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }: PropsWithChil
   const { height } = useWindowDimensions();
   const navigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
+  const [hasOpened, setHasOpened] = useState(false);
   const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -69,10 +73,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }: PropsWithChil
     return () => modal?.dismiss();
   }, []);
 
-  // The control that had the screen reader's focus is now hidden, and nothing else says why.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useEffect(() => registerOpenSheet(), []);
 
   useEffect(() => navigation?.addListener('blur', () => closeSheet()), [navigation]);
 
@@ -99,6 +100,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }: PropsWithChil
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={snapIndex => setHasOpened(snapIndex >= 0)}
       onDismiss={handleDismiss}
       stackBehavior="push"
       accessible={false}
@@ -131,12 +133,10 @@ export function Sheet({ title, isTitleHidden, onClose, children }: PropsWithChil
           {/* The modal draws its content at the root of the app, outside the screen's contexts. */}
           <ThemeContext value={theme}>
             <NavigationContext value={navigation}>
-              {!isTitleHidden && (
-                <Text role="heading" variant="cardTitle">
-                  {title}
-                </Text>
-              )}
-              <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+              <HasSheetOpenedContext value={hasOpened}>
+                {!isTitleHidden && <SheetTitle>{title}</SheetTitle>}
+                <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+              </HasSheetOpenedContext>
             </NavigationContext>
           </ThemeContext>
         </View>

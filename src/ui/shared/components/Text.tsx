@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { getMaxFontScale, typography, useTheme, type ColorName, type TextVariant } from '../theme';
 
@@ -6,6 +6,7 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
+  ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactNode {

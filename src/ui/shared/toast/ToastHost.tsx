@@ -1,52 +1,19 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { useTranslation } from 'react-i18next';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, IconButton, Row, Text, TextButton } from '../components';
-import { mdiAlertCircleOutline, mdiCheckCircleOutline, mdiClose } from '../generated/icons';
-import { applyOpacity, createThemedStyles, radius, sizes, spacing } from '../theme';
-import { dismissToast, useToastStore, type Toast } from './toastStore';
+import { sizes, spacing } from '../theme';
+import { ToastCard } from './ToastCard';
+import { useActiveOutletId, useHasOpenSheet } from './toastPlacement';
+import { dismissToast, useToastStore } from './toastStore';
 
 const DURATION_MS_BY_TONE = { success: 3000, error: 10_000 };
 
-function SuccessToast({ message }: Toast): ReactNode {
-  const styles = useStyles();
-  return (
-    <Row role="alert" style={[styles.toast, styles.successToast]}>
-      <Icon path={mdiCheckCircleOutline} size={22} color="primary" />
-      <Text variant="secondaryStrong" style={styles.successMessage}>
-        {message}
-      </Text>
-    </Row>
-  );
-}
-
-function ErrorToast({ message, action }: Toast): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-
-  function handleActionPress(): void {
-    dismissToast();
-    action?.onPress();
-  }
-
-  return (
-    <Row role="alert" style={[styles.toast, styles.errorToast]}>
-      <Icon path={mdiAlertCircleOutline} color="danger" />
-      <Text variant="secondaryStrong" style={styles.errorMessage}>
-        {message}
-      </Text>
-      {action && <TextButton label={action.label} onPress={handleActionPress} />}
-      <IconButton icon={mdiClose} label={t('common.dismiss')} color="textSecondary" onPress={dismissToast} />
-    </Row>
-  );
-}
-
+/** Announces and dismisses every toast. While no `ToastOutlet` is active, it draws the toast at the top of the window. */
 export function ToastHost(): ReactNode {
-  const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const toast = useToastStore(state => state.toast);
+  const activeOutletId = useActiveOutletId();
+  const hasOpenSheet = useHasOpenSheet();
 
   useEffect(() => {
     if (!toast) {
@@ -57,41 +24,15 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timeout);
   }, [toast]);
 
-  return (
-    toast && (
-      <Animated.View
-        entering={FadeInUp.duration(180)}
-        style={[styles.host, toast.tone === 'success' ? styles.overHeader : styles.underHeader, { top, left, right }]}
-      >
-        {toast.tone === 'success' ? <SuccessToast {...toast} /> : <ErrorToast {...toast} />}
-      </Animated.View>
-    )
-  );
+  if (!toast || activeOutletId !== null) {
+    return null;
+  }
+  // An error toast takes touches, so it covers the header's buttons only when a sheet already blocks them.
+  const isUnderHeader = toast.tone === 'error' && !hasOpenSheet;
+  return <ToastCard toast={toast} style={[styles.host, isUnderHeader && styles.underHeader, { top, left, right }]} />;
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  host: { position: 'absolute', paddingHorizontal: spacing.md },
-  // Touches pass through to the header's buttons.
-  overHeader: { pointerEvents: 'none' },
-  // Neither the back button, the keyboard nor a screen's primary action is here.
+const styles = StyleSheet.create({
+  host: { position: 'absolute', marginTop: spacing.xs },
   underHeader: { marginTop: sizes.row },
-  toast: {
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
-    borderRadius: radius.card,
-    borderWidth: sizes.border,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised,
-    boxShadow: `0 8px 24px ${applyOpacity(colors.scrim, 0.28)}`,
-  },
-  successToast: {
-    alignSelf: 'center',
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
-    marginTop: spacing.xs,
-    borderRadius: radius.sheet,
-  },
-  successMessage: { flexShrink: 1, padding: spacing.sm, paddingRight: spacing.md },
-  errorToast: { minHeight: sizes.row },
-  errorMessage: { flex: 1, padding: spacing.md },
-}));
+});

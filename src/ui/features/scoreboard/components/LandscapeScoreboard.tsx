@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { getTeamAtTarget } from '@domain/games/score';
 import type { Game } from '@domain/generated/api';
 import { Column, IconButton, Screen, ScreenHeader } from '@ui/shared/components';
 import { mdiUndoVariant } from '@ui/shared/generated/icons';
-import { sizes, spacing } from '@ui/shared/theme';
+import { spacing } from '@ui/shared/theme';
+import { ToastOutlet } from '@ui/shared/toast/ToastOutlet';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
 import { ScoreboardBackground } from './ScoreboardBackground';
 import { ScorePanel } from './ScorePanel';
@@ -20,7 +20,7 @@ export function LandscapeScoreboard({ game, controls }: { game: Game; controls?:
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { sport, targetScore, timer, events } = game;
-  const promptHeight = controls && getTeamAtTarget(game) ? sizes.touchTarget : 0;
+  const [noticesHeight, setNoticesHeight] = useState(0);
   const undoButton = controls && (
     <IconButton
       icon={mdiUndoVariant}
@@ -43,8 +43,11 @@ export function LandscapeScoreboard({ game, controls }: { game: Game; controls?:
       offlineMessage={controls ? null : t('scoreboard.watchingOffline')}
     >
       <Column fill justify="center" style={styles.content}>
-        <ScorePanel game={game} variant="landscapeScore" maxTextHeight={height - RESERVED_HEIGHT - promptHeight} />
-        {controls && <TargetPrompt game={game} controls={controls} />}
+        <ScorePanel game={game} variant="landscapeScore" maxTextHeight={height - RESERVED_HEIGHT - noticesHeight} />
+        <Column onLayout={event => setNoticesHeight(event.nativeEvent.layout.height)}>
+          <ToastOutlet isInline />
+          {controls && <TargetPrompt game={game} controls={controls} />}
+        </Column>
         {controls && <TeamPointButtons sport={sport} controls={controls} />}
       </Column>
     </Screen>

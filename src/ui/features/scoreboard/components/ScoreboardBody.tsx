@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Game } from '@domain/generated/api';
-import { Column } from '@ui/shared/components';
+import { Column, ScrollInset } from '@ui/shared/components';
 import { RejectedGameNotice } from '@ui/shared/games/RejectedGameNotice';
 import { spacing } from '@ui/shared/theme';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
@@ -27,6 +27,7 @@ export function ScoreboardBody({ game, controls, header }: ScoreboardBodyProps):
         {controls && <PlayerQueueRow players={game.players} />}
         <RecentPlays game={game} />
       </Column>
+      <ScrollInset />
     </ScrollView>
   );
 }

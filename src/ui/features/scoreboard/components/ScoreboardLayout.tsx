@@ -3,6 +3,7 @@ import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Game } from '@domain/generated/api';
 import { Screen } from '@ui/shared/components';
+import { ToastOutlet } from '@ui/shared/toast/ToastOutlet';
 import { useChangeEffect } from '../hooks/useChangeEffect';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
 import { useScoreboardDisplay } from '../hooks/useScoreboardDisplay';
@@ -56,6 +57,7 @@ export function ScoreboardLayout({ game, controls, headerActions, footer }: Scor
     <Screen
       header={<ScoreboardHeader sport={sport} targetScore={targetScore} winByTwo={winByTwo} actions={headerActions} />}
       footer={footer}
+      hasFixedContent={isLastPlayPinned}
       background={<ScoreboardBackground />}
       offlineMessage={controls ? null : t('scoreboard.watchingOffline')}
     >
@@ -63,6 +65,8 @@ export function ScoreboardLayout({ game, controls, headerActions, footer }: Scor
       <ScoreboardBody game={game} controls={controls} header={!isScorePinned && scoreSection} />
       {isLastPlayPinned && <LastPlay game={game} controls={controls} />}
       {controls && <TargetPrompt game={game} controls={controls} />}
+      {/* A toast covers the last play rather than the timer and the score. */}
+      {isLastPlayPinned && <ToastOutlet />}
     </Screen>
   );
 }

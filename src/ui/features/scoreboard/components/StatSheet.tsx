@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateBoxScore } from '@domain/games/boxScore';
 import type { Game, GamePlayer } from '@domain/generated/api';
-import { Avatar, Badge, Column, Row, Sheet, Text, Touchable } from '@ui/shared/components';
+import { Avatar, Badge, Column, Row, Sheet, SheetTitle, Text, Touchable } from '@ui/shared/components';
 import { listStatPhrases } from '@ui/shared/games/gameText';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { StatButtons } from '@ui/shared/games/StatButtons';
@@ -51,9 +51,9 @@ export function StatSheet({ game, player, controls }: StatSheetProps): ReactNode
           avatar
         )}
         <Column fill>
-          <Text role="heading" variant="sectionTitle" numberOfLines={2}>
+          <SheetTitle variant="sectionTitle" numberOfLines={2}>
             {name}
-          </Text>
+          </SheetTitle>
           <Text variant="secondary" color="textSecondary">
             {formatStatLine(game, player)}
           </Text>
