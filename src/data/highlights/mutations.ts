@@ -1,6 +1,7 @@
 import type { Highlight } from '@domain/generated/api';
 import { invalidateQueries, updateOptimistically } from '../query/cacheUpdates';
 import { queryKeys } from '../query/queryKeys';
+import type { Session } from '../session/session';
 import type { SessionContext } from '../session/sessionContext';
 import { sendDeletion } from './clipRequests';
 import { removeCachedHighlight, updateCachedLists, updateHighlight, type HighlightPages } from './highlightCache';
@@ -24,16 +25,17 @@ export async function setHighlightPinned(
   invalidateQueries(queryClient, queryKeys.currentUser);
 }
 
-export async function removeOwnTag(
-  session: SessionContext,
-  highlight: Pick<Highlight, 'id' | 'taggedUsers'>,
-): Promise<void> {
-  await session.api.DELETE('/highlights/{id}/tag', { params: { path: { id: highlight.id } } });
+export function removeOwnTag(session: Session, highlight: Pick<Highlight, 'id' | 'taggedUsers'>): Promise<void> {
   const taggedUsers = highlight.taggedUsers.filter(user => user.id !== session.userId);
-  updateCachedLists(session, data => updateHighlight(data, highlight.id, { taggedUsers }));
+  return session.realtime.deferInvalidations(async () => {
+    await session.api.DELETE('/highlights/{id}/tag', { params: { path: { id: highlight.id } } });
+    updateCachedLists(session, data => updateHighlight(data, highlight.id, { taggedUsers }));
+  });
 }
 
-export async function deleteHighlight(session: SessionContext, highlightId: string): Promise<void> {
-  await sendDeletion(session.api, highlightId);
-  removeCachedHighlight(session, highlightId);
+export function deleteHighlight(session: Session, highlightId: string): Promise<void> {
+  return session.realtime.deferInvalidations(async () => {
+    await sendDeletion(session.api, highlightId);
+    removeCachedHighlight(session, highlightId);
+  });
 }

@@ -101,6 +101,27 @@ test('refetches again for a frame that arrives during a request', async () => {
   expect(context.queryClient.getQueryData(queryKeys.games.lists)).toBe('4–0');
 });
 
+test('defers a refetch while a write is pending', async () => {
+  const { realtime, emitFrame, countRefetches } = await startWithQuery(queryKeys.games.lists);
+  realtime.deferInvalidations(delayResponse(undefined, 2000));
+
+  await emitFrame(LIVE_FRAME);
+
+  expect(countRefetches()).toBe(0);
+});
+
+test.each([
+  ['succeeds', () => Promise.resolve()],
+  ['fails', () => Promise.reject(new Error('timeout'))],
+])('makes a deferred refetch after the write %s', async (_description, settleWrite) => {
+  const { realtime, emitFrame, countRefetches } = await startWithQuery(queryKeys.games.lists);
+
+  await Promise.allSettled([realtime.deferInvalidations(() => emitFrame(LIVE_FRAME).then(settleWrite))]);
+  await advanceTime();
+
+  expect(countRefetches()).toBe(1);
+});
+
 test('does not repeat the requests of a cold start', async () => {
   const { countRefetches } = await startWithQuery(queryKeys.squads.list, { handshakeDurationMs: 300 });
 

@@ -4,6 +4,11 @@ const FLUSH_DELAY_MS = 100;
 
 export interface InvalidationQueue {
   enqueueInvalidation: (filters: QueryFilters) => void;
+  /**
+   * Invalidates nothing until `performWrite` settles. The frame of a write can arrive before its response, and a refetch
+   * would then take a deleted resource from the screen that is deleting it.
+   */
+  deferInvalidations: (performWrite: () => Promise<void>) => Promise<void>;
   stop: () => void;
 }
 
@@ -14,6 +19,7 @@ export interface InvalidationQueue {
 export function createInvalidationQueue(queryClient: QueryClient): InvalidationQueue {
   const queuedQueries = new Set<Query>();
   let flushTimeout: ReturnType<typeof setTimeout> | undefined;
+  let pendingWriteCount = 0;
 
   function scheduleFlush(): void {
     if (queuedQueries.size > 0) {
@@ -23,6 +29,9 @@ export function createInvalidationQueue(queryClient: QueryClient): InvalidationQ
 
   function flushQueue(): void {
     flushTimeout = undefined;
+    if (pendingWriteCount > 0) {
+      return;
+    }
     const dueQueries = new Set([...queuedQueries].filter(query => query.state.fetchStatus !== 'fetching'));
     dueQueries.forEach(query => queuedQueries.delete(query));
     void queryClient.invalidateQueries({ predicate: query => dueQueries.has(query) });
@@ -42,6 +51,15 @@ export function createInvalidationQueue(queryClient: QueryClient): InvalidationQ
         queuedQueries.add(query);
       }
       scheduleFlush();
+    },
+    async deferInvalidations(performWrite) {
+      pendingWriteCount++;
+      try {
+        await performWrite();
+      } finally {
+        pendingWriteCount--;
+        scheduleFlush();
+      }
     },
     stop() {
       unsubscribe();

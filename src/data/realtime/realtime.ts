@@ -14,7 +14,7 @@ const TOKEN_REVOKED_CLOSE_CODE = 4401;
 const COLD_START_WINDOW_MS = 1000;
 
 export interface Realtime
-  extends SessionService, Pick<FrameEmitter, 'subscribeToFrames'>, Pick<InvalidationQueue, 'enqueueInvalidation'> {
+  extends SessionService, Pick<FrameEmitter, 'subscribeToFrames'>, Omit<InvalidationQueue, 'stop'> {
   /** Rejects with a RequestError when the current connection attempt fails. */
   waitUntilReady: () => Promise<void>;
   /** Sends `frame` and resolves with the first frame that satisfies `isReply`. Rejects with a RequestError without one. */
@@ -36,7 +36,7 @@ export function startRealtime(context: SessionContext, games: Pick<GameSync, 're
   const emitter = createFrameEmitter();
   const invalidationQueue = createInvalidationQueue(context.queryClient);
   const connection = createConnection(context, { onFrame: handleFrame, onDisconnect: handleDisconnect });
-  const { enqueueInvalidation } = invalidationQueue;
+  const { enqueueInvalidation, deferInvalidations } = invalidationQueue;
   let isColdStart = true;
   let isStopped = false;
 
@@ -82,6 +82,7 @@ export function startRealtime(context: SessionContext, games: Pick<GameSync, 're
   return {
     subscribeToFrames: emitter.subscribeToFrames,
     enqueueInvalidation,
+    deferInvalidations,
     waitUntilReady,
     async sendRequest(frame, isReply) {
       await waitUntilReady();

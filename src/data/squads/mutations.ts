@@ -8,7 +8,6 @@ import type { SessionContext } from '../session/sessionContext';
 import { evictSquad, storeSquad } from './squadCache';
 
 interface SquadFields {
-  id: string;
   name: string;
   photoChange?: AvatarChange;
 }
@@ -19,14 +18,19 @@ export interface SquadUserKey {
 }
 
 /** The squad takes the phone's time zone. */
-export async function createSquad(session: SessionContext, { id, name, photoChange }: SquadFields): Promise<void> {
+export async function createSquad(session: SessionContext, id: string, { name, photoChange }: SquadFields): Promise<void> {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const photoImageId = await uploadAvatarChange(session, photoChange);
   const squad = await readBody(session.api.POST('/squads', { body: { id, name, timeZone, photoImageId } }));
   storeSquad(session.queryClient, squad);
 }
 
-export async function updateSquad(session: SessionContext, { id, name, photoChange }: SquadFields): Promise<void> {
+/** An omitted field keeps its value on the server. */
+export async function updateSquad(
+  session: SessionContext,
+  id: string,
+  { name, photoChange }: Partial<SquadFields>,
+): Promise<void> {
   const photoImageId = await uploadAvatarChange(session, photoChange);
   const squad = await readBody(
     session.api.PATCH('/squads/{id}', { params: { path: { id } }, body: { name, photoImageId } }),
@@ -34,16 +38,22 @@ export async function updateSquad(session: SessionContext, { id, name, photoChan
   storeSquad(session.queryClient, squad);
 }
 
-export async function deleteSquad({ api, queryClient, chat }: Session, squad: Squad): Promise<void> {
-  await api.DELETE('/squads/{id}', { params: { path: { id: squad.id } } });
-  await chat.discardUnsentContent(squad.chatChannelId);
-  evictSquad(queryClient, squad.id);
+function endMembership(session: Session, squad: Squad, sendRequest: () => Promise<unknown>): Promise<void> {
+  return session.realtime.deferInvalidations(async () => {
+    await sendRequest();
+    await session.chat.discardUnsentContent(squad.chatChannelId);
+    evictSquad(session.queryClient, squad.id);
+  });
 }
 
-export async function leaveSquad({ api, queryClient, chat, userId }: Session, squad: Squad): Promise<void> {
-  await api.DELETE('/squads/{id}/members/{userId}', { params: { path: { id: squad.id, userId } } });
-  await chat.discardUnsentContent(squad.chatChannelId);
-  evictSquad(queryClient, squad.id);
+export function deleteSquad(session: Session, squad: Squad): Promise<void> {
+  const params = { path: { id: squad.id } };
+  return endMembership(session, squad, () => session.api.DELETE('/squads/{id}', { params }));
+}
+
+export function leaveSquad(session: Session, squad: Squad): Promise<void> {
+  const params = { path: { id: squad.id, userId: session.userId } };
+  return endMembership(session, squad, () => session.api.DELETE('/squads/{id}/members/{userId}', { params }));
 }
 
 export async function setMemberRole(
