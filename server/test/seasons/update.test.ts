@@ -30,6 +30,35 @@ for (const [field, value] of [
   });
 }
 
+test('keeps the fields that an update omits', async () => {
+  const { admin, season } = await createSeasonFixture();
+  await updateSeason(admin, season, { sport: 'soccer', endsOn: '2027-03-31' });
+
+  const { body } = await updateSeason(admin, season, { name: 'Winter Cup' });
+
+  assert.deepEqual([body.sport, body.startsOn, body.endsOn], ['soccer', '2026-12-01', '2027-03-31']);
+});
+
+test('stores both of two concurrent updates of different fields', async () => {
+  const { admin, season } = await createSeasonFixture();
+
+  await Promise.all([
+    updateSeason(admin, season, { name: 'Winter Cup' }),
+    updateSeason(admin, season, { endsOn: '2027-03-31' }),
+  ]);
+
+  const { name, endsOn } = await getSeason(admin, season);
+  assert.deepEqual([name, endsOn], ['Winter Cup', '2027-03-31']);
+});
+
+test('rejects a startsOn after the stored endsOn', async () => {
+  const { admin, season } = await createSeasonFixture();
+
+  const response = await updateSeason(admin, season, { startsOn: '2027-03-01' });
+
+  assert.equal(response.body.code, 'validation_failed');
+});
+
 test('rejects an endsOn before startsOn and names the field', async () => {
   const { admin, season } = await createSeasonFixture();
 

@@ -20,8 +20,8 @@ export async function getSeason(viewer, season) {
   return (await viewer.get(`/seasons/${season.id}`)).body;
 }
 
-export function updateSeason(admin, season, fields = {}) {
-  return admin.put(`/seasons/${season.id}`, buildSeasonFields(fields));
+export function updateSeason(admin, season, fields) {
+  return admin.patch(`/seasons/${season.id}`, fields);
 }
 
 export function endSeason(admin, season, champion = null) {

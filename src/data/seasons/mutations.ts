@@ -5,8 +5,8 @@ import { invalidateQueries } from '../query/cacheUpdates';
 import { queryKeys } from '../query/queryKeys';
 import type { SessionContext } from '../session/sessionContext';
 
-type SeasonFields = Pick<Season, 'id' | 'name' | 'sport' | 'startsOn' | 'endsOn'>;
-type NewSeason = SeasonFields & Pick<Season, 'squadId'>;
+type SeasonFields = Pick<Season, 'name' | 'sport' | 'startsOn' | 'endsOn'>;
+type NewSeason = SeasonFields & Pick<Season, 'id' | 'squadId'>;
 
 function storeActiveSeason(queryClient: QueryClient, season: Season): void {
   queryClient.setQueryData(queryKeys.seasons.active(season.squadId), season);
@@ -17,8 +17,9 @@ export async function startSeason({ api, queryClient }: SessionContext, body: Ne
   storeActiveSeason(queryClient, await readBody(api.POST('/seasons', { body })));
 }
 
-export async function updateSeason({ api, queryClient }: SessionContext, { id, ...body }: SeasonFields): Promise<void> {
-  storeActiveSeason(queryClient, await readBody(api.PUT('/seasons/{id}', { params: { path: { id } }, body })));
+/** An omitted field keeps its value on the server. */
+export async function updateSeason({ api, queryClient }: SessionContext, id: string, body: Partial<SeasonFields>): Promise<void> {
+  storeActiveSeason(queryClient, await readBody(api.PATCH('/seasons/{id}', { params: { path: { id } }, body })));
 }
 
 export async function endSeason(

@@ -82,13 +82,18 @@ export async function insertSeason(database: Queryable, season: NewSeason, now: 
   return rowCount > 0;
 }
 
-/** Returns false when the season has already ended. */
-export async function updateSeasonRow(database: Queryable, seasonId: string, fields: SeasonFields): Promise<boolean> {
+/** Returns undefined when the season has ended. */
+export function findEditableFields(database: Queryable, seasonId: string): Promise<SeasonFields | undefined> {
+  return database.queryOptionalRow(sql`
+    SELECT name, sport, starts_on AS "startsOn", ends_on AS "endsOn"
+    FROM seasons WHERE id = ${seasonId} AND status = 'active'`);
+}
+
+export async function updateSeasonRow(database: Queryable, seasonId: string, fields: SeasonFields): Promise<void> {
   const { name, sport, startsOn, endsOn } = fields;
-  const rowCount = await database.executeStatement(sql`
+  await database.executeStatement(sql`
     UPDATE seasons SET name = ${name}, sport = ${sport}, starts_on = ${startsOn}, ends_on = ${endsOn}
-    WHERE id = ${seasonId} AND status = 'active'`);
-  return rowCount > 0;
+    WHERE id = ${seasonId}`);
 }
 
 /** Adds the matching final games that have no season to `seasonId`, and detaches its games that no longer match. */

@@ -7,9 +7,9 @@ import {
   activeSeasonResponseSchema,
   endSeasonBodySchema,
   newSeasonSchema,
-  seasonFieldsSchema,
   seasonSchema,
   seasonSummarySchema,
+  seasonUpdateSchema,
 } from './schemas.ts';
 import { endSeason, startSeason, updateSeason } from './service.ts';
 
@@ -57,14 +57,14 @@ export function registerSeasonRoutes(app: App, dependencies: Dependencies): void
     ({ params, userId }) => getSeason(dependencies, userId, params.id),
   );
 
-  app.put(
+  app.patch(
     '/seasons/:id',
     {
       schema: {
-        summary: "Replace an active season's name, dates and sport, as an admin",
+        summary: "Change an active season's name, dates or sport, as an admin",
         description: 'Games that no longer fit leave the season. Final games that fit and have no season are added.',
         params: idParamsSchema,
-        body: seasonFieldsSchema,
+        body: seasonUpdateSchema,
         response: { 200: seasonSchema },
       },
     },

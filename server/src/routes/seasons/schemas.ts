@@ -58,19 +58,16 @@ export const seasonSchema = seasonSummarySchema
 
 export const activeSeasonResponseSchema = z.object({ season: seasonSchema.nullable() });
 
-export const seasonFieldsSchema = z
-  .object({
-    name: lineSchema.min(1).max(LIMITS.season.maxNameLength),
-    sport: sportSchema
-      .nullable()
-      .optional()
-      .describe('Limits the season to one sport. Without it, every sport counts.'),
-    startsOn: dateSchema,
-    endsOn: dateSchema,
-  })
-  .refine(season => season.endsOn >= season.startsOn, { path: ['endsOn'], error: 'expected startsOn or a later date' });
+const seasonFieldsSchema = z.object({
+  name: lineSchema.min(1).max(LIMITS.season.maxNameLength),
+  sport: sportSchema.nullable().optional().describe('Limits the season to one sport. With null, every sport counts.'),
+  startsOn: dateSchema,
+  endsOn: dateSchema.describe('`startsOn` or a later date.'),
+});
 
-export const newSeasonSchema = seasonFieldsSchema.safeExtend({ id: idSchema, squadId: idSchema });
+export const newSeasonSchema = seasonFieldsSchema.extend({ id: idSchema, squadId: idSchema });
+
+export const seasonUpdateSchema = seasonFieldsSchema.partial();
 
 export const endSeasonBodySchema = z.object({
   championUserId: idSchema.nullable().describe('A user in the standings. Null only when the standings are empty.'),
@@ -82,3 +79,4 @@ export type SeasonSummary = z.infer<typeof seasonSummarySchema>;
 export type Season = z.infer<typeof seasonSchema>;
 export type SeasonFields = z.infer<typeof seasonFieldsSchema>;
 export type NewSeason = z.infer<typeof newSeasonSchema>;
+export type SeasonUpdate = z.infer<typeof seasonUpdateSchema>;

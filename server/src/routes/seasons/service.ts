@@ -8,6 +8,7 @@ import { listMemberIds } from '../squads/memberQueries.ts';
 import {
   assignSeasonGames,
   findActiveSeasonId,
+  findEditableFields,
   findSeasonSquadId,
   insertSeason,
   markSeasonEnded,
@@ -15,7 +16,7 @@ import {
   updateSeasonRow,
 } from './queries.ts';
 import { getSeason } from './readService.ts';
-import type { NewSeason, Season, SeasonFields } from './schemas.ts';
+import type { NewSeason, Season, SeasonFields, SeasonUpdate } from './schemas.ts';
 import { storeStandings } from './standingQueries.ts';
 
 interface SeasonResult {
@@ -25,6 +26,12 @@ interface SeasonResult {
 
 function publishSeasonUpdate(eventPublisher: EventPublisher, squadId: string, seasonId: string): void {
   eventPublisher.publishEvent({ audience: { squadId }, change: { type: 'season.updated', seasonId, squadId } });
+}
+
+function requireValidDateRange({ startsOn, endsOn }: SeasonFields): void {
+  if (endsOn < startsOn) {
+    throw createFieldError('endsOn', `expected startsOn (${startsOn}) or a later date`);
+  }
 }
 
 /** Recomputes which games belong to the active season of `squadId`, if it has one. The caller holds the squad lock. */
@@ -43,6 +50,7 @@ export async function refreshActiveSeason(
 /** A repeated request for `season.id` in the same squad returns the season that is already stored. */
 export async function startSeason(dependencies: Dependencies, userId: string, season: NewSeason): Promise<Season> {
   const { database, clock } = dependencies;
+  requireValidDateRange(season);
   await database.runTransaction(async transaction => {
     await lockSquad(transaction, season.squadId);
     await requireSquadAdmin(transaction, season.squadId, userId);
@@ -65,15 +73,19 @@ export async function startSeason(dependencies: Dependencies, userId: string, se
 export async function updateSeason(
   dependencies: Dependencies,
   userId: string,
-  { seasonId, ...fields }: SeasonFields & { seasonId: string },
+  { seasonId, ...update }: SeasonUpdate & { seasonId: string },
 ): Promise<Season> {
   const { squadId } = await getSeason(dependencies, userId, seasonId);
   await dependencies.database.runTransaction(async transaction => {
     await lockSquad(transaction, squadId);
     await requireSquadAdmin(transaction, squadId, userId);
-    if (!(await updateSeasonRow(transaction, seasonId, fields))) {
+    const storedFields = await findEditableFields(transaction, seasonId);
+    if (!storedFields) {
       throw new ApiError('season_ended', `season ${seasonId} has status ended, expected active`);
     }
+    const fields = { ...storedFields, ...update };
+    requireValidDateRange(fields);
+    await updateSeasonRow(transaction, seasonId, fields);
     await refreshActiveSeason(dependencies, transaction, squadId);
   });
   return getSeason(dependencies, userId, seasonId);

@@ -27,7 +27,7 @@ export const rows = [
     prepareRequest: prepareSeasonRequest(season => ({ url: `/seasons/${season.id}` })),
   },
   {
-    route: 'PUT /seasons/{id}',
+    route: 'PATCH /seasons/{id}',
     expected: expectAdminOnly(200),
     prepareRequest: prepareSeasonRequest(season => ({ url: `/seasons/${season.id}`, body: buildSeasonFields() })),
   },

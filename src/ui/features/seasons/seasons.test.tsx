@@ -9,7 +9,7 @@ import { createErrorResponse } from '@testing/fakeApi';
 import { enterText, pressButton, pressControl, renderApp } from '@testing/renderApp';
 
 const ACTIVE_SEASON_ROUTE = `GET /squads/${SQUAD_ID}/active-season`;
-const UPDATE_ROUTE = `PUT /seasons/${SEASON_ID}`;
+const UPDATE_ROUTE = `PATCH /seasons/${SEASON_ID}`;
 const END_ROUTE = `POST /seasons/${SEASON_ID}/end`;
 
 function openSeasonsTab(season, routes = {}) {
@@ -43,6 +43,11 @@ async function openEndSeason(fields = {}) {
   const app = await openSeasonsTab(buildSeason(fields));
   await pressButton('End Season & Crown Champion');
   return app;
+}
+
+async function replaceActiveSeason({ api, session }, season) {
+  api.routes[ACTIVE_SEASON_ROUTE] = { season };
+  await act(() => session.queryClient.invalidateQueries({ queryKey: queryKeys.seasons.all }));
 }
 
 async function pickDate(label, date) {
@@ -130,18 +135,24 @@ test('retries a failed start with the same id', async () => {
   expect(secondRequest.body.id).toBe(firstRequest.body.id);
 });
 
-test('sends an edited name with the unchanged dates and sport', async () => {
+test('sends only the edited name', async () => {
   const { api } = await openEditSeason();
   await enterText('Season name', 'Winter Cup');
 
   await pressButton('Save');
 
-  expect(api.listRequests(UPDATE_ROUTE)[0].body).toEqual({
-    name: 'Winter Cup',
-    startsOn: '2020-12-01',
-    endsOn: '2021-02-28',
-    sport: 'soccer',
-  });
+  expect(api.listRequests(UPDATE_ROUTE)[0].body).toEqual({ name: 'Winter Cup' });
+});
+
+test('does not undo the sport that another admin sets during an edit', async () => {
+  const app = await openEditSeason();
+  await enterText('Season name', 'Winter Cup');
+  await replaceActiveSeason(app, buildSeason({ sport: 'basketball' }));
+  await screen.findByRole('radio', { name: 'Basketball', checked: true });
+
+  await pressButton('Save');
+
+  expect(app.api.listRequests(UPDATE_ROUTE)[0].body).toEqual({ name: 'Winter Cup' });
 });
 
 test('shows the saved season on the tab although its refetch fails', async () => {
@@ -155,10 +166,9 @@ test('shows the saved season on the tab although its refetch fails', async () =>
 });
 
 test('says in the editor that another admin has ended the season', async () => {
-  const { api, session } = await openEditSeason();
-  api.routes[ACTIVE_SEASON_ROUTE] = { season: null };
+  const app = await openEditSeason();
 
-  await act(() => session.queryClient.invalidateQueries({ queryKey: queryKeys.seasons.all }));
+  await replaceActiveSeason(app, null);
 
   expect(await screen.findByRole('heading', { name: 'This season has ended' })).toBeOnTheScreen();
 });

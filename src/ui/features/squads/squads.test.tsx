@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { queryKeys } from '@data/query/queryKeys';
 import { createRange } from '@testing/builders/chat';
 import { buildPage } from '@testing/builders/pages';
 import { buildRun, RUN_ID } from '@testing/builders/runs';
@@ -108,6 +109,21 @@ test('uploads the photo of a new squad', async () => {
   await pressButton('Create squad');
 
   expect(api.listRequests('POST /squads')[0].body.photoImageId).toBe('image-id');
+});
+
+test('does not undo the name that another admin sets during an edit', async () => {
+  const { api, device, session } = await openSquad('members');
+  device.files.uploadFiles.mockResolvedValue({ status: 201, body: '{"id":"image-id"}' });
+  await pressButton('Squad options');
+  await pressButton('Edit squad');
+  await pressButton('Add photo');
+  api.routes[`GET ${SQUAD_PATH}`] = buildSquad({ name: 'Friday Hoops' });
+  await act(() => session.queryClient.invalidateQueries({ queryKey: queryKeys.squads.detail(SQUAD_ID) }));
+  await screen.findByDisplayValue('Friday Hoops');
+
+  await pressButton('Save');
+
+  expect(api.listRequests(`PATCH ${SQUAD_PATH}`)[0].body).toEqual({ photoImageId: 'image-id' });
 });
 
 test("fills the field with a link's code in the form that the invite shows", async () => {

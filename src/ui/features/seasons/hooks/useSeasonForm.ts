@@ -7,6 +7,7 @@ import * as v from 'valibot';
 import { startSeason, updateSeason } from '@data/seasons/mutations';
 import { useEndedSeasons } from '@data/seasons/queries';
 import { useSession } from '@data/session/contexts';
+import { pickChangedFields } from '@domain/changes';
 import type { Season } from '@domain/generated/api';
 import { LIMITS, SPORTS } from '@domain/generated/catalog';
 import { calculateEndDate, toCalendarDate } from '@domain/seasons';
@@ -58,15 +59,17 @@ function toSeasonValues({ name, startsOn, endsOn, sport }: Season): SeasonValues
   return { name, startsOn, endsOn, sport };
 }
 
-/** Edits `season`, or starts a season when it is undefined. */
+/** Edits `season`, or starts a season when it is undefined. The fields that the user has not edited follow `season`. */
 export function useSeasonForm(squadId: string, season: Season | undefined): SeasonFormState {
   const session = useSession();
   const navigation = useAppNavigation();
   const [id] = useState(() => season?.id ?? generateUuid());
   const endedSeasonCount = useEndedSeasons(squadId).data?.length ?? 0;
+  const initialValues = season ? toSeasonValues(season) : createDefaultValues(endedSeasonCount + 1);
   const { control, formState, handleSubmit } = useForm({
     resolver: standardSchemaResolver(seasonSchema),
-    defaultValues: season ? toSeasonValues(season) : createDefaultValues(endedSeasonCount + 1),
+    values: initialValues,
+    resetOptions: { keepDirtyValues: true },
   });
 
   async function saveNewSeason(values: SeasonValues): Promise<void> {
@@ -76,11 +79,11 @@ export function useSeasonForm(squadId: string, season: Season | undefined): Seas
   }
 
   async function saveChanges(values: SeasonValues): Promise<void> {
-    await updateSeason(session, { id, ...values });
+    await updateSeason(session, id, pickChangedFields(initialValues, values));
     showSuccessToast(t('seasons.editor.saved'));
     navigation.goBack();
   }
 
   const submit = useAction(handleSubmit(season ? saveChanges : saveNewSeason));
-  return { control, isDirty: formState.isDirty, submit };
+  return { control, isDirty: Object.keys(formState.dirtyFields).length > 0, submit };
 }

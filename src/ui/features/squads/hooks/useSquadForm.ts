@@ -6,6 +6,7 @@ import { v4 as generateUuid } from 'uuid';
 import * as v from 'valibot';
 import { useSession } from '@data/session/contexts';
 import { createSquad, updateSquad } from '@data/squads/mutations';
+import { pickChangedFields } from '@domain/changes';
 import type { Squad } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
 import { createTextSchema } from '@ui/shared/forms/schemas';
@@ -34,27 +35,29 @@ interface SquadFormState {
   submit: Action;
 }
 
-/** Edits `squad`, or creates a squad when it is undefined. */
+/** Edits `squad`, or creates a squad when it is undefined. A name that the user has not edited follows `squad`. */
 export function useSquadForm(squad: Squad | undefined): SquadFormState {
   const session = useSession();
   const navigation = useAppNavigation();
   const [id] = useState(() => squad?.id ?? generateUuid());
+  const initialValues: SquadValues = { name: squad?.name ?? '', photoChange: undefined };
   const { control, formState, handleSubmit } = useForm({
     resolver: standardSchemaResolver(squadSchema),
-    defaultValues: { name: squad?.name ?? '', photoChange: undefined },
+    values: initialValues,
+    resetOptions: { keepDirtyValues: true },
   });
 
   async function saveNewSquad(values: SquadValues): Promise<void> {
-    await createSquad(session, { id, ...values });
+    await createSquad(session, id, values);
     navigation.replace('SquadDetail', { squadId: id, tab: 'members' });
   }
 
   async function saveChanges(values: SquadValues): Promise<void> {
-    await updateSquad(session, { id, ...values });
+    await updateSquad(session, id, pickChangedFields(initialValues, values));
     showSuccessToast(t('squads.editor.saved'));
     navigation.goBack();
   }
 
   const submit = useAction(handleSubmit(squad ? saveChanges : saveNewSquad));
-  return { control, isDirty: formState.isDirty, submit };
+  return { control, isDirty: Object.keys(formState.dirtyFields).length > 0, submit };
 }
