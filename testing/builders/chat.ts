@@ -82,3 +82,5 @@ export function createMessagePager(history) {
     return { historyVersion, items, nextCursor: items[0]?.sequenceNumber > 1 ? String(items[0].sequenceNumber) : null };
   };
 }
+
+export const PICKED_IMAGE = { uri: 'file:///tmp/image.jpg', width: 800, height: 600 };

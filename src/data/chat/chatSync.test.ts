@@ -1,12 +1,12 @@
-import { buildHistory, buildMessage, createMessagePager, MESSAGES_ROUTE } from '@testing/builders/chat';
+import { buildHistory, buildMessage, createMessagePager, MESSAGES_ROUTE, PICKED_IMAGE } from '@testing/builders/chat';
 import { CHANNEL_ID } from '@testing/builders/squads';
 import { advanceTime, startTestRealtime } from '@testing/realtime';
 import { startChatSync } from './chatSync';
 import { getCachedHistory } from './history';
+import { storeLocalImage } from './localImages';
 import { listUnsentMessages } from './outbox';
 
 const READ_POSITION_ROUTE = `PUT /channels/${CHANNEL_ID}/read-position`;
-const PICKED_IMAGE = { uri: 'file:///tmp/image.jpg', width: 800, height: 600 };
 
 /** The socket is still connecting. */
 async function startChat(device = undefined) {
@@ -23,7 +23,8 @@ async function startChat(device = undefined) {
     listSentTexts: () => listSentFrames().map(frame => frame.text),
     listUnsent: () => listUnsentMessages(chat.unsentMessages.getState(), CHANNEL_ID),
     async sendMessage(text, { image = null, channelId = CHANNEL_ID } = {}) {
-      await chat.enqueueMessage(channelId, { text, image });
+      const localImage = image && (await storeLocalImage(phone.context.device.files, image));
+      await chat.enqueueMessage(channelId, { text, image: localImage });
       await advanceTime(0);
     },
     acknowledgeLastFrame() {

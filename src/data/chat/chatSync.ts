@@ -1,6 +1,6 @@
 import type { Realtime } from '../realtime/realtime';
 import type { SessionContext } from '../session/sessionContext';
-import { EMPTY_DRAFT, openDraftStore, type DraftStore } from './draftStore';
+import { openDraftStore, type DraftStore } from './draftStore';
 import { startHistorySync } from './historySync';
 import { listUnsentMessages, openOutbox, type Outbox } from './outbox';
 import { startReadPositionSync, type ReadPositionSync } from './readPositions';
@@ -34,9 +34,8 @@ export async function startChatSync(context: SessionContext, realtime: Realtime)
     drafts,
     visibleSquadIds: new Set(),
     async discardUnsentContent(channelId) {
-      drafts.updateDraft(channelId, EMPTY_DRAFT);
       const messages = listUnsentMessages(outbox.unsentMessages.getState(), channelId);
-      await Promise.all(messages.map(outbox.removeUnsentMessage));
+      await Promise.all([drafts.deleteDraft(channelId), ...messages.map(outbox.removeUnsentMessage)]);
     },
     synchronize,
     stop() {

@@ -5,13 +5,9 @@ import { uploadImage } from '../api/uploads';
 import type { Realtime } from '../realtime/realtime';
 import type { SessionContext } from '../session/sessionContext';
 import { createHistoryOptions, isCachedThrough } from './history';
+import { findLocalImageUri } from './localImages';
 
 const SERVER_ERROR_CODES: ErrorCode[] = ['internal_error', 'service_unavailable', 'storage_full'];
-
-/** The name under which `Files` holds the image of an unsent message. */
-export function getImageFileName(imageId: string): string {
-  return `message-${imageId}.jpg`;
-}
 
 /** An error frame has no HTTP status, and `isRejection` needs its class. */
 function createFrameError({ code, message }: ErrorResponse): RequestError {
@@ -26,7 +22,7 @@ function isReplyTo(messageId: string, frame: ServerFrame): boolean {
 }
 
 export async function uploadStoredImage(context: SessionContext, imageId: string): Promise<void> {
-  const uri = await context.device.files.findFileUri(getImageFileName(imageId));
+  const uri = await findLocalImageUri(context.device.files, imageId);
   if (uri === null) {
     throw new RequestError('invalid_image', `the file of image ${imageId} is missing`, 400);
   }

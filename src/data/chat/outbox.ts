@@ -1,15 +1,15 @@
 import { v4 as generateUuid } from 'uuid';
 import * as v from 'valibot';
 import type { StoreApi } from 'zustand';
-import type { PickedImage } from '@device/media';
-import type { UnsentMessage } from '@domain/chat/messages';
+import type { MessageDraft, UnsentMessage } from '@domain/chat/messages';
 import type { ErrorCode } from '@domain/generated/api';
 import type { RequestError } from '../api/errors';
 import type { Realtime } from '../realtime/realtime';
 import type { QueueService, SessionContext } from '../session/sessionContext';
 import { createQueueWorker, type QueueWorker } from '../sync/queueWorker';
-import { openRecordStore, StorageError, type RecordsById } from '../sync/recordStore';
-import { deliverMessage, getImageFileName, uploadStoredImage } from './delivery';
+import { openRecordStore, type RecordsById } from '../sync/recordStore';
+import { deliverMessage, uploadStoredImage } from './delivery';
+import { deleteLocalImage, localImageSchema } from './localImages';
 
 const unsentMessageSchema: v.GenericSchema<UnsentMessage> = v.object({
   status: v.literal('unsent'),
@@ -17,19 +17,14 @@ const unsentMessageSchema: v.GenericSchema<UnsentMessage> = v.object({
   channelId: v.string(),
   queueIndex: v.number(),
   text: v.string(),
-  image: v.nullable(v.object({ id: v.string(), width: v.number(), height: v.number() })),
+  image: v.nullable(localImageSchema),
   createdAt: v.pipe(v.string(), v.isoTimestamp()),
   rejectionCode: v.nullable(v.custom<ErrorCode>(value => typeof value === 'string')),
 });
 
-export interface MessageDraft {
-  text: string;
-  image: PickedImage | null;
-}
-
 export interface Outbox extends QueueService {
   unsentMessages: StoreApi<RecordsById<UnsentMessage>>;
-  /** Never waits for the network. Rejects, and queues nothing, when the image cannot be stored. */
+  /** Never waits for the network. The outbox deletes the file of `draft.image` with the message. */
   enqueueMessage: (channelId: string, draft: MessageDraft) => Promise<void>;
   retryRejectedMessage: (message: UnsentMessage) => void;
   removeUnsentMessage: (message: UnsentMessage) => Promise<void>;
@@ -40,15 +35,6 @@ export function listUnsentMessages(records: RecordsById<UnsentMessage>, channelI
   return Object.values(records)
     .filter(message => message.channelId === channelId)
     .sort((first, second) => first.queueIndex - second.queueIndex);
-}
-
-async function storeImage({ device }: SessionContext, image: PickedImage): Promise<UnsentMessage['image']> {
-  const id = generateUuid();
-  const fileName = getImageFileName(id);
-  await device.files.storeFile(image.uri, fileName).catch((error: unknown) => {
-    throw new StorageError('storage_write_failed', fileName, error);
-  });
-  return { id, width: image.width, height: image.height };
 }
 
 /** Stores unsent messages on the phone and sends them in order. One channel never blocks another. */
@@ -67,9 +53,7 @@ export async function openOutbox(context: SessionContext, realtime: Realtime): P
 
   async function removeUnsentMessage({ id, image }: UnsentMessage): Promise<void> {
     await deleteRecord(id);
-    if (image) {
-      await context.device.files.deleteFile(getImageFileName(image.id));
-    }
+    await deleteLocalImage(context.device.files, image);
   }
 
   /** The user can discard a message while it is being sent. */
@@ -109,14 +93,13 @@ export async function openOutbox(context: SessionContext, realtime: Realtime): P
   }
 
   async function enqueueMessage(channelId: string, draft: MessageDraft): Promise<void> {
-    const image = draft.image && (await storeImage(context, draft.image));
     const message: UnsentMessage = {
       status: 'unsent',
       id: generateUuid(),
       channelId,
       queueIndex: Math.max(0, ...listAllMessages().map(({ queueIndex }) => queueIndex + 1)),
       text: draft.text.trim(),
-      image,
+      image: draft.image,
       createdAt: new Date().toISOString(),
       rejectionCode: null,
     };

@@ -3,16 +3,16 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import type { MessageHistory } from '@domain/chat/history';
-import type { UnsentMessage } from '@domain/chat/messages';
+import type { MessageDraft, UnsentMessage } from '@domain/chat/messages';
 import type { Channel } from '@domain/generated/api';
 import { readBody } from '../api/client';
 import { queryKeys } from '../query/queryKeys';
 import { useSession } from '../session/contexts';
 import { useSquads } from '../squads/queries';
-import { getImageFileName } from './delivery';
 import { EMPTY_DRAFT, hasDraftContent } from './draftStore';
 import { createHistoryOptions } from './history';
-import { listUnsentMessages, type MessageDraft } from './outbox';
+import { findLocalImageUri } from './localImages';
+import { listUnsentMessages } from './outbox';
 
 /** The channel of each of the user's squads, latest message first. */
 export function useChannels(): UseQueryResult<Channel[]> {
@@ -63,12 +63,12 @@ export function useOrphanedChannelIds(): string[] {
   return squads ? channelIds.filter(channelId => !squads.some(squad => squad.chatChannelId === channelId)) : [];
 }
 
-/** The local URI of an unsent message's image. Null while it is looked up, and when the file is missing. */
-export function useUnsentImageUri(imageId: string): string | null {
+/** The URI of the image of a draft or an unsent message. Null while it is looked up, and when the file is missing. */
+export function useLocalImageUri(imageId: string): string | null {
   const { device, reportError } = useSession();
   const [uri, setUri] = useState<string | null>(null);
   useEffect(() => {
-    device.files.findFileUri(getImageFileName(imageId)).then(setUri, reportError);
+    findLocalImageUri(device.files, imageId).then(setUri, reportError);
   }, [device, imageId, reportError]);
   return uri;
 }

@@ -4,12 +4,19 @@ import { LIMITS } from '../generated/catalog';
 /** Up to 8 code points: pictographs, and the joiner and variation selector that combine them. */
 const EMOJI_ONLY_PATTERN = /^(?:[\u{1f000}-\u{1faff}\u2600-\u27bf]|\u200d|\ufe0f){1,8}$/u;
 
+/** An image whose file is on this phone. */
+export type LocalImage = Omit<Image, 'url'>;
+
+export interface MessageDraft {
+  text: string;
+  image: LocalImage | null;
+}
+
 /** A message of the signed-in user that the server has not acknowledged. */
-export interface UnsentMessage extends Pick<Message, 'id' | 'channelId' | 'text' | 'createdAt'> {
+export interface UnsentMessage extends MessageDraft, Pick<Message, 'id' | 'channelId' | 'createdAt'> {
   status: 'unsent';
   /** Orders the unsent messages, also when the phone's clock moves back. */
   queueIndex: number;
-  image: Omit<Image, 'url'> | null;
   /** Null unless the server has rejected the message. */
   rejectionCode: ErrorCode | null;
 }

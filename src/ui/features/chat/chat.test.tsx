@@ -72,16 +72,16 @@ test('does not send whitespace', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
-test('keeps the draft when its photo cannot be stored', async () => {
-  const { device } = await openChat();
-  device.files.storeFile = () => Promise.reject(new Error('ENOSPC'));
+test('uploads a photo that was attached before a restart', async () => {
+  const { device, session } = await openChat();
   await pressButton('Add a photo');
-  await enterText('Message', 'The new nets');
+  screen.unmount();
+  session.stop();
+  await openChat({ device });
 
   await pressButton('Send');
 
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('The new nets');
-  expect(screen.getByLabelText('Attached photo')).toBeOnTheScreen();
+  expect(device.files.uploadFiles.mock.calls[0][0].parts[0].uri).toMatch(/^file:\/\/\/documents\/message-/);
 });
 
 test('sends a rejected message again on Retry', async () => {

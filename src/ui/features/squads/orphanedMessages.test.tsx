@@ -3,8 +3,6 @@ import { buildPage } from '@testing/builders/pages';
 import { buildSquad, CHANNEL_ID } from '@testing/builders/squads';
 import { pressButton, renderApp } from '@testing/renderApp';
 
-const PICKED_IMAGE = { uri: 'file:///tmp/image.jpg', width: 800, height: 600 };
-
 /** The phone holds one unsent message for CHANNEL_ID. By default the user is in no squad. */
 async function openSquadList({ squadsResponse = buildPage(), image = null, draftText = '' } = {}) {
   const app = await renderApp({ link: 'runback://squads', routes: { 'GET /squads': squadsResponse } });
@@ -26,7 +24,7 @@ test.each([
 });
 
 test('shows the image of an unsent message', async () => {
-  await openSquadList({ image: PICKED_IMAGE });
+  await openSquadList({ image: { id: 'image', width: 800, height: 600 } });
 
   await pressButton('Review message');
 

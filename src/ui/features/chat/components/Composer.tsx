@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Image, TextInput, useWindowDimensions } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, IconButton, Row, Text, Touchable } from '@ui/shared/components';
 import { mdiArrowUp, mdiClose, mdiImageOutline } from '@ui/shared/generated/icons';
+import { LocalImageThumbnail } from '@ui/shared/squads/LocalImageThumbnail';
 import { createThemedStyles, getMaxFontScale, radius, sizes, spacing, typography, useTheme } from '@ui/shared/theme';
 import { useDraft } from '../hooks/useDraft';
 
@@ -40,12 +41,7 @@ export function Composer({ channelId }: { channelId: string }): ReactNode {
     <Column gap="sm" style={styles.composer}>
       {draft.image && (
         <Row gap="sm" style={styles.attachment}>
-          <Image
-            accessible
-            aria-label={t('chat.composer.attachedPhoto')}
-            source={{ uri: draft.image.uri }}
-            style={styles.thumbnail}
-          />
+          <LocalImageThumbnail imageId={draft.image.id} label={t('chat.composer.attachedPhoto')} />
           <IconButton
             icon={mdiClose}
             iconSize={20}
@@ -93,13 +89,6 @@ export function Composer({ channelId }: { channelId: string }): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   composer: { paddingLeft: spacing.sm, paddingRight: spacing.gutter, paddingVertical: spacing.sm },
   attachment: { paddingLeft: sizes.touchTarget },
-  thumbnail: {
-    width: sizes.row,
-    height: sizes.row,
-    borderRadius: radius.chip,
-    borderWidth: sizes.border,
-    borderColor: colors.border,
-  },
   input: {
     ...typography.input,
     flex: 1,

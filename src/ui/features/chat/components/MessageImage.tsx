@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { useUnsentImageUri } from '@data/chat/queries';
+import { useLocalImageUri } from '@data/chat/queries';
 import { useIsOnline } from '@data/query/useIsOnline';
 import { Icon, Text, Touchable } from '@ui/shared/components';
 import { mdiImageOffOutline, mdiImageOutline } from '@ui/shared/generated/icons';
@@ -60,7 +60,7 @@ export function MessageImage({ image, uri, label, senderName, createdAt, menuTri
 }
 
 export function UnsentMessageImage(props: Omit<MessageImageProps, 'uri'>): ReactNode {
-  return <MessageImage uri={useUnsentImageUri(props.image.id)} {...props} />;
+  return <MessageImage uri={useLocalImageUri(props.image.id)} {...props} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

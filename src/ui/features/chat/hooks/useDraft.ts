@@ -1,8 +1,7 @@
 import { EMPTY_DRAFT, hasDraftContent } from '@data/chat/draftStore';
-import type { MessageDraft } from '@data/chat/outbox';
 import { useMessageDraft } from '@data/chat/queries';
 import { useSession } from '@data/session/contexts';
-import { countRemainingCharacters } from '@domain/chat/messages';
+import { countRemainingCharacters, type MessageDraft } from '@domain/chat/messages';
 import { useAction } from '@ui/shared/hooks/useAction';
 
 interface DraftState extends MessageDraft {
@@ -18,40 +17,32 @@ export function useDraft(channelId: string): DraftState {
   const { chat, device } = useSession();
   const draft = useMessageDraft(channelId);
 
-  function updateDraft(change: Partial<MessageDraft>): void {
-    chat.drafts.updateDraft(channelId, change);
-  }
-
   const pickImage = useAction(async () => {
-    const image = await device.imagePicker.pickImage();
-    if (image) {
-      updateDraft({ image });
+    const pickedImage = await device.imagePicker.pickImage();
+    if (pickedImage) {
+      await chat.drafts.replaceImage(channelId, pickedImage);
     }
   });
 
-  const sendDraft = useAction(async () => {
-    const sentDraft = chat.drafts.getDraft(channelId);
-    if (!isSendable(sentDraft)) {
-      return;
+  const removeImage = useAction(() => chat.drafts.replaceImage(channelId, null));
+
+  function sendDraft(): void {
+    const currentDraft = chat.drafts.getDraft(channelId);
+    if (isSendable(currentDraft)) {
+      device.haptics.playHaptic('selection');
+      void chat.enqueueMessage(channelId, currentDraft);
+      chat.drafts.updateDraft(channelId, EMPTY_DRAFT);
     }
-    device.haptics.playHaptic('selection');
-    updateDraft(EMPTY_DRAFT);
-    try {
-      await chat.enqueueMessage(channelId, sentDraft);
-    } catch (error) {
-      updateDraft(sentDraft);
-      throw error;
-    }
-  });
+  }
 
   return {
     ...draft,
     remainingCharacterCount: countRemainingCharacters(draft.text),
     canSend: isSendable(draft),
-    setText: text => updateDraft({ text }),
+    setText: text => chat.drafts.updateDraft(channelId, { text }),
     pickImage: pickImage.run,
-    removeImage: () => updateDraft({ image: null }),
-    sendDraft: sendDraft.run,
+    removeImage: removeImage.run,
+    sendDraft,
   };
 }
 
