@@ -3,12 +3,14 @@ import { EventEmitter, once } from 'node:events';
 import http from 'node:http';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
+import { readClipFixture } from '../support/clips.ts';
 import { startGame } from '../support/games.ts';
 import { buildUploadForm, createPendingHighlight, getHighlight, VALID_PARTS } from '../support/highlights.ts';
 import { listMediaFiles } from '../support/mediaFiles.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const MEGABYTE = 1024 * 1024;
+const BOX_SIZE_FIELD_BYTES = 4;
 
 const server = await startTestServer();
 const serverEvents = new EventEmitter();
@@ -16,8 +18,9 @@ server.app.addHook('onError', async (_request, _reply, error) => serverEvents.em
 await server.app.listen({ host: '127.0.0.1', port: 0 });
 const user = await server.createUser();
 
+/** The clip is the last part, so that a body that ends inside it has every other part. */
 async function encodeBody(clip) {
-  const message = new Response(buildUploadForm({ ...VALID_PARTS, clip }));
+  const message = new Response(buildUploadForm({ thumbnail: VALID_PARTS.thumbnail, clip }));
   return { headers: Object.fromEntries(message.headers), body: Buffer.from(await message.arrayBuffer()) };
 }
 
@@ -53,11 +56,12 @@ test('marks the highlight as failed when the connection closes during an upload'
   assert.equal((await getHighlight(user, highlight)).uploadState, 'failed');
 });
 
-test('rejects a body that ends inside the clip part', async () => {
+test('rejects a body that ends between two fragments of the clip', async () => {
   const { uploadUrl } = await createPendingHighlight(user, await startGame(user));
-  const { headers, body } = await encodeBody(VALID_PARTS.clip);
+  const { headers, body } = await encodeBody(await readClipFixture('chromium-vp9-two-fragments.mp4'));
+  const truncatedBody = body.subarray(0, body.lastIndexOf('moof') - BOX_SIZE_FIELD_BYTES);
 
-  const response = await server.app.inject({ method: 'POST', url: uploadUrl, headers, body: body.subarray(0, 500) });
+  const response = await server.app.inject({ method: 'POST', url: uploadUrl, headers, body: truncatedBody });
 
   assert.deepEqual(Object.keys(response.json().fieldErrors), ['body']);
 });
