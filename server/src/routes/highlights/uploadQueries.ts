@@ -87,6 +87,10 @@ export async function insertReelEntries(
     WHERE highlights.id = ${id}`);
 }
 
+export function listTaggedUserIds(database: Queryable, highlightId: string): Promise<string[]> {
+  return database.queryIds(sql`SELECT user_id AS id FROM reel_entries WHERE highlight_id = ${highlightId} AND is_tagged`);
+}
+
 /** Returns false when the highlight was deleted. */
 export async function markUploaded(
   transaction: Transaction,

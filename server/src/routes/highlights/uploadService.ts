@@ -7,6 +7,7 @@ import { encodeImage } from '../../lib/images.ts';
 import { requireNoTombstone } from '../games/guards.ts';
 import { lockGame } from '../games/locks.ts';
 import { isGameVisible, type GameRequest, type GameState } from '../games/queries.ts';
+import { createNotifications } from '../notifications/service.ts';
 import { measureClipDuration } from './clipFile.ts';
 import { getClipKey, getThumbnailKey } from './highlightRow.ts';
 import type { NewHighlight } from './schemas.ts';
@@ -17,6 +18,7 @@ import {
   findUpload,
   getPlanLimits,
   insertReelEntries,
+  listTaggedUserIds,
   markUploaded,
   markUploadFailed,
   upsertPendingHighlight,
@@ -98,7 +100,7 @@ export function createHighlight(
 
 /** Files are stored while the row is locked, so that a concurrent deletion's job finds them. */
 function commitUpload(
-  { database, mediaStore }: Dependencies,
+  { database, clock, mediaStore }: Dependencies,
   upload: UploadRow,
   limits: PlanLimits,
   { clipPath, durationSec, thumbnail }: ValidatedFiles,
@@ -115,6 +117,13 @@ function commitUpload(
     if (!(await markUploaded(transaction, upload.id, durationSec))) {
       throw createNotFoundError('highlight', upload.id);
     }
+    await createNotifications(transaction, {
+      kind: 'tagged',
+      gameId: upload.gameId,
+      userIds: await listTaggedUserIds(transaction, upload.id),
+      actorId: upload.uploaderId,
+      createdAt: clock.getCurrentTime(),
+    });
     await mediaStore.storeFile(getThumbnailKey(upload.id), thumbnail);
     await mediaStore.commitFile(clipPath, getClipKey(upload.id));
   });

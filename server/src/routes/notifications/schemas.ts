@@ -17,6 +17,7 @@ const notificationKindSchema = z
     'friend_request',
     'squad_invite',
     'drafted',
+    'tagged',
     'guest_link',
     'champion',
     'chat',

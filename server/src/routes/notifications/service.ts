@@ -12,14 +12,14 @@ import {
 } from './writeQueries.ts';
 
 /** Longer than one evening of games, and shorter than the time between a morning and an evening. */
-const DRAFTED_WINDOW_MS = 8 * HOUR_MS;
+const GAME_WINDOW_MS = 8 * HOUR_MS;
 const REQUEST_WINDOW_MS = DAY_MS;
 
 type NotificationSubject =
   | { kind: 'run_created' | 'run_changed' | 'run_cancelled' | 'waitlist_promoted'; squadId: string; runId: string }
   | { kind: 'squad_invite' | 'chat'; squadId: string }
   | { kind: 'champion'; squadId: string; seasonId: string }
-  | { kind: 'drafted'; gameId: string }
+  | { kind: 'drafted' | 'tagged'; gameId: string }
   | { kind: 'friend_request' | 'guest_link' };
 
 export type NewNotification = NotificationSubject & {
@@ -33,7 +33,9 @@ export type NewNotification = NotificationSubject & {
 function getDeduplicationRule(notification: NewNotification): { key: string; windowMs: number } | undefined {
   switch (notification.kind) {
     case 'drafted':
-      return { key: notification.kind, windowMs: DRAFTED_WINDOW_MS };
+      return { key: notification.kind, windowMs: GAME_WINDOW_MS };
+    case 'tagged':
+      return { key: `${notification.kind}:${notification.gameId}`, windowMs: GAME_WINDOW_MS };
     case 'friend_request':
     case 'guest_link':
       return { key: `${notification.kind}:${notification.actorId}`, windowMs: REQUEST_WINDOW_MS };

@@ -21,6 +21,7 @@ const SUBJECTS_BY_KIND = {
   squad_invite: { squad },
   chat: { squad },
   drafted: { game: { id: SUBJECT_ID, sport: 'soccer' } },
+  tagged: { game: { id: SUBJECT_ID, sport: 'soccer' } },
   champion: { squad, season: { id: SUBJECT_ID, name: 'Fall 2026', champion: SENDER } },
 };
 
@@ -42,6 +43,7 @@ test.each([
   ['friend_request', 'Friend request', 'Ben Cole wants to be your friend.'],
   ['squad_invite', 'Squad invite', 'Ben Cole invited you to Tuesday Hoops.'],
   ['drafted', 'You were drafted', 'Ben Cole added you to a game.'],
+  ['tagged', "You're in a highlight", 'Ben Cole tagged you in a clip.'],
   ['guest_link', 'Are these your games?', 'Ben Cole wants to add your guest games to your career.'],
   ['champion', 'Fall 2026 has a champion', 'Ben Cole took the crown in Tuesday Hoops.'],
   ['chat', 'Tuesday Hoops', 'Ben Cole sent a message.'],
@@ -55,6 +57,7 @@ test.each([
   ['friend_request', 'Friends', undefined],
   ['squad_invite', 'Tabs', { screen: 'Squads' }],
   ['drafted', 'Game', { gameId: SUBJECT_ID }],
+  ['tagged', 'HighlightList', { source: { type: 'game', gameId: SUBJECT_ID } }],
   ['guest_link', 'Guests', undefined],
   ['champion', 'SeasonDetail', { seasonId: SUBJECT_ID }],
   ['chat', 'SquadDetail', { squadId: SQUAD_ID, tab: 'chat' }],

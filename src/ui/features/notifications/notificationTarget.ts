@@ -15,6 +15,12 @@ export function getNotificationTarget({ kind, squad, run, game, season }: Notifi
   if (run) {
     return getRunTarget(run.id);
   }
+  if (kind === 'tagged' && game) {
+    return {
+      url: `runback://games/${game.id}/highlights`,
+      openScreen: navigation => navigation.push('HighlightList', { source: { type: 'game', gameId: game.id } }),
+    };
+  }
   if (game) {
     return {
       url: `runback://games/${game.id}`,

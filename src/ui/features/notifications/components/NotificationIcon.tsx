@@ -14,6 +14,7 @@ import {
   mdiCrown,
   mdiLinkVariant,
   mdiMessageText,
+  mdiVideo,
   mdiWhistle,
 } from '@ui/shared/generated/icons';
 import { createThemedStyles, radius, spacing, useTheme, type ColorName } from '@ui/shared/theme';
@@ -34,6 +35,7 @@ const KIND_STYLES: Record<NotificationKind, KindStyle | undefined> = {
   friend_request: { icon: mdiAccountPlus, color: 'teamA' },
   squad_invite: { icon: mdiAccountGroup, color: 'teamA' },
   drafted: { icon: mdiWhistle, color: 'teamB' },
+  tagged: { icon: mdiVideo, color: 'teamB' },
   guest_link: { icon: mdiLinkVariant, color: 'teamB' },
   champion: { icon: mdiCrown, color: 'warning' },
   chat: { icon: mdiMessageText, color: 'teamA' },

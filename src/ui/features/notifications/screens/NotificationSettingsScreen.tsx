@@ -21,7 +21,7 @@ import { useNotificationPermission } from '../hooks/useNotificationPermission';
 const SECTIONS = [
   { name: 'runs', kinds: ['run_created', 'run_changed', 'run_cancelled', 'waitlist_promoted'] },
   { name: 'squads', kinds: ['chat', 'squad_invite', 'champion'] },
-  { name: 'people', kinds: ['friend_request', 'drafted', 'guest_link'] },
+  { name: 'people', kinds: ['friend_request', 'drafted', 'tagged', 'guest_link'] },
 ] as const;
 
 function KindRow({ kind, isEnabled }: { kind: NotificationKind; isEnabled: boolean }): ReactNode {
