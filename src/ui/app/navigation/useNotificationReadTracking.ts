@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import type { NavigationContainerRef, Route } from '@react-navigation/native';
-import { shallow } from 'zustand/shallow';
+import { hashKey } from '@tanstack/react-query';
 import { useIsForeground } from '@data/query/useIsForeground';
 import { useSession } from '@data/session/contexts';
 import { parseDeepLink } from './deepLinks';
@@ -11,7 +11,7 @@ function isLinkToRoute(url: string, route: Route<string>): boolean {
     return destination.params?.screen === route.name;
   }
   const routeParams = route.name === 'SquadDetail' ? { tab: 'chat', ...route.params } : route.params;
-  return destination?.name === route.name && shallow<unknown>(destination.params, routeParams);
+  return destination?.name === route.name && hashKey([destination.params]) === hashKey([routeParams]);
 }
 
 /** Marks a notification read when the user reaches the screen that it links to, also without pressing it. */

@@ -1,4 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { GAME_ID } from '@testing/builders/games';
+import { buildNotification } from '@testing/builders/notifications';
+import { buildPage } from '@testing/builders/pages';
 import { createErrorResponse } from '@testing/fakeApi';
 import { pressButton, renderApp } from '@testing/renderApp';
 
@@ -29,6 +32,22 @@ test('shows an unread count of 100 as 99+', async () => {
   await renderApp({ routes: { 'GET /notifications/unread-count': { unreadCount: 100 } } });
 
   expect(await screen.findByRole('button', { name: 'Notifications, 99+ unread' })).toBeOnTheScreen();
+});
+
+test("marks a tag's notification read when its game's highlights open", async () => {
+  const notification = buildNotification({ kind: 'tagged', game: { id: GAME_ID, sport: 'soccer' } });
+  const { api, device, session } = await renderApp({
+    routes: {
+      'POST /devices': undefined,
+      'GET /notifications/pending': buildPage(notification),
+      'POST /notifications/acknowledge': undefined,
+    },
+  });
+  await act(() => session.synchronize());
+
+  await act(async () => device.links.emitLink(`runback://games/${GAME_ID}/highlights`));
+
+  await waitFor(() => expect(api.listRequests('POST /notifications/read')[0].body).toEqual({ ids: ['notification-1'] }));
 });
 
 test('removes the notice once the permission is granted', async () => {
