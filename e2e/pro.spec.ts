@@ -7,7 +7,7 @@ import { createProUser, getUpgradeButton, openPaywall, setBillingOutcome, SUBSCR
 
 const PURCHASES_URL = '**/purchases';
 
-async function subscribe(page) {
+async function purchaseSubscription(page) {
   await pressButton(page, SUBSCRIBE_LABEL);
   await getVisibleText(page, 'Welcome to Runback Pro.').waitFor();
 }
@@ -17,7 +17,7 @@ async function openLapsedProfile(openApp) {
   const ana = await createUser();
   const page = await openApp(ana);
   await openPaywall(page);
-  await subscribe(page);
+  await purchaseSubscription(page);
   for (const highlight of await createHighlights(ana, await createFinalGame(ana), 5)) {
     await ana.put(`/highlights/${highlight.id}/pin`);
   }
@@ -29,7 +29,7 @@ async function openLapsedProfile(openApp) {
 }
 
 /** Leaves the paywall open after a purchase whose proof did not reach the server. */
-async function makeUnverifiedPurchase(page) {
+async function createUnverifiedPurchase(page) {
   await openPaywall(page);
   await failRequests(page, PURCHASES_URL);
   await pressButton(page, SUBSCRIBE_LABEL);
@@ -52,7 +52,7 @@ test('a renewal brings the hidden pins back', async ({ openApp }) => {
   await expect(getPinnedTiles(page)).toHaveCount(3);
   await getUpgradeButton(page).click();
 
-  await subscribe(page);
+  await purchaseSubscription(page);
 
   await expect(getPinnedTiles(page)).toHaveCount(5);
 });
@@ -70,7 +70,7 @@ test("subscribing from the Film Room's paywall opens the Film Room", async ({ op
 test('Restore activates a purchase that the server has not seen', async ({ openApp }) => {
   const ana = await createUser();
   const page = await openApp(ana);
-  await makeUnverifiedPurchase(page);
+  await createUnverifiedPurchase(page);
 
   await pressButton(page, 'Restore');
 
@@ -80,7 +80,7 @@ test('Restore activates a purchase that the server has not seen', async ({ openA
 test('the next launch activates a purchase that the server has not seen', async ({ openApp }) => {
   const ana = await createUser();
   const page = await openApp(ana);
-  await makeUnverifiedPurchase(page);
+  await createUnverifiedPurchase(page);
 
   await restartApp(page);
 

@@ -12,8 +12,7 @@ export function hasProExpired(user: Pick<CurrentUser, 'proExpiresAt'>, now: Date
   return user.proExpiresAt !== null && Date.parse(user.proExpiresAt) <= now.getTime();
 }
 
-export function getPlan(user: Pick<CurrentUser, 'isPro' | 'proExpiresAt'>, now: Date): Plan {
-  const isPro = user.isPro && !hasProExpired(user, now);
+export function getPlan(isPro: boolean): Plan {
   const { maxHighlightsPerGame, maxClipDurationSec } = isPro ? LIMITS.plans.pro : LIMITS.plans.free;
   return { isPro, maxHighlightsPerGame, maxClipDurationSec };
 }

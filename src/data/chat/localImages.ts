@@ -1,4 +1,4 @@
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import * as v from 'valibot';
 import type { Files } from '@device/files';
 import type { PickedImage } from '@device/media';
@@ -13,7 +13,7 @@ function getFileName(imageId: string): string {
 
 /** Moves the picker's temporary file into storage that survives a restart. */
 export async function storeLocalImage(files: Files, { uri, width, height }: PickedImage): Promise<LocalImage> {
-  const id = generateUuid();
+  const id = createId();
   await files.storeFile(uri, getFileName(id)).catch((error: unknown) => {
     throw new StorageError('storage_write_failed', getFileName(id), error);
   });

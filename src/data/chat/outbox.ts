@@ -1,4 +1,4 @@
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import * as v from 'valibot';
 import type { StoreApi } from 'zustand';
 import type { MessageDraft, UnsentMessage } from '@domain/chat/messages';
@@ -95,7 +95,7 @@ export async function openOutbox(context: SessionContext, realtime: Realtime): P
   async function enqueueMessage(channelId: string, draft: MessageDraft): Promise<void> {
     const message: UnsentMessage = {
       status: 'unsent',
-      id: generateUuid(),
+      id: createId(),
       channelId,
       queueIndex: Math.max(0, ...listAllMessages().map(({ queueIndex }) => queueIndex + 1)),
       text: draft.text.trim(),

@@ -70,13 +70,12 @@ export async function publishHighlightUpdates(
   }
 }
 
-/** Deletes any user's highlight, with its tags and pins; a job deletes its files. Returns false for an unknown id. */
-export async function deleteHighlight(dependencies: Dependencies, highlightId: string): Promise<boolean> {
+/** Deletes any user's highlight, with its tags and pins; a job deletes its files. */
+export async function deleteHighlight(dependencies: Dependencies, highlightId: string): Promise<void> {
   const deletedRow = await deleteHighlightRow(dependencies.database, highlightId);
   if (deletedRow) {
     await publishHighlightUpdates(dependencies, [deletedRow.gameId]);
   }
-  return deletedRow !== undefined;
 }
 
 export async function deleteOwnHighlight(

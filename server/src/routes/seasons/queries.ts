@@ -99,7 +99,7 @@ export async function updateSeasonRow(database: Queryable, seasonId: string, fie
 /** Adds the matching final games that have no season to `seasonId`, and detaches its games that no longer match. */
 export async function assignSeasonGames(transaction: Transaction, seasonId: string): Promise<void> {
   const matchingSeasonId = sql`CASE WHEN ${SEASON_MATCH_CONDITION} THEN seasons.id END`;
-  const changedGames = await transaction.queryRows<{ id: string }>(sql`
+  const changedGameIds = await transaction.queryIds(sql`
     UPDATE games SET season_id = ${matchingSeasonId}
     FROM seasons
     JOIN squads ON squads.id = seasons.squad_id
@@ -110,7 +110,7 @@ export async function assignSeasonGames(transaction: Transaction, seasonId: stri
   await transaction.executeStatement(sql`
     UPDATE game_results SET season_id = games.season_id
     FROM games
-    WHERE games.id = ANY(${changedGames.map(game => game.id)}) AND game_results.game_id = games.id`);
+    WHERE games.id = ANY(${changedGameIds}) AND game_results.game_id = games.id`);
 }
 
 /** Returns false when the season has already ended. */

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns/isSameDay';
+import { groupByDay } from '@domain/days';
 import type { Notification } from '@domain/generated/api';
 
 /** `index` and `rowCount` refer to the notifications of the same day. */
@@ -10,16 +10,7 @@ export interface NotificationItem {
 
 /** `notifications` is ordered by `createdAt`. */
 export function listNotificationItems(notifications: Notification[]): NotificationItem[] {
-  const sections: { date: string; rows: Notification[] }[] = [];
-  for (const notification of notifications) {
-    const lastSection = sections.at(-1);
-    if (lastSection && isSameDay(lastSection.date, notification.createdAt)) {
-      lastSection.rows.push(notification);
-    } else {
-      sections.push({ date: notification.createdAt, rows: [notification] });
-    }
-  }
-  return sections.flatMap(({ rows }) =>
-    rows.map((notification, index) => ({ notification, index, rowCount: rows.length })),
+  return groupByDay(notifications, ({ createdAt }) => createdAt).flatMap(({ items }) =>
+    items.map((notification, index) => ({ notification, index, rowCount: items.length })),
   );
 }

@@ -1,8 +1,7 @@
 import { useCurrentUser } from '@data/currentUser/queries';
 import { getPlan, type Plan } from '@domain/plans';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 
 /** The signed-in user's plan. It changes to the free plan when Pro expires, also without a connection. */
 export function usePlan(): Plan {
-  return getPlan(useCurrentUser(), useCurrentTime());
+  return getPlan(useCurrentUser().isPro);
 }

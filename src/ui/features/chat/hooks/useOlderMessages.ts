@@ -12,7 +12,7 @@ export interface OlderMessagesState {
 export function useOlderMessages(channelId: string, history: MessageHistory | undefined): OlderMessagesState {
   const session = useSession();
   const { mutate, isPending, isPaused, isError } = useMutation({
-    mutationFn: (heldHistory: MessageHistory) => loadOlderMessages(session, channelId, heldHistory),
+    mutationFn: (cachedHistory: MessageHistory) => loadOlderMessages(session, channelId, cachedHistory),
     gcTime: 0,
   });
   const hasOlderPage = history !== undefined && hasOlderMessages(history);

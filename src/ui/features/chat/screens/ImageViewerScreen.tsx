@@ -1,10 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, Image, StatusBar, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { StateView } from '@ui/shared/components';
 import { mdiImageOffOutline } from '@ui/shared/generated/icons';
+import { DarkTheme } from '@ui/shared/media/DarkTheme';
 import type { ScreenProps } from '@ui/shared/navigation/types';
-import { ThemeContext, THEMES } from '@ui/shared/theme';
+import { THEMES } from '@ui/shared/theme';
 import { ImageViewerHeader } from '../components/ImageViewerHeader';
 import { ZoomableImage } from '../components/ZoomableImage';
 import type { Size } from '../hooks/useZoomGestures';
@@ -31,8 +32,7 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
   }
 
   return (
-    <ThemeContext value={THEMES.dark}>
-      <StatusBar barStyle="light-content" />
+    <DarkTheme>
       <View onAccessibilityEscape={closeViewer} style={styles.screen}>
         {load.status === 'loading' && (
           <ActivityIndicator aria-label={t('common.loading')} size="large" color={THEMES.dark.colors.text} />
@@ -49,7 +49,7 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
         {load.status === 'loaded' && <ZoomableImage uri={uri} sourceSize={load.size} onDismiss={closeViewer} />}
         <ImageViewerHeader {...route.params} canShare={load.status === 'loaded'} />
       </View>
-    </ThemeContext>
+    </DarkTheme>
   );
 }
 

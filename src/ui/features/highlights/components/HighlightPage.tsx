@@ -2,11 +2,13 @@ import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { VIDEO_MIME_TYPE } from '@data/highlights/clipFiles';
 import type { ListedHighlight } from '@data/highlights/listedHighlights';
 import { useSession } from '@data/session/contexts';
 import type { VideoPlayerHandle } from '@device/media';
 import { isInReel, type HighlightSource } from '@domain/highlights';
 import { Column, ScreenHeader } from '@ui/shared/components';
+import { ShareFileButton } from '@ui/shared/media/ShareFileButton';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
 import type { HighlightPager } from '../hooks/useHighlightPager';
@@ -19,7 +21,6 @@ import { HighlightMenu } from './HighlightMenu';
 import { PinButton } from './PinButton';
 import { PlayerLayout } from './PlayerLayout';
 import { Scrubber } from './Scrubber';
-import { ShareClipButton } from './ShareClipButton';
 import { TransportControls } from './TransportControls';
 import { UploadNotice } from './UploadNotice';
 
@@ -71,7 +72,7 @@ export function HighlightPage({ highlight, source, pager }: HighlightPageProps):
 
   const actions = (
     <>
-      {isInOwnReel && videoUrl !== null && <ShareClipButton videoUri={videoUrl} />}
+      {isInOwnReel && videoUrl !== null && <ShareFileButton uri={videoUrl} mimeType={VIDEO_MIME_TYPE} label={t('highlights.player.share')} />}
       {localClip ? (
         <DiscardClipButton clipId={id} onDiscard={closeIfOnlyHighlight} />
       ) : (

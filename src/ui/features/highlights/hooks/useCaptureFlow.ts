@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import type { NewClip } from '@data/highlights/clipRecord';
 import { useSession } from '@data/session/contexts';
 import type { RecordedClip } from '@device/media';
@@ -46,7 +46,7 @@ export function useCaptureFlow(gameId: string): CaptureFlow {
 
   async function startReview(game: Game, recording: RecordedClip): Promise<void> {
     const recordedAt = new Date().toISOString();
-    const draft = await drafts.createDraft({ id: generateUuid(), game, recording, recordedAt, taggedUsers: [] });
+    const draft = await drafts.createDraft({ id: createId(), game, recording, recordedAt, taggedUsers: [] });
     if (isRecordingDiscardedRef.current) {
       await drafts.discardDraft(draft);
     } else {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
 import { useForm, type Control } from 'react-hook-form';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import * as v from 'valibot';
 import { startSeason, updateSeason } from '@data/seasons/mutations';
 import { useEndedSeasons } from '@data/seasons/queries';
@@ -63,7 +63,7 @@ function toSeasonValues({ name, startsOn, endsOn, sport }: Season): SeasonValues
 export function useSeasonForm(squadId: string, season: Season | undefined): SeasonFormState {
   const session = useSession();
   const navigation = useAppNavigation();
-  const [id] = useState(() => season?.id ?? generateUuid());
+  const [id] = useState(() => season?.id ?? createId());
   const endedSeasonCount = useEndedSeasons(squadId).data?.length ?? 0;
   const initialValues = season ? toSeasonValues(season) : createDefaultValues(endedSeasonCount + 1);
   const { control, formState, handleSubmit } = useForm({

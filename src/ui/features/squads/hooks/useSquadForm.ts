@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
 import { useForm, type Control } from 'react-hook-form';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import * as v from 'valibot';
 import { useSession } from '@data/session/contexts';
 import { createSquad, updateSquad } from '@data/squads/mutations';
@@ -39,7 +39,7 @@ interface SquadFormState {
 export function useSquadForm(squad: Squad | undefined): SquadFormState {
   const session = useSession();
   const navigation = useAppNavigation();
-  const [id] = useState(() => squad?.id ?? generateUuid());
+  const [id] = useState(() => squad?.id ?? createId());
   const initialValues: SquadValues = { name: squad?.name ?? '', photoChange: undefined };
   const { control, formState, handleSubmit } = useForm({
     resolver: standardSchemaResolver(squadSchema),
