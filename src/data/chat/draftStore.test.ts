@@ -25,7 +25,10 @@ test('restores the text and the image of a draft after a restart', async () => {
 
   const drafts = await openDraftStore(context);
 
-  expect(drafts.getDraft(CHANNEL_ID)).toEqual({ text: 'Who is in for', image: { id: imageId, width: 800, height: 600 } });
+  expect(drafts.getDraft(CHANNEL_ID)).toEqual({
+    text: 'Who is in for',
+    image: { id: imageId, width: 800, height: 600 },
+  });
 });
 
 test('restores the text of a stored draft whose image is a temporary file', async () => {

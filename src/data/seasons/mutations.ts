@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { pickChangedFields } from '@domain/changes';
 import type { Season, SeasonSummary } from '@domain/generated/api';
 import { readBody } from '../api/client';
 import { invalidateQueries } from '../query/cacheUpdates';
@@ -13,13 +14,23 @@ function storeActiveSeason(queryClient: QueryClient, season: Season): void {
   invalidateQueries(queryClient, queryKeys.seasons.all, queryKeys.games.all);
 }
 
-export async function startSeason({ api, queryClient }: SessionContext, body: NewSeason): Promise<void> {
-  storeActiveSeason(queryClient, await readBody(api.POST('/seasons', { body })));
+/** An omitted field keeps its value on the server. */
+export async function updateSeason(
+  { api, queryClient }: SessionContext,
+  id: string,
+  body: Partial<SeasonFields>,
+): Promise<void> {
+  storeActiveSeason(queryClient, await readBody(api.PATCH('/seasons/{id}', { params: { path: { id } }, body })));
 }
 
-/** An omitted field keeps its value on the server. */
-export async function updateSeason({ api, queryClient }: SessionContext, id: string, body: Partial<SeasonFields>): Promise<void> {
-  storeActiveSeason(queryClient, await readBody(api.PATCH('/seasons/{id}', { params: { path: { id } }, body })));
+export async function startSeason(session: SessionContext, { id, squadId, ...fields }: NewSeason): Promise<void> {
+  const season = await readBody(session.api.POST('/seasons', { body: { id, squadId, ...fields } }));
+  storeActiveSeason(session.queryClient, season);
+  // After a lost response, the server answers with the first attempt's season, and the form may have changed since.
+  const changes = pickChangedFields(season, fields);
+  if (Object.keys(changes).length > 0) {
+    await updateSeason(session, id, changes);
+  }
 }
 
 export async function endSeason(

@@ -17,12 +17,28 @@ export interface SquadUserKey {
   userId: string;
 }
 
+async function sendSquadUpdate(
+  { api, queryClient }: SessionContext,
+  id: string,
+  body: { name?: string; photoImageId?: string | null },
+): Promise<void> {
+  storeSquad(queryClient, await readBody(api.PATCH('/squads/{id}', { params: { path: { id } }, body })));
+}
+
 /** The squad takes the phone's time zone. */
-export async function createSquad(session: SessionContext, id: string, { name, photoChange }: SquadFields): Promise<void> {
+export async function createSquad(
+  session: SessionContext,
+  id: string,
+  { name, photoChange }: SquadFields,
+): Promise<void> {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const photoImageId = await uploadAvatarChange(session, photoChange);
   const squad = await readBody(session.api.POST('/squads', { body: { id, name, timeZone, photoImageId } }));
   storeSquad(session.queryClient, squad);
+  // After a lost response, the server answers with the first attempt's squad, and the form may have changed since.
+  if (squad.name !== name || photoImageId !== undefined) {
+    await sendSquadUpdate(session, id, { name, photoImageId });
+  }
 }
 
 /** An omitted field keeps its value on the server. */
@@ -31,11 +47,7 @@ export async function updateSquad(
   id: string,
   { name, photoChange }: Partial<SquadFields>,
 ): Promise<void> {
-  const photoImageId = await uploadAvatarChange(session, photoChange);
-  const squad = await readBody(
-    session.api.PATCH('/squads/{id}', { params: { path: { id } }, body: { name, photoImageId } }),
-  );
-  storeSquad(session.queryClient, squad);
+  await sendSquadUpdate(session, id, { name, photoImageId: await uploadAvatarChange(session, photoChange) });
 }
 
 function endMembership(session: Session, squad: Squad, sendRequest: () => Promise<unknown>): Promise<void> {

@@ -88,7 +88,9 @@ export async function insertReelEntries(
 }
 
 export function listTaggedUserIds(database: Queryable, highlightId: string): Promise<string[]> {
-  return database.queryIds(sql`SELECT user_id AS id FROM reel_entries WHERE highlight_id = ${highlightId} AND is_tagged`);
+  return database.queryIds(
+    sql`SELECT user_id AS id FROM reel_entries WHERE highlight_id = ${highlightId} AND is_tagged`,
+  );
 }
 
 /** Returns false when the highlight was deleted. */

@@ -25,7 +25,9 @@ function findListDestination(resourceName: string): Destination | null {
 function findDetailDestination(resourceName: string, id: string, tabName: string | undefined): Destination | null {
   switch (resourceName) {
     case 'games':
-      return tabName === 'highlights' ? { name: 'HighlightList', params: { source: { type: 'game', gameId: id } } } : { name: 'Game', params: { gameId: id } };
+      return tabName === 'highlights'
+        ? { name: 'HighlightList', params: { source: { type: 'game', gameId: id } } }
+        : { name: 'Game', params: { gameId: id } };
     case 'runs':
       return { name: 'RunDetail', params: { runId: id } };
     case 'seasons':

@@ -47,7 +47,9 @@ test("marks a tag's notification read when its game's highlights open", async ()
 
   await act(async () => device.links.emitLink(`runback://games/${GAME_ID}/highlights`));
 
-  await waitFor(() => expect(api.listRequests('POST /notifications/read')[0].body).toEqual({ ids: ['notification-1'] }));
+  await waitFor(() =>
+    expect(api.listRequests('POST /notifications/read')[0].body).toEqual({ ids: ['notification-1'] }),
+  );
 });
 
 test('removes the notice once the permission is granted', async () => {

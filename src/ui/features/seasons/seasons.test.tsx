@@ -26,7 +26,7 @@ function openSeasonsTab(season, routes = {}) {
 }
 
 async function openStartSeason(routes = {}) {
-  const app = await openSeasonsTab(null, { 'POST /seasons': buildSeason(), ...routes });
+  const app = await openSeasonsTab(null, { 'POST /seasons': ({ body }) => buildSeason(body), ...routes });
   await screen.findByRole('heading', { name: 'No season under way' });
   await pressButton('Start Season');
   await enterText('Season name', 'Summer League');
@@ -133,6 +133,15 @@ test('retries a failed start with the same id', async () => {
 
   const [firstRequest, secondRequest] = api.listRequests('POST /seasons');
   expect(secondRequest.body.id).toBe(firstRequest.body.id);
+});
+
+test("renames a new season that the server stored with an earlier attempt's name", async () => {
+  const { api } = await openStartSeason({ 'POST /seasons': ({ body }) => buildSeason({ ...body, name: 'Season 1' }) });
+
+  await pressButton('Start Season');
+
+  const { id } = api.listRequests('POST /seasons')[0].body;
+  expect(api.listRequests(`PATCH /seasons/${id}`)[0].body).toEqual({ name: 'Summer League' });
 });
 
 test('sends only the edited name', async () => {

@@ -111,6 +111,17 @@ test('uploads the photo of a new squad', async () => {
   expect(api.listRequests('POST /squads')[0].body.photoImageId).toBe('image-id');
 });
 
+test("renames a new squad that the server stored with an earlier attempt's name", async () => {
+  const { api } = await openSquadList({ 'POST /squads': ({ body }) => buildSquad({ id: body.id, name: 'Hoops' }) });
+  await pressButton('Create a squad');
+  await enterText('Squad name', 'Tuesday Hoops');
+
+  await pressButton('Create squad');
+
+  const { id } = api.listRequests('POST /squads')[0].body;
+  expect(api.listRequests(`PATCH /squads/${id}`)[0].body).toEqual({ name: 'Tuesday Hoops' });
+});
+
 test('does not undo the name that another admin sets during an edit', async () => {
   const { api, device, session } = await openSquad('members');
   device.files.uploadFiles.mockResolvedValue({ status: 201, body: '{"id":"image-id"}' });

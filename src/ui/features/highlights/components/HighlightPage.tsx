@@ -72,7 +72,9 @@ export function HighlightPage({ highlight, source, pager }: HighlightPageProps):
 
   const actions = (
     <>
-      {isInOwnReel && videoUrl !== null && <ShareFileButton uri={videoUrl} mimeType={VIDEO_MIME_TYPE} label={t('highlights.player.share')} />}
+      {isInOwnReel && videoUrl !== null && (
+        <ShareFileButton uri={videoUrl} mimeType={VIDEO_MIME_TYPE} label={t('highlights.player.share')} />
+      )}
       {localClip ? (
         <DiscardClipButton clipId={id} onDiscard={closeIfOnlyHighlight} />
       ) : (
