@@ -83,6 +83,17 @@ test('shows no time for the plays of a game that was logged from its score', asy
   expect(screen.queryByText('0:00')).toBeNull();
 });
 
+test('corrects the mistyped score of a logged game', async () => {
+  await openEditor('Plays', { events: [buildTeamEvent({ points: 111 })] });
+
+  await pressButton(/^Team A scored 111/);
+  await pressButton('Change points');
+  await enterText('Points for Team A', '11');
+  await pressButton('Save');
+
+  expect(await findScore(11, 0)).toBeOnTheScreen();
+});
+
 test('shows that a game stays in a squad that the host has left', async () => {
   await openEditor('Details', { squadId: 'former-squad', squadName: null });
 

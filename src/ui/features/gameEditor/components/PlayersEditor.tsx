@@ -1,16 +1,28 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
+import * as v from 'valibot';
+import { renameGuest } from '@data/games/mutations';
 import { useSession } from '@data/session/contexts';
+import { normalizeGuestName } from '@domain/draft/guestNames';
 import { calculateBoxScore } from '@domain/games/boxScore';
 import { removePlayer } from '@domain/games/players';
 import { TEAMS } from '@domain/games/score';
+import { LIMITS } from '@domain/generated/catalog';
 import { Avatar, CardList, Column, ConfirmationSheet, ListRow, ScrollContent, Text } from '@ui/shared/components';
+import { createTextSchema } from '@ui/shared/forms/schemas';
 import { formatStatSummary } from '@ui/shared/games/gameText';
 import { getPlayerName } from '@ui/shared/games/playerNames';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
 import type { EditorTabProps } from '../editorTabs';
+import { FieldSheet } from './FieldSheet';
 import { PlayerMenu } from './PlayerMenu';
-import { RenameGuestSheet } from './RenameGuestSheet';
+
+const guestNameSchema = v.pipe(
+  v.string(),
+  v.transform(normalizeGuestName),
+  v.nonEmpty(() => t('gameEditor.rename.missing')),
+  createTextSchema(LIMITS.name.maxLength),
+);
 
 interface OpenSheet {
   name: 'menu' | 'rename' | 'remove';
@@ -18,8 +30,7 @@ interface OpenSheet {
 }
 
 export function PlayersEditor({ game, runEdit }: EditorTabProps): ReactNode {
-  const { t } = useTranslation();
-  const { games } = useSession();
+  const session = useSession();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
   const selectedPlayer = game.players.find(({ id }) => id === sheet?.playerId);
@@ -58,7 +69,16 @@ export function PlayersEditor({ game, runEdit }: EditorTabProps): ReactNode {
         />
       )}
       {selectedPlayer && sheet?.name === 'rename' && (
-        <RenameGuestSheet gameId={game.id} guest={selectedPlayer} onClose={closeSheet} />
+        <FieldSheet
+          title={t('gameEditor.rename.title')}
+          label={t('gameEditor.rename.label')}
+          hint={t('gameEditor.rename.hint')}
+          initialText={getPlayerName(selectedPlayer)}
+          schema={guestNameSchema}
+          autoCapitalize="words"
+          onSave={guestName => renameGuest(session, { gameId: game.id, guest: selectedPlayer, guestName })}
+          onClose={closeSheet}
+        />
       )}
       {selectedPlayer && sheet?.name === 'remove' && (
         <ConfirmationSheet
@@ -68,7 +88,7 @@ export function PlayersEditor({ game, runEdit }: EditorTabProps): ReactNode {
           )}
           confirmLabel={t('common.remove')}
           onConfirm={() =>
-            games.updatePlayer(game.id, selectedPlayer, players => removePlayer(players, selectedPlayer))
+            session.games.updatePlayer(game.id, selectedPlayer, players => removePlayer(players, selectedPlayer))
           }
           onClose={closeSheet}
         />

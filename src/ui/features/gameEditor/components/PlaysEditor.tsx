@@ -8,17 +8,20 @@ import { ConfirmationSheet, MenuSheet, QueryList, StateView } from '@ui/shared/c
 import { formatDuration } from '@ui/shared/format/dates';
 import { PlayRow } from '@ui/shared/games/PlayRow';
 import { formatPlay } from '@ui/shared/games/plays';
+import { createPointsSchema } from '@ui/shared/games/pointsSchema';
 import {
   mdiAccountSwitchOutline,
   mdiClockPlusOutline,
   mdiFormatListBulleted,
+  mdiPencilOutline,
   mdiTrashCanOutline,
 } from '@ui/shared/generated/icons';
 import type { EditorTabProps } from '../editorTabs';
+import { FieldSheet } from './FieldSheet';
 import { PlayPickerSheet } from './PlayPickerSheet';
 
 interface OpenSheet {
-  name: 'menu' | 'reassign' | 'insert' | 'delete';
+  name: 'menu' | 'points' | 'reassign' | 'insert' | 'delete';
   event: StatEvent;
 }
 
@@ -59,6 +62,11 @@ export function PlaysEditor({ game, runEdit }: EditorTabProps): ReactNode {
         <MenuSheet
           title={formatPlay(sheet.event, game.players)}
           items={[
+            sheet.event.playerRef === null && {
+              icon: mdiPencilOutline,
+              label: t('gameEditor.plays.changePoints'),
+              onPress: () => setSheet({ ...sheet, name: 'points' }),
+            },
             {
               icon: mdiAccountSwitchOutline,
               label: t('gameEditor.plays.reassign'),
@@ -76,6 +84,18 @@ export function PlaysEditor({ game, runEdit }: EditorTabProps): ReactNode {
               onPress: () => setSheet({ ...sheet, name: 'delete' }),
             },
           ]}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'points' && (
+        <FieldSheet
+          title={t('gameEditor.plays.changePoints')}
+          label={t('gameEditor.plays.pointsLabel', { team: t(`common.teams.${sheet.event.team}`) })}
+          initialText={String(sheet.event.points)}
+          schema={createPointsSchema(1)}
+          inputMode="numeric"
+          selectTextOnFocus
+          onSave={text => games.reassignEvent(game.id, sheet.event.id, { team: sheet.event.team, points: Number(text) })}
           onClose={closeSheet}
         />
       )}

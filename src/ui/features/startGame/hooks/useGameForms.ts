@@ -5,12 +5,9 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import type { GameRules } from '@domain/games/score';
 import { LIMITS } from '@domain/generated/catalog';
+import { createPointsSchema, isIntegerInRange } from '@ui/shared/games/pointsSchema';
 
-const { maxTargetScore, maxTeamEventPoints } = LIMITS.game;
-
-function isIntegerInRange(text: string, min: number, max: number): boolean {
-  return /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
-}
+const { maxTargetScore } = LIMITS.game;
 
 const rulesSchema = v.object({
   targetScore: v.pipe(
@@ -25,15 +22,7 @@ const rulesSchema = v.object({
   winByTwo: v.boolean(),
 });
 
-const scoreSchema = v.pipe(
-  v.string(),
-  v.trim(),
-  v.check(
-    text => isIntegerInRange(text, 0, maxTeamEventPoints),
-    () => t('startGame.options.invalidScore', { max: maxTeamEventPoints }),
-  ),
-  v.toNumber(),
-);
+const scoreSchema = v.pipe(createPointsSchema(0), v.toNumber());
 
 const resultSchema = v.object({
   scoreA: scoreSchema,

@@ -11,6 +11,8 @@ export const gameEditor = {
     add: 'Add a play',
     emptyTitle: 'No plays yet',
     emptyMessage: 'Add a play that was missed, and the score updates with it.',
+    changePoints: 'Change points',
+    pointsLabel: 'Points for {{team}}',
     reassign: 'Change player or stat',
     insert: 'Add a play at {{time}}',
     addedNow: 'It goes in as the latest play.',

@@ -3,6 +3,7 @@ export const games = {
   unnamedGuest: 'Guest',
   addedPoints: '+{{points}}',
   pointsForTeam: '+{{points}} {{team}}',
+  invalidPoints: 'Enter {{min}} to {{max}}.',
   teamPlay_one: '{{team}} scored',
   teamPlay_other: '{{team}} scored {{count}}',
   otherPlay: '{{name}} made a play',

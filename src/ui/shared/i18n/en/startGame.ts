@@ -102,7 +102,6 @@ export const startGame = {
     invalidTargetScore: 'Enter a whole number from 1 to {{max}}, or leave it empty.',
     winByTwo: 'Win by 2',
     score: 'Team {{team}} score',
-    invalidScore: 'Enter 0 to {{max}}.',
     date: 'Date',
     time: 'Start time',
     futureDate: "That time hasn't happened yet.",
