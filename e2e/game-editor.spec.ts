@@ -37,7 +37,7 @@ test('adds a player who was found by handle', async ({ openApp }) => {
 
   await page.getByRole('textbox').fill(teammate.handle);
   await pressButton(page, 'Add Cal Reed to Team A');
-  await pressButton(page, 'Add to game');
+  await pressButton(page, 'Save');
 
   await expect
     .poll(async () => (await fetchGame()).players.map(player => player.user?.displayName))

@@ -23,3 +23,7 @@ export function excludeParticipants<Item extends Participant>(items: Item[], exc
 export function moveToFront<Item extends Participant>(items: Item[], firstItems: Item[]): Item[] {
   return [...firstItems, ...excludeParticipants(items, firstItems)];
 }
+
+export function moveToBack<Item extends Participant>(items: Item[], lastItems: Item[]): Item[] {
+  return [...excludeParticipants(items, lastItems), ...lastItems];
+}

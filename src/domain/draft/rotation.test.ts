@@ -24,6 +24,12 @@ test('keeps both teams when nobody waits', () => {
   expect(getDraftNames(draft)).toEqual({ A: ['Al', 'Bo'], B: ['Cy', 'Di'], playerQueue: [] });
 });
 
+test('fills the smaller team from the queue', () => {
+  const draft = rotateLosingTeam(buildDraft({ A: ['Al'], B: ['Cy', 'Di'], playerQueue: ['Ed', 'Flo', 'Gus'] }), 'B', []);
+
+  expect(getDraftNames(draft)).toEqual({ A: ['Al', 'Gus'], B: ['Ed', 'Flo'], playerQueue: ['Cy', 'Di'] });
+});
+
 test('replaces a player who leaves with the first of the queue', () => {
   const draft = replaceFromQueue(buildDraft({ ...TEAM_NAMES, playerQueue: ['Ed', 'Flo'] }), buildGuest('Al'));
 

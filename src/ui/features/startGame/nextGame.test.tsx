@@ -29,7 +29,13 @@ async function openSummary({ queuedNames = [], ...overrides } = {}) {
     link: `runback://games/${GAME_ID}`,
   });
   await act(() => app.session.playerQueue.saveQueue(queuedNames.map(buildGuest)));
-  return app;
+  return { ...app, game };
+}
+
+/** A game of Ana Bell against Cy that started just before `game`. */
+function buildEarlierGame(game) {
+  const startedAt = new Date(Date.parse(game.startedAt) - 1).toISOString();
+  return buildFinalGame({ id: 'earlier', players: [buildPlayer(), buildGuestPlayer('Cy')], startedAt });
 }
 
 async function removeParticipant(label) {
@@ -71,9 +77,8 @@ test('stores the losers at the end of the queue when the next game starts', asyn
 });
 
 test('keeps the loser who has played fewer games today', async () => {
-  const { session } = await openSummary({ queuedNames: ['Ed'] });
-  const earlierGame = buildGameSetup({ id: 'earlier', players: [buildPlayer(), buildGuestPlayer('Cy')] });
-  await act(async () => session.games.startGame(earlierGame));
+  const { session, game } = await openSummary({ queuedNames: ['Ed'] });
+  await act(async () => session.games.logFinishedGame(buildEarlierGame(game)));
 
   await pressButton('Winner stays');
 
@@ -81,13 +86,62 @@ test('keeps the loser who has played fewer games today', async () => {
 });
 
 test("counts today's games that have already synced", async () => {
-  const { session } = await openSummary({ queuedNames: ['Ed'] });
-  const players = [buildPlayer(), buildGuestPlayer('Cy')];
-  cacheHostedGame(session, buildFinalGame({ id: 'earlier', players, startedAt: new Date().toISOString() }));
+  const { session, game } = await openSummary({ queuedNames: ['Ed'] });
+  cacheHostedGame(session, buildEarlierGame(game));
 
   await pressButton('Winner stays');
 
   expect(listDraftedNames('Team B')).toEqual(['Ed', 'Di']);
+});
+
+test('winner stays is not offered once a later game has started', async () => {
+  const { session } = await openSummary({ queuedNames: ['Ed'] });
+
+  await act(async () => session.games.startGame(buildGameSetup({ id: 'later' })));
+
+  await screen.findByRole('button', { name: 'Run it back' });
+  expect(screen.queryByRole('button', { name: 'Winner stays' })).toBeNull();
+});
+
+describe('during the next game', () => {
+  async function startNextGame() {
+    const app = await openSummary({ queuedNames: ['Ed', 'Flo'] });
+    await pressButton('Winner stays');
+    await pressButton('Start next game');
+    await pressButton('More options');
+    return app;
+  }
+
+  test('a player who arrives joins the end of the queue', async () => {
+    await startNextGame();
+
+    await pressButton(/^Add players/);
+    await pressButton('Add Zed to Next up');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Cy, Di, Zed')).toBeOnTheScreen();
+  });
+
+  test('a queued player joins a team', async () => {
+    const { session } = await startNextGame();
+
+    await pressButton(/^Add players/);
+    await pressButton('Add Cy to Team B');
+    await pressButton('Save');
+
+    expect(getStartedTeams(session)).toEqual({ A: ['Ana Bell', 'Bo'], B: ['Ed', 'Flo', 'Cy'] });
+  });
+
+  test('discarding it proposes the same teams again', async () => {
+    const { device } = await startNextGame();
+    await pressButton('Discard game');
+    await pressButton('Discard');
+
+    await act(async () => device.links.emitLink(`runback://games/${GAME_ID}`));
+    await pressButton('Winner stays');
+
+    expect(listDraftedNames('Team B')).toEqual(['Ed', 'Flo']);
+  });
 });
 
 test('asks which team stays after a tie', async () => {

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { deleteGame } from '@data/draft/mutations';
 import { useSession } from '@data/session/contexts';
 import { toGameSquad } from '@domain/draft/preselection';
 import type { GameChanges } from '@domain/games/lifecycle';
@@ -68,15 +69,15 @@ function RulesEditor({ game, onChange }: { game: Game; onChange: (changes: GameC
 export function DetailsEditor({ game, runEdit }: EditorTabProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { games } = useSession();
+  const session = useSession();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   function updateGame(changes: GameChanges): void {
-    runEdit(() => games.updateGame(game.id, changes));
+    runEdit(() => session.games.updateGame(game.id, changes));
   }
 
-  async function deleteGame(): Promise<void> {
-    await games.deleteGame(game.id);
+  async function confirmDeletion(): Promise<void> {
+    await deleteGame(session, game);
     navigation.pop(GAME_SCREEN_COUNT);
   }
 
@@ -116,7 +117,7 @@ export function DetailsEditor({ game, runEdit }: EditorTabProps): ReactNode {
           title={t('gameEditor.deletion.title')}
           message={t('gameEditor.deletion.message', { scoreA: game.scoreA, scoreB: game.scoreB })}
           confirmLabel={t('gameEditor.deletion.confirm')}
-          onConfirm={deleteGame}
+          onConfirm={confirmDeletion}
           onClose={() => setIsConfirmingDeletion(false)}
         />
       )}

@@ -4,7 +4,7 @@ import { startDraftedGame } from '@data/draft/mutations';
 import { useHostedGames, usePlayerQueue, useRecentRuns } from '@data/draft/queries';
 import { useSession } from '@data/session/contexts';
 import { assignParticipants, createDraft, type Draft, type DraftDestination } from '@domain/draft/draft';
-import { excludeParticipants, type Participant } from '@domain/draft/participants';
+import { excludeParticipants, moveToBack, type Participant } from '@domain/draft/participants';
 import { isSamePlayDay } from '@domain/draft/playDay';
 import { createRematch } from '@domain/draft/rematch';
 import { replaceFromQueue, rotateLosingTeam } from '@domain/draft/rotation';
@@ -43,7 +43,7 @@ export function useNextGame(game: Game, stayingTeam: Team, onCreated: (gameId: s
   const draft = adjustedDraft ?? departures.reduce(replaceFromQueue, rotatedDraft);
 
   function addParticipants(participants: Participant[], destination: DraftDestination): void {
-    void session.playerQueue.saveQueue([...excludeParticipants(playerQueue, participants), ...participants]);
+    void session.playerQueue.saveQueue(moveToBack(playerQueue, participants));
     setDepartures(excludeParticipants(departures, participants));
     if (adjustedDraft || destination !== 'playerQueue') {
       setAdjustedDraft(assignParticipants(draft, participants, destination));

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { usePlayerQueue } from '@data/draft/queries';
+import { useHostedGames, usePlayerQueue } from '@data/draft/queries';
+import { createDraft } from '@domain/draft/draft';
 import { isSamePlayDay } from '@domain/draft/playDay';
 import type { Game } from '@domain/generated/api';
 import { Button, Row } from '@ui/shared/components';
@@ -12,14 +13,15 @@ import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
 
-/** The host's actions after the final `game`. The player queue lasts one play day, and so does team rotation. */
+/** The host's actions after the final `game`. The player queue, and so team rotation, follows only today's latest game. */
 export function HostActions({ game }: { game: Game }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isNarrowLayout = useIsNarrowLayout();
-  const canRotateTeams = isSamePlayDay(game.startedAt, useCurrentTime());
+  const hasLaterGame = useHostedGames().some(({ startedAt }) => Date.parse(startedAt) > Date.parse(game.startedAt));
+  const canRotateTeams = isSamePlayDay(game.startedAt, useCurrentTime()) && !hasLaterGame;
   const startRematch = useRematch(gameId => navigation.replace('Game', { gameId }));
-  const isRotationExpected = usePlayerQueue().length > 0 && canRotateTeams;
+  const isRotationExpected = createDraft(game.players, usePlayerQueue()).playerQueue.length > 0 && canRotateTeams;
   return (
     <Row wrap gap="sm">
       <Button label={t('common.done')} variant="secondary" style={styles.button} onPress={() => navigation.goBack()} />

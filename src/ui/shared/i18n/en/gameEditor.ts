@@ -29,7 +29,7 @@ export const gameEditor = {
   },
   players: {
     add: 'Add players',
-    confirm: 'Add to game',
+    groups: { A: 'A', B: 'B', playerQueue: 'Next up' },
     move: 'Move to {{team}}',
     moveDescription: 'Their points move with them',
     remove: 'Remove from game',
