@@ -76,3 +76,18 @@ test('resolves a handle to its user', () => {
 test('resolves the second use of a name to a new guest', () => {
   expect(resolveIds(['Mike', 'Mike'], [buildGuest('Mike')])).toEqual(['guest-mike', 'new-id']);
 });
+
+describe('a first name', () => {
+  const USERS = ['Dev Patel', 'Jo Reyes', 'Jo March'].map(displayName =>
+    createUserParticipant(buildUserSummary({ id: displayName, displayName })),
+  );
+
+  test.each([
+    ['in a list resolves to the only user who has it', ['Dev', 'Zed'], ['Dev Patel', 'new-id']],
+    ['that two users have resolves to a new guest', ['Jo', 'Zed'], ['new-id', 'new-id']],
+    ["beside that user's full name resolves to a new guest", ['Dev', 'Dev Patel'], ['new-id', 'Dev Patel']],
+    ['outside of a list resolves to a new guest', ['Dev'], ['new-id']],
+  ])('%s', (_description, names, expectedIds) => {
+    expect(resolveIds(names, USERS)).toEqual(expectedIds);
+  });
+});

@@ -57,16 +57,33 @@ export function parseGuestNames(text: string): string[] {
     .filter(name => name !== '');
 }
 
-/** Resolves each name to the first unused one of `candidates` with that name or handle, or else to a new guest. */
+/**
+ * Resolves each name to the first unused one of `candidates` with that name or handle, or else to a new guest. A list
+ * from a chat has first names, so in a list a first name also resolves to the only user who has it.
+ */
 export function resolveNames(names: string[], candidates: Participant[], createId: () => string): Participant[] {
   if (names.length === 0) {
     return [];
   }
   const searchIndex = candidates.map(candidate => ({ candidate, keys: listSearchKeys(candidate) }));
+
+  function listExactMatches(name: string): Participant[] {
+    const foldedName = foldText(name);
+    return searchIndex.filter(({ keys }) => keys.includes(foldedName)).map(({ candidate }) => candidate);
+  }
+
+  function listFirstNameMatches(name: string): Participant[] {
+    const prefix = `${foldText(name)} `;
+    const users = searchIndex
+      .filter(({ candidate, keys }) => candidate.user && keys.some(key => key.startsWith(prefix)))
+      .map(({ candidate }) => candidate);
+    return names.length > 1 && users.length === 1 ? users : [];
+  }
+
+  const exactMatches = names.flatMap(listExactMatches);
   const participants: Participant[] = [];
   for (const name of names) {
-    const foldedName = foldText(name);
-    const matches = searchIndex.filter(({ keys }) => keys.includes(foldedName)).map(({ candidate }) => candidate);
+    const matches = [...listExactMatches(name), ...excludeParticipants(listFirstNameMatches(name), exactMatches)];
     participants.push(excludeParticipants(matches, participants)[0] ?? createGuestParticipant(createId(), name));
   }
   return participants;

@@ -28,6 +28,7 @@ function GuestsFields({ form, destinations }: { form: GuestsForm; destinations: 
         label={t('startGame.guests.label')}
         placeholder={t('startGame.guests.placeholder')}
         multiline
+        scrollEnabled
         autoFocus
         autoCapitalize="words"
         autoCorrect={false}

@@ -19,7 +19,7 @@ const guestsSchema = v.object({
       () => t('startGame.guests.missing'),
     ),
     v.check(
-      text => parseGuestNames(text).every(name => name.length <= LIMITS.name.maxLength),
+      text => parseGuestNames(text).every(name => Array.from(name).length <= LIMITS.name.maxLength),
       () => t('startGame.guests.tooLong', LIMITS.name),
     ),
   ),
