@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { deleteGame } from '@data/draft/mutations';
 import { useSession } from '@data/session/contexts';
 import type { Game } from '@domain/generated/api';
 import { ConfirmationSheet } from '@ui/shared/components';
@@ -11,11 +12,11 @@ export function DiscardGameSheet({
   children,
 }: PropsWithChildren<{ game: Game; onClose: () => void }>): ReactNode {
   const { t } = useTranslation();
-  const { games } = useSession();
+  const session = useSession();
   const navigation = useAppNavigation();
 
   async function discardGame(): Promise<void> {
-    await games.deleteGame(game.id);
+    await deleteGame(session, game);
     navigation.goBack();
   }
 

@@ -4,7 +4,7 @@ import { useSession } from '@data/session/contexts';
 import { resetTimer } from '@domain/games/timer';
 import type { Game } from '@domain/generated/api';
 import { ConfirmationSheet, MenuSheet } from '@ui/shared/components';
-import { mdiPencilOutline, mdiTrashCanOutline } from '@ui/shared/generated/icons';
+import { mdiAccountPlusOutline, mdiPencilOutline, mdiTrashCanOutline } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import type { ScoreboardControls, ScoreboardSheet } from '../hooks/useScoreboard';
 import { CreditSheet } from './CreditSheet';
@@ -48,6 +48,12 @@ export function ScoreboardSheets({ sheet, game, controls }: ScoreboardSheetsProp
         <MenuSheet
           title={t('scoreboard.menu.title')}
           items={[
+            {
+              icon: mdiAccountPlusOutline,
+              label: t('gameEditor.players.add'),
+              description: t('gameEditor.players.addDescription'),
+              onPress: () => navigation.navigate('AddPlayers', { gameId: game.id }),
+            },
             {
               icon: mdiPencilOutline,
               label: t('scoreboard.menu.edit'),

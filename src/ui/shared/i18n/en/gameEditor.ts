@@ -29,6 +29,7 @@ export const gameEditor = {
   },
   players: {
     add: 'Add players',
+    addDescription: 'To a team or to Next up',
     groups: { A: 'A', B: 'B', playerQueue: 'Next up' },
     move: 'Move to {{team}}',
     moveDescription: 'Their points move with them',
