@@ -1,8 +1,12 @@
+import { addHours } from 'date-fns/addHours';
 import type { GameRules } from '../games/score';
 import type { Game, GameListItem, RunSummary, Sport, Squad } from '../generated/api';
-import { isActive } from '../runs/timing';
+import { hasStarted, isActive, isUpcoming } from '../runs/timing';
 import { getSportConfig } from '../sports';
 import { isSamePlayDay } from './playDay';
+
+/** A game that starts up to this long before a run is preselected for it. */
+const EARLY_START_HOURS = 1;
 
 export type GameSquad = Pick<Game, 'squadId' | 'squadName'>;
 
@@ -46,4 +50,17 @@ export function preselectRunId(
 ): string | null {
   const squadRuns = listAttachableRuns(runs, squadId, date);
   return squadRuns.find(run => run.sport === sport && isSamePlayDay(run.startsAt, date))?.id ?? null;
+}
+
+/** Returns the run of `sport` that `userId` hosts or attends, and that is in progress at `date` or about to start. */
+export function findCurrentRun(
+  runs: RunSummary[],
+  { sport, userId }: { sport: Sport; userId: string },
+  date: Date,
+): RunSummary | undefined {
+  return runs
+    .filter(run => run.host?.id === userId || run.viewerAnswer === 'going' || run.viewerAnswer === 'maybe')
+    .filter(run => isActive(run) && isUpcoming(run, date) && hasStarted(run, addHours(date, EARLY_START_HOURS)))
+    .sort((first, second) => getDistanceMs(first, date) - getDistanceMs(second, date))
+    .find(run => run.sport === sport);
 }

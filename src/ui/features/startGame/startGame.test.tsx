@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildGuestEntry, buildUserEntry } from '@testing/builders/draft';
 import { buildGameListItem, buildGameSetup } from '@testing/builders/games';
 import { buildPage } from '@testing/builders/pages';
-import { buildRun, RUN_ID } from '@testing/builders/runs';
+import { SAM } from '@testing/builders/people';
+import { buildRsvp, buildRun, RUN_ID } from '@testing/builders/runs';
 import { buildSquad, SQUAD_ID } from '@testing/builders/squads';
 import { addGuests, getNewestLocalGame, listDraftedNames, openDraft, openOptions } from '@testing/draft';
 import { enterText, pressButton, pressControl } from '@testing/renderApp';
@@ -108,7 +109,36 @@ describe('draft', () => {
   });
 });
 
+describe('at a run that the host is going to', () => {
+  function buildRunRoutes() {
+    const run = buildRun({ startsAt: new Date().toISOString(), rsvps: [buildRsvp(), buildRsvp({ user: SAM })] });
+    return { 'GET /squads': buildPage(buildSquad()), 'GET /runs': buildPage(run), [`GET /runs/${RUN_ID}`]: run };
+  }
+
+  test('preselects its squad and the run, although the last game had no squad', async () => {
+    const { session } = await openOptions({ ...buildRunRoutes(), 'GET /games': buildPage(buildGameListItem()) });
+
+    await pressButton('Start');
+
+    expect(getNewestLocalGame(session)).toMatchObject({ squadId: SQUAD_ID, runId: RUN_ID });
+  });
+
+  test('drafts everyone who is going with one tap', async () => {
+    await openDraft(buildRunRoutes());
+
+    await pressButton('Add all');
+
+    expect(listDraftedNames('Team B')).toEqual(['Sam Okafor']);
+  });
+});
+
 describe('options', () => {
+  test('has no squad field for a user without squads', async () => {
+    await openOptions({ 'GET /squads': buildPage() });
+
+    expect(screen.queryByText('Counts toward')).toBeNull();
+  });
+
   test("preselects the squad and rules of the sport's last game, and that squad's run of today", async () => {
     const { session } = await openOptions({
       'GET /games': buildPage(

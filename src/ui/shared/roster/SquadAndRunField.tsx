@@ -14,13 +14,19 @@ interface SquadAndRunFieldProps extends Pick<Game, 'squadId' | 'squadName' | 'ru
   onChangeRun: (runId: string | null) => void;
 }
 
-/** A game stays in a squad that its host has left, whose name and runs the host can no longer see. */
+/**
+ * Renders nothing for a user without squads. A game stays in a squad that its host has left, whose name and runs the
+ * host can no longer see.
+ */
 export function SquadAndRunField(props: SquadAndRunFieldProps): ReactNode {
   const { squadId, squadName, runId, startedAt, onChangeSquad, onChangeRun } = props;
   const { t } = useTranslation();
   const { data } = useSquads();
   const squads = data ?? [];
   const hasLeftSquad = squadId !== null && data?.every(squad => squad.id !== squadId);
+  if (squadId === null && data?.length === 0) {
+    return null;
+  }
   return (
     <Field label={t('startGame.squad.section')} hint={hasLeftSquad ? t('startGame.squad.leftHint') : undefined}>
       <CardList>

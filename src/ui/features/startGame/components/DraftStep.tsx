@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { t } from 'i18next';
 import { useRoster } from '@data/roster/queries';
+import { useRun } from '@data/runs/queries';
 import { assignParticipants, removeParticipant } from '@domain/draft/draft';
 import type { GameSquad } from '@domain/draft/preselection';
 import { listGoingMembers, type RosterMember } from '@domain/draft/roster';
@@ -35,13 +36,14 @@ interface DraftStepProps {
 
 export function DraftStep({ state: { sport, draft, options, setDraft }, origin, onNext }: DraftStepProps): ReactNode {
   const roster = useRoster();
+  const run = useRun(origin.runId ?? options.runId ?? undefined).data;
   const squadSection = origin.squadId ? createSquadSection(options, roster) : undefined;
   return (
     <DraftEditor
       header={<StepHeader title={t('startGame.draft.title')} subtitle={formatTeamSizes(draft)} />}
       sport={sport}
       draft={draft}
-      firstSection={origin.run ? createRunSection(origin.run) : squadSection}
+      firstSection={run ? createRunSection(run) : squadSection}
       onAdd={(participants, destination) => setDraft(assignParticipants(draft, participants, destination))}
       onRemove={participant => setDraft(removeParticipant(draft, participant))}
       onChange={setDraft}

@@ -1,8 +1,10 @@
 import { useMemo, useState } from 'react';
 import type { StoredOptions } from '@data/draft/gameDraftStore';
 import { useLastHostedGame, useRecentRuns } from '@data/draft/queries';
+import { useSession } from '@data/session/contexts';
 import { useSquads } from '@data/squads/queries';
 import {
+  findCurrentRun,
   preselectRules,
   preselectRunId,
   preselectSquad,
@@ -39,6 +41,7 @@ export interface GameOptions extends GameSquad {
 
 export function useGameOptions(sport: Sport, origin: GameOrigin, restored: StoredOptions | undefined): GameOptions {
   const { run } = origin;
+  const { userId } = useSession();
   const squads = useSquads().data;
   const runs = useRecentRuns();
   const lastGame = useLastHostedGame(sport);
@@ -58,7 +61,8 @@ export function useGameOptions(sport: Sport, origin: GameOrigin, restored: Store
   const startedAt = mode === 'live' ? openedAt : formValues.result.startedAt;
 
   const originSquad = origin.squadId ? { squadId: origin.squadId, squadName: run?.squadName ?? null } : undefined;
-  const squad = preselectSquad(selection ?? originSquad ?? lastGame, squads);
+  const currentRun = findCurrentRun(runs, { sport, userId }, startedAt);
+  const squad = preselectSquad(selection ?? originSquad ?? currentRun ?? lastGame, squads);
   const originRunId = squad.squadId === origin.squadId ? origin.runId : undefined;
   const preselectedRunId = originRunId ?? preselectRunId(runs, { ...squad, sport }, startedAt);
   const selectedRunId = squad.squadId === selection?.squadId ? selection.runId : undefined;
