@@ -60,6 +60,15 @@ test('names an opponent when the subject has no teammate', async () => {
   assert.deepEqual([item.otherPlayerName, item.isOtherPlayerOpponent], ['Big Mike', true]);
 });
 
+test('names a user by their first name', async () => {
+  const [host, nora] = await Promise.all([server.createUser(), server.createUser({ displayName: 'Nora Lindqvist' })]);
+  await playGame(host, { teamB: [nora] });
+
+  const [item] = await listGames(host);
+
+  assert.equal(item.otherPlayerName, 'Nora');
+});
+
 test('names the opponent in a live game', async () => {
   const host = await server.createUser();
   await startGame(host, { teamB: ['Big Mike'] });

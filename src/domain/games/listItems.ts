@@ -60,7 +60,7 @@ export function toGameListItem(game: Game, subjectUserId: string): GameListItem 
     winByTwo: game.winByTwo,
     startedAt: game.startedAt,
     subject: createSubject(game, subjectUserId),
-    otherPlayerName: otherPlayer?.user?.displayName ?? otherPlayer?.guestName ?? null,
+    otherPlayerName: otherPlayer?.user?.displayName.split(' ')[0] ?? otherPlayer?.guestName ?? null,
     isOtherPlayerOpponent: subjectPlayer !== undefined && otherPlayer?.team === getOpposingTeam(subjectPlayer.team),
   };
 }

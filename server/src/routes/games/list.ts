@@ -48,7 +48,7 @@ function buildSubjectJson(subjectId: string): Sql {
 /** Selects the first teammate of `subjectId`, or else the first other player. It reads no row for a squad's game. */
 function buildOtherPlayerQuery(subjectId: string, viewerId: string): Sql {
   return sql`
-    SELECT coalesce(guest_name, (SELECT display_name FROM users WHERE users.id = other.user_id)) AS name,
+    SELECT coalesce(guest_name, (SELECT split_part(display_name, ' ', 1) FROM users WHERE id = other.user_id)) AS name,
       other.team <> ${buildSubjectTeam(subjectId)} AS is_opponent
     FROM game_players other
     WHERE ${buildGameSquadName(viewerId)} IS NULL

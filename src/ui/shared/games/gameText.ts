@@ -6,7 +6,7 @@ import { formatRelativeDay, formatTime } from '../format/dates';
 
 const SUMMARY_PHRASE_COUNT = 3;
 
-/** The squad's name, or else "Pickleball with Jo Reyes" or "Basketball vs Ben". */
+/** The squad's name, or else "Pickleball with Jo" or "Basketball vs Ben". */
 export function formatGameTitle({ sport, squadName, otherPlayerName, isOtherPlayerOpponent }: GameListItem): string {
   const { label } = getSportConfig(sport);
   const titleKey = isOtherPlayerOpponent ? 'home.gameRow.titleWithOpponent' : 'home.gameRow.titleWithPlayer';

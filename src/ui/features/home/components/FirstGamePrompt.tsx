@@ -3,22 +3,25 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Column, HeroCard, StateView, Text } from '@ui/shared/components';
 import { mdiScoreboardOutline } from '@ui/shared/generated/icons';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { radius, spacing } from '@ui/shared/theme';
 
 export function FirstGamePrompt({ isScoring }: { isScoring: boolean }): ReactNode {
   const { t } = useTranslation();
+  const isNarrowLayout = useIsNarrowLayout();
   if (isScoring) {
     return (
       <StateView
         icon={mdiScoreboardOutline}
         title={t('home.empty.scoringTitle')}
         message={t('home.empty.scoringMessage')}
+        isCompact={isNarrowLayout}
       />
     );
   }
   return (
     <Column align="center" justify="center" gap="sm" style={styles.prompt}>
-      <HeroCard aria-hidden courtPlacement="center" style={styles.artwork}>
+      <HeroCard aria-hidden courtPlacement="center" style={[styles.artwork, isNarrowLayout && styles.narrowArtwork]}>
         <Text variant="summaryScore" color="onArtwork">
           0 – 0
         </Text>
@@ -43,4 +46,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.lg,
     borderRadius: radius.sheet,
   },
+  narrowArtwork: { width: 200, height: 120, marginBottom: spacing.sm },
 });

@@ -5,25 +5,38 @@ import { CardList, IconTile, ListRow } from '@ui/shared/components';
 import { mdiAccountGroupOutline, mdiEmailOutline } from '@ui/shared/generated/icons';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 
-/** Leads to the Squads tab. Renders nothing for a user who has a squad and no invite. */
-export function SquadPrompt(): ReactNode {
-  const { t } = useTranslation();
+function SquadsLink({ icon, title, subtitle }: { icon: string; title: string; subtitle: string }): ReactNode {
   const navigation = useAppNavigation();
-  const hasNoSquad = useSquads().data?.length === 0;
-  const inviteCount = useReceivedInvites().data?.length ?? 0;
-  const isInvited = inviteCount > 0;
-  if (!isInvited && !hasNoSquad) {
-    return null;
-  }
   return (
     <CardList>
       <ListRow
-        title={isInvited ? t('home.squadPrompt.inviteTitle', { count: inviteCount }) : t('home.squadPrompt.title')}
-        subtitle={t(isInvited ? 'home.squadPrompt.inviteSubtitle' : 'home.squadPrompt.subtitle')}
-        leading={<IconTile icon={isInvited ? mdiEmailOutline : mdiAccountGroupOutline} size={40} />}
+        title={title}
+        subtitle={subtitle}
+        leading={<IconTile icon={icon} size={40} />}
         hasChevron
         onPress={() => navigation.navigate('Tabs', { screen: 'Squads' })}
       />
     </CardList>
+  );
+}
+
+/** Renders nothing for a user who has a squad and no invite. */
+export function SquadPrompt(): ReactNode {
+  const { t } = useTranslation();
+  const hasNoSquad = useSquads().data?.length === 0;
+  const [newestInvite, ...otherInvites] = useReceivedInvites().data ?? [];
+  if (newestInvite) {
+    return (
+      <SquadsLink
+        icon={mdiEmailOutline}
+        title={t('home.squadPrompt.inviteTitle', { squadName: newestInvite.squad.name })}
+        subtitle={t('home.squadPrompt.inviteSubtitle', { name: newestInvite.inviter.displayName, count: otherInvites.length })}
+      />
+    );
+  }
+  return (
+    hasNoSquad && (
+      <SquadsLink icon={mdiAccountGroupOutline} title={t('home.squadPrompt.title')} subtitle={t('home.squadPrompt.subtitle')} />
+    )
   );
 }

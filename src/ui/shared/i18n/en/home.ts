@@ -12,11 +12,12 @@ export const home = {
   record: { record: 'Record', winRate: 'Win rate', recentForm_one: 'Last game', recentForm_other: 'Last {{count}}' },
   discardDraft: 'Discard draft',
   squadPrompt: {
-    title: 'Play with a regular group?',
+    title: 'Got a regular group?',
     subtitle: 'Create or join a squad',
-    inviteTitle_one: 'You have a squad invite',
-    inviteTitle_other: 'You have {{count}} squad invites',
-    inviteSubtitle: 'See who wants you on their squad',
+    inviteTitle: 'Join {{squadName}}',
+    inviteSubtitle_zero: '{{name}} invited you',
+    inviteSubtitle_one: '{{name}} invited you · {{count}} more invite',
+    inviteSubtitle_other: '{{name}} invited you · {{count}} more invites',
   },
   liveGame: {
     live: 'LIVE',
