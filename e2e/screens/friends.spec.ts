@@ -60,7 +60,6 @@ test('a suggestion, and a friend request with a long name', async ({ openApp }) 
   await getVisibleText(page, 'From your squads').waitFor();
   await checkScreen(page, 'friends-suggestions');
 
-  await openTab(page, 'Requests');
   await stallRequests(page, '**/accept');
   await pressButton(page, /^Accept request/);
   await checkScreen(page, 'friends-requests-pending');

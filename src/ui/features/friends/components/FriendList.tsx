@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@data/currentUser/queries';
 import { useFriendRequests, useFriends } from '@data/people/queries';
@@ -66,16 +66,25 @@ function Suggestions({ users }: { users: UserSummary[] }): ReactNode {
   );
 }
 
-/** Every friend, between the newest incoming requests and the suggestions. */
-export function FriendList({ onShowAllRequests }: { onShowAllRequests: () => void }): ReactNode {
+/** Every friend, between the incoming requests and the suggestions. */
+export function FriendList(): ReactNode {
   const { t } = useTranslation();
   const friendsQuery = useFriends();
   const requestsQuery = useFriendRequests('incoming');
   const recordsQuery = useLeaderboard(null);
   const suggestedUsers = useSuggestedUsers();
   const requests = requestsQuery.data ?? [];
+  const [areRequestsExpanded, setAreRequestsExpanded] = useState(false);
+  const visibleRequests = areRequestsExpanded ? requests : requests.slice(0, PREVIEW_REQUEST_COUNT);
+  const hasHiddenRequests = visibleRequests.length < requests.length || requestsQuery.hasNextPage;
   const friendCount = friendsQuery.data?.length ?? 0;
-  const showAllAction = { label: t('common.seeAll'), onPress: onShowAllRequests };
+
+  function showMoreRequests(): void {
+    setAreRequestsExpanded(true);
+    if (requestsQuery.hasNextPage) {
+      void requestsQuery.fetchNextPage();
+    }
+  }
 
   const header = (
     <>
@@ -83,10 +92,10 @@ export function FriendList({ onShowAllRequests }: { onShowAllRequests: () => voi
         <>
           <SectionHeader
             title={t('friends.list.requests')}
-            action={requests.length > PREVIEW_REQUEST_COUNT ? showAllAction : undefined}
+            action={hasHiddenRequests ? { label: t('friends.list.moreRequests'), onPress: showMoreRequests } : undefined}
           />
           <CardList>
-            {requests.slice(0, PREVIEW_REQUEST_COUNT).map(({ user }) => (
+            {visibleRequests.map(({ user }) => (
               <RelationshipRow key={user.id} user={user} relationship="request_received" />
             ))}
           </CardList>

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGuestLinks, useGuests } from '@data/people/queries';
+import { useGuests } from '@data/people/queries';
 import type { Guest } from '@domain/generated/api';
-import { Avatar, Badge, Button, CardList, ListRow, QueryList, SectionIntro, StateView } from '@ui/shared/components';
+import { Avatar, Badge, Button, ListRow, QueryList, SectionIntro, StateView } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { mdiAccountSwitchOutline, mdiClockOutline } from '@ui/shared/generated/icons';
+import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { GuestOfferSheet } from './GuestOfferSheet';
-import { ReceivedOffer } from './ReceivedOffer';
 
 function GuestRow({ guest, onOffer }: { guest: Guest; onOffer: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -33,32 +33,17 @@ function GuestRow({ guest, onOffer }: { guest: Guest; onOffer: () => void }): Re
   );
 }
 
-/** The guests of the user's games, under the newest offer that the user received. */
 export function GuestList(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const guestsQuery = useGuests();
-  const linksQuery = useGuestLinks('incoming');
   const [selectedGuest, setSelectedGuest] = useState<Guest | null>(null);
-  const newestLink = linksQuery.data?.[0];
   const hasGuests = Boolean(guestsQuery.data?.length);
-
-  const header = (
-    <>
-      {newestLink && (
-        <CardList>
-          <ReceivedOffer key={newestLink.id} link={newestLink} />
-        </CardList>
-      )}
-      {hasGuests && <SectionIntro title={t('friends.guests.introTitle')} message={t('friends.guests.introMessage')} />}
-    </>
-  );
-
   return (
     <>
       <QueryList
         query={guestsQuery}
-        otherQueries={[linksQuery]}
-        header={header}
+        header={hasGuests && <SectionIntro title={t('friends.guests.introTitle')} message={t('friends.guests.introMessage')} />}
         getKey={guest => guest.guestId}
         renderItem={guest => <GuestRow guest={guest} onOffer={() => setSelectedGuest(guest)} />}
         emptyState={
@@ -66,6 +51,7 @@ export function GuestList(): ReactNode {
             icon={mdiAccountSwitchOutline}
             title={t('friends.guests.emptyTitle')}
             message={t('friends.guests.emptyMessage')}
+            action={{ label: t('home.startGame'), onPress: () => navigation.navigate('StartGame') }}
           />
         }
       />

@@ -1,38 +1,23 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { useFriendRequests } from '@data/people/queries';
 import { IconButton, Screen, ScreenHeader, SearchBox, Tabs } from '@ui/shared/components';
 import { mdiExportVariant } from '@ui/shared/generated/icons';
 import { spacing } from '@ui/shared/theme';
 import { FriendList } from '../components/FriendList';
-import { FriendRequestList } from '../components/FriendRequestList';
 import { SearchResults } from '../components/SearchResults';
+import { SentRequestList } from '../components/SentRequestList';
 import { useShareHandle } from '../hooks/useShareHandle';
 
-const TAB_KEYS = ['friends', 'incoming', 'outgoing'] as const;
+const TAB_KEYS = ['friends', 'outgoing'] as const;
 
 function FriendTabs(): ReactNode {
   const { t } = useTranslation();
   const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>('friends');
-  const requestCount = useFriendRequests('incoming').data?.length;
   return (
     <>
-      <Tabs
-        tabs={TAB_KEYS.map(key => ({
-          key,
-          label: t(`friends.tabs.${key}`),
-          count: key === 'incoming' ? requestCount : 0,
-          isCountUnread: true,
-        }))}
-        selectedKey={tabKey}
-        onSelect={setTabKey}
-      />
-      {tabKey === 'friends' ? (
-        <FriendList onShowAllRequests={() => setTabKey('incoming')} />
-      ) : (
-        <FriendRequestList key={tabKey} direction={tabKey} />
-      )}
+      <Tabs tabs={TAB_KEYS.map(key => ({ key, label: t(`friends.tabs.${key}`) }))} selectedKey={tabKey} onSelect={setTabKey} />
+      {tabKey === 'friends' ? <FriendList /> : <SentRequestList />}
     </>
   );
 }

@@ -9,8 +9,9 @@ const TAB_KEYS = ['guests', 'incoming', 'outgoing'] as const;
 
 export function GuestsScreen(): ReactNode {
   const { t } = useTranslation();
-  const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>('guests');
+  const [selectedTabKey, setSelectedTabKey] = useState<(typeof TAB_KEYS)[number]>();
   const offerCount = useGuestLinks('incoming').data?.length;
+  const tabKey = selectedTabKey ?? (offerCount ? 'incoming' : 'guests');
   return (
     <Screen header={<ScreenHeader title={t('friends.guests.title')} />}>
       <Tabs
@@ -21,7 +22,7 @@ export function GuestsScreen(): ReactNode {
           isCountUnread: true,
         }))}
         selectedKey={tabKey}
-        onSelect={setTabKey}
+        onSelect={setSelectedTabKey}
       />
       {tabKey === 'guests' ? <GuestList /> : <GuestOfferList key={tabKey} direction={tabKey} />}
     </Screen>

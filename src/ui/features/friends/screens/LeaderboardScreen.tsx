@@ -70,4 +70,4 @@ export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>): R
   );
 }
 
-const styles = StyleSheet.create({ chips: { paddingHorizontal: spacing.gutter } });
+const styles = StyleSheet.create({ chips: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs } });
