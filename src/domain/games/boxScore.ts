@@ -27,6 +27,11 @@ export function calculateBoxScore({ players, events }: Pick<Game, 'players' | 'e
   return [...rowsByPlayerId.values()];
 }
 
+/** False for a game that was logged from its score, or scored only with the team buttons. */
+export function hasPlayerStats({ events }: Game): boolean {
+  return events.some(event => event.playerRef !== null);
+}
+
 export interface TeamBoxScore {
   /** Highest scorer first. */
   rows: BoxScoreRow[];

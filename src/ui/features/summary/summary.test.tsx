@@ -43,6 +43,21 @@ test('lists the points that no player is credited with', async () => {
   expect(screen.getByLabelText('Team points 3')).toBeOnTheScreen();
 });
 
+test('shows no table of zeros for a game without player stats', async () => {
+  await openSummary({ events: [buildTeamEvent({ points: 11 })] });
+
+  expect(screen.getByText('No player stats were kept in this game.')).toBeOnTheScreen();
+  expect(screen.queryByText('PTS', { includeHiddenElements: true })).toBeNull();
+});
+
+test("a guest's row leads the host to their guests", async () => {
+  await openSummary();
+
+  await pressButton(/^Ben, /);
+
+  expect(await screen.findByRole('heading', { name: 'Guests' })).toBeOnTheScreen();
+});
+
 test("totals a team's stats", async () => {
   const players = [buildPlayer(), buildGuestPlayer('Cal', 'A'), buildGuestPlayer('Ben')];
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from 'i18next';
-import { calculateTeamBoxScore, type BoxScoreRow, type TeamBoxScore } from '@domain/games/boxScore';
+import { useSession } from '@data/session/contexts';
+import { calculateTeamBoxScore, hasPlayerStats, type BoxScoreRow, type TeamBoxScore } from '@domain/games/boxScore';
 import type { Game, Team } from '@domain/generated/api';
 import type { StatType } from '@domain/sports';
 import { Avatar, Card, Column, Row, Text, Touchable } from '@ui/shared/components';
@@ -21,11 +22,12 @@ function formatRowLabel(name: string, { points, statCounts }: TeamBoxScore['tota
   return [name, `${t('summary.boxScore.points')} ${points}`, ...statLabels].join(', ');
 }
 
-function PlayerCell({ row, columns }: { row: BoxScoreRow; columns: StatType[] }): ReactNode {
+/** Opens a user's profile. For the host, a named guest leads to the screen that offers them their games. */
+function PlayerCell({ row, columns, isHost }: { row: BoxScoreRow; columns: StatType[]; isHost: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const isNarrowLayout = useIsNarrowLayout();
   const style = [useBoxScoreRowStyle().getRowStyle(row.player), styles.nameCell];
-  const { user } = row.player;
+  const { user, guestName } = row.player;
   const name = getPlayerName(row.player);
   const label = formatRowLabel(name, row, columns);
 
@@ -38,11 +40,11 @@ function PlayerCell({ row, columns }: { row: BoxScoreRow; columns: StatType[] })
     </>
   );
 
-  return user ? (
+  return user || (isHost && guestName !== null) ? (
     <Touchable
       role="button"
       label={label}
-      onPress={() => navigation.push('PlayerProfile', { userId: user.id })}
+      onPress={() => user ? navigation.push('PlayerProfile', { userId: user.id }) : navigation.push('Guests')}
       style={style}
     >
       {content}
@@ -66,9 +68,11 @@ function TeamCell({ title, accessibilityLabel }: { title: string; accessibilityL
   );
 }
 
-/** One team's table. The names stay in place while the stats scroll sideways. */
+/** One team's table. The names stay in place while the stats scroll sideways. Without stats it is a list of names. */
 export function BoxScore({ game, team }: { game: Game; team: Team }): ReactNode {
   const { headerStyle } = useBoxScoreRowStyle();
+  const isHost = useSession().userId === game.hostId;
+  const hasStats = hasPlayerStats(game);
   const boxScore = calculateTeamBoxScore(game, team);
   const { rows, columns, uncreditedPoints, total } = boxScore;
   const uncreditedTitle = t('summary.boxScore.uncredited');
@@ -83,16 +87,16 @@ export function BoxScore({ game, team }: { game: Game; team: Team }): ReactNode 
             </Text>
           </View>
           {rows.map(row => (
-            <PlayerCell key={row.player.id} row={row} columns={columns} />
+            <PlayerCell key={row.player.id} row={row} columns={columns} isHost={isHost} />
           ))}
-          {uncreditedPoints > 0 && (
+          {hasStats && uncreditedPoints > 0 && (
             <TeamCell title={uncreditedTitle} accessibilityLabel={`${uncreditedTitle} ${uncreditedPoints}`} />
           )}
-          {rows.length > 1 && (
+          {hasStats && rows.length > 1 && (
             <TeamCell title={totalTitle} accessibilityLabel={formatRowLabel(totalTitle, total, columns)} />
           )}
         </Column>
-        <BoxScoreStats {...boxScore} />
+        {hasStats && <BoxScoreStats {...boxScore} />}
       </Row>
     </Card>
   );

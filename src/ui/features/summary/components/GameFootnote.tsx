@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasPlayerStats } from '@domain/games/boxScore';
 import type { Game } from '@domain/generated/api';
 import { Column, Text, TextButton } from '@ui/shared/components';
 import { formatEditDeadline } from '@ui/shared/games/gameText';
@@ -11,6 +12,11 @@ export function GameFootnote({ game, canEdit }: { game: Game; canEdit: boolean }
   const { editableUntil, host } = game;
   return (
     <Column align="center">
+      {!hasPlayerStats(game) && (
+        <Text variant="secondary" color="textSecondary" align="center">
+          {t('summary.noPlayerStats')}
+        </Text>
+      )}
       <Text variant="secondary" color="textSecondary" align="center">
         {canEdit && editableUntil
           ? formatEditDeadline(editableUntil)

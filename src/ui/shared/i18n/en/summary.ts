@@ -19,6 +19,7 @@ export const summary = {
   },
   boxScore: { points: 'Points', pointsAbbreviation: 'PTS', uncredited: 'Team points', total: 'Total' },
   noPlays: { title: 'No plays', message: 'Nothing was recorded in this game.' },
+  noPlayerStats: 'No player stats were kept in this game.',
   scorekeeper: 'Score kept by {{name}}.',
   openRun: 'Open run',
   pending: "Not synced yet. It's safe on this phone.",
