@@ -1,6 +1,6 @@
 import { createUser } from './support/api';
 import { expect, test } from './support/fixtures';
-import { createFinalGame } from './support/games';
+import { createFinalGame, getGameLink } from './support/games';
 import { getVisibleText, openTab, pressButton } from './support/phone';
 import { createSquad } from './support/squads';
 
@@ -11,7 +11,7 @@ const ELEVEN_TO_TEN = [
 
 async function openEditor(openApp, host) {
   const game = await createFinalGame(host, { plays: ELEVEN_TO_TEN });
-  const page = await openApp(host, { link: `runback://games/${game.id}` });
+  const page = await openApp(host, { link: getGameLink(game) });
   await pressButton(page, 'Edit game');
   return { page, fetchGame: () => host.get(`/games/${game.id}`) };
 }
@@ -71,7 +71,7 @@ test('deletes a game', async ({ openApp }) => {
 test('shares a summary as a PNG image', async ({ openApp }) => {
   const host = await createUser();
   const game = await createFinalGame(host);
-  const page = await openApp(host, { link: `runback://games/${game.id}` });
+  const page = await openApp(host, { link: getGameLink(game) });
   await pressButton(page, 'Share game');
 
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Share image')]);

@@ -2,12 +2,13 @@ import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { startGame } from '../support/draft';
 import { test } from '../support/fixtures';
-import { createFinalGame } from '../support/games';
-import { getButton, getVisibleText, openTab, pressButton, setOnline, stallRequests } from '../support/phone';
+import { createFinalGame, getGameLink } from '../support/games';
+import { LONG_NAME } from '../support/people';
+import { getButton, getVisibleText, openTab, pressButton, restartApp, setOnline, stallRequests } from '../support/phone';
 import { createSquadWithMember } from '../support/squads';
 
 async function openSummary(openApp, user, game) {
-  const page = await openApp(user, { link: `runback://games/${game.id}` });
+  const page = await openApp(user, { link: getGameLink(game) });
   await getVisibleText(page, 'Game summary').waitFor();
   return page;
 }
@@ -16,6 +17,11 @@ async function openDemoSummary(openApp) {
   const maya = await signIn('maya@example.com');
   const { items } = await maya.get('/games?status=final');
   return openSummary(openApp, maya, items[0]);
+}
+
+/** An edit of a synced game can then fetch the game, and stays unsent. */
+function dropUpdateRequests(page) {
+  return page.route(/\/api\/games/, route => (route.request().method() === 'PUT' ? route.abort() : route.fallback()));
 }
 
 test('summary', async ({ openApp }) => {
@@ -30,7 +36,7 @@ test('summary', async ({ openApp }) => {
 });
 
 test('summary of a three-digit tie with long names, seen by a drafted stranger', async ({ openApp }) => {
-  const player = await createUser('Maximiliana Featherstonehaugh-Cholmondel');
+  const player = await createUser(LONG_NAME);
   const plays = [
     { team: 'A', points: 108 },
     { team: 'B', points: 108 },
@@ -105,6 +111,42 @@ test('editor of a game in a former squad, and during a save', async ({ openApp }
   await pressButton(page, '+2 for Team B');
   await getButton(page, 'Saving…').waitFor();
   await checkScreen(page, 'editor-saving');
+});
+
+test('corrections to a logged game, one of which conflicts with another phone', async ({ openApp }) => {
+  const host = await createUser();
+  const game = await createFinalGame(host, { teamB: ['Bne'], plays: [{ team: 'A', points: 111 }] });
+  const page = await openSummary(openApp, host, game);
+  await pressButton(page, 'Edit game');
+  await pressButton(page, /^Team A scored 111/);
+  await pressButton(page, 'Change points');
+  await page.getByLabel('Points for Team A').fill('0');
+  await pressButton(page, 'Save');
+  await checkScreen(page, 'editor-points-invalid');
+
+  await page.getByLabel('Points for Team A').fill('11');
+  await pressButton(page, 'Save');
+  await openTab(page, 'Players');
+  await pressButton(page, 'Bne, 0 pts');
+  await checkScreen(page, 'editor-last-player-menu');
+
+  await pressButton(page, /^Rename guest/);
+  await page.getByLabel('Guest name').fill('Ben');
+  await checkScreen(page, 'editor-rename-guest');
+
+  await dropUpdateRequests(page);
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Done');
+  await getVisibleText(page, /^Not synced yet\./).waitFor();
+  await checkScreen(page, 'summary-pending');
+
+  const [hostPlayer, guest] = game.players;
+  await host.put(`/games/${game.id}`, { ...game, revision: 1, players: [hostPlayer, { ...guest, guestName: 'Benny' }] });
+  await page.unrouteAll();
+  await restartApp(page);
+  await pressButton(page, /Couldn't sync$/);
+  await getVisibleText(page, 'Edited on two phones').waitFor();
+  await checkScreen(page, 'summary-edit-conflict');
 });
 
 test('editor after the edit window', async ({ openApp }) => {

@@ -4,14 +4,15 @@ import type { GamePlayer } from '@domain/generated/api';
 import { invalidateQueries } from '../query/cacheUpdates';
 import { queryKeys } from '../query/queryKeys';
 import type { Session } from '../session/session';
-import type { SessionContext } from '../session/sessionContext';
 import { invalidateGameDependents } from './gameCache';
 
 /** Replaces the signed-in user in the game with an unnamed guest. The game may no longer be visible to them afterwards. */
-export async function removeSelfFromGame({ api, queryClient }: SessionContext, gameId: string): Promise<void> {
-  await api.DELETE('/games/{id}/players/me', { params: { path: { id: gameId } } });
-  invalidateQueries(queryClient, queryKeys.games.detail(gameId));
-  invalidateGameDependents(queryClient);
+export function removeSelfFromGame({ api, queryClient, realtime }: Session, gameId: string): Promise<void> {
+  return realtime.deferInvalidations(async () => {
+    await api.DELETE('/games/{id}/players/me', { params: { path: { id: gameId } } });
+    invalidateQueries(queryClient, queryKeys.games.detail(gameId));
+    invalidateGameDependents(queryClient);
+  });
 }
 
 /** Also renames `guest` in the player queue, from which the next game would otherwise take the old name. */

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns/isSameDay';
+import { groupByDay } from '../days';
 import type { GameListItem, Outcome, WinLossRecord } from '../generated/api';
 
 /** The games of one day in the phone's time zone, newest first. */
@@ -12,15 +12,7 @@ export interface GameDay<Item extends GameListItem> {
  * unless it is the only one.
  */
 export function groupGamesByDay<Item extends GameListItem>(games: Item[], hasNextPage: boolean): GameDay<Item>[] {
-  const days: GameDay<Item>[] = [];
-  for (const game of games) {
-    const lastDay = days.at(-1);
-    if (lastDay && isSameDay(lastDay.date, game.startedAt)) {
-      lastDay.games.push(game);
-    } else {
-      days.push({ date: game.startedAt, games: [game] });
-    }
-  }
+  const days = groupByDay(games, game => game.startedAt).map(({ date, items }) => ({ date, games: items }));
   return hasNextPage && days.length > 1 ? days.slice(0, -1) : days;
 }
 

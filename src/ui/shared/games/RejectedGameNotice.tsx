@@ -5,6 +5,7 @@ import type { RequestErrorCode } from '@data/api/errors';
 import { useRejectionCode } from '@data/games/queries';
 import { useSession } from '@data/session/contexts';
 import { Button, Card, Column, ConfirmationSheet, Icon, Row, Text } from '../components';
+import { formatErrorCode } from '../format/errors';
 import { mdiCloudAlertOutline } from '../generated/icons';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
@@ -18,7 +19,7 @@ function describeRejection(code: RequestErrorCode): { title: string; message: st
   }
   // A game is always visible to its host, so not_found means that it was deleted.
   const reasonCode = code === 'not_found' ? 'game_deleted' : code;
-  const reason = code === 'conflict' ? t('games.rejection.conflict') : t([`errors.${reasonCode}`, 'errors.unknown']);
+  const reason = code === 'conflict' ? t('games.rejection.conflict') : formatErrorCode(reasonCode);
   return {
     title: t('games.rejection.title'),
     message: t('games.rejection.message', { reason }),

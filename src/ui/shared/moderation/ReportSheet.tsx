@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import * as v from 'valibot';
 import { createReport } from '@data/people/mutations';
 import { useSession } from '@data/session/contexts';
@@ -36,7 +36,7 @@ interface ReportSheetProps {
 export function ReportSheet({ subjectType, subjectId, onClose }: ReportSheetProps): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const [reportId] = useState(() => generateUuid());
+  const [reportId] = useState(() => createId());
   const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(reportSchema),
     defaultValues: { note: '' },

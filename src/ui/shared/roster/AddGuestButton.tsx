@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { DraftDestination } from '@domain/draft/draft';
-import { Button, CardList, Chip, ChipRow, Row, Sheet, SwitchRow, Text, TextField } from '../components';
+import { Button, CardList, Chip, ChipRow, Row, Sheet, SheetTitle, SwitchRow, TextField } from '../components';
 import { getPlayerName } from '../games/playerNames';
 import { mdiAccountPlusOutline } from '../generated/icons';
 import { useGuestsForm, type AddGuestsProps, type GuestsForm } from './useGuestsForm';
@@ -17,9 +17,7 @@ function GuestsFields({ form, destinations }: { form: GuestsForm; destinations: 
     <>
       {/* The button comes first, so that the keyboard of a small phone never covers it. */}
       <Row wrap gap="sm" justify="space-between">
-        <Text role="heading" variant="cardTitle">
-          {t('startGame.guests.title')}
-        </Text>
+        <SheetTitle>{t('startGame.guests.title')}</SheetTitle>
         <Button label={t('startGame.guests.submit', { count: participants.length })} isCompact onPress={submit.run} />
       </Row>
       <TextField

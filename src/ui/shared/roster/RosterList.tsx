@@ -7,7 +7,7 @@ import { getRemainingCapacity, type Draft, type DraftDestination, type DraftGrou
 import type { Participant } from '@domain/draft/participants';
 import type { RosterMember } from '@domain/draft/roster';
 import { LIMITS } from '@domain/generated/catalog';
-import { CardRow, Column, Row, SearchBox, Text, TextButton } from '../components';
+import { CardRow, Column, Row, ScrollInset, SearchBox, Text, TextButton } from '../components';
 import { sizes, spacing } from '../theme';
 import { showToast } from '../toast/toastStore';
 import { AddGuestButton } from './AddGuestButton';
@@ -142,6 +142,7 @@ export function RosterList(props: RosterListProps): ReactNode {
           ) : (
             <RosterStatus isEmpty={items.length === 0} />
           )}
+          <ScrollInset />
         </View>
       }
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { t } from 'i18next';
@@ -14,14 +15,12 @@ import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { getTint, radius, spacing, useTheme } from '../theme';
 import { GROUP_COLORS } from './groupColors';
 
-const DAYS_PER_WEEK = 7;
-
 function formatPlayedDay(playedAt: string): string {
   const ageInDays = differenceInCalendarDays(new Date(), playedAt);
   if (ageInDays <= 1) {
     return t(ageInDays === 1 ? 'startGame.roster.yesterday' : 'startGame.roster.today');
   }
-  return ageInDays < DAYS_PER_WEEK ? format(playedAt, 'EEEE') : formatDate(playedAt);
+  return ageInDays < daysInWeek ? format(playedAt, 'EEEE') : formatDate(playedAt);
 }
 
 function describeGuest({ lastPlayedAt }: RosterMember, isShort: boolean): string {

@@ -16,28 +16,28 @@ interface ShareImageSheetProps {
   onClose: () => void;
 }
 
-/** Scales the preview down until the button fits under it. The shared picture keeps its size. */
-function usePreviewStyle(pictureHeight: number): ViewStyle {
+/** Scales the preview down until the button fits under it. The shared image keeps its size. */
+function usePreviewStyle(imageHeight: number): ViewStyle {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const maxHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
-  if (pictureHeight <= maxHeight) {
+  if (imageHeight <= maxHeight) {
     return {};
   }
-  return { transform: [{ scale: maxHeight / pictureHeight }], marginVertical: (maxHeight - pictureHeight) / 2 };
+  return { transform: [{ scale: maxHeight / imageHeight }], marginVertical: (maxHeight - imageHeight) / 2 };
 }
 
-/** Previews `children` under the wordmark, and shares that picture through the system share sheet. */
+/** Previews `children` under the wordmark, and shares that image through the system share sheet. */
 export function ShareImageSheet({ title, onClose, children }: PropsWithChildren<ShareImageSheetProps>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { sharing } = useDevice();
-  const pictureRef = useRef<View>(null);
-  const [pictureHeight, setPictureHeight] = useState(0);
-  const previewStyle = usePreviewStyle(pictureHeight);
+  const imageRef = useRef<View>(null);
+  const [imageHeight, setImageHeight] = useState(0);
+  const previewStyle = usePreviewStyle(imageHeight);
   const share = useAction(async () => {
-    if (pictureRef.current) {
-      await sharing.shareViewImage(pictureRef.current);
+    if (imageRef.current) {
+      await sharing.shareViewImage(imageRef.current);
     }
     onClose();
   });
@@ -45,9 +45,9 @@ export function ShareImageSheet({ title, onClose, children }: PropsWithChildren<
     <Sheet title={title} onClose={onClose}>
       <View
         style={[styles.frame, previewStyle]}
-        onLayout={event => setPictureHeight(Math.round(event.nativeEvent.layout.height))}
+        onLayout={event => setImageHeight(Math.round(event.nativeEvent.layout.height))}
       >
-        <View ref={pictureRef} collapsable={false} style={styles.picture}>
+        <View ref={imageRef} collapsable={false} style={styles.image}>
           <Wordmark />
           {children}
         </View>
@@ -59,5 +59,5 @@ export function ShareImageSheet({ title, onClose, children }: PropsWithChildren<
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { borderRadius: radius.card, overflow: 'hidden', pointerEvents: 'none' },
-  picture: { gap: spacing.md, padding: spacing.md, backgroundColor: colors.background },
+  image: { gap: spacing.md, padding: spacing.md, backgroundColor: colors.background },
 }));

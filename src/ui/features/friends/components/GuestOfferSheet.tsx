@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { createGuestLink } from '@data/people/mutations';
 import { useRosterQuery } from '@data/roster/queries';
 import { useSession } from '@data/session/contexts';
@@ -70,7 +70,7 @@ export function GuestOfferSheet({ guest, onClose }: { guest: Guest; onClose: () 
   const { t } = useTranslation();
   const session = useSession();
   const rosterQuery = useRosterQuery();
-  const [linkId] = useState(() => generateUuid());
+  const [linkId] = useState(() => createId());
   const [recipient, setRecipient] = useState<UserSummary>();
   const { guestId, guestName } = guest;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { EventInput } from '@domain/games/events';
 import { TEAMS } from '@domain/games/score';
 import type { Game, GamePlayer } from '@domain/generated/api';
-import { Column, IconButton, Row, Sheet, Text } from '@ui/shared/components';
+import { Column, IconButton, Row, Sheet, SheetTitle, Text } from '@ui/shared/components';
 import { getShortPlayerName } from '@ui/shared/games/playerNames';
 import { StatButtons } from '@ui/shared/games/StatButtons';
 import { mdiChevronLeft } from '@ui/shared/generated/icons';
@@ -43,9 +43,7 @@ export function PlayPickerSheet({ game, subtitle, onSelect, onClose }: PlayPicke
           />
         )}
         <Column fill>
-          <Text role="heading" variant="cardTitle" numberOfLines={2} aria-live="polite">
-            {title}
-          </Text>
+          <SheetTitle numberOfLines={2}>{title}</SheetTitle>
           <Text variant="secondary" color="textSecondary">
             {subtitle}
           </Text>

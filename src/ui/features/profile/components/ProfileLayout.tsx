@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { refetchProfileQueries } from '@data/people/queries';
 import { useIsOnline } from '@data/query/useIsOnline';
 import { useSession } from '@data/session/contexts';
-import { Banner, Row, Screen, ScreenHeader, Text } from '@ui/shared/components';
+import { Banner, Row, Screen, ScreenHeader, ScrollInset, Text } from '@ui/shared/components';
 import { mdiCloudOffOutline } from '@ui/shared/generated/icons';
 import { useRefreshControl } from '@ui/shared/hooks/useRefreshControl';
 import { getBannerColor } from '@ui/shared/people/bannerColor';
 import { createThemedStyles, sizes, spacing } from '@ui/shared/theme';
+import { CareerTotalsCard } from './CareerTotalsCard';
 import { BANNER_OVERLAP, ProfileBanner, type ProfileIdentity } from './ProfileBanner';
-import { RecordCard } from './RecordCard';
 
 /** The scroll offset at which the banner's name has moved under the header. */
 const NAME_SCROLL_OFFSET = 48;
@@ -63,7 +63,6 @@ export function ProfileLayout({
     <Screen
       background={<View style={[styles.backdrop, { backgroundColor: bannerColor }]} />}
       header={<ProfileHeader title={isNameHidden ? identity?.displayName : undefined} {...headerProps} />}
-      hasFixedContent
       offlineMessage={null}
     >
       {isFocused && <StatusBar barStyle="light-content" />}
@@ -75,10 +74,11 @@ export function ProfileLayout({
       >
         <ProfileBanner identity={identity} color={bannerColor} />
         <View style={styles.sections}>
-          <RecordCard userId={userId} />
+          <CareerTotalsCard userId={userId} />
           {!isOnline && <Banner icon={mdiCloudOffOutline} message={t('common.states.offlineBanner')} />}
           {children}
         </View>
+        <ScrollInset />
       </ScrollView>
     </Screen>
   );

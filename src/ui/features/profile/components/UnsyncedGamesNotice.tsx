@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalGames } from '@data/games/queries';
 import { useSession } from '@data/session/contexts';
+import { findPlayerByUserId } from '@domain/games/players';
 import { Banner } from '@ui/shared/components';
 import { mdiCloudAlertOutline } from '@ui/shared/generated/icons';
 
@@ -10,7 +11,7 @@ export function UnsyncedGamesNotice(): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const gameCount = useLocalGames().filter(
-    game => game.status === 'final' && game.players.some(player => player.user?.id === userId),
+    game => game.status === 'final' && findPlayerByUserId(game, userId),
   ).length;
   return (
     gameCount > 0 && <Banner icon={mdiCloudAlertOutline} message={t('profile.unsyncedGames', { count: gameCount })} />

@@ -9,7 +9,7 @@ import { hasPlayTimes, listPlays } from '@domain/games/gameFlow';
 import { canEditGame } from '@domain/games/lifecycle';
 import { TEAMS } from '@domain/games/score';
 import type { Game } from '@domain/generated/api';
-import { Button, CardRow, Column, Screen, StateView, Tabs } from '@ui/shared/components';
+import { Button, CardRow, Column, Screen, ScrollInset, StateView, Tabs } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { PlayRow } from '@ui/shared/games/PlayRow';
 import { RejectedGameNotice } from '@ui/shared/games/RejectedGameNotice';
@@ -97,7 +97,7 @@ export function GameSummaryScreen({ game }: { game: Game }): ReactNode {
           </CardRow>
         )}
         ListHeaderComponent={overview}
-        ListFooterComponent={tabContent}
+        ListFooterComponent={<>{tabContent}<ScrollInset /></>}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}

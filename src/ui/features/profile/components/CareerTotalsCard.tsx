@@ -8,7 +8,7 @@ import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 const MAX_LARGE_RECORD_LENGTH = 9;
 
 /** It shows dashes until the career has loaded. CareerSection shows the state of that request. */
-export function RecordCard({ userId }: { userId: string }): ReactNode {
+export function CareerTotalsCard({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
   const record = useCareer(userId).data?.overall;
   const isNarrow = useIsNarrowLayout();
