@@ -4,7 +4,15 @@ import { startGame } from '../support/draft';
 import { test } from '../support/fixtures';
 import { createFinalGame, getGameLink } from '../support/games';
 import { LONG_NAME } from '../support/people';
-import { getButton, getVisibleText, openTab, pressButton, restartApp, setOnline, stallRequests } from '../support/phone';
+import {
+  getButton,
+  getVisibleText,
+  openTab,
+  pressButton,
+  restartApp,
+  setOnline,
+  stallRequests,
+} from '../support/phone';
 import { createSquadWithMember } from '../support/squads';
 
 async function openSummary(openApp, user, game) {
@@ -141,7 +149,11 @@ test('corrections to a logged game, one of which conflicts with another phone', 
   await checkScreen(page, 'summary-pending');
 
   const [hostPlayer, guest] = game.players;
-  await host.put(`/games/${game.id}`, { ...game, revision: 1, players: [hostPlayer, { ...guest, guestName: 'Benny' }] });
+  await host.put(`/games/${game.id}`, {
+    ...game,
+    revision: 1,
+    players: [hostPlayer, { ...guest, guestName: 'Benny' }],
+  });
   await page.unrouteAll();
   await restartApp(page);
   await pressButton(page, /Couldn't sync$/);

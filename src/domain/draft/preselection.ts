@@ -52,15 +52,10 @@ export function preselectRunId(
   return squadRuns.find(run => run.sport === sport && isSamePlayDay(run.startsAt, date))?.id ?? null;
 }
 
-/** Returns the run of `sport` that `userId` hosts or attends, and that is in progress at `date` or about to start. */
-export function findCurrentRun(
-  runs: RunSummary[],
-  { sport, userId }: { sport: Sport; userId: string },
-  date: Date,
-): RunSummary | undefined {
-  return runs
-    .filter(run => run.host?.id === userId || run.viewerAnswer === 'going' || run.viewerAnswer === 'maybe')
-    .filter(run => isActive(run) && isUpcoming(run, date) && hasStarted(run, addHours(date, EARLY_START_HOURS)))
-    .sort((first, second) => getDistanceMs(first, date) - getDistanceMs(second, date))
-    .find(run => run.sport === sport);
+/** Returns the first of `ownRuns` with `sport` that is in progress at `date` or about to start. */
+export function findCurrentRun(ownRuns: RunSummary[], sport: Sport, date: Date): RunSummary | undefined {
+  const latestStart = addHours(date, EARLY_START_HOURS);
+  return ownRuns.find(
+    run => run.sport === sport && isActive(run) && isUpcoming(run, date) && hasStarted(run, latestStart),
+  );
 }

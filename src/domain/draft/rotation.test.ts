@@ -25,7 +25,11 @@ test('keeps both teams when nobody waits', () => {
 });
 
 test('fills the smaller team from the queue', () => {
-  const draft = rotateLosingTeam(buildDraft({ A: ['Al'], B: ['Cy', 'Di'], playerQueue: ['Ed', 'Flo', 'Gus'] }), 'B', []);
+  const draft = rotateLosingTeam(
+    buildDraft({ A: ['Al'], B: ['Cy', 'Di'], playerQueue: ['Ed', 'Flo', 'Gus'] }),
+    'B',
+    [],
+  );
 
   expect(getDraftNames(draft)).toEqual({ A: ['Al', 'Gus'], B: ['Ed', 'Flo'], playerQueue: ['Cy', 'Di'] });
 });

@@ -18,7 +18,11 @@ export function rotateLosingTeam(draft: Draft, losingTeam: Team, todaysGames: Ga
     (first, second) => countGames(first, todaysGames) - countGames(second, todaysGames),
   );
   const playerQueue = [...draft.playerQueue, ...losers];
-  const rotatedDraft = { ...draft, [losingTeam]: playerQueue.slice(0, losers.length), playerQueue: playerQueue.slice(losers.length) };
+  const rotatedDraft = {
+    ...draft,
+    [losingTeam]: playerQueue.slice(0, losers.length),
+    playerQueue: playerQueue.slice(losers.length),
+  };
   return resizeTeams(rotatedDraft, getTeamSize(draft));
 }
 

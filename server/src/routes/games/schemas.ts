@@ -90,7 +90,9 @@ export const gameListItemSchema = gameFieldsSchema
     otherPlayerName: z
       .string()
       .nullable()
-      .describe("A teammate of the subject, or else another player: a user's first name or a guest's name. Null when `squadName` is set."),
+      .describe(
+        "A teammate of the subject, or else another player: a user's first name or a guest's name. Null when `squadName` is set.",
+      ),
     isOtherPlayerOpponent: z.boolean().describe('Whether `otherPlayerName` names an opponent of the subject.'),
   })
   .meta({ id: 'GameListItem' });

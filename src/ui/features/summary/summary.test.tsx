@@ -53,7 +53,7 @@ test('shows no table of zeros for a game without player stats', async () => {
 test("a guest's row leads the host to their guests", async () => {
   await openSummary();
 
-  await pressButton(/^Ben, /);
+  await pressButton('Ben');
 
   expect(await screen.findByRole('heading', { name: 'Guests' })).toBeOnTheScreen();
 });

@@ -92,7 +92,9 @@ export function FriendList(): ReactNode {
         <>
           <SectionHeader
             title={t('friends.list.requests')}
-            action={hasHiddenRequests ? { label: t('friends.list.moreRequests'), onPress: showMoreRequests } : undefined}
+            action={
+              hasHiddenRequests ? { label: t('friends.list.moreRequests'), onPress: showMoreRequests } : undefined
+            }
           />
           <CardList>
             {visibleRequests.map(({ user }) => (

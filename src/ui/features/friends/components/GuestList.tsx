@@ -43,7 +43,11 @@ export function GuestList(): ReactNode {
     <>
       <QueryList
         query={guestsQuery}
-        header={hasGuests && <SectionIntro title={t('friends.guests.introTitle')} message={t('friends.guests.introMessage')} />}
+        header={
+          hasGuests && (
+            <SectionIntro title={t('friends.guests.introTitle')} message={t('friends.guests.introMessage')} />
+          )
+        }
         getKey={guest => guest.guestId}
         renderItem={guest => <GuestRow guest={guest} onOffer={() => setSelectedGuest(guest)} />}
         emptyState={

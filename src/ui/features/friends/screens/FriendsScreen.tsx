@@ -16,7 +16,11 @@ function FriendTabs(): ReactNode {
   const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>('friends');
   return (
     <>
-      <Tabs tabs={TAB_KEYS.map(key => ({ key, label: t(`friends.tabs.${key}`) }))} selectedKey={tabKey} onSelect={setTabKey} />
+      <Tabs
+        tabs={TAB_KEYS.map(key => ({ key, label: t(`friends.tabs.${key}`) }))}
+        selectedKey={tabKey}
+        onSelect={setTabKey}
+      />
       {tabKey === 'friends' ? <FriendList /> : <SentRequestList />}
     </>
   );

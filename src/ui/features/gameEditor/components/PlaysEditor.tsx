@@ -95,7 +95,9 @@ export function PlaysEditor({ game, runEdit }: EditorTabProps): ReactNode {
           schema={createPointsSchema(1)}
           inputMode="numeric"
           selectTextOnFocus
-          onSave={text => games.reassignEvent(game.id, sheet.event.id, { team: sheet.event.team, points: Number(text) })}
+          onSave={text =>
+            games.reassignEvent(game.id, sheet.event.id, { team: sheet.event.team, points: Number(text) })
+          }
           onClose={closeSheet}
         />
       )}

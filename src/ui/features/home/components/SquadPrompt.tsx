@@ -30,13 +30,20 @@ export function SquadPrompt(): ReactNode {
       <SquadsLink
         icon={mdiEmailOutline}
         title={t('home.squadPrompt.inviteTitle', { squadName: newestInvite.squad.name })}
-        subtitle={t('home.squadPrompt.inviteSubtitle', { name: newestInvite.inviter.displayName, count: otherInvites.length })}
+        subtitle={t('home.squadPrompt.inviteSubtitle', {
+          name: newestInvite.inviter.displayName,
+          count: otherInvites.length,
+        })}
       />
     );
   }
   return (
     hasNoSquad && (
-      <SquadsLink icon={mdiAccountGroupOutline} title={t('home.squadPrompt.title')} subtitle={t('home.squadPrompt.subtitle')} />
+      <SquadsLink
+        icon={mdiAccountGroupOutline}
+        title={t('home.squadPrompt.title')}
+        subtitle={t('home.squadPrompt.subtitle')}
+      />
     )
   );
 }

@@ -10,9 +10,7 @@ import { mdiCloudAlertOutline } from '@ui/shared/generated/icons';
 export function UnsyncedGamesNotice(): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const gameCount = useLocalGames().filter(
-    game => game.status === 'final' && findPlayerByUserId(game, userId),
-  ).length;
+  const gameCount = useLocalGames().filter(game => game.status === 'final' && findPlayerByUserId(game, userId)).length;
   return (
     gameCount > 0 && <Banner icon={mdiCloudAlertOutline} message={t('profile.unsyncedGames', { count: gameCount })} />
   );

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { StoredOptions } from '@data/draft/gameDraftStore';
 import { useLastHostedGame, useRecentRuns } from '@data/draft/queries';
-import { useSession } from '@data/session/contexts';
+import { useRuns } from '@data/runs/queries';
 import { useSquads } from '@data/squads/queries';
 import {
   findCurrentRun,
@@ -41,9 +41,9 @@ export interface GameOptions extends GameSquad {
 
 export function useGameOptions(sport: Sport, origin: GameOrigin, restored: StoredOptions | undefined): GameOptions {
   const { run } = origin;
-  const { userId } = useSession();
   const squads = useSquads().data;
   const runs = useRecentRuns();
+  const ownRuns = useRuns({ filter: 'mine' }).data ?? [];
   const lastGame = useLastHostedGame(sport);
   const [openedAt] = useState(() => new Date());
   const [mode, selectMode] = useState(restored?.mode ?? (run && isOverdue(run, openedAt) ? 'finished' : 'live'));
@@ -61,7 +61,7 @@ export function useGameOptions(sport: Sport, origin: GameOrigin, restored: Store
   const startedAt = mode === 'live' ? openedAt : formValues.result.startedAt;
 
   const originSquad = origin.squadId ? { squadId: origin.squadId, squadName: run?.squadName ?? null } : undefined;
-  const currentRun = findCurrentRun(runs, { sport, userId }, startedAt);
+  const currentRun = findCurrentRun(ownRuns, sport, startedAt);
   const squad = preselectSquad(selection ?? originSquad ?? currentRun ?? lastGame, squads);
   const originRunId = squad.squadId === origin.squadId ? origin.runId : undefined;
   const preselectedRunId = originRunId ?? preselectRunId(runs, { ...squad, sport }, startedAt);

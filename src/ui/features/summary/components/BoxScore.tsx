@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from 'i18next';
 import { useSession } from '@data/session/contexts';
 import { calculateTeamBoxScore, hasPlayerStats, type BoxScoreRow, type TeamBoxScore } from '@domain/games/boxScore';
-import type { Game, Team } from '@domain/generated/api';
+import type { Game, GamePlayer, Team } from '@domain/generated/api';
 import type { StatType } from '@domain/sports';
 import { Avatar, Card, Column, Row, Text, Touchable } from '@ui/shared/components';
 import { getPlayerName } from '@ui/shared/games/playerNames';
@@ -22,14 +22,19 @@ function formatRowLabel(name: string, { points, statCounts }: TeamBoxScore['tota
   return [name, `${t('summary.boxScore.points')} ${points}`, ...statLabels].join(', ');
 }
 
+interface PlayerCellProps {
+  player: GamePlayer;
+  label: string;
+  isHost: boolean;
+}
+
 /** Opens a user's profile. For the host, a named guest leads to the screen that offers them their games. */
-function PlayerCell({ row, columns, isHost }: { row: BoxScoreRow; columns: StatType[]; isHost: boolean }): ReactNode {
+function PlayerCell({ player, label, isHost }: PlayerCellProps): ReactNode {
   const navigation = useAppNavigation();
   const isNarrowLayout = useIsNarrowLayout();
-  const style = [useBoxScoreRowStyle().getRowStyle(row.player), styles.nameCell];
-  const { user, guestName } = row.player;
-  const name = getPlayerName(row.player);
-  const label = formatRowLabel(name, row, columns);
+  const style = [useBoxScoreRowStyle().getRowStyle(player), styles.nameCell];
+  const { user, guestName } = player;
+  const name = getPlayerName(player);
 
   const content = (
     <>
@@ -44,7 +49,7 @@ function PlayerCell({ row, columns, isHost }: { row: BoxScoreRow; columns: StatT
     <Touchable
       role="button"
       label={label}
-      onPress={() => user ? navigation.push('PlayerProfile', { userId: user.id }) : navigation.push('Guests')}
+      onPress={() => (user ? navigation.push('PlayerProfile', { userId: user.id }) : navigation.push('Guests'))}
       style={style}
     >
       {content}
@@ -77,6 +82,12 @@ export function BoxScore({ game, team }: { game: Game; team: Team }): ReactNode 
   const { rows, columns, uncreditedPoints, total } = boxScore;
   const uncreditedTitle = t('summary.boxScore.uncredited');
   const totalTitle = t('summary.boxScore.total');
+
+  function formatPlayerLabel(row: BoxScoreRow): string {
+    const name = getPlayerName(row.player);
+    return hasStats ? formatRowLabel(name, row, columns) : name;
+  }
+
   return (
     <Card style={styles.card}>
       <Row align="flex-start">
@@ -87,7 +98,7 @@ export function BoxScore({ game, team }: { game: Game; team: Team }): ReactNode 
             </Text>
           </View>
           {rows.map(row => (
-            <PlayerCell key={row.player.id} row={row} columns={columns} isHost={isHost} />
+            <PlayerCell key={row.player.id} player={row.player} label={formatPlayerLabel(row)} isHost={isHost} />
           ))}
           {hasStats && uncreditedPoints > 0 && (
             <TeamCell title={uncreditedTitle} accessibilityLabel={`${uncreditedTitle} ${uncreditedPoints}`} />

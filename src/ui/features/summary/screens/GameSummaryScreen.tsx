@@ -97,7 +97,12 @@ export function GameSummaryScreen({ game }: { game: Game }): ReactNode {
           </CardRow>
         )}
         ListHeaderComponent={overview}
-        ListFooterComponent={<>{tabContent}<ScrollInset /></>}
+        ListFooterComponent={
+          <>
+            {tabContent}
+            <ScrollInset />
+          </>
+        }
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
