@@ -26,6 +26,14 @@ test('names the squad', async () => {
   assert.match(response.body, /<h1>Tuesday Hoops<\/h1>/);
 });
 
+test('shows the code in two groups, as the app does', async () => {
+  const { squad } = await createSquadWithMember(server);
+
+  const html = renderInvitePage(server.dependencies.config, squad, 'K7QM2XWD');
+
+  assert.match(html, />K7QM-2XWD</);
+});
+
 test('links to the app with the normalized code', async () => {
   const { squad } = await createSquadWithMember(server);
 

@@ -15,3 +15,9 @@ export function generateInviteCode(): string {
   const generateCharacter = (): string => INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));
   return Array.from({ length: LIMITS.squad.inviteCodeLength }, generateCharacter).join('');
 }
+
+/** "K7QM-2XWD". */
+export function formatInviteCode(inviteCode: string): string {
+  const groupLength = inviteCode.length / 2;
+  return `${inviteCode.slice(0, groupLength)}-${inviteCode.slice(groupLength)}`;
+}

@@ -89,6 +89,27 @@ test('counts unread messages on the Chat tab while another tab is open', async (
   expect(await screen.findByRole('tab', { name: 'Chat 3' })).toBeOnTheScreen();
 });
 
+test.each([
+  [null, 'Runs 1'],
+  ['out', 'Runs'],
+])("with the answer %s to the squad's next run, names its tab %s", async (viewerAnswer, expectedName) => {
+  const runs = [buildRun({ viewerAnswer }), buildRun({ id: 'later', viewerAnswer: null })];
+  await openSquadList({ 'GET /squads': buildPage(buildSquad()), 'GET /runs': buildPage(...runs) });
+  await screen.findByRole('button', { name: /^Next run/ });
+
+  await pressButton(/^Tuesday Hoops/);
+
+  expect(await screen.findByLabelText(expectedName)).toBeOnTheScreen();
+});
+
+test('counts the members on the invite card', async () => {
+  await openSquad('members', { [`GET ${SQUAD_PATH}`]: buildSquad({ memberCount: 7 }) });
+
+  await pressButton('Invite players');
+
+  expect(await screen.findByText('7 members')).toHaveProp('aria-live', 'polite');
+});
+
 test('rejects a squad name of one character', async () => {
   await openSquadList();
   await pressButton('Create a squad');

@@ -18,7 +18,7 @@ const PAGE_TEXT_BY_ERROR_CODE: Partial<Record<ErrorCode, PageText>> = {
 };
 
 function sendPage(reply: FastifyReply, statusCode: number, html: string): FastifyReply {
-  return reply.code(statusCode).type('text/html; charset=utf-8').header('cache-control', 'no-store').send(html);
+  return reply.code(statusCode).type('text/html; charset=utf-8').send(html);
 }
 
 export function registerInvitePageRoutes(

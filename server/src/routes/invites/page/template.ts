@@ -1,6 +1,7 @@
 import Handlebars from 'handlebars';
 import type { Sport } from '../../../catalog/sports.ts';
 import type { Config } from '../../../config.ts';
+import { formatInviteCode } from '../../squads/inviteCodes.ts';
 import type { SquadPreview } from '../schemas.ts';
 import { PAGE_STYLES } from './styles.ts';
 
@@ -16,6 +17,7 @@ interface PageContent extends PageText {
   courtPath: string;
   photoUrl?: string | null;
   inviteCode?: string;
+  formattedCode?: string;
 }
 
 /** SVG path data for the lines inside a court of 200 by 120 units. */
@@ -57,7 +59,7 @@ const renderTemplate = Handlebars.compile<
     {{#if inviteCode}}
     <section class="card">
       <h2 class="label hint">Invite code</h2>
-      <p class="code">{{inviteCode}}</p>
+      <p class="code">{{formattedCode}}</p>
     </section>
     <a class="button primary" href="runback://invite/{{inviteCode}}">Open in Runback</a>
     {{else}}
@@ -87,6 +89,7 @@ export function renderInvitePage(config: Config, squad: SquadPreview, inviteCode
     courtPath: squad.sport ? COURT_PATH_BY_SPORT[squad.sport] : DEFAULT_COURT_PATH,
     photoUrl: squad.photoUrl,
     inviteCode,
+    formattedCode: formatInviteCode(inviteCode),
   });
 }
 

@@ -42,9 +42,14 @@ export function InviteCodeTab({ squad }: { squad: Squad }): ReactNode {
   return (
     <ScrollContent>
       <HeroCard sport={squad.sport} courtPlacement="center" style={[styles.hero, isNarrow && styles.narrowHero]}>
+        <Column style={styles.heading}>
         <Text variant="cardTitle" color="onArtwork" align="center" numberOfLines={isNarrow ? 1 : 2}>
           {squad.name}
         </Text>
+        <Text aria-live="polite" variant="secondaryStrong" color="onArtwork" align="center">
+          {t('squads.memberCount', { count: squad.memberCount })}
+        </Text>
+        </Column>
         <QrCode
           text={squad.inviteUrl}
           label={t('squads.invite.qrCode', { name: squad.name })}
@@ -96,5 +101,6 @@ export function InviteCodeTab({ squad }: { squad: Squad }): ReactNode {
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
   narrowHero: { gap: spacing.sm, paddingVertical: spacing.md },
+  heading: { alignSelf: 'stretch' },
   code: { letterSpacing: 2 },
 });

@@ -1,7 +1,10 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSquadChannel } from '@data/chat/queries';
+import { useNextSquadRun } from '@data/runs/queries';
+import { isRsvpOpen } from '@domain/runs/timing';
 import { Screen, Tabs } from '@ui/shared/components';
+import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import type { ScreenProps, SquadTab } from '@ui/shared/navigation/types';
 import { SquadBoundary } from '../components/SquadBoundary';
 import { SquadHeader } from '../components/SquadHeader';
@@ -15,12 +18,21 @@ interface SquadDetailScreenProps extends ScreenProps<'SquadDetail'> {
   tabs: Record<'chat' | 'runs' | 'seasons', ComponentType<{ squadId: string }>>;
 }
 
+/** Counts what awaits the user. Only the next run counts, because a weekly series always has unanswered later ones. */
+function useTabCounts(squadId: string): Partial<Record<SquadTab, number>> {
+  const now = useCurrentTime();
+  const channel = useSquadChannel(squadId);
+  const nextRun = useNextSquadRun(squadId, now);
+  const isRunUnanswered = nextRun?.viewerAnswer === null && isRsvpOpen(nextRun, now);
+  return { chat: channel?.unreadCount, runs: isRunUnanswered ? 1 : 0 };
+}
+
 export function SquadDetailScreen({ route, navigation, tabs }: SquadDetailScreenProps): ReactNode {
   const { t } = useTranslation();
   const { squadId, tab: selectedTab = 'chat' } = route.params;
   const componentByTab = { ...tabs, stats: SquadStatsTab, members: SquadMembersTab };
   const TabContent = componentByTab[selectedTab];
-  const unreadCount = useSquadChannel(squadId)?.unreadCount ?? 0;
+  const countByTab = useTabCounts(squadId);
 
   return (
     <SquadBoundary key={squadId} squadId={squadId}>
@@ -35,7 +47,7 @@ export function SquadDetailScreen({ route, navigation, tabs }: SquadDetailScreen
                 tabs={TAB_KEYS.map(key => ({
                   key,
                   label: t(`squads.tabs.${key}`),
-                  count: key === 'chat' && key !== selectedTab ? unreadCount : 0,
+                  count: key === selectedTab ? 0 : countByTab[key],
                   isCountUnread: true,
                 }))}
                 selectedKey={selectedTab}
