@@ -114,7 +114,7 @@ test('earlier messages', async ({ openApp }) => {
   await page.getByRole('button', { name: /^Jump to first unread/ }).waitFor();
   await checkScreen(page, 'chat-unread-above');
 
-  await scrollUpTo(page, page.getByRole('button', { name: /^Couldn't load earlier/ }));
+  await scrollUpTo(page, getButton(page, 'Retry'));
   await checkScreen(page, 'chat-earlier-error');
 });
 

@@ -32,6 +32,18 @@ test("ends a group before another sender's message", () => {
   expect(getRowLayout(buildMessage(1), { next }, USER_ID).endsGroup).toBe(true);
 });
 
+test('starts a group at the first unread message, so that its sender is named', () => {
+  const firstUnread = buildMessage(2);
+
+  expect(getRowLayout(firstUnread, { previous: buildMessage(1), firstUnread }, USER_ID).startsGroup).toBe(true);
+});
+
+test('ends a group before the first unread message', () => {
+  const firstUnread = buildMessage(2);
+
+  expect(getRowLayout(buildMessage(1), { next: firstUnread, firstUnread }, USER_ID).endsGroup).toBe(true);
+});
+
 test("starts a day and a group at the phone's midnight", () => {
   const layout = getLayoutAfter(buildMessageAt('2027-01-05T23:59'), buildMessageAt('2027-01-06T00:01'));
 

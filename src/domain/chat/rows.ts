@@ -36,14 +36,14 @@ function isOnLaterDay(message: ChatMessage, previous: ChatMessage): boolean {
 
 export function getRowLayout(
   message: ChatMessage,
-  { previous, next }: { previous?: ChatMessage; next?: ChatMessage },
+  { previous, next, firstUnread }: { previous?: ChatMessage; next?: ChatMessage; firstUnread?: ChatMessage },
   viewerId: string,
 ): RowLayout {
   return {
     isOwn: message.status === 'unsent' || message.sender?.id === viewerId,
     startsDay: !previous || isOnLaterDay(message, previous),
-    startsGroup: !previous || !isSameGroup(previous, message),
-    endsGroup: !next || !isSameGroup(message, next),
+    startsGroup: !previous || message === firstUnread || !isSameGroup(previous, message),
+    endsGroup: !next || next === firstUnread || !isSameGroup(message, next),
   };
 }
 

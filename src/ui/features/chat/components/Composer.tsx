@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { TextInput, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, IconButton, Row, Text, Touchable } from '@ui/shared/components';
-import { mdiArrowUp, mdiClose, mdiImageOutline } from '@ui/shared/generated/icons';
-import { LocalImageThumbnail } from '@ui/shared/squads/LocalImageThumbnail';
+import { mdiArrowUp, mdiImageOutline } from '@ui/shared/generated/icons';
 import { createThemedStyles, getMaxFontScale, radius, sizes, spacing, typography, useTheme } from '@ui/shared/theme';
 import { useDraft } from '../hooks/useDraft';
+import { AttachedImage } from './AttachedImage';
 
 /** The remaining length shows from this count down. */
 const LOW_REMAINING_COUNT = 100;
@@ -39,18 +39,7 @@ export function Composer({ channelId }: { channelId: string }): ReactNode {
   const maxHeight = useWindowDimensions().height * MAX_INPUT_HEIGHT_FRACTION;
   return (
     <Column gap="sm" style={styles.composer}>
-      {draft.image && (
-        <Row gap="sm" style={styles.attachment}>
-          <LocalImageThumbnail imageId={draft.image.id} label={t('chat.composer.attachedPhoto')} />
-          <IconButton
-            icon={mdiClose}
-            iconSize={20}
-            label={t('common.photo.remove')}
-            isFilled
-            onPress={draft.removeImage}
-          />
-        </Row>
-      )}
+      {draft.image && <AttachedImage imageId={draft.image.id} onRemove={draft.removeImage} />}
       <Row align="flex-end">
         <IconButton
           icon={mdiImageOutline}
@@ -88,7 +77,6 @@ export function Composer({ channelId }: { channelId: string }): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   composer: { paddingLeft: spacing.sm, paddingRight: spacing.gutter, paddingVertical: spacing.sm },
-  attachment: { paddingLeft: sizes.touchTarget },
   input: {
     ...typography.input,
     flex: 1,

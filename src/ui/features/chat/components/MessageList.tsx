@@ -2,7 +2,6 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
-  View,
   type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -12,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
 import type { ChatMessage } from '@domain/chat/messages';
 import { getRowLayout } from '@domain/chat/rows';
-import { Column, Text, TextButton } from '@ui/shared/components';
+import { Column, Row, Text, TextButton } from '@ui/shared/components';
 import { formatUnreadCount } from '@ui/shared/notifications/unreadCount';
 import { sizes, spacing, useTheme } from '@ui/shared/theme';
 import type { ChatState } from '../hooks/useChat';
@@ -39,15 +38,15 @@ function OlderMessagesStatus({ status, loadPage }: OlderMessagesState): ReactNod
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View style={styles.olderMessagesStatus}>
+    <Row gap="sm" justify="center" style={styles.olderMessagesStatus}>
       {status === 'available' && <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />}
-      {status === 'failed' && <TextButton label={t('chat.olderMessages.failed')} onPress={loadPage} />}
-      {status === 'offline' && (
-        <Text variant="secondary" color="textSecondary" align="center">
-          {t('chat.olderMessages.offline')}
+      {(status === 'failed' || status === 'offline') && (
+        <Text variant="secondary" color="textSecondary" align="center" style={styles.statusText}>
+          {t(`chat.olderMessages.${status}`)}
         </Text>
       )}
-    </View>
+      {status === 'failed' && <TextButton label={t('common.retry')} onPress={loadPage} />}
+    </Row>
   );
 }
 
@@ -69,6 +68,7 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
   const unreadDivider = useUnreadDivider(listRef, firstUnreadIndex);
 
   const measurementsRef = useRef({ remainingHeight: 0, listHeight: 0 });
+  const firstUnread = messages[firstUnreadIndex];
   const lastMessage = messages.at(-1);
   const lastUnsentMessageId = lastMessage?.status === 'unsent' ? lastMessage.id : null;
   useEffect(() => {
@@ -103,8 +103,8 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
         renderItem={({ item, index }) => (
           <MessageRow
             message={item}
-            {...getRowLayout(item, { previous: messages[index - 1], next: messages[index + 1] }, userId)}
-            isFirstUnread={index === firstUnreadIndex}
+            {...getRowLayout(item, { previous: messages[index - 1], next: messages[index + 1], firstUnread }, userId)}
+            isFirstUnread={item === firstUnread}
             onSelect={onSelect}
           />
         )}
@@ -140,5 +140,6 @@ export function MessageList({ chat, onSelect }: MessageListProps): ReactNode {
 
 const styles = StyleSheet.create({
   // The height is the same in every status, so that a change of status does not move the messages.
-  olderMessagesStatus: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.gutter },
+  olderMessagesStatus: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.gutter },
+  statusText: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
 import type { UnsentMessage } from '@domain/chat/messages';
 import { Column, Icon, Row, Text, TextButton } from '@ui/shared/components';
+import { formatErrorCode } from '@ui/shared/format/errors';
 import { mdiClockOutline } from '@ui/shared/generated/icons';
 
 export function UnsentStatus({ message, onDiscard }: { message: UnsentMessage; onDiscard: () => void }): ReactNode {
@@ -22,7 +23,7 @@ export function UnsentStatus({ message, onDiscard }: { message: UnsentMessage; o
   return (
     <Column align="flex-end">
       <Text role="alert" variant="caption" color="danger" align="right">
-        {t('chat.message.rejected', { reason: t([`errors.${message.rejectionCode}`, 'errors.unknown']) })}
+        {t('chat.message.rejected', { reason: formatErrorCode(message.rejectionCode) })}
       </Text>
       <Row gap="lg">
         <TextButton label={t('chat.menu.discard')} color="textSecondary" onPress={onDiscard} />

@@ -5,6 +5,7 @@ import { getClipStatus, type ClipRecord } from '@data/highlights/clipRecord';
 import { useUploadPercentage } from '@data/highlights/queries';
 import { useSession } from '@data/session/contexts';
 import { Button, Card, Column, Icon, ProgressBar, Row, Text } from '@ui/shared/components';
+import { formatErrorCode } from '@ui/shared/format/errors';
 import { CLIP_STATUS_STYLES } from '@ui/shared/highlights/UploadBadge';
 import { spacing } from '@ui/shared/theme';
 
@@ -43,7 +44,7 @@ export function UploadNotice({ clip }: { clip: ClipRecord }): ReactNode {
       <Text variant="secondary" color="textSecondary">
         {clip.rejectionCode === null
           ? t('highlights.upload.pendingMessage')
-          : t('highlights.upload.rejectedMessage', { reason: t([`errors.${clip.rejectionCode}`, 'errors.unknown']) })}
+          : t('highlights.upload.rejectedMessage', { reason: formatErrorCode(clip.rejectionCode) })}
       </Text>
     </Card>
   );

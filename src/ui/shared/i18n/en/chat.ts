@@ -8,7 +8,7 @@ export const chat = {
   jumpToFirstUnread: 'Jump to first unread',
   newCount: '{{countText}} new',
   olderMessages: {
-    failed: "Couldn't load earlier messages. Retry",
+    failed: "Earlier messages didn't load.",
     offline: "Earlier messages load when you're back online.",
   },
   message: {

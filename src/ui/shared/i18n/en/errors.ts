@@ -9,7 +9,7 @@ export const errors = {
   storage_record_corrupt: "Something saved on this phone is damaged and can't be opened. Everything else is safe.",
   validation_failed: "Something you entered isn't valid.",
   invalid_sign_in_code: 'That code is wrong or has expired. Enter it again, or get a new one.',
-  invalid_image: "That picture can't be used. Try another one.",
+  invalid_image: "That photo can't be used. Try another one.",
   invalid_clip: "That clip is damaged and can't be uploaded.",
   clip_too_long: 'That clip is longer than your plan allows.',
   invalid_purchase: "The store couldn't confirm that purchase.",
