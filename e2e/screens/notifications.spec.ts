@@ -1,6 +1,7 @@
 import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { test } from '../support/fixtures';
+import { getTiles } from '../support/highlights';
 import { denyNotificationPermission, openNotifications } from '../support/notifications';
 import { failRequests, getButton, pressButton, setOnline, stallRequests } from '../support/phone';
 
@@ -16,6 +17,11 @@ test('notifications', async ({ openApp }) => {
     .waitFor();
   await checkScreen(page, 'notifications');
 
+  await page.getByRole('button', { name: /tagged you in a clip/ }).first().click();
+  await getTiles(page).first().waitFor();
+  await checkScreen(page, 'game-highlights-all');
+
+  await pressButton(page, 'Back');
   await setOnline(page, false);
   await checkScreen(page, 'notifications-offline');
 });

@@ -57,7 +57,7 @@ async function uploadClip(app: App, uploadUrl: string, name: string): Promise<vo
 }
 
 async function createDemoHighlight(
-  { app, users }: DemoContext,
+  { app, users, clock, now }: DemoContext,
   demo: DemoHighlight,
   gameMinute: number,
 ): Promise<void> {
@@ -68,16 +68,19 @@ async function createDemoHighlight(
     throw new Error(`GET ${gamesUrl} has no item at index ${demo.gameIndex}`);
   }
 
+  const recordedAt = addMilliseconds(new Date(game.startedAt), gameMinute * MINUTE_MS);
+  clock.setTime(recordedAt);
   const { highlight, uploadUrl } = await uploader.sendRequest<HighlightUpload>('POST', '/highlights', {
     id: randomUUID(),
     gameId: game.id,
     durationSec: 5,
     taggedUserIds: demo.tags.map(handle => users[handle].id),
-    recordedAt: addMilliseconds(new Date(game.startedAt), gameMinute * MINUTE_MS),
+    recordedAt,
   });
   if (uploadUrl) {
     await uploadClip(app, uploadUrl, demo.name);
   }
+  clock.setTime(now);
   for (const handle of demo.pinnedBy) {
     await users[handle].sendRequest('PUT', `/highlights/${highlight.id}/pin`);
   }

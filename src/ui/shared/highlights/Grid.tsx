@@ -1,15 +1,18 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import type { HighlightSource } from '@domain/highlights';
 import { Column, Row, Skeleton } from '../components';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import { spacing } from '../theme';
 import { TILE_ASPECT_RATIO } from './HighlightTile';
 
-export const REEL_COLUMN_COUNT = 3;
+const REEL_COLUMN_COUNT = 3;
 export const GRID_GAP = spacing.sm;
 
-export function useCaptionedColumnCount(): number {
-  return useHasLargeText() ? 1 : 2;
+/** Only the tiles of a reel have no caption. */
+export function useColumnCount(source: HighlightSource): number {
+  const captionedColumnCount = useHasLargeText() ? 1 : 2;
+  return source.type === 'reel' ? REEL_COLUMN_COUNT : captionedColumnCount;
 }
 
 /** Shares the gaps of a row among its cells, so that every cell's content has the same width. */

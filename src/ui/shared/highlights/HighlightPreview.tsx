@@ -8,22 +8,18 @@ import type { HighlightSource } from '@domain/highlights';
 import { Button, Column, getVisibleData, QueryFallback, Row } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { EmptyHighlights } from './EmptyHighlights';
-import { GRID_GAP, GridCell, GridSkeleton } from './Grid';
+import { GameHighlightCaption } from './GameHighlightCaption';
+import { GRID_GAP, GridCell, GridSkeleton, useColumnCount } from './Grid';
 import { HighlightTile } from './HighlightTile';
 
 /** Every pin of a Pro user fits. */
 const MAX_TILE_COUNT = LIMITS.plans.pro.maxPinCount;
 
-interface HighlightPreviewProps {
-  source: HighlightSource;
-  columnCount: number;
-  renderCaption?: (highlight: ListedHighlight) => ReactNode;
-}
-
 /** The first highlights of `source` as a section of a scrolling screen, with a button that opens the full list. */
-export function HighlightPreview({ source, columnCount, renderCaption }: HighlightPreviewProps): ReactNode {
+export function HighlightPreview({ source }: { source: HighlightSource }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const columnCount = useColumnCount(source);
   const query = useHighlights(source);
   const hasDraft = useClipDrafts(source).length > 0;
   const highlights = getVisibleData(query);
@@ -43,7 +39,7 @@ export function HighlightPreview({ source, columnCount, renderCaption }: Highlig
           <View key={highlight.id} style={{ width: `${columnPercentage}%` }}>
             <GridCell index={index} columnCount={columnCount}>
               <HighlightTile highlight={highlight} source={source} />
-              {renderCaption?.(highlight)}
+              {source.type === 'game' && <GameHighlightCaption highlight={highlight} />}
             </GridCell>
           </View>
         ))}

@@ -4,7 +4,6 @@ import { useSession } from '@data/session/contexts';
 import { Column, SectionHeader } from '../components';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { ClipDraftList } from './ClipDraftList';
-import { REEL_COLUMN_COUNT } from './Grid';
 import { HighlightPreview } from './HighlightPreview';
 import { usePlan } from './usePlan';
 
@@ -30,7 +29,7 @@ export function HighlightReel({ userId }: { userId: string }): ReactNode {
         action={isOwnReel ? { label: t('highlights.filmRoom.title'), onPress: openFilmRoom } : undefined}
       />
       <ClipDraftList source={source} />
-      <HighlightPreview source={source} columnCount={REEL_COLUMN_COUNT} />
+      <HighlightPreview source={source} />
     </Column>
   );
 }

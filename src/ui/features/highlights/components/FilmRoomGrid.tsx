@@ -9,7 +9,7 @@ import { QueryList, ScrollContent, StateView } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { mdiFilterOffOutline, mdiMovieOpenOutline } from '@ui/shared/generated/icons';
 import { formatGameName, formatGameScore } from '@ui/shared/highlights/gameLabels';
-import { GridCell, GridSkeleton, useCaptionedColumnCount } from '@ui/shared/highlights/Grid';
+import { GridCell, GridSkeleton, useColumnCount } from '@ui/shared/highlights/Grid';
 import { HighlightTile } from '@ui/shared/highlights/HighlightTile';
 import { TileCaption } from '@ui/shared/highlights/TileCaption';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
@@ -41,8 +41,8 @@ export function FilmRoomGrid({
   onClearFilter: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const columnCount = useCaptionedColumnCount();
   const source: HighlightSource = { type: 'filmRoom', filter };
+  const columnCount = useColumnCount(source);
   const query = useHighlights(source);
   const filtersQuery = useFilmRoomFilters();
   const { refetch: refetchCurrentUser } = useCurrentUserQuery();

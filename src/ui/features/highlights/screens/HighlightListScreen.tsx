@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHighlights } from '@data/highlights/queries';
 import { QueryList, Screen, ScreenHeader } from '@ui/shared/components';
+import { formatRelativeDay } from '@ui/shared/format/dates';
 import { EmptyHighlights } from '@ui/shared/highlights/EmptyHighlights';
-import { GridCell, GridSkeleton, REEL_COLUMN_COUNT } from '@ui/shared/highlights/Grid';
+import { GameHighlightCaption } from '@ui/shared/highlights/GameHighlightCaption';
+import { formatGameName } from '@ui/shared/highlights/gameLabels';
+import { GridCell, GridSkeleton, useColumnCount } from '@ui/shared/highlights/Grid';
 import { HighlightTile } from '@ui/shared/highlights/HighlightTile';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 
@@ -12,21 +15,25 @@ export function HighlightListScreen({ route }: ScreenProps<'HighlightList'>): Re
   const { t } = useTranslation();
   const { source } = route.params;
   const query = useHighlights(source);
+  const columnCount = useColumnCount(source);
+  const isGameList = source.type === 'game';
+  const game = isGameList ? query.data?.[0]?.game : undefined;
   return (
     <Screen
-      header={<ScreenHeader title={t(source.type === 'game' ? 'highlights.game.title' : 'highlights.reel.title')} />}
+      header={<ScreenHeader title={t(isGameList ? 'highlights.game.title' : 'highlights.reel.title')} subtitle={game && `${formatGameName(game)} · ${formatRelativeDay(game.startedAt)}`} />}
     >
       <QueryList
         query={query}
         layout="plain"
-        numColumns={REEL_COLUMN_COUNT}
+        numColumns={columnCount}
         getKey={highlight => highlight.id}
         renderItem={(highlight, index) => (
-          <GridCell index={index} columnCount={REEL_COLUMN_COUNT}>
+          <GridCell index={index} columnCount={columnCount}>
             <HighlightTile highlight={highlight} source={source} />
+{isGameList && <GameHighlightCaption highlight={highlight} />}
           </GridCell>
         )}
-        skeleton={<GridSkeleton columnCount={REEL_COLUMN_COUNT} rowCount={4} />}
+        skeleton={<GridSkeleton columnCount={columnCount} rowCount={4} />}
         emptyState={<EmptyHighlights source={source} />}
       />
     </Screen>
