@@ -83,6 +83,10 @@ test('season without games', async ({ openApp }) => {
   await admin.post(`/seasons/${nextSeason.id}/end`, { championUserId: null });
   await getVisibleText(page, 'This season has ended').waitFor();
   await checkScreen(page, 'season-edit-ended');
+
+  await admin.delete(`/squads/${squad.id}`);
+  await getVisibleText(page, "This season isn't available").waitFor();
+  await checkScreen(page, 'season-edit-gone');
 });
 
 test('overdue season with a tie and long names', async ({ openApp }) => {
@@ -137,4 +141,8 @@ test('season states', async ({ openApp }) => {
   await openLink(page, `runback://seasons/${randomUUID()}`);
   await getVisibleText(page, "This season isn't available").waitFor();
   await checkScreen(page, 'season-detail-gone');
+
+  await stallRequests(page, '**/seasons/*');
+  await openLink(page, `runback://seasons/${randomUUID()}`);
+  await checkScreen(page, 'season-detail-loading');
 });

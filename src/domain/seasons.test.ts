@@ -6,6 +6,7 @@ import {
   canCountTowardSeason,
   countLeaders,
   findChampion,
+  getLastDay,
   listTopStandings,
   parseCalendarDate,
   toCalendarDate,
@@ -66,4 +67,13 @@ test.each([
   [null, null, false],
 ])('a basketball game of squad %s can count toward a season with sport %s: %s', (squadId, sport, expected) => {
   expect(canCountTowardSeason(buildGame({ squadId }), buildSeason({ sport }))).toBe(expected);
+});
+
+test.each([
+  ['is active', null, '2027-06-30'],
+  ['ended early', new Date(2027, 5, 10, 21).toISOString(), '2027-06-10'],
+  ['ended late', new Date(2027, 6, 4).toISOString(), '2027-06-30'],
+  ['ended before its start', new Date(2027, 4, 20).toISOString(), '2027-06-01'],
+])('gives the last day of a June season that %s', (_description, endedAt, expectedDate) => {
+  expect(getLastDay(buildSeason({ startsOn: '2027-06-01', endsOn: '2027-06-30', endedAt }))).toBe(expectedDate);
 });

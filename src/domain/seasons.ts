@@ -1,9 +1,10 @@
 import { addDays } from 'date-fns/addDays';
+import { clamp } from 'date-fns/clamp';
+import { daysInWeek } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import type { Game, SeasonSummary, Standing, UserSummary } from './generated/api';
 
-const DAYS_PER_WEEK = 7;
 const TOP_STANDING_COUNT = 5;
 
 /** Returns local midnight of an ISO 8601 date. `new Date(calendarDate)` is UTC, which is the day before in the Americas. */
@@ -18,7 +19,15 @@ export function toCalendarDate(date: Date): string {
 
 /** A season includes both its first and its last day. */
 export function calculateEndDate(startsOn: string, weekCount: number): string {
-  return toCalendarDate(addDays(parseCalendarDate(startsOn), weekCount * DAYS_PER_WEEK - 1));
+  return toCalendarDate(addDays(parseCalendarDate(startsOn), weekCount * daysInWeek - 1));
+}
+
+/** `endsOn`, or the earlier day in the season on which an admin ended it. */
+export function getLastDay({ startsOn, endsOn, endedAt }: SeasonSummary): string {
+  if (endedAt === null) {
+    return endsOn;
+  }
+  return toCalendarDate(clamp(endedAt, { start: parseCalendarDate(startsOn), end: parseCalendarDate(endsOn) }));
 }
 
 /** The first five standings and that of `viewerId`. A table that this would shorten by one row stays whole. */

@@ -2,21 +2,25 @@ import { differenceInYears } from 'date-fns/differenceInYears';
 import { format } from 'date-fns/format';
 import { t } from 'i18next';
 import type { SeasonProgress, SeasonSummary, Standing } from '@domain/generated/api';
-import { parseCalendarDate } from '@domain/seasons';
+import { getLastDay, parseCalendarDate } from '@domain/seasons';
 import { getSportConfig } from '@domain/sports';
 import { formatDate } from '@ui/shared/format/dates';
 import { formatPercentage, formatRecord } from '@ui/shared/format/stats';
 
 /** In a range shorter than a year, `endsOn` implies the year of `startsOn`. */
 export function formatDateRange(startsOn: string, endsOn: string): string {
+  if (startsOn === endsOn) {
+    return formatDate(endsOn);
+  }
   const startDate = parseCalendarDate(startsOn);
   const isUnderOneYear = differenceInYears(parseCalendarDate(endsOn), startDate) === 0;
   return `${format(startDate, isUnderOneYear ? 'MMM d' : 'MMM d, yyyy')} – ${formatDate(endsOn)}`;
 }
 
 /** "Jun 1 – Aug 31 · 18 games", with the sport when the season is limited to one. */
-export function formatSeasonDetails({ startsOn, endsOn, gameCount, sport }: SeasonSummary): string {
-  const dateRange = formatDateRange(startsOn, endsOn);
+export function formatSeasonDetails(season: SeasonSummary): string {
+  const { startsOn, gameCount, sport } = season;
+  const dateRange = formatDateRange(startsOn, getLastDay(season));
   const sportLabel = sport && getSportConfig(sport).label;
   const gameCountText = t('common.gameCount', { count: gameCount }).replace(' ', '\u00a0');
   return [dateRange, gameCountText, sportLabel].filter(Boolean).join(' · ');
