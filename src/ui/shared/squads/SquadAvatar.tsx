@@ -20,7 +20,7 @@ export function SquadAvatar({ squad: { photoUrl, sport }, size = 40 }: SquadAvat
       justify="center"
       style={[styles.tile, { width: size, height: size, backgroundColor: getSportColor(sport) }]}
     >
-      <Icon path={sport ? getSportIcon(sport) : mdiAccountGroup} size={size * 0.6} color="onArtwork" />
+      <Icon path={sport ? getSportIcon(sport) : mdiAccountGroup} size={size * 0.6} color="onArtwork" hasFixedSize />
       {photoUrl ? <Image source={{ uri: photoUrl }} style={StyleSheet.absoluteFill} /> : null}
     </Column>
   );

@@ -29,7 +29,7 @@ export function TagOption({ user, shortName, isTagged, onPress }: TagOptionProps
       <View>
         <Avatar name={user.displayName} url={user.avatarUrl} size={48} ringColor={isTagged ? 'primary' : undefined} />
         <View style={[styles.mark, isTagged && styles.taggedMark]}>
-          <Icon path={isTagged ? mdiCheck : mdiPlus} size={14} color={isTagged ? 'onPrimary' : 'text'} />
+          <Icon path={isTagged ? mdiCheck : mdiPlus} size={14} color={isTagged ? 'onPrimary' : 'text'} hasFixedSize />
         </View>
       </View>
       <Text variant="caption" color={isTagged ? 'primary' : 'text'} numberOfLines={1} style={styles.name}>

@@ -57,7 +57,7 @@ export function NotificationIcon({ notification }: { notification: Notification 
         <Avatar name={user?.displayName ?? t('games.formerPlayer')} url={user?.avatarUrl} />
       )}
       <View style={[styles.badge, { backgroundColor: colors[color] }]}>
-        <Icon path={icon} size={12} color="onAccent" />
+        <Icon path={icon} size={12} color="onAccent" hasFixedSize />
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 export const highlights = {
   button: 'Highlight',
-  count_one: '{{count}} highlight',
-  count_other: '{{count}} highlights',
+  count_one: '{{count}}\u00a0highlight',
+  count_other: '{{count}}\u00a0highlights',
   limitReached: "You've recorded all {{count}} of your highlights for this game.",
   permission: {
     titles: { camera: 'Camera access is off', microphone: 'Microphone access is off' },

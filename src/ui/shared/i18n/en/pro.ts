@@ -22,7 +22,7 @@ export const pro = {
   included: 'included',
   notIncluded: 'not included',
   loadingPrice: 'Getting the price',
-  subscribe: 'Subscribe · {{price}} a month',
+  subscribe: 'Subscribe · {{price}}\u00a0a\u00a0month',
   subscribeWithoutPrice: 'Subscribe',
   activate: 'Activate Pro',
   restore: 'Restore',
