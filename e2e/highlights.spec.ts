@@ -5,7 +5,6 @@ import { createFinalGame, getGameLink } from './support/games';
 import {
   createHighlight,
   createHighlights,
-  denyPermission,
   expectPlayback,
   getPinnedTiles,
   getTiles,
@@ -15,7 +14,15 @@ import {
   startRecording,
 } from './support/highlights';
 import { createFriendship } from './support/people';
-import { getButton, getVisibleText, openTab, pressButton, restartApp, setOnline } from './support/phone';
+import {
+  denyPermission,
+  getButton,
+  getVisibleText,
+  openTab,
+  pressButton,
+  restartApp,
+  setOnline,
+} from './support/phone';
 
 async function openFirstReelClip(page) {
   await openTab(page, 'Profile');
@@ -30,7 +37,7 @@ async function openOwnClips(openApp, highlightCount) {
   return { ana, page };
 }
 
-test('acceptance check 5: a free user with 3 highlights gets the paywall and no recording', async ({ openApp }) => {
+test('a free user with 3 highlights gets the paywall and no recording', async ({ openApp }) => {
   const ana = await createUser();
   const page = await openApp(ana);
   await startGame(page);
@@ -45,7 +52,7 @@ test('acceptance check 5: a free user with 3 highlights gets the paywall and no 
   await expect(page.locator('video')).toHaveCount(0);
 });
 
-test('acceptance check 12: a denied camera shows the settings prompt while the timer runs', async ({ openApp }) => {
+test('a denied camera shows the settings prompt while the timer runs', async ({ openApp }) => {
   const page = await openApp(await createUser());
   await startGame(page);
   await denyPermission(page, 'camera');

@@ -1,7 +1,6 @@
 import { createChat, expectMessages, postMessage, readStorage } from './support/chat';
 import { expect, test } from './support/fixtures';
 import {
-  denyNotificationPermission,
   listDisplayedNotifications,
   listReminders,
   openNotifications,
@@ -10,6 +9,7 @@ import {
   waitUntilConnected,
 } from './support/notifications';
 import {
+  denyPermission,
   getButton,
   getVisibleText,
   openLink,
@@ -102,7 +102,7 @@ test('a kind that is switched off is not displayed', async ({ openApp }) => {
 
 test('with the permission denied, the list still leads to a new run', async ({ openApp }) => {
   const { ana, squad, page } = await openConnectedApp(openApp);
-  await denyNotificationPermission(page);
+  await denyPermission(page, 'notifications');
   await createRun(ana, squad, { note: RUN_NOTE });
 
   await pressButton(page, 'Notifications, 1 unread');

@@ -37,7 +37,7 @@ async function createUnverifiedPurchase(page) {
   await page.unroute(PURCHASES_URL);
 }
 
-test('acceptance check 10: after Pro expires, the Film Room opens the paywall and 3 pins show', async ({ openApp }) => {
+test('after Pro expires, the Film Room opens the paywall and 3 pins show', async ({ openApp }) => {
   const page = await openLapsedProfile(openApp);
   await expect(getTiles(page)).toHaveCount(5);
   await expect(getPinnedTiles(page)).toHaveCount(3);

@@ -5,7 +5,6 @@ import { addPlays, createFinalGame, createLiveGame, getGameLink } from '../suppo
 import {
   createHighlight,
   createHighlights,
-  denyPermission,
   expectPlayback,
   getTiles,
   installDemoCamera,
@@ -14,6 +13,7 @@ import {
 } from '../support/highlights';
 import { LONG_NAME } from '../support/people';
 import {
+  denyPermission,
   failRequests,
   getButton,
   getVisibleText,

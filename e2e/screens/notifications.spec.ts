@@ -2,8 +2,8 @@ import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { test } from '../support/fixtures';
 import { getTiles } from '../support/highlights';
-import { denyNotificationPermission, openNotifications } from '../support/notifications';
-import { failRequests, getButton, pressButton, setOnline, stallRequests } from '../support/phone';
+import { openNotifications } from '../support/notifications';
+import { denyPermission, failRequests, getButton, pressButton, setOnline, stallRequests } from '../support/phone';
 
 const LIST_URL_PATTERN = /\/notifications$/;
 
@@ -17,7 +17,10 @@ test('notifications', async ({ openApp }) => {
     .waitFor();
   await checkScreen(page, 'notifications');
 
-  await page.getByRole('button', { name: /tagged you in a clip/ }).first().click();
+  await page
+    .getByRole('button', { name: /tagged you in a clip/ })
+    .first()
+    .click();
   await getTiles(page).first().waitFor();
   await checkScreen(page, 'game-highlights-all');
 
@@ -28,7 +31,7 @@ test('notifications', async ({ openApp }) => {
 
 test('notifications without permission', async ({ openApp }) => {
   const page = await openApp(await createUser());
-  await denyNotificationPermission(page);
+  await denyPermission(page, 'notifications');
   await openNotifications(page);
   await page.getByText('All quiet').waitFor();
   await checkScreen(page, 'notifications-empty');

@@ -55,10 +55,6 @@ export async function installDemoCamera(page) {
   );
 }
 
-export function denyPermission(page, name) {
-  return page.evaluate(permission => window.previewControls.setPermission(permission, false), name);
-}
-
 export function getTiles(page) {
   return page.getByRole('button', { name: /^\w+ highlight, / });
 }

@@ -28,10 +28,6 @@ export async function pressNotification(page, title) {
   await page.evaluate(notificationId => window.previewControls.pressNotification(notificationId), id);
 }
 
-export function denyNotificationPermission(page) {
-  return page.evaluate(() => window.previewControls.setPermission('notifications', false));
-}
-
 /** Opens the notification list from Home. */
 export function openNotifications(page) {
   return page.getByRole('button', { name: /^Notifications/ }).click();

@@ -24,6 +24,10 @@ export function setOnline(page, isOnline) {
   return page.evaluate(value => window.previewControls.setOnline(value), isOnline);
 }
 
+export function denyPermission(page, name) {
+  return page.evaluate(permission => window.previewControls.setPermission(permission, false), name);
+}
+
 export function restartApp(page) {
   return page.goto('/app.html');
 }

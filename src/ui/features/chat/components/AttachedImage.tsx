@@ -23,7 +23,12 @@ export function AttachedImage({ imageId, onRemove }: { imageId: string; onRemove
 
 const useStyles = createThemedStyles(({ colors }) => ({
   // The padding holds the part of the button that extends past the thumbnail's corner.
-  attachment: { alignSelf: 'flex-start', marginLeft: sizes.touchTarget, paddingTop: spacing.lg, paddingRight: spacing.lg },
+  attachment: {
+    alignSelf: 'flex-start',
+    marginLeft: sizes.touchTarget,
+    paddingTop: spacing.lg,
+    paddingRight: spacing.lg,
+  },
   removeButton: { position: 'absolute', top: 0, right: 0, alignItems: 'center' },
   removeBadge: {
     padding: spacing.xs,

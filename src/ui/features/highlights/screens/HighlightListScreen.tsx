@@ -20,7 +20,12 @@ export function HighlightListScreen({ route }: ScreenProps<'HighlightList'>): Re
   const game = isGameList ? query.data?.[0]?.game : undefined;
   return (
     <Screen
-      header={<ScreenHeader title={t(isGameList ? 'highlights.game.title' : 'highlights.reel.title')} subtitle={game && `${formatGameName(game)} · ${formatRelativeDay(game.startedAt)}`} />}
+      header={
+        <ScreenHeader
+          title={t(isGameList ? 'highlights.game.title' : 'highlights.reel.title')}
+          subtitle={game && `${formatGameName(game)} · ${formatRelativeDay(game.startedAt)}`}
+        />
+      }
     >
       <QueryList
         query={query}
@@ -30,7 +35,7 @@ export function HighlightListScreen({ route }: ScreenProps<'HighlightList'>): Re
         renderItem={(highlight, index) => (
           <GridCell index={index} columnCount={columnCount}>
             <HighlightTile highlight={highlight} source={source} />
-{isGameList && <GameHighlightCaption highlight={highlight} />}
+            {isGameList && <GameHighlightCaption highlight={highlight} />}
           </GridCell>
         )}
         skeleton={<GridSkeleton columnCount={columnCount} rowCount={4} />}

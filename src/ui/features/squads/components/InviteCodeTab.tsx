@@ -43,12 +43,12 @@ export function InviteCodeTab({ squad }: { squad: Squad }): ReactNode {
     <ScrollContent>
       <HeroCard sport={squad.sport} courtPlacement="center" style={[styles.hero, isNarrow && styles.narrowHero]}>
         <Column style={styles.heading}>
-        <Text variant="cardTitle" color="onArtwork" align="center" numberOfLines={isNarrow ? 1 : 2}>
-          {squad.name}
-        </Text>
-        <Text aria-live="polite" variant="secondaryStrong" color="onArtwork" align="center">
-          {t('squads.memberCount', { count: squad.memberCount })}
-        </Text>
+          <Text variant="cardTitle" color="onArtwork" align="center" numberOfLines={isNarrow ? 1 : 2}>
+            {squad.name}
+          </Text>
+          <Text aria-live="polite" variant="secondaryStrong" color="onArtwork" align="center">
+            {t('squads.memberCount', { count: squad.memberCount })}
+          </Text>
         </Column>
         <QrCode
           text={squad.inviteUrl}
