@@ -31,6 +31,7 @@ export function buildRun(overrides = {}) {
     lng: null,
     note: null,
     guestCount: 0,
+    nextWeekStartsAt: null,
     rsvps: [buildRsvp()],
     membersWithoutRsvp: [],
     gameId: null,

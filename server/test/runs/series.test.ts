@@ -64,6 +64,14 @@ for (const [description, firstStart, expected] of [
   });
 }
 
+test("returns the series' next start for a run that was moved on its own", async () => {
+  const { host, run } = await createSeriesFixture();
+
+  await host.patch(`/runs/${run.id}`, { startsAt: '2027-01-14T23:30:00.000Z' });
+
+  assert.equal((await getRun(host, run)).nextWeekStartsAt, SECOND_START);
+});
+
 test('opens a run with the fields of the first and only its host going', async () => {
   const { run, host, ana } = await createSeriesFixture({
     lat: 40.801,

@@ -6,6 +6,7 @@ import { buildIsoTimestamp } from '../../lib/timestamps.ts';
 import { buildUserSummaryJson, type UserSummaryRow } from '../../lib/userSummary.ts';
 import { CAN_MANAGE, HEADCOUNT, IS_IN_HEADCOUNT } from './queries.ts';
 import type { RsvpAnswer, Run, RunFilter, RunListQuery, RunSummary } from './schemas.ts';
+import { NEXT_WEEK_START } from './seriesQueries.ts';
 import { getUpcomingCutoff } from './timing.ts';
 
 export interface RunSummaryRow extends Omit<RunSummary, 'firstGoingUsers'> {
@@ -91,6 +92,7 @@ export function findRunRow(database: Queryable, viewer: Viewer, runId: string): 
   return database.queryOptionalRow(sql`
     SELECT ${buildSummaryColumns(viewer)},
       runs.lat, runs.lng, runs.note, runs.guest_count AS "guestCount", ${CAN_MANAGE} AS "canManage",
+      ${NEXT_WEEK_START} AS "nextWeekStartsAt",
       (SELECT ${buildUserSummaryJson('users')} FROM users WHERE users.id = runs.host_id) AS host,
       (SELECT id FROM games WHERE run_id = runs.id ORDER BY started_at, id LIMIT 1) AS "gameId",
       (SELECT count(*) FROM games WHERE run_id = runs.id) AS "gameCount",

@@ -47,6 +47,9 @@ export const runSchema = runSummarySchema
     lng: z.number().nullable(),
     note: z.string().nullable(),
     guestCount: z.int(),
+    nextWeekStartsAt: responseTimestampSchema
+      .nullable()
+      .describe('The start that the weekly series assigns to the week after this run. Null without a series.'),
     rsvps: z.array(rsvpSchema).describe('The answers of current members, in the order in which they were given.'),
     membersWithoutRsvp: z.array(userSummarySchema),
     gameId: responseIdSchema.nullable().describe('The first game of the run.'),

@@ -28,6 +28,14 @@ const FIRST_LOCAL_START = sql`(runs.starts_at AT TIME ZONE squads.time_zone) - r
 /** The start of the `week_index` in scope. Adding weeks to a local time keeps the hour across daylight saving. */
 const WEEK_START = sql`((run_series.first_local_start + week_index * interval '1 week') AT TIME ZONE squads.time_zone)`;
 
+/** The start of the week after the `runs` row in scope. Null for a run without a series. */
+export const NEXT_WEEK_START = sql`(
+  SELECT ${WEEK_START}
+  FROM run_series JOIN squads ON squads.id = run_series.squad_id
+  CROSS JOIN (SELECT runs.week_index + 1 AS week_index) next_week
+  WHERE run_series.id = runs.series_id
+)`;
+
 /**
  * A row for each week of each series that follows the series' latest run and starts within the opening period.
  * A week that started while the server was down is not due: nobody could have answered it.

@@ -1,6 +1,6 @@
 import { buildRun } from '@testing/builders/runs';
 import { initializeI18n } from '@ui/shared/i18n';
-import { formatShareText, formatWeek } from './runText';
+import { formatSeries, formatShareText, formatWeek } from './runText';
 
 const NOW = new Date('2027-01-11T09:00');
 const startsAt = new Date('2027-01-12T18:30').toISOString();
@@ -35,4 +35,11 @@ test('shares the time, location, note, headcount and link of a run', () => {
 
 test('ends the shared text of a cancelled run with its status', () => {
   expect(formatShareText(buildRun({ startsAt, status: 'cancelled' }))).toMatch(/\nCancelled$/);
+});
+
+test.each([
+  ['2027-01-12T18:29', 'Weekly. RSVPs for Jan 19 open Jan 12'],
+  ['2027-01-12T18:30', 'Repeats every week'],
+])('formats a series at %s as "%s"', (now, expected) => {
+  expect(formatSeries('2027-01-19T18:30', new Date(now))).toBe(expected);
 });

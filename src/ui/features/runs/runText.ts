@@ -1,8 +1,10 @@
 import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { format } from 'date-fns/format';
+import { subDays } from 'date-fns/subDays';
 import { t } from 'i18next';
 import type { Run, RunRecapPlayer, RunSummary } from '@domain/generated/api';
+import { LIMITS } from '@domain/generated/catalog';
 import { findCoordinates, formatCoordinates, type Coordinates } from '@domain/runs/coordinates';
 import { getSportConfig } from '@domain/sports';
 import { formatTime, formatWeekdayDate } from '@ui/shared/format/dates';
@@ -35,6 +37,14 @@ export function formatDateTime(timestamp: string): string {
 /** "Basketball · Tuesday Hoops". */
 export function formatSportAndSquad({ sport, squadName }: Pick<RunSummary, 'sport' | 'squadName'>): string {
   return `${getSportConfig(sport).label} · ${squadName}`;
+}
+
+/** Names the day on which the next run of the series opens, until that has happened. */
+export function formatSeries(nextWeekStartsAt: string, now: Date): string {
+  const opensAt = subDays(nextWeekStartsAt, LIMITS.run.openAheadDays);
+  return opensAt > now
+    ? t('runs.detail.nextWeekOpens', { startDate: format(nextWeekStartsAt, 'MMM d'), openDate: format(opensAt, 'MMM d') })
+    : t('runs.detail.repeatsWeekly');
 }
 
 /** "40.8010, −73.9720". */

@@ -14,13 +14,13 @@ import {
 } from '@ui/shared/generated/icons';
 import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { spacing } from '@ui/shared/theme';
-import { formatSportAndSquad } from '../runText';
+import { formatSeries, formatSportAndSquad } from '../runText';
 
 function Detail({ icon, text }: { icon: string; text: string }): ReactNode {
   return (
     <Row gap="xs" style={styles.detail}>
       <Icon path={icon} size={16} color="onArtwork" />
-      <Text variant="secondaryStrong" color="onArtwork">
+      <Text variant="secondaryStrong" color="onArtwork" style={styles.detailText}>
         {text}
       </Text>
     </Row>
@@ -28,15 +28,15 @@ function Detail({ icon, text }: { icon: string; text: string }): ReactNode {
 }
 
 interface RunHeroProps {
-  /** A run from a list has no host or note. */
-  run: RunSummary & Partial<Pick<Run, 'host' | 'note'>>;
+  /** A run from a list lacks the optional fields. */
+  run: RunSummary & Partial<Pick<Run, 'host' | 'note' | 'nextWeekStartsAt'>>;
   now: Date;
 }
 
 export function RunHero({ run, now }: RunHeroProps): ReactNode {
   const { t } = useTranslation();
   const titleVariant = useIsNarrowLayout() ? 'cardTitle' : 'screenTitle';
-  const { status, startsAt, host, note, capacity } = run;
+  const { status, startsAt, host, note, capacity, nextWeekStartsAt } = run;
   const isInactive = status === 'cancelled' || status === 'didnt_happen';
   const description = [host && t('runs.detail.hostedBy', { name: host.displayName }), note].filter(Boolean).join(' ');
   return (
@@ -69,10 +69,10 @@ export function RunHero({ run, now }: RunHeroProps): ReactNode {
           {isRsvpOpen(run, now) && capacity !== null && (
             <Detail
               icon={mdiAccountMultipleOutline}
-              text={t('runs.detail.openSpots', { count: capacity - run.headcount, capacity })}
+              text={t('runs.detail.openSpots', { count: capacity - run.headcount })}
             />
           )}
-          {run.repeatsWeekly && <Detail icon={mdiRepeat} text={t('runs.detail.repeatsWeekly')} />}
+          {nextWeekStartsAt && <Detail icon={mdiRepeat} text={formatSeries(nextWeekStartsAt, now)} />}
         </Row>
       </HeroCard>
     </>
@@ -82,5 +82,6 @@ export function RunHero({ run, now }: RunHeroProps): ReactNode {
 const styles = StyleSheet.create({
   inactiveTitle: { textDecorationLine: 'line-through' },
   details: { columnGap: spacing.lg },
-  detail: { marginTop: spacing.sm },
+  detail: { maxWidth: '100%', marginTop: spacing.sm },
+  detailText: { flexShrink: 1 },
 });
