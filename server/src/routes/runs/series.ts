@@ -1,15 +1,12 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { lockSquad } from '../../lib/access.ts';
 import type { Transaction } from '../../lib/database.ts';
-import { createFieldError } from '../../lib/errors.ts';
 import { openRsvps } from './rsvps.ts';
 import { attachOpenedRuns, insertDueRuns, insertSeries, listDueSeries } from './seriesQueries.ts';
 import { runWriteTransaction } from './writeContext.ts';
 
 export async function startSeries(transaction: Transaction, runId: string): Promise<void> {
-  if (!(await insertSeries(transaction, runId))) {
-    throw createFieldError('repeatsWeekly', `the host of run ${runId} is not a member of its squad`);
-  }
+  await insertSeries(transaction, runId);
   await attachOpenedRuns(transaction, runId);
 }
 

@@ -22,6 +22,9 @@ interface LaterRun extends RunState {
   seriesStartsAt: string;
 }
 
+/** True when the host of the `runs` row in scope is no longer a member of its squad. */
+const HAS_FORMER_HOST = sql`NOT ${buildMemberCondition(sql`runs.squad_id`, sql`runs.host_id`)}`;
+
 /** The `first_local_start` that gives the `runs` row in scope its current start. */
 const FIRST_LOCAL_START = sql`(runs.starts_at AT TIME ZONE squads.time_zone) - runs.week_index * interval '1 week'`;
 
@@ -69,18 +72,22 @@ export function insertDueRuns(transaction: Transaction, seriesId: string, now: D
     RETURNING ${STATE_COLUMNS}`);
 }
 
-/** Makes the run the first of a new series. Returns false when its host is no longer a member of its squad. */
-export async function insertSeries(transaction: Transaction, runId: string): Promise<boolean> {
-  const rowCount = await transaction.executeStatement(sql`
+/** Makes `userId` the host of the run unless its host is still a member of its squad. */
+export async function replaceFormerHost(transaction: Transaction, runId: string, userId: string): Promise<void> {
+  await transaction.executeStatement(sql`UPDATE runs SET host_id = ${userId} WHERE id = ${runId} AND ${HAS_FORMER_HOST}`);
+}
+
+/** Makes the run the first of a new series. */
+export async function insertSeries(transaction: Transaction, runId: string): Promise<void> {
+  await transaction.executeStatement(sql`
     WITH series AS (
       INSERT INTO run_series (squad_id, host_id, first_local_start, ${TEMPLATE_COLUMNS})
       SELECT runs.squad_id, runs.host_id, ${FIRST_LOCAL_START}, ${TEMPLATE_COLUMNS}
       FROM runs JOIN squads ON squads.id = runs.squad_id
-      WHERE runs.id = ${runId} AND ${buildMemberCondition(sql`runs.squad_id`, sql`runs.host_id`)}
+      WHERE runs.id = ${runId}
       RETURNING id
     )
     UPDATE runs SET series_id = series.id FROM series WHERE runs.id = ${runId}`);
-  return rowCount > 0;
 }
 
 /** Adds the later weeks that a stopped series had already opened to the new series of `runId`, so that none opens twice. */
@@ -95,7 +102,8 @@ export async function attachOpenedRuns(transaction: Transaction, runId: string):
       FROM runs first_run
       JOIN run_series ON run_series.id = first_run.series_id
       JOIN squads ON squads.id = first_run.squad_id
-      JOIN runs ON (runs.squad_id, runs.host_id, runs.sport) = (first_run.squad_id, first_run.host_id, first_run.sport)
+      JOIN runs ON (runs.squad_id, runs.sport) = (first_run.squad_id, first_run.sport)
+        AND (runs.host_id = first_run.host_id OR ${HAS_FORMER_HOST})
       WHERE first_run.id = ${runId} AND runs.series_id IS NULL AND runs.status = 'scheduled'
         AND ${weekOffset} > first_run.week_index AND ${weekOffset} % 1 = 0
     ) opened_runs

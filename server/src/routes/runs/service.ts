@@ -7,7 +7,7 @@ import { findRunState, insertRun, updateRunFields, type RunState } from './queri
 import { openRsvps, promoteWaitlist } from './rsvps.ts';
 import type { NewRun, RunFields, RunUpdate } from './schemas.ts';
 import { startSeries } from './series.ts';
-import { deleteSeries, listLaterRuns, updateSeries } from './seriesQueries.ts';
+import { deleteSeries, listLaterRuns, replaceFormerHost, updateSeries } from './seriesQueries.ts';
 import { isUpcoming } from './timing.ts';
 import { runWriteTransaction, type WriteContext } from './writeContext.ts';
 
@@ -78,6 +78,7 @@ export function updateRun(dependencies: Dependencies, userId: string, runId: str
       await applyFieldsToSeries(context, run, fields);
     }
     if (repeatsWeekly === true && run.seriesId === null) {
+      await replaceFormerHost(context.transaction, runId, userId);
       await startSeries(context.transaction, runId);
     }
     if (repeatsWeekly === false) {

@@ -8,14 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@domain/generated/catalog';
 import {
   CardList,
-  Column,
   DateTimeField,
   ListRow,
   SectionHeader,
   SportGrid,
   Stepper,
   SwitchRow,
-  Text,
   TextField,
 } from '@ui/shared/components';
 import { mdiAccountMultipleOutline, mdiMapMarkerOutline } from '@ui/shared/generated/icons';
@@ -58,10 +56,9 @@ function StartFields({ control }: { control: RunFormControl }): ReactNode {
 
 function WeeklyField({ control }: { control: RunFormControl }): ReactNode {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'repeatsWeekly' });
+  const { field } = useController({ control, name: 'repeatsWeekly' });
   const weekday = format(useWatch({ control, name: 'startsAt' }), 'EEEE');
   return (
-    <Column gap="sm">
       <CardList>
         <SwitchRow
           title={t('runs.editor.weekly.label')}
@@ -70,12 +67,6 @@ function WeeklyField({ control }: { control: RunFormControl }): ReactNode {
           onChange={field.onChange}
         />
       </CardList>
-      {fieldState.error && (
-        <Text role="alert" variant="secondaryStrong" color="danger">
-          {fieldState.error.message}
-        </Text>
-      )}
-    </Column>
   );
 }
 
@@ -101,6 +92,7 @@ export function RunFormFields({ form }: { form: RunFormState }): ReactNode {
     <>
       <SportField control={control} />
       <StartFields control={control} />
+      <WeeklyField control={control} />
       <TextField
         control={control}
         name="locationText"
@@ -114,7 +106,6 @@ export function RunFormFields({ form }: { form: RunFormState }): ReactNode {
       />
       <MapPinField form={form} />
       <SectionHeader title={t('runs.editor.options')} />
-      <WeeklyField control={control} />
       <GuestCountField control={control} />
       <TextField
         control={control}

@@ -34,8 +34,6 @@ export function useRunForm(initialValues: RunFormValues, savedRun?: Run): RunFor
     const fieldErrors = hasErrorCode(error, 'validation_failed') ? error.fieldErrors : undefined;
     if (fieldErrors?.capacity ?? fieldErrors?.guestCount) {
       setError('capacityText', { message: t('runs.editor.capacity.rejected') }, { shouldFocus: true });
-    } else if (fieldErrors?.repeatsWeekly) {
-      setError('repeatsWeekly', { message: t('runs.editor.weekly.rejected') });
     } else {
       throw error;
     }

@@ -115,7 +115,7 @@ export const runs = {
     saved: 'It no longer repeats.',
   },
   editor: {
-    editTitle: 'Edit Run',
+    editTitle: 'Edit run',
     create: 'Schedule run',
     created: 'Run scheduled. Your squad has the invite.',
     saved: 'Run saved.',
@@ -167,7 +167,6 @@ export const runs = {
     weekly: {
       label: 'Repeat weekly',
       hint: 'Every {{weekday}}, posted {{dayCount}} days ahead',
-      rejected: "This run can't repeat, because its host left the squad.",
     },
   },
   recap: {
