@@ -72,13 +72,32 @@ test('keeps typed text when the last run arrives late', async () => {
   expect((await scheduleRun(api)).locationText).toBe('The Cage');
 });
 
-test('warns when the location changes and the prefilled pin does not', async () => {
-  await openNewRun(LAST_RUN_ROUTES);
-  await screen.findByDisplayValue('Pier 40');
+describe('a new location with the prefilled pin', () => {
+  async function changeLocation() {
+    const app = await openNewRun(LAST_RUN_ROUTES);
+    await screen.findByDisplayValue('Pier 40');
+    await enterText('Location', 'The Cage');
+    return app;
+  }
 
-  await enterText('Location', 'The Cage');
+  test('is rejected until the pin is kept or removed', async () => {
+    await changeLocation();
 
-  expect(screen.getByText(/but the pin is the same/)).toBeOnTheScreen();
+    await pressButton('Schedule run');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Keep or remove the pin. Directions lead to it.');
+  });
+
+  test.each([
+    ['Keep pin', 40.7295],
+    ['Remove pin', null],
+  ])('is saved after %s with lat %s', async (buttonName, expected) => {
+    const { api } = await changeLocation();
+
+    await pressButton(buttonName);
+
+    expect((await scheduleRun(api)).lat).toBe(expected);
+  });
 });
 
 test.each([

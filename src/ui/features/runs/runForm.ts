@@ -24,6 +24,7 @@ const fieldsSchema = v.object({
       }
     }),
   ),
+  isPinConfirmed: v.boolean(),
   note: createTextSchema(LIMITS.run.maxNoteLength),
   capacityText: v.pipe(
     v.string(),
@@ -36,16 +37,24 @@ const fieldsSchema = v.object({
 
 export type RunFormValues = v.InferOutput<typeof fieldsSchema>;
 export type RunFormControl = Control<RunFormValues>;
+type PinValues = Pick<RunFormValues, 'locationText' | 'pinText' | 'isPinConfirmed'>;
 
 function isValidCapacity(text: string): boolean {
   return text === '' || (/^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= LIMITS.run.maxCapacity);
 }
 
+/** Directions lead to the pin, so the pin of the initial location is not saved with another location unconfirmed. */
+export function needsPinConfirmation(values: PinValues, initialValues: PinValues): boolean {
+  const hasInitialPin = values.pinText !== '' && values.pinText === initialValues.pinText;
+  return hasInitialPin && values.locationText.trim() !== initialValues.locationText && !values.isPinConfirmed;
+}
+
 /** `savedRun` is the run under edit. It may keep a start that has passed. */
-export function createRunFormSchema(savedRun: Run | undefined): v.GenericSchema<RunFormValues> {
+export function createRunFormSchema(initialValues: RunFormValues, savedRun: Run | undefined): v.GenericSchema<RunFormValues> {
   const memberCount = savedRun ? savedRun.headcount - savedRun.guestCount : 1;
   const isValidStart = ({ startsAt }: RunFormValues): boolean =>
     startsAt === savedRun?.startsAt || new Date(startsAt) > new Date();
+  const isValidPin = (values: RunFormValues): boolean => !needsPinConfirmation(values, initialValues);
   const isWithinCapacity = ({ capacityText, guestCount }: RunFormValues): boolean =>
     capacityText === '' || memberCount + guestCount <= Number(capacityText);
   return v.pipe(
@@ -53,6 +62,10 @@ export function createRunFormSchema(savedRun: Run | undefined): v.GenericSchema<
     v.forward(
       v.check(isValidStart, () => t('runs.editor.time.past')),
       ['startsAt'],
+    ),
+    v.forward(
+      v.check(isValidPin, () => t('runs.editor.pin.unconfirmed')),
+      ['pinText'],
     ),
     v.forward(
       v.check(isWithinCapacity, ({ input }) =>
@@ -63,9 +76,14 @@ export function createRunFormSchema(savedRun: Run | undefined): v.GenericSchema<
   );
 }
 
-export function toRunFields({ pinText, capacityText, note, ...otherValues }: RunFormValues): RunFields {
+export function toRunFields(values: RunFormValues): RunFields {
+  const { sport, startsAt, locationText, guestCount, repeatsWeekly, pinText, capacityText, note } = values;
   return {
-    ...otherValues,
+    sport,
+    startsAt,
+    locationText,
+    guestCount,
+    repeatsWeekly,
     ...(parseMapPin(pinText).coordinates ?? { lat: null, lng: null }),
     note: note === '' ? null : note,
     capacity: capacityText === '' ? null : Number(capacityText),
@@ -82,6 +100,7 @@ export function toFormValues(run: Run): RunFormValues {
     guestCount,
     repeatsWeekly,
     pinText: coordinates ? formatCoordinates(coordinates) : '',
+    isPinConfirmed: false,
     note: run.note ?? '',
     capacityText: run.capacity === null ? '' : String(run.capacity),
   };
@@ -89,7 +108,7 @@ export function toFormValues(run: Run): RunFormValues {
 
 /** Takes the sport, location, pin and capacity of `lastRun`, which rarely change from one run to the next. */
 export function buildNewRunValues(lastRun: Run | undefined, defaultSport: Sport, start: Date): RunFormValues {
-  const emptyValues = { sport: defaultSport, locationText: '', pinText: '', capacityText: '' };
+  const emptyValues = { sport: defaultSport, locationText: '', pinText: '', isPinConfirmed: false, capacityText: '' };
   return {
     ...(lastRun ? toFormValues(lastRun) : emptyValues),
     startsAt: start.toISOString(),

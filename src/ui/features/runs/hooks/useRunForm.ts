@@ -25,7 +25,7 @@ function reportInvalidStart(errors: FieldErrors<RunFormValues>): void {
 /** When `initialValues` changes, the fields that the user has not edited follow it. */
 export function useRunForm(initialValues: RunFormValues, savedRun?: Run): RunFormState {
   const { control, formState, handleSubmit, setError } = useForm<RunFormValues>({
-    resolver: standardSchemaResolver(createRunFormSchema(savedRun)),
+    resolver: standardSchemaResolver(createRunFormSchema(initialValues, savedRun)),
     values: initialValues,
     resetOptions: { keepDirtyValues: true },
   });

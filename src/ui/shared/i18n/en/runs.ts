@@ -143,7 +143,10 @@ export const runs = {
       placeholder: 'Coordinates or link',
       hint: 'Optional. In your maps app, press and hold the spot, copy its coordinates and paste them here.',
       found: 'Pinned at {{coordinates}}',
-      unchanged: 'The location changed, but the pin is the same. Clear it if it no longer fits.',
+      question: 'The location changed. Is this pin still right?',
+      keep: 'Keep pin',
+      remove: 'Remove pin',
+      unconfirmed: 'Keep or remove the pin. Directions lead to it.',
       clear: 'Clear pin',
       errors: {
         shortLink:
