@@ -1,5 +1,5 @@
 import { buildRun } from '@testing/builders/runs';
-import { findNextRun, isOverdue, isRsvpOpen, matchesRunFilter } from './timing';
+import { findNextRun, isOverdue, isRsvpOpen, listCancelledRuns, matchesRunFilter } from './timing';
 
 const startsAt = '2027-01-12T18:00:00.000Z';
 const BEFORE_START = new Date('2027-01-12T12:00:00Z');
@@ -33,6 +33,15 @@ test('keeps a run as the next one after its first game', () => {
 
   expect(findNextRun([run], new Date('2027-01-12T19:00:00Z'))).toBe(run);
 });
+
+test.each([{ viewerAnswer: 'out' }, { startsAt: '2027-01-12T08:00:00Z' }, { startsAt: '2027-01-14T12:00:01Z' }])(
+  'omits a run with %j from the cancelled runs',
+  overrides => {
+    const run = buildRun({ startsAt, status: 'cancelled', ...overrides });
+
+    expect(listCancelledRuns([run], BEFORE_START)).toEqual([]);
+  },
+);
 
 test("drops yesterday's run from a cached upcoming list", () => {
   expect(matchesRunFilter(buildRun({ startsAt }), 'upcoming', new Date('2027-01-13T12:00:00Z'))).toBe(false);

@@ -2,6 +2,8 @@ import { addHours } from 'date-fns/addHours';
 import type { Run, RunFilter, RunSummary } from '../generated/api';
 import { LIMITS } from '../generated/catalog';
 
+const CANCELLATION_NOTICE_HOURS = 48;
+
 export function hasStarted(run: RunSummary, now: Date): boolean {
   return new Date(run.startsAt) <= now;
 }
@@ -33,16 +35,24 @@ export function isInProgress(run: RunSummary, now: Date): boolean {
   return isActive(run) && hasStarted(run, now) && isUpcoming(run, now);
 }
 
-/** Returns the first run that the viewer can still answer and has not. `runs` is ordered earliest first. */
+/** Returns the first upcoming active run that the viewer has not answered. `runs` is ordered earliest first. */
 export function findUnansweredRun(runs: RunSummary[], now: Date): RunSummary | undefined {
-  return runs.find(run => isRsvpOpen(run, now) && run.viewerAnswer === null);
+  return runs.find(run => isActive(run) && isUpcoming(run, now) && run.viewerAnswer === null);
+}
+
+function isViewerAttending({ viewerAnswer }: RunSummary): boolean {
+  return viewerAnswer === 'going' || viewerAnswer === 'maybe';
 }
 
 /** Returns the first upcoming run that the viewer answered `going` or `maybe`. `runs` is ordered earliest first. */
 export function findNextRun(runs: RunSummary[], now: Date): RunSummary | undefined {
-  return runs.find(
-    run => isActive(run) && isUpcoming(run, now) && (run.viewerAnswer === 'going' || run.viewerAnswer === 'maybe'),
-  );
+  return runs.find(run => isActive(run) && isUpcoming(run, now) && isViewerAttending(run));
+}
+
+/** The cancelled runs within the notice period that the viewer answered `going` or `maybe`. */
+export function listCancelledRuns(runs: RunSummary[], now: Date): RunSummary[] {
+  const periodEnd = addHours(now, CANCELLATION_NOTICE_HOURS);
+  return runs.filter(run => run.status === 'cancelled' && isViewerAttending(run) && isUpcoming(run, now) && hasStarted(run, periodEnd));
 }
 
 /** Returns the first upcoming active run of `squadId`. `runs` is ordered earliest first. */

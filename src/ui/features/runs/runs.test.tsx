@@ -53,6 +53,18 @@ describe('Home', () => {
     expect(await screen.findByRole('button', { name: /^Next run, .+, Going$/ })).toBeOnTheScreen();
   });
 
+  test('shows an unanswered run that is in progress, without an RSVP prompt', async () => {
+    await openHome({ upcoming: [buildRun({ viewerAnswer: null, startsAt: addHours(new Date(), -1).toISOString() })] });
+
+    expect(await screen.findByRole('button', { name: /^On now, .+, 1 going$/ })).toBeOnTheScreen();
+  });
+
+  test('shows the cancellation of a run that the user was going to', async () => {
+    await openHome({ mine: [buildRun({ status: 'cancelled' })] });
+
+    expect(await screen.findByRole('button', { name: /^Cancelled: .+, Tuesday Hoops$/ })).toBeOnTheScreen();
+  });
+
   test('omits the waitlist position of a played run', async () => {
     await openHome({ mine: [buildRun({ status: 'played', viewerWaitlistPosition: 1 })] });
 

@@ -35,7 +35,7 @@ export function NextRunCard(): ReactNode {
 
   const heading = isRsvpOpen(run, now) ? t('runs.nextRun') : getRunBadge(run, now).label;
   const startText = formatRelativeStart(run);
-  const answerText = run.status === 'scheduled' ? formatViewerAnswer(run) : null;
+  const answerText = isRsvpOpen(run, now) ? formatViewerAnswer(run) : null;
   const labelParts = [heading, run.squadName, startText, run.locationText, formatHeadcount(run), answerText];
   return (
     <Touchable

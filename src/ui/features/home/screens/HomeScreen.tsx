@@ -19,6 +19,7 @@ import { mdiAccountSearchOutline, mdiPlay } from '@ui/shared/generated/icons';
 import { ClipDraftList } from '@ui/shared/highlights/ClipDraftList';
 import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { NotificationsButton } from '@ui/shared/notifications/NotificationsButton';
+import { CancelledRunList } from '@ui/shared/runs/CancelledRunList';
 import { NextRunCard } from '@ui/shared/runs/NextRunCard';
 import { spacing } from '@ui/shared/theme';
 import { DraftCard } from '../components/DraftCard';
@@ -76,6 +77,7 @@ export function HomeScreen(): ReactNode {
           <DraftCard key={id} {...storedDraft} />
         ))}
         <ClipDraftList />
+        <CancelledRunList />
         <NextRunCard />
         {record && <RecordCard record={record} />}
         <QueryContent query={gamesQuery} skeleton={<Skeleton cardHeights={[76]} rowCount={5} />} isCompact>

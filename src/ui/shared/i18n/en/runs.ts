@@ -20,6 +20,8 @@ export const runs = {
     past_other: '{{count}} players',
   },
   nextRun: 'Next run',
+  cancelledStart: 'Cancelled: {{start}}',
+  scheduleTabWithOverdueCount: 'Schedule, {{countText}} overdue',
   weeks: { last: 'Last week', current: 'This week', next: 'Next week' },
   filters: { upcoming: 'Upcoming', mine: 'Mine', overdue: 'Overdue', past: 'Past' },
   empty: {
