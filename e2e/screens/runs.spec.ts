@@ -190,6 +190,17 @@ test('weekly run', async ({ openApp }) => {
   await checkScreenWithText(page, 'This run was cancelled.', 'run-cancelled');
 });
 
+test('run editor states', async ({ openApp }) => {
+  const { page, host, run } = await openHostedRun(openApp);
+  await selectRunAction(page, 'Edit run');
+  await host.post(`/runs/${run.id}/cancel`, {});
+  await checkScreenWithText(page, "This run can't be edited", 'run-editor-locked');
+
+  const newUserPage = await openApp(await createUser());
+  await stallRequests(newUserPage, /\/squads(\?|$)/);
+  await newUserPage.evaluate(() => localStorage.removeItem('XX'));
+});
+
 test('new run', async ({ openApp }) => {
   const page = await openApp(await signIn('maya@example.com'));
   await openTab(page, 'Schedule');

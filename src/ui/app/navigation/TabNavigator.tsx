@@ -6,6 +6,7 @@ import { useUnreadMessageCount } from '@data/chat/queries';
 import { HomeScreen } from '@ui/features/home/screens/HomeScreen';
 import { LeaguesScreen } from '@ui/features/leagues/screens/LeaguesScreen';
 import { ProfileScreen } from '@ui/features/profile/screens/ProfileScreen';
+import { useOverdueCountText } from '@ui/features/runs/hooks/useOverdueCountText';
 import { ScheduleScreen } from '@ui/features/runs/screens/ScheduleScreen';
 import { SquadsScreen } from '@ui/features/squads/screens/SquadsScreen';
 import { Icon } from '@ui/shared/components';
@@ -45,6 +46,11 @@ export function TabNavigator(): ReactNode {
     tabBarBadge: countText,
     tabBarAccessibilityLabel: t('chat.squadsTabWithUnreadCount', { countText }),
   };
+  const overdueCountText = useOverdueCountText();
+  const overdueOptions: BottomTabNavigationOptions = {
+    tabBarBadge: overdueCountText ?? undefined,
+    tabBarAccessibilityLabel: t('runs.scheduleTabWithOverdueCount', { countText: overdueCountText }),
+  };
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -70,7 +76,7 @@ export function TabNavigator(): ReactNode {
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Schedule" getComponent={() => ScheduleScreen} />
+      <Tab.Screen name="Schedule" getComponent={() => ScheduleScreen} options={overdueCountText === null ? undefined : overdueOptions} />
       <Tab.Screen
         name="Squads"
         getComponent={() => SquadsScreen}

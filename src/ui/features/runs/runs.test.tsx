@@ -98,7 +98,9 @@ describe('Schedule', () => {
   });
 
   test('counts the overdue runs', async () => {
-    await openSchedule({ overdue: [buildRun({ isOverdue: true }), buildRun({ id: 'second', isOverdue: true })] });
+    await openHome({ overdue: [buildRun({ isOverdue: true }), buildRun({ id: 'second', isOverdue: true })] });
+
+    await pressButton('Schedule, 2 overdue');
 
     expect(await screen.findByRole('radio', { name: 'Overdue, 2' })).toBeOnTheScreen();
   });
@@ -112,6 +114,15 @@ describe('Schedule', () => {
     await openSchedule({ upcoming: [buildRun(overrides)] });
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test('leads from an empty Mine list to the upcoming runs', async () => {
+    await openSchedule({ upcoming: [buildRun({ viewerAnswer: null })] });
+    await pressControl('radio', 'Mine');
+
+    await pressButton('See upcoming runs');
+
+    expect(await screen.findByRole('button', { name: RUN_CARD_NAME })).toBeOnTheScreen();
   });
 
   test('offers squad creation to a user without a squad', async () => {

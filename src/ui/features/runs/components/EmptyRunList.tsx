@@ -14,7 +14,13 @@ const ICON_BY_FILTER: Record<RunFilter, string> = {
   past: mdiHistory,
 };
 
-export function EmptyRunList({ filter, squadId }: { filter: RunFilter; squadId?: string }): ReactNode {
+interface EmptyRunListProps {
+  filter: RunFilter;
+  onSelectFilter: (filter: RunFilter) => void;
+  squadId?: string;
+}
+
+export function EmptyRunList({ filter, onSelectFilter, squadId }: EmptyRunListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data: squads } = useSquads();
@@ -22,18 +28,17 @@ export function EmptyRunList({ filter, squadId }: { filter: RunFilter; squadId?:
     return <NoSquadState />;
   }
 
-  // New Run, above the list, is the screen's primary button.
-  const action: ButtonProps = {
-    label: t('runs.empty.scheduleRun'),
-    variant: 'secondary',
-    onPress: () => navigation.navigate('RunEditor', { squadId }),
-  };
+  const action: ButtonProps =
+    filter === 'upcoming'
+      ? { label: t('runs.empty.scheduleRun'), onPress: () => navigation.navigate('RunEditor', { squadId }) }
+      : { label: t('runs.empty.showUpcoming'), onPress: () => onSelectFilter('upcoming') };
   return (
     <StateView
       icon={ICON_BY_FILTER[filter]}
       title={t(`runs.empty.${filter}.title`)}
       message={t(`runs.empty.${filter}.message`)}
-      action={filter === 'overdue' ? undefined : action}
+      // New Run, above the list, is the screen's primary button.
+      action={{ ...action, variant: 'secondary' }}
     />
   );
 }

@@ -67,15 +67,15 @@ export function LinkGameSheet({ run, onClose }: LinkGameSheetProps): ReactNode {
 
   return (
     <Sheet title={t('runs.overdue.linkGame')} onClose={onClose}>
-      <Text color="textSecondary">{t('runs.linkGame.message', { squadName: run.squadName })}</Text>
       <QueryContent query={query} isCompact skeleton={<Skeleton rowCount={3} />}>
         {games =>
           games.length > 0 ? (
-            <CardList>
+            <><Text color="textSecondary">{t('runs.linkGame.message', { squadName: run.squadName })}</Text>
+<CardList>
               {games.map(game => (
                 <LinkableGameRow key={game.id} game={game} run={run} onClose={onClose} />
               ))}
-            </CardList>
+            </CardList></>
           ) : (
             <StateView
               isCompact

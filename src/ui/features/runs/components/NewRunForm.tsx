@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createId } from 'uuid';
 import { useCurrentUser } from '@data/currentUser/queries';
 import { requestNotificationPermissionOnce } from '@data/notifications/permission';
 import { createRun } from '@data/runs/mutations';
@@ -25,7 +25,7 @@ export function NewRunForm({ squads, initialSquad }: { squads: Squad[]; initialS
   const user = useCurrentUser();
   const [openedAt] = useState(() => new Date());
   // A stored run cannot change its squad, so another squad takes another id.
-  const [{ squad, runId }, setTarget] = useState(() => ({ squad: initialSquad, runId: generateUuid() }));
+  const [{ squad, runId }, setTarget] = useState(() => ({ squad: initialSquad, runId: createId() }));
   const lastRun = useLastRun(squad.id);
   // After a lost response the list holds this form's own run, which must not move the suggested start.
   const otherRuns = useRuns({ filter: 'upcoming', squadId: squad.id }).data?.filter(run => run.id !== runId) ?? [];
@@ -44,7 +44,7 @@ export function NewRunForm({ squads, initialSquad }: { squads: Squad[]; initialS
 
   function selectSquad(newSquad: Squad): void {
     if (newSquad.id !== squad.id) {
-      setTarget({ squad: newSquad, runId: generateUuid() });
+      setTarget({ squad: newSquad, runId: createId() });
     }
   }
 

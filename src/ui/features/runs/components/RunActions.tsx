@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { exportCalendarEvent } from '@data/runs/mutations';
 import { useSession } from '@data/session/contexts';
 import type { Run } from '@domain/generated/api';
-import { canEditRun, hasStarted, isActive, isUpcoming } from '@domain/runs/timing';
+import { canEditRun, hasStarted, isActive, isRsvpOpen } from '@domain/runs/timing';
 import { IconButton, MenuSheet, type MenuItem } from '@ui/shared/components';
 import {
   mdiAccountGroupOutline,
@@ -71,7 +71,7 @@ export function RunActions({ run, now }: { run: Run; now: Date }): ReactNode {
 
   return (
     <>
-      {isActive(run) && isUpcoming(run, now) && (
+      {isRsvpOpen(run, now) && (
         <IconButton
           icon={mdiCalendarPlus}
           label={t('runs.detail.addToCalendar')}

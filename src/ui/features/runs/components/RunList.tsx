@@ -20,6 +20,7 @@ type ListItem = { type: 'week'; key: string; weekStart: Date } | { type: 'run'; 
 
 interface RunListProps {
   filter: RunFilter;
+  onSelectFilter: (filter: RunFilter) => void;
   squadId?: string;
   /** Pull to refresh also refetches these. */
   otherQueries?: Refetchable[];
@@ -33,7 +34,7 @@ function buildListItems(runs: RunSummary[]): ListItem[] {
 }
 
 /** Run cards in week sections. */
-export function RunList({ filter, squadId, otherQueries }: RunListProps): ReactNode {
+export function RunList({ filter, onSelectFilter, squadId, otherQueries }: RunListProps): ReactNode {
   const now = useCurrentTime();
   const query = useRuns({ filter, squadId });
   const runs = query.data?.filter(run => matchesRunFilter(run, filter, now));
@@ -65,7 +66,7 @@ export function RunList({ filter, squadId, otherQueries }: RunListProps): ReactN
       getItemType={item => item.type}
       renderItem={renderItem}
       skeleton={<Skeleton cardHeights={SKELETON_CARD_HEIGHTS} />}
-      emptyState={<EmptyRunList filter={filter} squadId={squadId} />}
+      emptyState={<EmptyRunList filter={filter} onSelectFilter={onSelectFilter} squadId={squadId} />}
     />
   );
 }

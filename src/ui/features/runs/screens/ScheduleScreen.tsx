@@ -8,17 +8,17 @@ import { Badge, Chip, ChipRow, Screen, TabHeader } from '@ui/shared/components';
 import { spacing } from '@ui/shared/theme';
 import { NewRunButton } from '../components/NewRunButton';
 import { RunList } from '../components/RunList';
+import { useOverdueCountText } from '../hooks/useOverdueCountText';
 
 export function ScheduleScreen(): ReactNode {
   const { t } = useTranslation();
   const [selectedFilter, setSelectedFilter] = useState<RunFilter>('upcoming');
   const squadsQuery = useSquads();
   const overdueQuery = useRuns({ filter: 'overdue' });
+  const overdueCountText = useOverdueCountText();
 
   const hasNoSquad = squadsQuery.data?.length === 0;
   const isOverdueSelected = selectedFilter === 'overdue';
-  const overdueCount = overdueQuery.data?.filter(run => run.isOverdue).length ?? 0;
-  const overdueCountText = overdueQuery.hasNextPage ? `${overdueCount}+` : String(overdueCount);
 
   function renderFilterChip(filter: RunFilter): ReactNode {
     return (
@@ -37,13 +37,13 @@ export function ScheduleScreen(): ReactNode {
           <ChipRow>
             {renderFilterChip('upcoming')}
             {renderFilterChip('mine')}
-            {(overdueCount > 0 || isOverdueSelected) && (
+            {(overdueCountText !== null || isOverdueSelected) && (
               <Chip
                 label={t('runs.filters.overdue')}
-                accessibilityLabel={`${t('runs.filters.overdue')}, ${overdueCountText}`}
+                accessibilityLabel={`${t('runs.filters.overdue')}, ${overdueCountText ?? 0}`}
                 isSelected={isOverdueSelected}
                 trailing={
-                  overdueCount > 0 && (
+                  overdueCountText !== null && (
                     <Badge label={overdueCountText} color={isOverdueSelected ? 'onPrimary' : 'danger'} />
                   )
                 }
@@ -54,7 +54,7 @@ export function ScheduleScreen(): ReactNode {
           </ChipRow>
         </View>
       )}
-      <RunList filter={selectedFilter} otherQueries={[overdueQuery, squadsQuery]} />
+      <RunList filter={selectedFilter} onSelectFilter={setSelectedFilter} otherQueries={[overdueQuery, squadsQuery]} />
     </Screen>
   );
 }

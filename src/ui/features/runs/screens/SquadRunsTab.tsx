@@ -27,7 +27,7 @@ export function SquadRunsTab({ squadId }: { squadId: string }): ReactNode {
         </Row>
         <NewRunButton squadId={squadId} />
       </Row>
-      <RunList filter={selectedFilter} squadId={squadId} />
+      <RunList filter={selectedFilter} onSelectFilter={setSelectedFilter} squadId={squadId} />
     </>
   );
 }

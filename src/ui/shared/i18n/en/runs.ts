@@ -26,6 +26,7 @@ export const runs = {
   filters: { upcoming: 'Upcoming', mine: 'Mine', overdue: 'Overdue', past: 'Past' },
   empty: {
     scheduleRun: 'Schedule a run',
+    showUpcoming: 'See upcoming runs',
     upcoming: { title: 'No runs coming up', message: 'Pick a time and a place, and your squad gets the invite.' },
     mine: { title: 'Nothing on your list', message: 'Runs you host, or answer Going or Maybe to, show up here.' },
     overdue: { title: 'All caught up', message: 'None of your past runs needs an answer.' },
