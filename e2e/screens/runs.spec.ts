@@ -10,10 +10,12 @@ import {
   openLink,
   openTab,
   pressButton,
+  restartApp,
   setOnline,
   stallRequests,
 } from '../support/phone';
 import { createRun, getRunCards, getRunLink, selectOption, selectRunAction, sendRsvp } from '../support/runs';
+import { signInWithCode } from '../support/signIn';
 import { createSquad, findSquad, getSquadLink } from '../support/squads';
 
 const RUN_URL_PATTERN = /\/runs\/[0-9a-f-]+$/;
@@ -190,15 +192,24 @@ test('weekly run', async ({ openApp }) => {
   await checkScreenWithText(page, 'This run was cancelled.', 'run-cancelled');
 });
 
-test('run editor states', async ({ openApp }) => {
+test('run that is cancelled during an edit', async ({ openApp }) => {
   const { page, host, run } = await openHostedRun(openApp);
   await selectRunAction(page, 'Edit run');
   await host.post(`/runs/${run.id}/cancel`, {});
   await checkScreenWithText(page, "This run can't be edited", 'run-editor-locked');
 
-  const newUserPage = await openApp(await createUser());
-  await stallRequests(newUserPage, /\/squads(\?|$)/);
-  await newUserPage.evaluate(() => localStorage.removeItem('XX'));
+  await restartApp(page);
+  await checkScreenWithText(page, 'Cancelled: ', 'home-run-cancelled');
+});
+
+test('run editor while the squads load', async ({ openApp }) => {
+  const page = await openApp();
+  await stallRequests(page, /\/squads$/);
+  await signInWithCode(page, `${(await createUser()).handle}@example.com`);
+  await openTab(page, 'Schedule');
+  await pressButton(page, 'New Run');
+  await page.getByRole('progressbar').waitFor();
+  await checkScreen(page, 'run-editor-loading');
 });
 
 test('new run', async ({ openApp }) => {
@@ -208,6 +219,10 @@ test('new run', async ({ openApp }) => {
   await checkScreenWithText(page, 'Filled in from', 'run-editor');
 
   await page.getByRole('textbox', { name: 'Location' }).fill('The Cage');
+  await pressButton(page, 'Schedule run');
+  await checkScreenWithText(page, 'Keep or remove the pin', 'run-editor-pin');
+
+  await pressButton(page, 'Keep pin');
   await pressButton(page, 'Increase Guests');
   await checkScreen(page, 'run-editor-details');
 

@@ -4,6 +4,7 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { differenceInWeeks } from 'date-fns/differenceInWeeks';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
+import { pickChangedFields } from '../changes';
 import type { Run, RunSummary } from '../generated/api';
 
 const DEFAULT_START_HOUR = 18;
@@ -17,9 +18,8 @@ export type RunFields = Pick<
 
 /** Omits unchanged fields, so that an edit of a series keeps what its later runs have of their own. */
 export function getChangedFields(run: Run, { lat, lng, ...otherFields }: RunFields): Partial<RunFields> {
-  const changedEntries = Object.entries(otherFields).filter(([name, value]) => run[name as keyof RunFields] !== value);
   const hasNewPin = lat !== run.lat || lng !== run.lng;
-  return { ...Object.fromEntries(changedEntries), ...(hasNewPin && { lat, lng }) };
+  return { ...pickChangedFields(run, otherFields), ...(hasNewPin && { lat, lng }) };
 }
 
 /** The next repeat of the weekday and time of `lastRun`, unless its series covers that. Otherwise the next evening. */

@@ -52,7 +52,9 @@ export function findNextRun(runs: RunSummary[], now: Date): RunSummary | undefin
 /** The cancelled runs within the notice period that the viewer answered `going` or `maybe`. */
 export function listCancelledRuns(runs: RunSummary[], now: Date): RunSummary[] {
   const periodEnd = addHours(now, CANCELLATION_NOTICE_HOURS);
-  return runs.filter(run => run.status === 'cancelled' && isViewerAttending(run) && isUpcoming(run, now) && hasStarted(run, periodEnd));
+  return runs.filter(
+    run => run.status === 'cancelled' && isViewerAttending(run) && isUpcoming(run, now) && hasStarted(run, periodEnd),
+  );
 }
 
 /** Returns the first upcoming active run of `squadId`. `runs` is ordered earliest first. */

@@ -123,7 +123,11 @@ export const newRunSchema = runFieldsSchema
 
 export const runUpdateSchema = runFieldsSchema
   .extend({
-    repeatsWeekly: z.boolean().describe('Starts or stops the weekly series. Runs that are already open remain. The caller who starts it replaces a host who left the squad.'),
+    repeatsWeekly: z
+      .boolean()
+      .describe(
+        'Starts or stops the weekly series. Runs that are already open remain. The caller who starts it replaces a host who left the squad.',
+      ),
     scope: runScopeSchema,
   })
   .partial()

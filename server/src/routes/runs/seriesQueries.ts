@@ -74,7 +74,9 @@ export function insertDueRuns(transaction: Transaction, seriesId: string, now: D
 
 /** Makes `userId` the host of the run unless its host is still a member of its squad. */
 export async function replaceFormerHost(transaction: Transaction, runId: string, userId: string): Promise<void> {
-  await transaction.executeStatement(sql`UPDATE runs SET host_id = ${userId} WHERE id = ${runId} AND ${HAS_FORMER_HOST}`);
+  await transaction.executeStatement(
+    sql`UPDATE runs SET host_id = ${userId} WHERE id = ${runId} AND ${HAS_FORMER_HOST}`,
+  );
 }
 
 /** Makes the run the first of a new series. */

@@ -76,7 +76,11 @@ export function TabNavigator(): ReactNode {
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Schedule" getComponent={() => ScheduleScreen} options={overdueCountText === null ? undefined : overdueOptions} />
+      <Tab.Screen
+        name="Schedule"
+        getComponent={() => ScheduleScreen}
+        options={overdueCountText === null ? undefined : overdueOptions}
+      />
       <Tab.Screen
         name="Squads"
         getComponent={() => SquadsScreen}

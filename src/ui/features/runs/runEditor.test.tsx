@@ -63,13 +63,13 @@ test("fills a new run from the squad's last run", async () => {
 test('keeps typed text when the last run arrives late', async () => {
   let resolveRun;
   const runResponse = new Promise(resolve => (resolveRun = resolve));
-  const { api } = await openNewRun({ ...LAST_RUN_ROUTES, [RUN_ROUTE]: () => runResponse });
+  await openNewRun({ ...LAST_RUN_ROUTES, [RUN_ROUTE]: () => runResponse });
   await enterText('Location', 'The Cage');
 
   resolveRun(LAST_RUN);
   await screen.findByDisplayValue('12');
 
-  expect((await scheduleRun(api)).locationText).toBe('The Cage');
+  expect(screen.getByLabelText('Location')).toHaveDisplayValue('The Cage');
 });
 
 describe('a new location with the prefilled pin', () => {

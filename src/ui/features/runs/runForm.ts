@@ -50,7 +50,10 @@ export function needsPinConfirmation(values: PinValues, initialValues: PinValues
 }
 
 /** `savedRun` is the run under edit. It may keep a start that has passed. */
-export function createRunFormSchema(initialValues: RunFormValues, savedRun: Run | undefined): v.GenericSchema<RunFormValues> {
+export function createRunFormSchema(
+  initialValues: RunFormValues,
+  savedRun: Run | undefined,
+): v.GenericSchema<RunFormValues> {
   const memberCount = savedRun ? savedRun.headcount - savedRun.guestCount : 1;
   const isValidStart = ({ startsAt }: RunFormValues): boolean =>
     startsAt === savedRun?.startsAt || new Date(startsAt) > new Date();

@@ -43,7 +43,10 @@ export function formatSportAndSquad({ sport, squadName }: Pick<RunSummary, 'spor
 export function formatSeries(nextWeekStartsAt: string, now: Date): string {
   const opensAt = subDays(nextWeekStartsAt, LIMITS.run.openAheadDays);
   return opensAt > now
-    ? t('runs.detail.nextWeekOpens', { startDate: format(nextWeekStartsAt, 'MMM d'), openDate: format(opensAt, 'MMM d') })
+    ? t('runs.detail.nextWeekOpens', {
+        startDate: format(nextWeekStartsAt, 'MMM d'),
+        openDate: format(opensAt, 'MMM d'),
+      })
     : t('runs.detail.repeatsWeekly');
 }
 

@@ -70,12 +70,14 @@ export function LinkGameSheet({ run, onClose }: LinkGameSheetProps): ReactNode {
       <QueryContent query={query} isCompact skeleton={<Skeleton rowCount={3} />}>
         {games =>
           games.length > 0 ? (
-            <><Text color="textSecondary">{t('runs.linkGame.message', { squadName: run.squadName })}</Text>
-<CardList>
-              {games.map(game => (
-                <LinkableGameRow key={game.id} game={game} run={run} onClose={onClose} />
-              ))}
-            </CardList></>
+            <>
+              <Text color="textSecondary">{t('runs.linkGame.message', { squadName: run.squadName })}</Text>
+              <CardList>
+                {games.map(game => (
+                  <LinkableGameRow key={game.id} game={game} run={run} onClose={onClose} />
+                ))}
+              </CardList>
+            </>
           ) : (
             <StateView
               isCompact

@@ -39,7 +39,10 @@ export function MapPinField({ form: { control, initialValues } }: { form: RunFor
   const hint = coordinates
     ? t('runs.editor.pin.found', { coordinates: formatPin(coordinates) })
     : t('runs.editor.pin.hint');
-  const needsConfirmation = needsPinConfirmation({ locationText, pinText, isPinConfirmed: confirmationField.value }, initialValues);
+  const needsConfirmation = needsPinConfirmation(
+    { locationText, pinText, isPinConfirmed: confirmationField.value },
+    initialValues,
+  );
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <TextBox
@@ -64,7 +67,9 @@ export function MapPinField({ form: { control, initialValues } }: { form: RunFor
           )
         }
       />
-      {needsConfirmation && <PinConfirmation onKeep={() => confirmationField.onChange(true)} onRemove={() => onChange('')} />}
+      {needsConfirmation && (
+        <PinConfirmation onKeep={() => confirmationField.onChange(true)} onRemove={() => onChange('')} />
+      )}
       {coordinates && (
         <Card style={styles.mapCard}>
           <StaticMap

@@ -59,14 +59,14 @@ function WeeklyField({ control }: { control: RunFormControl }): ReactNode {
   const { field } = useController({ control, name: 'repeatsWeekly' });
   const weekday = format(useWatch({ control, name: 'startsAt' }), 'EEEE');
   return (
-      <CardList>
-        <SwitchRow
-          title={t('runs.editor.weekly.label')}
-          subtitle={t('runs.editor.weekly.hint', { weekday, dayCount: LIMITS.run.openAheadDays })}
-          value={field.value}
-          onChange={field.onChange}
-        />
-      </CardList>
+    <CardList>
+      <SwitchRow
+        title={t('runs.editor.weekly.label')}
+        subtitle={t('runs.editor.weekly.hint', { weekday, dayCount: LIMITS.run.openAheadDays })}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </CardList>
   );
 }
 
