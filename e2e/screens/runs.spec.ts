@@ -205,7 +205,7 @@ test('run that is cancelled during an edit', async ({ openApp }) => {
 test('run editor while the squads load', async ({ openApp }) => {
   const page = await openApp();
   await stallRequests(page, /\/squads$/);
-  await signInWithCode(page, `${(await createUser()).handle}@example.com`);
+  await signInWithCode(page, (await createUser()).email);
   await openTab(page, 'Schedule');
   await pressButton(page, 'New Run');
   await page.getByRole('progressbar').waitFor();

@@ -85,7 +85,12 @@ test('opens a run with the fields of the first and only its host going', async (
   await openWeeklyRunsAt(FIRST_START);
 
   const [, secondRun] = await listAllRuns(host);
-  assert.deepEqual(await getRun(host, secondRun), { ...run, id: secondRun.id, startsAt: SECOND_START });
+  assert.deepEqual(await getRun(host, secondRun), {
+    ...run,
+    id: secondRun.id,
+    startsAt: SECOND_START,
+    nextWeekStartsAt: THIRD_START,
+  });
 });
 
 test('opens one run with one broadcast when several instances run the job at once', async () => {

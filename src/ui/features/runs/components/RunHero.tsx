@@ -39,6 +39,7 @@ export function RunHero({ run, now }: RunHeroProps): ReactNode {
   const { status, startsAt, host, note, capacity, nextWeekStartsAt } = run;
   const isInactive = status === 'cancelled' || status === 'didnt_happen';
   const description = [host && t('runs.detail.hostedBy', { name: host.displayName }), note].filter(Boolean).join(' ');
+  const seriesText = nextWeekStartsAt ? formatSeries(nextWeekStartsAt, now) : t('runs.detail.repeatsWeekly');
   return (
     <>
       {isInactive && <Banner icon={mdiCalendarRemoveOutline} color="danger" message={t(`runs.detail.${status}`)} />}
@@ -72,7 +73,7 @@ export function RunHero({ run, now }: RunHeroProps): ReactNode {
               text={t('runs.detail.openSpots', { count: capacity - run.headcount })}
             />
           )}
-          {nextWeekStartsAt && <Detail icon={mdiRepeat} text={formatSeries(nextWeekStartsAt, now)} />}
+          {run.repeatsWeekly && <Detail icon={mdiRepeat} text={seriesText} />}
         </Row>
       </HeroCard>
     </>
