@@ -36,21 +36,31 @@ const TAB_ICONS: Record<keyof TabParams, { selected: string; unselected: string 
   Profile: { selected: mdiAccountCircle, unselected: mdiAccountCircleOutline },
 };
 
+function useOverdueBadgeOptions(): BottomTabNavigationOptions {
+  const { t } = useTranslation();
+  const countText = useOverdueCountText();
+  if (countText === null) {
+    return {};
+  }
+  return { tabBarBadge: countText, tabBarAccessibilityLabel: t('runs.scheduleTabWithOverdueCount', { countText }) };
+}
+
+function useUnreadBadgeOptions(): BottomTabNavigationOptions {
+  const { t } = useTranslation();
+  const unreadCount = useUnreadMessageCount();
+  if (unreadCount === 0) {
+    return {};
+  }
+  const countText = formatUnreadCount(unreadCount);
+  return { tabBarBadge: countText, tabBarAccessibilityLabel: t('chat.squadsTabWithUnreadCount', { countText }) };
+}
+
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const unreadCount = useUnreadMessageCount();
-  const countText = formatUnreadCount(unreadCount);
-  const unreadOptions: BottomTabNavigationOptions = {
-    tabBarBadge: countText,
-    tabBarAccessibilityLabel: t('chat.squadsTabWithUnreadCount', { countText }),
-  };
-  const overdueCountText = useOverdueCountText();
-  const overdueOptions: BottomTabNavigationOptions = {
-    tabBarBadge: overdueCountText ?? undefined,
-    tabBarAccessibilityLabel: t('runs.scheduleTabWithOverdueCount', { countText: overdueCountText }),
-  };
+  const overdueBadgeOptions = useOverdueBadgeOptions();
+  const unreadBadgeOptions = useUnreadBadgeOptions();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -76,16 +86,8 @@ export function TabNavigator(): ReactNode {
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen
-        name="Schedule"
-        getComponent={() => ScheduleScreen}
-        options={overdueCountText === null ? undefined : overdueOptions}
-      />
-      <Tab.Screen
-        name="Squads"
-        getComponent={() => SquadsScreen}
-        options={unreadCount > 0 ? unreadOptions : undefined}
-      />
+      <Tab.Screen name="Schedule" getComponent={() => ScheduleScreen} options={overdueBadgeOptions} />
+      <Tab.Screen name="Squads" getComponent={() => SquadsScreen} options={unreadBadgeOptions} />
       <Tab.Screen name="Leagues" getComponent={() => LeaguesScreen} />
       <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
     </Tab.Navigator>
