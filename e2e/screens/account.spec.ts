@@ -2,7 +2,7 @@ import { createUser, generateHandle, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { startGame } from '../support/draft';
 import { test } from '../support/fixtures';
-import { failRequests, getButton, openTab, pressButton, setOnline } from '../support/phone';
+import { failRequests, getButton, openTab, pressButton, setOnline, stallRequests } from '../support/phone';
 import { completeProfileSetup, requestCode } from '../support/signIn';
 
 test('sign-in', async ({ openApp }) => {
@@ -17,6 +17,11 @@ test('sign-in', async ({ openApp }) => {
   await setOnline(page, false);
   await pressButton(page, 'Email me a code');
   await checkScreen(page, 'sign-in-offline');
+
+  await setOnline(page, true);
+  await stallRequests(page, '**/auth/start');
+  await pressButton(page, 'Email me a code');
+  await checkScreen(page, 'sign-in-pending');
 });
 
 test('code entry', async ({ openApp }) => {
@@ -28,6 +33,15 @@ test('code entry', async ({ openApp }) => {
   await page.getByRole('textbox', { name: 'Code' }).fill(String(999_999 - Number(code)).padStart(6, '0'));
   await page.getByRole('alert').waitFor();
   await checkScreen(page, 'code-entry-invalid');
+
+  await failRequests(page, '**/me');
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await page.getByText("This didn't load").waitFor();
+  await checkScreen(page, 'account-error');
+
+  await stallRequests(page, '**/me');
+  await pressButton(page, 'Retry');
+  await checkScreen(page, 'account-loading');
 });
 
 test('profile setup', async ({ openApp }) => {
@@ -59,6 +73,9 @@ test('settings', async ({ openApp }) => {
   await openTab(page, 'Profile');
   await pressButton(page, 'Settings');
   await checkScreen(page, 'settings');
+
+  await page.getByText(/^Runback version/).scrollIntoViewIfNeeded();
+  await checkScreen(page, 'settings-account');
 
   await pressButton(page, 'Sign out');
   await checkScreen(page, 'settings-sign-out');

@@ -182,6 +182,7 @@ test('watching a live game', async ({ openApp }) => {
     teamB: [player, 'Mike', 'Mike'],
     targetScore: 21,
     winByTwo: true,
+    startedAt: getTimeBefore(180),
   });
   await addPlays(host, game, listPlays('two_pointer', [0, 3, 1, 3, 4, 0, 2, 0]));
 

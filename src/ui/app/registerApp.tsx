@@ -5,7 +5,7 @@ import type { DeviceServices } from '@device/deviceServices';
 import { notificationFormatter } from '@ui/features/notifications/notificationFormatter';
 import { initializeTimeFormat } from '@ui/shared/format/dates';
 import { initializeI18n } from '@ui/shared/i18n';
-import { showErrorToast } from '@ui/shared/toast/toastStore';
+import { showBackgroundErrorToast } from '@ui/shared/toast/toastStore';
 import { name as appName } from '../../../app.json';
 import { App } from './App';
 
@@ -14,7 +14,7 @@ export function startAppServices(device: DeviceServices): AuthStore {
   initializeI18n();
   initializeTimeFormat(device.clockSettings);
   observeDeviceState(device.network);
-  const authStore = createAuthStore({ device, reportError: showErrorToast, notificationFormatter });
+  const authStore = createAuthStore({ device, reportError: showBackgroundErrorToast, notificationFormatter });
   device.pushRegistrar.registerBackgroundTask(async () => {
     await authStore.restoration;
     await authStore.store.getState().session?.synchronize();

@@ -7,6 +7,12 @@ export interface Action<Arguments extends unknown[] = []> {
   isPending: boolean;
 }
 
+function dismissRetryToast(retry: (() => void) | null): void {
+  if (useToastStore.getState().toast?.action?.onPress === retry) {
+    dismissToast();
+  }
+}
+
 /** Wraps an asynchronous user action. A failure becomes a toast whose Retry runs the whole action again. */
 export function useAction<Arguments extends unknown[]>(
   performAction: (...args: Arguments) => Promise<unknown>,
@@ -16,19 +22,13 @@ export function useAction<Arguments extends unknown[]>(
   const retryRef = useRef<() => void>(null);
 
   // An action often ends by navigating, which is wrong once its screen is gone.
-  useEffect(
-    () => () => {
-      if (useToastStore.getState().toast?.action?.onPress === retryRef.current) {
-        dismissToast();
-      }
-    },
-    [],
-  );
+  useEffect(() => () => dismissRetryToast(retryRef.current), []);
 
   async function runAction(args: Arguments): Promise<void> {
     if (isPendingRef.current) {
       return;
     }
+    dismissRetryToast(retryRef.current);
     isPendingRef.current = true;
     setIsPending(true);
     try {

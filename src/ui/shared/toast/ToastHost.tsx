@@ -4,16 +4,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../theme';
 import { ToastCard } from './ToastCard';
 import { useActiveOutletId, useHasOpenSheet } from './toastPlacement';
-import { dismissToast, useToastStore } from './toastStore';
+import { dismissToast, useToastStore, type Toast } from './toastStore';
 
 const DURATION_MS_BY_TONE = { success: 3000, error: 10_000 };
 
-/** Announces and dismisses every toast. While no `ToastOutlet` is active, it draws the toast at the top of the window. */
-export function ToastHost(): ReactNode {
+function WindowToast({ toast }: { toast: Toast }): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
-  const toast = useToastStore(state => state.toast);
   const activeOutletId = useActiveOutletId();
   const hasOpenSheet = useHasOpenSheet();
+
+  if (activeOutletId !== null) {
+    return null;
+  }
+  // An error toast takes touches, so it covers the header's buttons only when a sheet already blocks them.
+  const isUnderHeader = toast.tone === 'error' && !hasOpenSheet;
+  return <ToastCard toast={toast} style={[styles.host, isUnderHeader && styles.underHeader, { top, left, right }]} />;
+}
+
+/** Announces and dismisses every toast. While no `ToastOutlet` is active, it draws the toast at the top of the window. */
+export function ToastHost(): ReactNode {
+  const toast = useToastStore(state => state.toast);
 
   useEffect(() => {
     if (!toast) {
@@ -24,12 +34,7 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timeout);
   }, [toast]);
 
-  if (!toast || activeOutletId !== null) {
-    return null;
-  }
-  // An error toast takes touches, so it covers the header's buttons only when a sheet already blocks them.
-  const isUnderHeader = toast.tone === 'error' && !hasOpenSheet;
-  return <ToastCard toast={toast} style={[styles.host, isUnderHeader && styles.underHeader, { top, left, right }]} />;
+  return toast && <WindowToast toast={toast} />;
 }
 
 const styles = StyleSheet.create({

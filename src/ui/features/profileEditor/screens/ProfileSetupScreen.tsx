@@ -4,6 +4,7 @@ import { useAuth } from '@data/session/contexts';
 import type { CurrentUser } from '@domain/generated/api';
 import { Button, Column, Screen, ScrollContent, TabHeader, Text, TextButton, Wordmark } from '@ui/shared/components';
 import { useAction } from '@ui/shared/hooks/useAction';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { ProfileFields } from '../components/ProfileFields';
 import { useProfileForm } from '../hooks/useProfileForm';
 
@@ -11,6 +12,7 @@ export function ProfileSetupScreen({ user }: { user: CurrentUser }): ReactNode {
   const { t } = useTranslation();
   const signOut = useAction(useAuth().signOut);
   const form = useProfileForm(user);
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Screen
       header={
@@ -29,7 +31,7 @@ export function ProfileSetupScreen({ user }: { user: CurrentUser }): ReactNode {
           <Text role="heading" variant="screenTitle">
             {t('profileEditor.setupTitle')}
           </Text>
-          <Text color="textSecondary">{t('profileEditor.setupMessage')}</Text>
+          {!isNarrowLayout && <Text color="textSecondary">{t('profileEditor.setupMessage')}</Text>}
         </Column>
         <ProfileFields form={form} avatarUrl={user.avatarUrl} />
       </ScrollContent>

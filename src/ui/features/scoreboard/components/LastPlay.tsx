@@ -37,17 +37,18 @@ export function LastPlay({ game, controls }: LastPlayProps): ReactNode {
 
   const { playerRef, points, atSec } = event;
   const sentence = formatPlay(event, game.players);
-  const isCreditable = playerRef === null && listScoringStatTypes(game.sport, points).length > 0;
+  const isCreditable = controls && playerRef === null && listScoringStatTypes(game.sport, points).length > 0;
+  const shortText = isCreditable ? t(`common.teams.${event.team}`) : sentence;
   const content = (
     <>
       <PlayBadge sport={game.sport} event={event} />
       <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.sentence}>
-        {hasLargeText ? sentence : `${sentence} · ${formatDuration(atSec)}`}
+        {hasLargeText ? shortText : `${sentence} · ${formatDuration(atSec)}`}
       </Text>
     </>
   );
 
-  if (!controls || !isCreditable) {
+  if (!isCreditable) {
     return <View style={styles.row}>{content}</View>;
   }
   return (

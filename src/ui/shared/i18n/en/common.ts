@@ -41,6 +41,7 @@ export const common = {
     goneTitle: 'No longer here',
     goneMessage: "It was deleted, or it isn't shared with you.",
     nextPageFailed: "Couldn't load more. Retry",
+    syncFailed: "Couldn't sync. It's saved on this phone.",
     crashTitle: 'Something broke',
     crashMessage: 'Your games are safe on this phone. Try again to pick up where you left off.',
   },
