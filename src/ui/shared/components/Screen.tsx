@@ -15,7 +15,7 @@ interface ScreenProps {
   header?: ReactNode;
   /** Stays above the keyboard and the home indicator. It holds the screen's primary action. */
   footer?: ReactNode;
-  /** Set it when the bottom of the content does not scroll. Neither the home indicator nor a toast then covers it. */
+  /** Set it when the content is anchored to the bottom. Neither the home indicator nor a toast then covers it. */
   hasFixedContent?: boolean;
   /** Artwork behind the content, which also extends under the status bar. */
   background?: ReactNode;

@@ -12,6 +12,7 @@ export function SignInScreen(): ReactNode {
     <Screen
       background={<CourtBackground height="68%" />}
       offlineMessage={null}
+      hasFixedContent
       footer={
         <Column gap="md">
           <TextField
