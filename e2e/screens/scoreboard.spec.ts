@@ -86,16 +86,21 @@ test('scoreboard', async ({ openApp }) => {
   await checkScreen(page, 'scoreboard-end-game');
 });
 
-test('scoreboard with 11 a side and a three-digit score', async ({ openApp }) => {
+test('scoreboard with 11 a side, a three-digit score and an abandoned timer', async ({ openApp }) => {
   const host = await createUser();
   const game = await createLiveGame(host, {
     sport: 'football',
     teamA: [host, LONG_NAME, ...listGuestNames('Home', 9)],
     teamB: listGuestNames('Away', 11),
-    startedAt: getTimeBefore(41 * 60),
+    startedAt: getTimeBefore(41 * 3600),
   });
   await addPlays(host, game, [...listPlays('touchdown', Array(18).fill(1)), { team: 'B', points: 108 }]);
   const page = await openScoreboard(openApp, host, game);
+  await pressButton(page, 'End Game');
+  await checkScreen(page, 'scoreboard-end-abandoned');
+
+  await pressButton(page, 'Keep playing');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await getPlayerButton(page, LONG_NAME).click();
   await checkScreen(page, 'scoreboard-large-stat-sheet');
 

@@ -35,6 +35,37 @@ test('a game does not end before its start when the clock has jumped back', () =
   });
 });
 
+describe('a game whose timer was left running for two days', () => {
+  const LATE_CONTEXT = { ...CONTEXT, now: new Date('2027-01-10T18:00:00Z') };
+
+  test('ends at its last event', () => {
+    const game = buildGame({ timer: RUNNING_TIMER, events: [buildEvent({ atSec: 600 })] });
+
+    expect(endGame(game, game, LATE_CONTEXT)).toMatchObject({ elapsedSec: 600, endedAt: '2027-01-08T18:10:00.000Z' });
+  });
+
+  test('has no duration without events', () => {
+    const game = buildGame({ timer: RUNNING_TIMER });
+
+    expect(endGame(game, game, LATE_CONTEXT).elapsedSec).toBe(0);
+  });
+
+  test('records a raised final score at the time of its last event', () => {
+    const game = buildGame({ timer: RUNNING_TIMER, events: [buildEvent({ atSec: 600 })] });
+
+    expect(endGame(game, { scoreA: 2, scoreB: 1 }, LATE_CONTEXT).events).toMatchObject([
+      { atSec: 600 },
+      { atSec: 600 },
+    ]);
+  });
+});
+
+test('a game that ends two hours after its last event keeps its whole duration', () => {
+  const game = buildGame({ timer: RUNNING_TIMER, events: [buildEvent({ atSec: 600 })] });
+
+  expect(endGame(game, game, { ...CONTEXT, now: new Date('2027-01-08T20:10:00Z') }).elapsedSec).toBe(7800);
+});
+
 test('a logged game is final with its score on its date', () => {
   const setup = buildGameSetup({ scoreA: 21, scoreB: 0, startedAt: '2027-01-02T15:00:00.000Z' });
 

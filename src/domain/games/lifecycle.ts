@@ -1,8 +1,13 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { secondsInHour } from 'date-fns/constants';
+import { max } from 'date-fns/max';
 import type { Game, UserSummary } from '../generated/api';
 import { addEvent, type EditContext } from './events';
 import { replacePlayers } from './players';
 import { getTeamScore, getWinner, TEAMS, type Score } from './score';
 import { getElapsedSec, resetTimer } from './timer';
+
+const MAX_IDLE_SEC = 2 * secondsInHour;
 
 type GameSettings = Pick<Game, 'players' | 'squadId' | 'squadName' | 'runId' | 'targetScore' | 'winByTwo'>;
 
@@ -51,20 +56,31 @@ function raiseScore(game: Game, score: Score, context: EditContext): Game {
     .reduce((raisedGame, input) => addEvent(raisedGame, input, context), game);
 }
 
+function getLastEventSec({ events }: Game): number {
+  return events.at(-1)?.atSec ?? 0;
+}
+
+/** True when the timer has run for more than MAX_IDLE_SEC since the last event. */
+export function isTimerAbandoned(game: Game, now: Date): boolean {
+  return getElapsedSec(game.timer, now) - getLastEventSec(game) > MAX_IDLE_SEC;
+}
+
+function getGameEnd(game: Game, now: Date): { elapsedSec: number; endedAt: Date } {
+  if (isTimerAbandoned(game, now)) {
+    const elapsedSec = getLastEventSec(game);
+    return { elapsedSec, endedAt: addSeconds(game.startedAt, elapsedSec) };
+  }
+  return { elapsedSec: Math.floor(getElapsedSec(game.timer, now)), endedAt: max([now, game.startedAt]) };
+}
+
 export function endGame(game: Game, finalScore: Score, context: EditContext): Game {
   if (game.status === 'final') {
     return game;
   }
-  const raisedGame = raiseScore(game, finalScore, context);
-  const elapsedSec = Math.floor(getElapsedSec(game.timer, context.now));
-  return {
-    ...raisedGame,
-    status: 'final',
-    winner: getWinner(raisedGame),
-    endedAt: new Date(Math.max(context.now.getTime(), Date.parse(game.startedAt))).toISOString(),
-    elapsedSec,
-    timer: { accumulatedSec: elapsedSec, runningSince: null },
-  };
+  const { elapsedSec, endedAt } = getGameEnd(game, context.now);
+  const timer = { accumulatedSec: elapsedSec, runningSince: null };
+  const raisedGame = raiseScore({ ...game, timer }, finalScore, context);
+  return { ...raisedGame, status: 'final', winner: getWinner(raisedGame), endedAt: endedAt.toISOString(), elapsedSec };
 }
 
 export function createFinishedGame(setup: FinishedGameSetup, host: GameHost, createId: () => string): Game {

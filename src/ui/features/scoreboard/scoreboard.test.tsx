@@ -178,6 +178,15 @@ describe('ending', () => {
     expect(getGame()).toMatchObject({ status: 'final', scoreA: 0, scoreB: 1, winner: 'B' });
   });
 
+  test('says that the hours since the last play will not count', async () => {
+    const { getGame } = await openScoreboard();
+    await setElapsedTime(getGame(), 180 * MINUTE_MS);
+
+    await pressButton('End Game');
+
+    expect(await screen.findByText(/^The timer was left running\./)).toBeOnTheScreen();
+  });
+
   test('releases the wake lock', async () => {
     const { device, session } = await openScoreboard();
 

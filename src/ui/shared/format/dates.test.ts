@@ -1,4 +1,4 @@
-import { formatDate, formatTime, initializeTimeFormat } from './dates';
+import { formatDate, formatDuration, formatTime, initializeTimeFormat } from './dates';
 
 test.each([
   ['2026-12-29', 'Dec 29'],
@@ -25,4 +25,13 @@ test.each(['00:05', '07:00', '18:30'])('formats %s unchanged on a 24-hour phone'
   initializeTimeFormat({ uses24HourClock: () => true });
 
   expect(formatTime(`2027-01-12T${time}`)).toBe(time);
+});
+
+test.each([
+  [0, '0:00'],
+  [3599.9, '59:59'],
+  [3600, '1:00:00'],
+  [148_764, '41:19:24'],
+])('formats %d seconds as %s', (durationSec, expectedText) => {
+  expect(formatDuration(durationSec)).toBe(expectedText);
 });

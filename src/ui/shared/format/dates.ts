@@ -47,8 +47,14 @@ export function formatTime(date: Date | string): string {
   return format(date, clockSettings?.uses24HourClock() ? 'HH:mm' : 'h:mm\u00a0a');
 }
 
-/** "8:42". Minutes do not roll over into hours. */
+function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** "8:42" or "1:08:42". */
 export function formatDuration(durationSec: number): string {
-  const wholeSeconds = Math.floor(durationSec);
-  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+  const hours = Math.floor(durationSec / 3600);
+  const minutes = Math.floor(durationSec / 60) % 60;
+  const secondsText = formatTwoDigits(Math.floor(durationSec) % 60);
+  return hours > 0 ? `${hours}:${formatTwoDigits(minutes)}:${secondsText}` : `${minutes}:${secondsText}`;
 }

@@ -1,12 +1,14 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@data/session/contexts';
+import { isTimerAbandoned } from '@domain/games/lifecycle';
 import { getTeamScore, getWinner, TEAMS } from '@domain/games/score';
 import type { Game, Team } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
-import { Card, Column, ConfirmationSheet, IconButton, Row, Text } from '@ui/shared/components';
+import { Banner, Card, Column, ConfirmationSheet, IconButton, Row, Text } from '@ui/shared/components';
 import { TEAM_COLORS } from '@ui/shared/games/teamColors';
-import { mdiMinus, mdiPlus } from '@ui/shared/generated/icons';
+import { mdiMinus, mdiPlus, mdiTimerOutline } from '@ui/shared/generated/icons';
+import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 
 interface FinalScoreProps {
   team: Team;
@@ -55,6 +57,7 @@ export function EndGameSheet({
 }: PropsWithChildren<{ game: Game; onClose: () => void }>): ReactNode {
   const { t } = useTranslation();
   const { games, device } = useSession();
+  const now = useCurrentTime();
   const [enteredScores, setEnteredScores] = useState<Record<Team, number>>({ A: 0, B: 0 });
   const finalScore = { scoreA: Math.max(game.scoreA, enteredScores.A), scoreB: Math.max(game.scoreB, enteredScores.B) };
   const winner = getWinner(finalScore);
@@ -75,6 +78,7 @@ export function EndGameSheet({
       onClose={onClose}
     >
       {children}
+      {isTimerAbandoned(game, now) && <Banner icon={mdiTimerOutline} message={t('scoreboard.end.abandonedTimer')} />}
       <Card>
         <Row>
           {TEAMS.map(team => (

@@ -5,11 +5,14 @@ import { readTimer } from '@domain/games/timer';
 import type { Game } from '@domain/generated/api';
 import { IconButton, Row, Text } from '@ui/shared/components';
 import { mdiPause, mdiPlay, mdiRestore } from '@ui/shared/generated/icons';
-import { applyOpacity, createThemedStyles } from '@ui/shared/theme';
+import { applyOpacity, createThemedStyles, scaleTextStyle } from '@ui/shared/theme';
 import { formatClock } from '../formatClock';
 import { useChangeEffect } from '../hooks/useChangeEffect';
 import { useElapsedSec } from '../hooks/useElapsedSec';
 import type { ScoreboardControls } from '../hooks/useScoreboard';
+
+/** A longer text is scaled down to the width of this one. */
+const MAX_FULL_SIZE_LENGTH = '0:00:00'.length;
 
 type TimerProps = Pick<Game, 'sport' | 'targetScore' | 'timer'>;
 
@@ -18,6 +21,7 @@ function TimerText({ sport, targetScore, timer }: TimerProps): ReactNode {
   const { haptics } = useDevice();
   const { displayedSec, isOvertime } = readTimer({ sport, targetScore }, useElapsedSec(timer));
   const time = formatClock(displayedSec);
+  const text = isOvertime ? `+${time}` : time;
   const direction = targetScore === null ? 'remaining' : 'elapsed';
   const runningColor = isOvertime ? 'warning' : 'text';
 
@@ -33,8 +37,9 @@ function TimerText({ sport, targetScore, timer }: TimerProps): ReactNode {
       aria-label={t(`scoreboard.timer.${isOvertime ? 'overtime' : direction}`, { time })}
       variant="timer"
       color={timer.runningSince === null ? 'textSecondary' : runningColor}
+      style={scaleTextStyle('timer', Math.min(1, MAX_FULL_SIZE_LENGTH / text.length))}
     >
-      {isOvertime ? `+${time}` : time}
+      {text}
     </Text>
   );
 }

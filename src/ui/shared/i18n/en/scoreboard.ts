@@ -46,6 +46,7 @@ export const scoreboard = {
     winner: '{{team}} wins',
     tie: "It's a tie",
     hint: 'Missed some points? Raise the score before you confirm.',
+    abandonedTimer: "The timer was left running. The time since the last play won't count.",
     confirm: 'Confirm final score',
     cancel: 'Keep playing',
   },
