@@ -46,6 +46,7 @@ export const queryKeys = {
     all: ['seasons'],
     list: (squadId: string) => ['seasons', 'list', squadId],
     active: (squadId: string) => ['seasons', 'active', squadId],
+    details: ['seasons', 'detail'],
     detail: (seasonId: string) => ['seasons', 'detail', seasonId],
   },
   runs: {

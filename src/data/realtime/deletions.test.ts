@@ -16,10 +16,10 @@ function delayResponse() {
 }
 
 /** Observes `queryKey` as an open screen does. */
-async function startWithQuery(queryKey, routes) {
+async function startWithQuery(queryKey, routes, data = { pages: [], pageParams: [] }) {
   const { context, realtime, completeHandshake, emitFrame } = await startTestRealtime({ routes });
   const session = { ...context, realtime, chat: await startChatSync(context, realtime) };
-  const queryFn = jest.fn().mockResolvedValue({ pages: [], pageParams: [] });
+  const queryFn = jest.fn().mockResolvedValue(data);
   new QueryObserver(context.queryClient, { queryKey, queryFn }).subscribe(() => {});
   await completeHandshake();
   return { session, emitFrame, countRefetches: () => queryFn.mock.calls.length - 1 };
@@ -35,6 +35,18 @@ test.each([
   mutate(session, buildSquad());
   await emitFrame({ type: 'squad.updated', squadId: SQUAD_ID });
   await advanceTime(RESPONSE_DELAY_MS);
+
+  expect(countRefetches()).toBe(0);
+});
+
+test.each(['runs', 'seasons', 'games'])("does not refetch a deleted squad's open %s", async resourceName => {
+  const { session, countRefetches } = await startWithQuery(
+    queryKeys[resourceName].detail('resource-id'),
+    { [`DELETE /squads/${SQUAD_ID}`]: undefined },
+    { id: 'resource-id', squadId: SQUAD_ID },
+  );
+
+  await deleteSquad(session, buildSquad());
 
   expect(countRefetches()).toBe(0);
 });

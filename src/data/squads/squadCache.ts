@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { Run, Squad } from '@domain/generated/api';
+import type { Game, Run, Season, Squad } from '@domain/generated/api';
 import { invalidateQueries } from '../query/cacheUpdates';
 import { queryKeys } from '../query/queryKeys';
 
@@ -19,10 +19,11 @@ function omitSquad(squads: Squad[], squadId: string): Squad[] {
   return squads.filter(squad => squad.id !== squadId);
 }
 
-function listCachedRunIds(queryClient: QueryClient, squadId: string): string[] {
-  return queryClient
-    .getQueriesData<Run>({ queryKey: queryKeys.runs.details })
-    .flatMap(([, run]) => (run?.squadId === squadId ? run.id : []));
+/** The ids of the squad's cached runs, seasons and games. */
+function listCachedResourceIds(queryClient: QueryClient, squadId: string): string[] {
+  return [queryKeys.runs.details, queryKeys.seasons.details, queryKeys.games.details]
+    .flatMap(queryKey => queryClient.getQueriesData<Run | Season | Game>({ queryKey }))
+    .flatMap(([, resource]) => (resource?.squadId === squadId ? resource.id : []));
 }
 
 /** Stores a squad that the user has created, joined or changed. */
@@ -39,8 +40,8 @@ export function storeSquad(queryClient: QueryClient, squad: Squad): void {
 /** Removes a squad that the user has left or deleted. */
 export function evictSquad(queryClient: QueryClient, squadId: string): void {
   queryClient.setQueryData<Squad[]>(queryKeys.squads.list, squads => squads && omitSquad(squads, squadId));
-  // A refetch of a query whose key names the squad or one of its runs would answer 404.
-  const evictedIds = [squadId, ...listCachedRunIds(queryClient, squadId)];
+  // A refetch of a query whose key names the squad or one of its resources can answer 404.
+  const evictedIds = [squadId, ...listCachedResourceIds(queryClient, squadId)];
   queryClient.removeQueries({ predicate: ({ queryHash }) => evictedIds.some(id => queryHash.includes(id)) });
   invalidateQueries(queryClient, ...SQUAD_DEPENDENT_KEYS);
 }
