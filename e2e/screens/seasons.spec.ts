@@ -121,9 +121,9 @@ test('overdue season with a tie and long names', async ({ openApp }) => {
 });
 
 test('season states', async ({ openApp }) => {
-  const { admin, squad } = await createSquadWithMember();
+  const { admin, member, squad } = await createSquadWithMember();
   const season = await createSeason(admin, squad);
-  const page = await openApp(admin, { link: getSquadLink(squad, 'members') });
+  const page = await openApp(member, { link: getSquadLink(squad, 'members') });
   await getVisibleText(page, 'Ben Cole').waitFor();
   await stallRequests(page, /\/active-season$/);
   await setOnline(page, false);

@@ -5,12 +5,13 @@ import { queryKeys } from '../query/queryKeys';
 import { useSession } from '../session/contexts';
 
 /** The data is null while the squad has no active season. */
-export function useActiveSeason(squadId: string): UseQueryResult<Season | null> {
+export function useActiveSeason(squadId: string, { enabled = true } = {}): UseQueryResult<Season | null> {
   const { api } = useSession();
   return useQuery({
     queryKey: queryKeys.seasons.active(squadId),
     queryFn: async () =>
       (await readBody(api.GET('/squads/{id}/active-season', { params: { path: { id: squadId } } }))).season,
+    enabled,
   });
 }
 

@@ -67,6 +67,19 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each([
+  ['admin', 'Seasons 1'],
+  ['member', 'Seasons'],
+])('for the role %s, names the tab of an overdue season %s', async (role, expectedName) => {
+  const season = buildSeason({ progress: { phase: 'overdue', elapsedFraction: 1 } });
+  await openSeasonsTab(season, { [`GET /squads/${SQUAD_ID}`]: buildSquad({ role }) });
+  await screen.findByText("Time's up");
+
+  await pressControl('tab', 'Members');
+
+  expect(screen.getByLabelText(expectedName)).toBeOnTheScreen();
+});
+
 test('lists the players below the top five on request', async () => {
   const standings = createRange(1, 7).map(rank => buildStanding(`Player ${rank}`, rank));
   await openSeasonsTab(buildSeason({ standings }));
