@@ -1,3 +1,4 @@
+import { subDays } from 'date-fns/subDays';
 import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { test } from '../support/fixtures';
@@ -53,6 +54,13 @@ test('paywall of a subscriber', async ({ openApp }) => {
   await pressButton(page, 'Settings');
   await page.getByRole('button', { name: /^Runback Pro/ }).click();
   await checkScreen(page, 'paywall-subscribed');
+});
+
+test('paywall of a former subscriber', async ({ openApp }) => {
+  const page = await openApp(await createProUser('Ana Bell', subDays(new Date(), 32)));
+  await openFilmRoom(page);
+  await getButton(page, SUBSCRIBE_LABEL).waitFor();
+  await checkScreen(page, 'paywall-expired');
 });
 
 test('Film Room', async ({ openApp }) => {

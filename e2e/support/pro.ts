@@ -5,13 +5,13 @@ import { openTab } from './phone';
 
 export const SUBSCRIBE_LABEL = 'Subscribe · $3.99 a month';
 
-export async function createProUser(displayName?) {
+export async function createProUser(displayName?, purchasedAt = new Date()) {
   const user = await createUser(displayName);
   const purchase = {
     purchaseId: randomUUID(),
     userId: user.id,
-    purchasedAt: new Date(),
-    expiresAt: addDays(new Date(), 30),
+    purchasedAt,
+    expiresAt: addDays(purchasedAt, 30),
   };
   await user.post('/purchases', { store: 'app_store', proof: JSON.stringify(purchase) });
   return user;

@@ -66,6 +66,17 @@ test("sends a subscriber to the store's subscription page", async () => {
   expect(device.links.openUrl).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
 });
 
+test.each(['Ended Feb 9, 2020', 'Pro ended Feb 9, 2020. You keep all your clips.'])(
+  'tells a former subscriber "%s"',
+  async expectedText => {
+    const user = buildProUser({ isPro: false, proExpiresAt: new Date(2020, 1, 9).toISOString() });
+
+    await openPaywall({ routes: { 'GET /me': user } });
+
+    expect(screen.getByText(expectedText, { includeHiddenElements: true })).toBeOnTheScreen();
+  },
+);
+
 test('opens the terms of use', async () => {
   const { device } = await openPaywall();
 

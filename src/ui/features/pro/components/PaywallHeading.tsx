@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Icon, Text } from '@ui/shared/components';
+import { Column, Icon } from '@ui/shared/components';
 import { mdiCrown } from '@ui/shared/generated/icons';
 import { ProWordmark } from './ProWordmark';
 
-export function PaywallHeading({ message, hasArtwork }: { message: string; hasArtwork: boolean }): ReactNode {
+export function PaywallHeading({ hasArtwork, children }: PropsWithChildren<{ hasArtwork: boolean }>): ReactNode {
   return (
     <Column align="center" justify="center" gap="xs" style={styles.heading}>
       {hasArtwork && (
@@ -13,7 +13,7 @@ export function PaywallHeading({ message, hasArtwork }: { message: string; hasAr
           <ProWordmark variant="wordmarkMedium" />
         </>
       )}
-      <Text align="center">{message}</Text>
+      {children}
     </Column>
   );
 }

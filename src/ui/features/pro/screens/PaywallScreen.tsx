@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@data/currentUser/queries';
 import { LIMITS } from '@domain/generated/catalog';
-import { Column, Screen, ScreenHeader, ScrollContent } from '@ui/shared/components';
+import { Column, Screen, ScreenHeader, ScrollContent, Text } from '@ui/shared/components';
 import { formatDate } from '@ui/shared/format/dates';
-import { usePlan } from '@ui/shared/highlights/usePlan';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { BenefitTable } from '../components/BenefitTable';
 import { GlowArtwork } from '../components/GlowArtwork';
@@ -18,11 +17,11 @@ import { useIsCompactPaywall } from '../hooks/useIsCompactPaywall';
 
 export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
-  const { proExpiresAt } = useCurrentUser();
-  const { isPro } = usePlan();
+  const { isPro, proExpiresAt } = useCurrentUser();
   const isCompact = useIsCompactPaywall();
   const reason = route.params?.reason;
-  const offer = reason ? t(`pro.reasons.${reason}`, LIMITS.plans.free) : t('pro.tagline');
+  const status = proExpiresAt && t(isPro ? 'pro.activeUntil' : 'pro.endedOn', { date: formatDate(proExpiresAt) });
+  const reasonText = reason && !isPro ? t(`pro.reasons.${reason}`, LIMITS.plans.free) : null;
 
   useCloseOnActivation(isPro, reason);
 
@@ -41,10 +40,11 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
       offlineMessage={null}
     >
       <ScrollContent gap={isCompact ? 'sm' : 'lg'}>
-        <PaywallHeading
-          hasArtwork={!isCompact}
-          message={isPro && proExpiresAt ? t('pro.activeUntil', { date: formatDate(proExpiresAt) }) : offer}
-        />
+        <PaywallHeading hasArtwork={!isCompact}>
+          {reasonText && <Text align="center">{reasonText}</Text>}
+          {status && <Text align="center">{status}</Text>}
+          {!reasonText && !status && <Text align="center">{t('pro.tagline')}</Text>}
+        </PaywallHeading>
         <BenefitTable />
         {isCompact && <SubscriptionTerms />}
       </ScrollContent>

@@ -47,8 +47,8 @@ function AccountRows(): ReactNode {
       <ListRow
         title={t('settings.pro.title')}
         subtitle={
-          isPro && proExpiresAt
-            ? t('settings.pro.active', { date: formatDate(proExpiresAt) })
+          proExpiresAt
+            ? t(isPro ? 'settings.pro.active' : 'settings.pro.ended', { date: formatDate(proExpiresAt) })
             : t('settings.pro.inactive')
         }
         leading={<IconTile icon={mdiCrown} color="warning" />}

@@ -9,6 +9,7 @@ export const pro = {
     bannerColor: 'Banner colours come with Pro.',
   },
   activeUntil: "You're Pro. Active until {{date}}.",
+  endedOn: 'Pro ended {{date}}. You keep all your clips.',
   plans: { free: 'Free', pro: 'Pro' },
   benefits: {
     highlightCount: 'Highlights per game',

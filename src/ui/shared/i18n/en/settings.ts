@@ -2,7 +2,12 @@ export const settings = {
   title: 'Settings',
   theme: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   account: 'Account',
-  pro: { title: 'Runback Pro', active: 'Active until {{date}}', inactive: 'Longer clips and the Film Room' },
+  pro: {
+    title: 'Runback Pro',
+    active: 'Active until {{date}}',
+    ended: 'Ended {{date}}',
+    inactive: 'Longer clips and the Film Room',
+  },
   notifications: 'Notifications',
   blockedUsers: 'Blocked players',
   data: 'Your data',
