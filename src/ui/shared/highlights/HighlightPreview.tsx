@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import type { ListedHighlight } from '@data/highlights/listedHighlights';
 import { useClipDrafts, useHighlights } from '@data/highlights/queries';
 import { LIMITS } from '@domain/generated/catalog';
 import type { HighlightSource } from '@domain/highlights';
