@@ -8,7 +8,7 @@ describe('with a sport that a newer server has added', () => {
   test('lists its game', async () => {
     await renderApp({ routes: { 'GET /games': buildPage(buildGameListItem({ sport: 'cricket' })) } });
 
-    expect(await screen.findByRole('button', { name: /^Other sport with Ben, .*Win$/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Other sport vs Ben, .*Win$/ })).toBeOnTheScreen();
   });
 
   test('opens its game', async () => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { radius, sizes, spacing, useTheme, type ColorName } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,6 +20,7 @@ export interface ButtonProps {
   /** Replaces `label` for screen readers, where the label alone is ambiguous. */
   accessibilityLabel?: string;
   variant?: keyof typeof VARIANTS;
+  /** Omitted with large text, where the label needs its space. */
   icon?: string;
   iconColor?: ColorName;
   isCompact?: boolean;
@@ -40,6 +42,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { background, border, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -57,7 +60,9 @@ export function Button({
       ]}
     >
       {isPending && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isPending && icon && <Icon path={icon} size={isCompact ? 18 : 22} color={iconColor ?? content} />}
+      {!isPending && !hasLargeText && icon && (
+        <Icon path={icon} size={isCompact ? 18 : 22} color={iconColor ?? content} />
+      )}
       <Text variant={isCompact ? 'secondaryStrong' : 'button'} color={content} align="center" style={styles.label}>
         {label}
       </Text>

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useFontScale } from '../hooks/useFontScale';
 import { useTheme, type ColorName } from '../theme';
 
 const MAX_FONT_SCALE = 1.5;
@@ -22,7 +23,7 @@ function getScaledSize(size: number, fontScale: number): number {
 
 export const Icon = memo(function Icon({ path, size = 24, color = 'text', hasFixedSize }: IconProps): ReactNode {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const scaledSize = hasFixedSize ? size : getScaledSize(size, fontScale);
   return (
     <View aria-hidden>

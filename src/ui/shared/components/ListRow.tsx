@@ -76,7 +76,7 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { columnGap: spacing.sm, paddingHorizontal: spacing.lg },
   actions: { paddingVertical: spacing.xs },
-  largeTextActions: { paddingBottom: spacing.md },
+  largeTextActions: { paddingVertical: spacing.sm },
   // Actions that are wider than the remainder wrap onto their own line.
   largeTextContent: { minWidth: '75%' },
   content: {

@@ -42,7 +42,7 @@ export function ScreenHeader({ title, subtitle, backButton = 'back', actions, co
           onPress={() => navigation.goBack()}
         />
       </Row>
-      <Column style={styles.title}>
+      <Column style={[styles.title, subtitle !== undefined && styles.twoLineTitle]}>
         {typeof title === 'string' ? (
           <Text
             role="heading"
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
   leftSide: { flexBasis: SIDE_WIDTH, flexGrow: 1, flexShrink: 1000, minWidth: sizes.touchTarget },
   rightSide: { flexBasis: SIDE_WIDTH, flexGrow: 1 },
   title: { flexShrink: 1 },
+  twoLineTitle: { paddingVertical: spacing.xs },
   tabHeader: { minHeight: sizes.button, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 });

@@ -1,8 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useFontScale } from './useFontScale';
 
 const MIN_LARGE_FONT_SCALE = 1.4;
 
 /** True when the system text size is too large for side-by-side layouts. */
 export function useHasLargeText(): boolean {
-  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
+  return useFontScale() >= MIN_LARGE_FONT_SCALE;
 }

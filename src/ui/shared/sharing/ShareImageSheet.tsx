@@ -6,6 +6,7 @@ import { useDevice } from '@data/session/contexts';
 import { Button, Sheet, Wordmark } from '../components';
 import { mdiExportVariant } from '../generated/icons';
 import { useAction } from '../hooks/useAction';
+import { AllowsFontScalingContext } from '../hooks/useFontScale';
 import { createThemedStyles, radius, spacing } from '../theme';
 
 /** The sheet's title, button and spacing, at the largest text size. */
@@ -48,8 +49,10 @@ export function ShareImageSheet({ title, onClose, children }: PropsWithChildren<
         onLayout={event => setImageHeight(Math.round(event.nativeEvent.layout.height))}
       >
         <View ref={imageRef} collapsable={false} style={styles.image}>
-          <Wordmark />
-          {children}
+          <AllowsFontScalingContext value={false}>
+            <Wordmark />
+            {children}
+          </AllowsFontScalingContext>
         </View>
       </View>
       <Button label={t('common.shareImage')} icon={mdiExportVariant} onPress={share.run} isPending={share.isPending} />

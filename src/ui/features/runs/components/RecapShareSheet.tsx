@@ -26,14 +26,10 @@ export function RecapShareSheet({ run, recap, onClose }: RecapShareSheetProps): 
       <Card style={styles.records}>
         {recap.players.slice(0, MAX_PLAYER_COUNT).map((player, index) => (
           <Row key={index} accessible gap="xs" style={styles.record}>
-            <Text variant="secondaryStrong" numberOfLines={1} allowFontScaling={false} style={styles.name}>
+            <Text variant="secondaryStrong" numberOfLines={1} style={styles.name}>
               {getRecapPlayerName(player)}
             </Text>
-            <Text
-              variant="tableCellStrong"
-              color={player.winCount > player.lossCount ? 'primary' : 'textSecondary'}
-              allowFontScaling={false}
-            >
+            <Text variant="tableCellStrong" color={player.winCount > player.lossCount ? 'primary' : 'textSecondary'}>
               {formatRecord(player)}
             </Text>
           </Row>
