@@ -243,13 +243,18 @@ test('opens no week twice when an admin restarts the series of a host who left t
   assert.deepEqual(await listFieldValues(admin, 'startsAt'), [FIRST_START, SECOND_START]);
 });
 
-test('makes the admin who restarts a series the host when its host left the squad', async () => {
+test("makes the admin who restarts a former member's series the host of its open runs", async () => {
   const { run, squad, host, admin } = await createSeriesFixture();
+  await openWeeklyRunsAt(FIRST_START);
   await host.delete(`/squads/${squad.id}/members/${host.id}`);
 
-  const response = await admin.patch(`/runs/${run.id}`, { repeatsWeekly: true });
+  await admin.patch(`/runs/${run.id}`, { repeatsWeekly: true });
 
-  assert.equal(response.body.host.id, admin.id);
+  const runs = await Promise.all((await listAllRuns(admin)).map(listedRun => getRun(admin, listedRun)));
+  assert.deepEqual(
+    runs.map(({ host: { id } }) => id),
+    [admin.id, admin.id],
+  );
 });
 
 test("rejects a capacity that fits one run and not its series' guests", async () => {

@@ -98,9 +98,11 @@ export async function attachOpenedRuns(transaction: Transaction, runId: string):
     epoch FROM (runs.starts_at AT TIME ZONE squads.time_zone) - run_series.first_local_start
   ) / extract(epoch FROM interval '1 week')`;
   await transaction.executeStatement(sql`
-    UPDATE runs SET series_id = opened_runs.series_id, week_index = opened_runs.week_index
+    UPDATE runs
+    SET series_id = opened_runs.series_id, host_id = opened_runs.host_id, week_index = opened_runs.week_index
     FROM (
-      SELECT DISTINCT ON (${weekOffset}) runs.id, run_series.id AS series_id, ${weekOffset} AS week_index
+      SELECT DISTINCT ON (${weekOffset}) runs.id, run_series.id AS series_id, run_series.host_id,
+        ${weekOffset} AS week_index
       FROM runs first_run
       JOIN run_series ON run_series.id = first_run.series_id
       JOIN squads ON squads.id = first_run.squad_id
