@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns/addHours';
 import type { Game, GameListItem, GamePlayer, GameStatus, GameSubject, Sport } from '../generated/api';
 import { calculateBoxScore } from './boxScore';
 import { findPlayerByUserId } from './players';
@@ -14,6 +15,13 @@ export interface GameFilter {
 }
 
 const FILTERED_FIELDS = ['squadId', 'seasonId', 'runId', 'sport', 'status'] as const;
+
+const MAX_LIVE_HOURS = 4;
+
+/** True for a game that is still live only because its host never ended it. */
+export function isUnfinished({ status, startedAt }: Pick<Game, 'status' | 'startedAt'>, now: Date): boolean {
+  return status === 'live' && addHours(startedAt, MAX_LIVE_HOURS) < now;
+}
 
 /** `game` is hosted by the viewer, so an empty `filter` matches it. */
 export function matchesGameFilter(game: Game, filter: GameFilter): boolean {

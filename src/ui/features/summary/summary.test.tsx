@@ -2,16 +2,18 @@ import { screen } from '@testing-library/react-native';
 import {
   buildEvent,
   buildFinalGame,
+  buildGameListItem,
   buildGuestPlayer,
   buildPlayer,
   buildTeamEvent,
   GAME_ID,
 } from '@testing/builders/games';
+import { buildPage } from '@testing/builders/pages';
 import { pressButton, renderApp } from '@testing/renderApp';
 
-async function openSummary(overrides = {}) {
+async function openSummary(overrides = {}, routes = {}) {
   await renderApp({
-    routes: { [`GET /games/${GAME_ID}`]: buildFinalGame(overrides) },
+    routes: { [`GET /games/${GAME_ID}`]: buildFinalGame(overrides), ...routes },
     link: `runback://games/${GAME_ID}`,
   });
   await screen.findByText('Game summary');
@@ -70,4 +72,13 @@ test("offers a squad member the run of another host's game", async () => {
   await openSummary({ hostId: 'another-user', squadName: 'Tuesday Hoops', runId: 'run' });
 
   expect(screen.getByRole('button', { name: 'Open run' })).toBeOnTheScreen();
+});
+
+test("offers a watcher the host's next game", async () => {
+  const [startedAt, nextStartedAt] = [0, 1].map(offsetMs => new Date(Date.now() + offsetMs).toISOString());
+  const nextGame = buildGameListItem({ id: 'next', hostId: 'another-user', status: 'live', startedAt: nextStartedAt });
+
+  await openSummary({ hostId: 'another-user', startedAt }, { 'GET /games': buildPage(nextGame) });
+
+  expect(await screen.findByRole('button', { name: 'Watch next game' })).toBeOnTheScreen();
 });

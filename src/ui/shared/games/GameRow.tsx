@@ -10,6 +10,7 @@ import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { spacing } from '../theme';
 import { formatGameTitle, listStatPhrases } from './gameText';
+import { formatLiveStatus, LiveBadge } from './LiveBadge';
 import { SyncBadge } from './SyncBadge';
 import { TEAM_COLORS } from './teamColors';
 
@@ -36,9 +37,8 @@ function formatSubtitle(
 
 /** The outcome for the list's subject, or the winning team of a game that they did not play. */
 function ResultBadge({ game: { winner, subject } }: { game: ListedGame }): ReactNode {
-  const { t } = useTranslation();
   if (winner === null) {
-    return <Badge label={t('home.liveGame.live')} color="primary" isSolid />;
+    return null;
   }
   if (winner === 'tie') {
     return <OutcomeBadge outcome="tie" />;
@@ -64,7 +64,7 @@ export function GameRow({ game, title = formatGameTitle(game), isDayHidden = fal
     subtitle,
     t('home.gameRow.score', score),
     outcome && t(`common.outcomes.${outcome}`),
-    game.status === 'live' && t('home.liveGame.live'),
+    game.status === 'live' && formatLiveStatus(game),
     game.syncStatus !== 'synced' && t(`games.sync.${game.syncStatus}`),
   ];
   return (
@@ -82,8 +82,9 @@ export function GameRow({ game, title = formatGameTitle(game), isDayHidden = fal
         <Text variant="secondary" color="textSecondary" numberOfLines={2}>
           {subtitle}
         </Text>
-        {game.syncStatus !== 'synced' && (
-          <Row style={styles.syncStatus}>
+        {(game.status === 'live' || game.syncStatus !== 'synced') && (
+          <Row wrap gap="xs" style={styles.badges}>
+            {game.status === 'live' && <LiveBadge game={game} />}
             <SyncBadge status={game.syncStatus} />
           </Row>
         )}
@@ -109,5 +110,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   narrowRow: { gap: spacing.sm, paddingHorizontal: spacing.md },
-  syncStatus: { marginTop: spacing.xs },
+  badges: { marginTop: spacing.xs },
 });

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListedGame } from '@data/games/queries';
-import { Badge, Card, Column, Icon, Row, SportTile, Text, Touchable } from '@ui/shared/components';
+import { isUnfinished } from '@domain/games/listItems';
+import { Card, Column, Icon, Row, SportTile, Text, Touchable } from '@ui/shared/components';
+import { formatRelativeDay } from '@ui/shared/format/dates';
 import { formatGameTitle } from '@ui/shared/games/gameText';
+import { LiveBadge } from '@ui/shared/games/LiveBadge';
 import { SyncBadge } from '@ui/shared/games/SyncBadge';
 import { mdiChevronRight } from '@ui/shared/generated/icons';
 import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
@@ -16,14 +19,16 @@ export function LiveGameCard({ game }: { game: ListedGame }): ReactNode {
   const isNarrowLayout = useIsNarrowLayout();
   const { scoreA, scoreB } = game;
   const title = formatGameTitle(game);
-  const action = t(game.isLocal ? 'home.liveGame.resume' : 'home.liveGame.watch');
+  const isInProgress = !isUnfinished(game, new Date());
+  const liveAction = t(game.isLocal ? 'home.liveGame.resume' : 'home.liveGame.watch');
+  const action = isInProgress ? liveAction : t('home.liveGame.finish');
   return (
     <Touchable
       role="button"
       label={t('home.liveGame.label', { action, title, scoreA, scoreB })}
       onPress={() => navigation.navigate('Game', { gameId: game.id })}
     >
-      <Card style={styles.card}>
+      <Card style={[styles.card, isInProgress && styles.inProgress]}>
         <Row gap="md">
           {!isNarrowLayout && <SportTile sport={game.sport} />}
           <Column fill gap="xs">
@@ -31,7 +36,12 @@ export function LiveGameCard({ game }: { game: ListedGame }): ReactNode {
               {title}
             </Text>
             <Row wrap gap="sm">
-              <Badge label={t('home.liveGame.live')} color="primary" isSolid />
+              <LiveBadge game={game} />
+              {!isInProgress && (
+                <Text variant="secondary" color="textSecondary">
+                  {formatRelativeDay(game.startedAt)}
+                </Text>
+              )}
               <SyncBadge status={game.syncStatus} />
             </Row>
           </Column>
@@ -59,6 +69,7 @@ export function LiveGameCard({ game }: { game: ListedGame }): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { paddingVertical: spacing.md, borderColor: colors.primary },
+  card: { paddingVertical: spacing.md },
+  inProgress: { borderColor: colors.primary },
   action: { marginRight: -spacing.xs },
 }));

@@ -17,7 +17,6 @@ import { mdiFormatListBulleted } from '@ui/shared/generated/icons';
 import { GameHighlights } from '@ui/shared/highlights/GameHighlights';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import { useRefreshControl } from '@ui/shared/hooks/useRefreshControl';
-import { useAppNavigation } from '@ui/shared/navigation/useAppNavigation';
 import { spacing } from '@ui/shared/theme';
 import { BoxScore } from '../components/BoxScore';
 import { FinalScoreCard } from '../components/FinalScoreCard';
@@ -26,13 +25,14 @@ import { GameFootnote } from '../components/GameFootnote';
 import { HostActions } from '../components/HostActions';
 import { PendingSyncBanner } from '../components/PendingSyncBanner';
 import { SummaryHeader } from '../components/SummaryHeader';
+import { useViewerButton } from '../hooks/useViewerButton';
 
 const TAB_KEYS = ['boxScore', 'plays', 'highlights'] as const;
 
 export function GameSummaryScreen({ game }: { game: Game }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const navigation = useAppNavigation();
+  const viewerButton = useViewerButton(game);
   const canEdit = canEditGame(game, userId, useCurrentTime());
   const syncStatus = useSyncStatus(game.id);
   const highlightsQuery = useHighlights({ type: 'game', gameId: game.id });
@@ -76,16 +76,10 @@ export function GameSummaryScreen({ game }: { game: Game }): ReactNode {
     </Column>
   );
 
-  // Only the members of a squad get its name, and only they can open its runs.
-  const runId = game.squadName === null ? null : game.runId;
-  const runButton = runId !== null && (
-    <Button label={t('summary.openRun')} variant="secondary" onPress={() => navigation.push('RunDetail', { runId })} />
-  );
-
   return (
     <Screen
       header={<SummaryHeader game={game} canEdit={canEdit} />}
-      footer={game.hostId === userId ? <HostActions game={game} /> : runButton}
+      footer={game.hostId === userId ? <HostActions game={game} /> : viewerButton && <Button {...viewerButton} />}
       offlineMessage={syncStatus === 'synced' ? undefined : null}
     >
       <FlashList

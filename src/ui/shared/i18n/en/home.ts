@@ -21,6 +21,8 @@ export const home = {
   },
   liveGame: {
     live: 'LIVE',
+    unfinished: 'Unfinished',
+    finish: 'Finish',
     resume: 'Resume',
     watch: 'Watch',
     label: '{{action}}: {{title}}, {{scoreA}} to {{scoreB}}',

@@ -21,6 +21,7 @@ export const summary = {
   noPlays: { title: 'No plays', message: 'Nothing was recorded in this game.' },
   noPlayerStats: 'No player stats were kept in this game.',
   scorekeeper: 'Score kept by {{name}}.',
+  watchNextGame: 'Watch next game',
   openRun: 'Open run',
   pending: "Not synced yet. It's safe on this phone.",
 } as const;
