@@ -2,7 +2,7 @@ import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { addGuests, openDraft } from '../support/draft';
 import { expect, test } from '../support/fixtures';
-import { createFinalGame } from '../support/games';
+import { createFinalGame, createLiveGame } from '../support/games';
 import { failRequests, getVisibleText, pressButton, restartApp, setOnline, stallRequests } from '../support/phone';
 import { signInWithCode } from '../support/signIn';
 import { createSquad, getSquadLink, LONG_SQUAD_NAME } from '../support/squads';
@@ -49,7 +49,8 @@ test('empty home', async ({ openApp }) => {
 });
 
 test('home before and during the first game', async ({ openApp }) => {
-  const page = await openApp(await createUser());
+  const host = await createUser();
+  const page = await openApp(host);
   await openDraft(page);
   await addGuests(page, ['Ben']);
   await restartApp(page);
@@ -63,6 +64,11 @@ test('home before and during the first game', async ({ openApp }) => {
   await pressButton(page, 'Close');
   await getVisibleText(page, 'Your first game is on').waitFor();
   await checkScreen(page, 'home-first-game-live');
+
+  await createLiveGame(host, { sport: 'soccer', startedAt: '2025-06-10T23:00:00.000Z' });
+  await setOnline(page, true);
+  await getVisibleText(page, 'Unfinished').waitFor();
+  await checkScreen(page, 'home-unfinished-game');
 });
 
 test('home before its games load', async ({ openApp }) => {

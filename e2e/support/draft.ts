@@ -7,8 +7,8 @@ export async function openDraft(page, sport = 'Basketball') {
   await page.getByRole('button', { name: new RegExp(`^${sport}(, (\\d+ games?|Not played yet))?$`) }).click();
 }
 
-/** `destination` is "Team A", "Team B", "Next up" or "Keep teams even". */
-export async function addGuests(page, names, destination = 'Keep teams even') {
+/** `destination` is "Team A", "Team B", "Next up" or "Even teams". */
+export async function addGuests(page, names, destination = 'Even teams') {
   await pressButton(page, 'Add guest');
   await page.getByLabel('Guest names').fill(names.join('\n'));
   await page.getByRole('radio', { name: destination }).click();

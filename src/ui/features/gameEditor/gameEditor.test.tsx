@@ -254,7 +254,7 @@ test('locks an open editor once the edit window has expired', async () => {
 
   await act(() => session.queryClient.refetchQueries({ queryKey: queryKeys.games.detail(GAME_ID) }));
 
-  expect(await screen.findByText('This game can no longer be edited.')).toBeOnTheScreen();
+  expect(await screen.findByText('This game is locked')).toBeOnTheScreen();
 });
 
 test('sets the target score of a live game', async () => {

@@ -139,6 +139,6 @@ describe('the options of a reopened draft', () => {
 
     await reopenOptions(app);
 
-    expect(screen.getByText('20-minute countdown')).toBeOnTheScreen();
+    expect(screen.getByText('The timer counts down from 20 minutes.')).toBeOnTheScreen();
   });
 });

@@ -24,9 +24,12 @@ export function listStatPhrases(sport: Sport, points: number, statCounts: Record
   return points === 0 && countPhrases.length > 0 ? countPhrases : [pointsPhrase, ...countPhrases];
 }
 
-/** "7 pts · 3 reb · 1 assist". */
+/** "7 pts · 3 reb · 1 assist". A line can break only between two stats. */
 export function formatStatSummary(sport: Sport, points: number, statCounts: Record<string, number>): string {
-  return listStatPhrases(sport, points, statCounts).slice(0, SUMMARY_PHRASE_COUNT).join(' · ');
+  return listStatPhrases(sport, points, statCounts)
+    .slice(0, SUMMARY_PHRASE_COUNT)
+    .map(phrase => phrase.replace(/ /g, '\u00a0'))
+    .join(' · ');
 }
 
 /** "You can edit this game until tomorrow at 6:30 PM." */

@@ -80,7 +80,7 @@ export function GameEditorScreen({ route, navigation }: ScreenProps<'GameEditor'
           <StateView
             icon={mdiLockOutline}
             iconColor="textSecondary"
-            title={t('errors.edit_window_expired')}
+            title={t('gameEditor.lockedTitle')}
             message={t('gameEditor.lockedMessage', { hours: LIMITS.game.editWindowHours })}
             action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
           />

@@ -7,7 +7,7 @@ import type { Participant } from '@domain/draft/participants';
 import { getSportRecords } from '@domain/draft/roster';
 import { TEAMS } from '@domain/games/score';
 import type { Sport, Team } from '@domain/generated/api';
-import { Chip, Column, Row } from '@ui/shared/components';
+import { Chip, ChipRow, Column, Row } from '@ui/shared/components';
 import { mdiClockOutline, mdiScaleBalance, mdiShuffleVariant } from '@ui/shared/generated/icons';
 import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import type { AddParticipantsProps } from '@ui/shared/roster/RosterList';
@@ -57,13 +57,13 @@ export function DraftBoard(props: DraftBoardProps): ReactNode {
         </Row>
         {isQueueShown && <PlayerQueueCard onChange={onChange} {...listProps} />}
       </Column>
-      <Row wrap gap="sm">
+      <ChipRow>
         {renderAction(mdiScaleBalance, t('startGame.draft.balance'), handleBalance)}
         {renderAction(mdiShuffleVariant, t('startGame.draft.shuffle'), () =>
           onChange(shuffleTeams(draft, Math.random)),
         )}
         {!isQueueShown && renderAction(mdiClockOutline, t('startGame.destinations.playerQueue'), onShowQueue)}
-      </Row>
+      </ChipRow>
       {selectedParticipant && (
         <ParticipantMenu
           participant={selectedParticipant}

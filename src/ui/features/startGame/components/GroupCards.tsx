@@ -35,9 +35,11 @@ function GroupCard({ draft, group, emptyMessage, isStaying, children }: PropsWit
         </Text>
       </Row>
       {draft[group].length === 0 && (
-        <Text variant="secondary" color="textSecondary" style={styles.emptyMessage}>
-          {emptyMessage}
-        </Text>
+        <Column justify="center" style={styles.emptyMessage}>
+          <Text variant="secondary" color="textSecondary">
+            {emptyMessage}
+          </Text>
+        </Column>
       )}
       {children}
     </Card>
@@ -99,6 +101,6 @@ export function PlayerQueueCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 0, paddingBottom: spacing.xs, borderTopWidth: 3 },
   header: { minHeight: 36, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
-  emptyMessage: { minHeight: sizes.touchTarget, padding: spacing.md },
+  emptyMessage: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   teamSize: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 });

@@ -3,9 +3,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Sport } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
-import { CardList, Column, Icon, ListRow, SwitchRow, TextField } from '@ui/shared/components';
+import { CardList, Column, Icon, SwitchRow, Text, TextField } from '@ui/shared/components';
 import { TargetScoreChips } from '@ui/shared/games/TargetScoreChips';
-import { mdiFlagCheckered, mdiTimerOutline, mdiTrophyOutline } from '@ui/shared/generated/icons';
+import { mdiFlagCheckered, mdiTrophyOutline } from '@ui/shared/generated/icons';
 import type { RulesForm } from '../hooks/useGameForms';
 
 export function RulesFields({ sport, form: { control } }: { sport: Sport; form: RulesForm }): ReactNode {
@@ -31,20 +31,19 @@ export function RulesFields({ sport, form: { control } }: { sport: Sport; form: 
         targetScore={hasTarget ? Number(targetField.value) : null}
         onSelect={targetScore => targetField.onChange(String(targetScore ?? ''))}
       />
-      <CardList>
-        {hasTarget && (
+      {hasTarget && (
+        <CardList>
           <SwitchRow
             title={t('startGame.options.winByTwo')}
             leading={<Icon path={mdiTrophyOutline} color="textSecondary" />}
             value={winByTwoField.value}
             onChange={winByTwoField.onChange}
           />
-        )}
-        <ListRow
-          title={hasTarget ? t('startGame.options.stopwatch') : t('startGame.options.countdown', { timerMinutes })}
-          leading={<Icon path={mdiTimerOutline} color="textSecondary" />}
-        />
-      </CardList>
+        </CardList>
+      )}
+      <Text variant="secondary" color="textSecondary">
+        {hasTarget ? t('startGame.options.stopwatch') : t('startGame.options.countdown', { timerMinutes })}
+      </Text>
     </Column>
   );
 }

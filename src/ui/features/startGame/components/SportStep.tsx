@@ -52,7 +52,7 @@ function SportCard({ sport, onPress }: { sport: Sport; onPress: () => void }): R
           <Text variant="cardTitle" color="onArtwork" numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </Text>
-          <Text variant="secondary" color="onArtwork">
+          <Text variant="secondary" color="onArtwork" numberOfLines={1} adjustsFontSizeToFit>
             {gameCountText}
           </Text>
         </Column>

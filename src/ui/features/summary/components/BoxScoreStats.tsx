@@ -11,7 +11,7 @@ import { useBoxScoreRowStyle } from '../hooks/useBoxScoreRowStyle';
 const CELL_WIDTH = 38;
 const END_PADDING = 10;
 /** The part of the window's width that the stats can take from the names. */
-const MAX_WIDTH_RATIO = 0.5;
+const MAX_WIDTH_RATIO = 0.43;
 
 /** Shows a whole number of columns, and scrolls sideways to the others. Screen readers get them from the names. */
 export function BoxScoreStats({ rows, columns, uncreditedPoints, total }: TeamBoxScore): ReactNode {

@@ -3,6 +3,7 @@ export const gameEditor = {
   subtitle: 'Changes save as you go',
   score: 'Score: Team A {{scoreA}}, Team B {{scoreB}}',
   offline: "You're offline. Editing needs a connection.",
+  lockedTitle: 'This game is locked',
   lockedMessage: 'The host can edit a game for {{hours}} hours after its result syncs.',
   firstTo: 'First to',
   saving: 'Saving…',
@@ -51,7 +52,7 @@ export const gameEditor = {
     action: 'Delete game',
     title: 'Delete this game?',
     message:
-      "The {{scoreA}}–{{scoreB}} score, every play and every highlight are deleted for good, and it leaves everyone's career.",
+      "The {{scoreA}}–{{scoreB}} score, every play and every highlight are deleted for good. The game leaves everyone's career.",
     confirm: 'Delete for everyone',
   },
 } as const;

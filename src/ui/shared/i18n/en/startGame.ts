@@ -6,7 +6,7 @@ export const startGame = {
   continueDraft: 'Continue your draft',
   rematch: 'Run it back',
   winnerStays: 'Winner stays',
-  destinations: { smallerTeam: 'Keep teams even', A: 'Team A', B: 'Team B', playerQueue: 'Next up' },
+  destinations: { smallerTeam: 'Even teams', A: 'Team A', B: 'Team B', playerQueue: 'Next up' },
   playerLimit: 'A game holds up to {{maxPlayerCount}} players.',
   discard: { title: 'Discard these teams?', message: "The players and guests you drafted won't be saved." },
   sport: {
@@ -34,7 +34,7 @@ export const startGame = {
     going_other: 'Going, plus {{count}} guests',
   },
   playerQueue: {
-    empty: 'Nobody is waiting. Players you add here replace the losers of this game.',
+    empty: 'Nobody is waiting. Players you add here replace the losing team.',
     teamSize: 'Players a side',
   },
   roster: {
@@ -67,7 +67,7 @@ export const startGame = {
     shortAction: 'Guest',
     title: 'Add guests',
     label: 'Guest names',
-    placeholder: 'Type a name, or paste the whole list from your group chat',
+    placeholder: 'Type a name, or paste a list from your chat',
     missing: 'Enter at least one name.',
     tooLong: 'Keep each name to {{maxLength}} characters, with commas or lines between names.',
     alreadyDrafted: 'Everyone you listed is already in this game.',
@@ -97,8 +97,8 @@ export const startGame = {
     targetScore: 'Target score',
     noTargetScore: 'No target',
     noTargetChip: 'None',
-    countdown: '{{timerMinutes}}-minute countdown',
-    stopwatch: 'Timer counts up',
+    countdown: 'The timer counts down from {{timerMinutes}} minutes.',
+    stopwatch: 'With a target, the timer counts up.',
     invalidTargetScore: 'Enter a whole number from 1 to {{max}}, or leave it empty.',
     winByTwo: 'Win by 2',
     score: 'Team {{team}} score',

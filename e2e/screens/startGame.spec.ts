@@ -128,4 +128,10 @@ test('next game', async ({ openApp }) => {
   await page.getByRole('button', { name: /^Team A stays/ }).click();
   await addGuests(page, ['Zed', 'Priya', 'Noah', 'Jokić'], 'Next up');
   await checkScreen(page, 'next-game');
+
+  await pressButton(page, 'Start next game');
+  await pressButton(page, 'More options');
+  await pressButton(page, /^Add players/);
+  await addGuests(page, ['Uma'], 'Next up');
+  await checkScreen(page, 'add-players-live');
 });
