@@ -57,7 +57,7 @@ export function RejectedGameNotice({ gameId }: { gameId: string }): ReactNode {
           </Text>
         </Column>
       </Row>
-      <Row gap="sm">
+      <Row wrap gap="sm">
         <Button
           label={t('games.rejection.discard')}
           variant="secondary"
@@ -86,4 +86,4 @@ export function RejectedGameNotice({ gameId }: { gameId: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
