@@ -14,7 +14,10 @@ export function foldText(text: string): string {
   return Array.from(decomposed, letter => BASE_LETTERS[letter] ?? letter).join('');
 }
 
-/** Returns the `items` with a folded search key that contains `searchText`, ignoring case, accents and a leading `@`. */
+/**
+ * Returns the `items` with a folded search key that contains `searchText`, ignoring case, accents and a leading `@`.
+ * Those in which it starts a word come first.
+ */
 export function filterBySearchText<Item>(
   items: Item[],
   searchText: string,
@@ -24,7 +27,9 @@ export function filterBySearchText<Item>(
   if (foldedText === '') {
     return items;
   }
-  return items.filter(item => listSearchKeys(item).some(key => key.includes(foldedText)));
+  const matches = items.filter(item => listSearchKeys(item).some(key => key.includes(foldedText)));
+  const prefixMatches = matches.filter(item => listSearchKeys(item).some(key => ` ${key}`.includes(` ${foldedText}`)));
+  return [...new Set([...prefixMatches, ...matches])];
 }
 
 /** Returns the first characters of the first and last words of `name`, or the first two of its only word. */

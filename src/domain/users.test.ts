@@ -15,3 +15,9 @@ test.each([
 ])('filters users by "%s"', (searchText, expectedHandles) => {
   expect(filterUsers(USERS, searchText).map(user => user.handle)).toEqual(expectedHandles);
 });
+
+test('lists a match at the start of a word before one inside a word', () => {
+  const users = ['Omar Diaz', 'Jo March'].map(displayName => buildUserSummary({ displayName }));
+
+  expect(filterUsers(users, 'mar').map(user => user.displayName)).toEqual(['Jo March', 'Omar Diaz']);
+});

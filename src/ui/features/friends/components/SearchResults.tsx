@@ -9,17 +9,16 @@ import { mdiAccountSearchOutline } from '@ui/shared/generated/icons';
 import { useRelationships } from '../hooks/useRelationships';
 import { RelationshipRow } from './RelationshipRow';
 
-/** Friends whose name or handle matches, followed by the other users whose handle starts with `searchText`. */
+/** Friends whose name or handle matches, and the other users whose handle starts with `searchText`. */
 export function SearchResults({ searchText }: { searchText: string }): ReactNode {
   const { t } = useTranslation();
   const relationships = useRelationships();
   const search = useUserSearch(searchText);
   const friendsQuery = useFriends();
-  const matchingFriends = filterUsers(friendsQuery.data ?? [], searchText);
+  const friends = friendsQuery.data ?? [];
+  const otherUsers = (search.data ?? []).filter(user => !friends.some(friend => friend.id === user.id));
   // Until the response arrives, `search.data` holds the results for the previous text.
-  const foundUsers = filterUsers(search.data ?? [], searchText);
-  const otherUsers = foundUsers.filter(user => !matchingFriends.some(friend => friend.id === user.id));
-  const users = [...matchingFriends, ...otherUsers];
+  const users = filterUsers([...friends, ...otherUsers], searchText);
 
   const isTooShort = !isSearchable(searchText);
   const isComplete = isTooShort || (search.isSuccess && !search.isPlaceholderData);
