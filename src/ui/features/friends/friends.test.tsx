@@ -156,6 +156,17 @@ describe('guests', () => {
     expect(api.listRequests('DELETE /guest-links/link-id')).toHaveLength(1);
   });
 
+  test('stays on the received offers after the last one is declined', async () => {
+    const { api } = await openGuests({
+      'GET /guest-links': createDirectedRoute('incoming', buildGuestLink()),
+      'DELETE /guest-links/link-id': () => void (api.routes['GET /guest-links'] = buildPage()),
+    });
+
+    await pressButton('Decline');
+
+    expect(await screen.findByText('No offers')).toBeOnTheScreen();
+  });
+
   test('withdraws a sent offer', async () => {
     const { api } = await openGuests({
       'GET /guest-links': createDirectedRoute('outgoing', buildGuestLink({ host: buildUserSummary(), user: SAM })),

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGuests } from '@data/people/queries';
+import type { PagedQuery } from '@data/query/usePagedQuery';
 import type { Guest } from '@domain/generated/api';
 import { Avatar, Badge, Button, ListRow, QueryList, SectionIntro, StateView } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
@@ -33,10 +33,9 @@ function GuestRow({ guest, onOffer }: { guest: Guest; onOffer: () => void }): Re
   );
 }
 
-export function GuestList(): ReactNode {
+export function GuestList({ guestsQuery }: { guestsQuery: PagedQuery<Guest> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const guestsQuery = useGuests();
   const [selectedGuest, setSelectedGuest] = useState<Guest | null>(null);
   const hasGuests = Boolean(guestsQuery.data?.length);
   return (

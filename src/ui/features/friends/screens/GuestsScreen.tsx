@@ -1,30 +1,46 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGuestLinks } from '@data/people/queries';
-import { Screen, ScreenHeader, Tabs } from '@ui/shared/components';
+import { useGuestLinks, useGuests } from '@data/people/queries';
+import { Screen, ScreenHeader, ScrollContent, Skeleton, Tabs } from '@ui/shared/components';
 import { GuestList } from '../components/GuestList';
 import { GuestOfferList } from '../components/GuestOfferList';
 
 const TAB_KEYS = ['guests', 'incoming', 'outgoing'] as const;
 
+/** Opens on the received offers when there are any. The first tab is chosen once, after one attempt to load them. */
 export function GuestsScreen(): ReactNode {
   const { t } = useTranslation();
-  const [selectedTabKey, setSelectedTabKey] = useState<(typeof TAB_KEYS)[number]>();
-  const offerCount = useGuestLinks('incoming').data?.length;
-  const tabKey = selectedTabKey ?? (offerCount ? 'incoming' : 'guests');
+  const guestsQuery = useGuests();
+  const { data: offers = [], isLoading, failureCount } = useGuestLinks('incoming');
+  const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>();
+  if (tabKey === undefined && (!isLoading || failureCount > 0)) {
+    setTabKey(offers.length > 0 ? 'incoming' : 'guests');
+  }
+
+  function renderTab(): ReactNode {
+    if (tabKey === undefined) {
+      return (
+        <ScrollContent>
+          <Skeleton rowCount={6} />
+        </ScrollContent>
+      );
+    }
+    return tabKey === 'guests' ? <GuestList guestsQuery={guestsQuery} /> : <GuestOfferList key={tabKey} direction={tabKey} />;
+  }
+
   return (
     <Screen header={<ScreenHeader title={t('friends.guests.title')} />}>
       <Tabs
         tabs={TAB_KEYS.map(key => ({
           key,
           label: t(`friends.guests.tabs.${key}`),
-          count: key === 'incoming' ? offerCount : 0,
+          count: key === 'incoming' ? offers.length : 0,
           isCountUnread: true,
         }))}
-        selectedKey={tabKey}
-        onSelect={setSelectedTabKey}
+        selectedKey={tabKey ?? 'guests'}
+        onSelect={setTabKey}
       />
-      {tabKey === 'guests' ? <GuestList /> : <GuestOfferList key={tabKey} direction={tabKey} />}
+      {renderTab()}
     </Screen>
   );
 }
