@@ -22,7 +22,11 @@ export function logDraftedGame(session: Session, draft: Draft, setup: Omit<Finis
 }
 
 /** Appends each group of `additions` to that team of the game, or to the player queue. */
-export async function addToGame({ games, playerQueue }: Session, gameId: string, additions: Draft): Promise<void> {
+export async function addParticipantsToGame(
+  { games, playerQueue }: Session,
+  gameId: string,
+  additions: Draft,
+): Promise<void> {
   await games.updatePlayers(gameId, players => [...players, ...createGamePlayers(additions, createId)]);
   await playerQueue.saveQueue(moveToBack(playerQueue.getQueue(), additions.playerQueue));
 }

@@ -220,7 +220,7 @@ describe('a guest whom another phone renamed', () => {
     await pressButton('Discard');
     await pressButton('Discard copy');
 
-    expect(await screen.findByLabelText(/^Benny, /)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Benny' })).toBeOnTheScreen();
   });
 });
 

@@ -9,3 +9,7 @@ export function createTextSchema(maxLength: number): v.GenericSchema<string> {
     v.maxCodePoints(maxLength, () => t('common.validation.tooLong', { maxLength })),
   );
 }
+
+export function isIntegerInRange(text: string, min: number, max: number): boolean {
+  return /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
+}

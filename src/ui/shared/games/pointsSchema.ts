@@ -1,10 +1,7 @@
 import { t } from 'i18next';
 import * as v from 'valibot';
 import { LIMITS } from '@domain/generated/catalog';
-
-export function isIntegerInRange(text: string, min: number, max: number): boolean {
-  return /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
-}
+import { isIntegerInRange } from '../forms/schemas';
 
 /** The text of an integer from `min` to the most points that one team event can have. */
 export function createPointsSchema(min: number): v.GenericSchema<string> {

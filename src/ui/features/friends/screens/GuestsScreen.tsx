@@ -25,7 +25,11 @@ export function GuestsScreen(): ReactNode {
         </ScrollContent>
       );
     }
-    return tabKey === 'guests' ? <GuestList guestsQuery={guestsQuery} /> : <GuestOfferList key={tabKey} direction={tabKey} />;
+    return tabKey === 'guests' ? (
+      <GuestList guestsQuery={guestsQuery} />
+    ) : (
+      <GuestOfferList key={tabKey} direction={tabKey} />
+    );
   }
 
   return (

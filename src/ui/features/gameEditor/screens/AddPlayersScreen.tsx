@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addToGame } from '@data/draft/mutations';
+import { addParticipantsToGame } from '@data/draft/mutations';
 import { usePlayerQueue } from '@data/draft/queries';
 import { useGame } from '@data/games/queries';
 import { useRoster } from '@data/roster/queries';
@@ -69,7 +69,7 @@ export function AddPlayersScreen({ route, navigation }: ScreenProps<'AddPlayers'
   const isLive = game?.status === 'live';
   const groups = isLive ? DRAFT_GROUPS : TEAMS;
   const save = useAction(async () => {
-    await addToGame(session, gameId, additions);
+    await addParticipantsToGame(session, gameId, additions);
     navigation.goBack();
   });
 

@@ -5,7 +5,8 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import type { GameRules } from '@domain/games/score';
 import { LIMITS } from '@domain/generated/catalog';
-import { createPointsSchema, isIntegerInRange } from '@ui/shared/games/pointsSchema';
+import { isIntegerInRange } from '@ui/shared/forms/schemas';
+import { createPointsSchema } from '@ui/shared/games/pointsSchema';
 
 const { maxTargetScore } = LIMITS.game;
 
