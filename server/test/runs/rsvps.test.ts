@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { playGame } from '../support/games.ts';
 import { createRunFixture, getRun, RUN_START, setRsvp } from '../support/runs.ts';
 import { startTestServer } from '../support/testServer.ts';
 
@@ -18,6 +19,15 @@ test("shows the host each member's answer, in the order given", async () => {
   await setRsvp(admin, run, 'out');
 
   assert.deepEqual(await listAnswers(host, run), ['Host going', 'Ben maybe', 'Ana going', 'Admin out']);
+});
+
+test('counts an answer before the start of a run that already has a final game', async () => {
+  const { run, host, ana } = await createRunFixture(server);
+  await playGame(host, { runId: run.id });
+
+  await setRsvp(ana, run, 'going');
+
+  assert.equal((await getRun(host, run)).headcount, 2);
 });
 
 test('replaces an earlier answer', async () => {

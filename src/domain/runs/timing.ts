@@ -18,7 +18,7 @@ export function isOverdue(run: RunSummary, now: Date): boolean {
 }
 
 export function isRsvpOpen(run: RunSummary, now: Date): boolean {
-  return run.status === 'scheduled' && !hasStarted(run, now);
+  return isActive(run) && !hasStarted(run, now);
 }
 
 export function canEditRun(run: Run): boolean {

@@ -5,9 +5,12 @@ import { getMemberRun, lockSquadOfRun, requireRunStatus } from './access.ts';
 import { notifyUsers, publishRunUpdate } from './notifications.ts';
 import { findRunState, type RunReference, type RunState } from './queries.ts';
 import { promoteWaitlistedRsvps, upsertRsvp } from './rsvpQueries.ts';
-import type { RsvpAnswer } from './schemas.ts';
+import type { RsvpAnswer, RunStatus } from './schemas.ts';
 import { hasStarted, isUpcoming } from './timing.ts';
 import { runWriteTransaction, type WriteContext } from './writeContext.ts';
+
+/** A game that ends before the start of its run already sets `played`. */
+const ACTIVE_STATUSES: RunStatus[] = ['scheduled', 'played'];
 
 /** Answers `going` for the host of a new run, and broadcasts the run to its squad unless it has already started. */
 export async function openRsvps(
@@ -24,7 +27,7 @@ export async function openRsvps(
 }
 
 export async function promoteWaitlist(context: WriteContext, run: RunState): Promise<void> {
-  if (run.status === 'scheduled' && isUpcoming(run, context.now)) {
+  if (ACTIVE_STATUSES.includes(run.status) && isUpcoming(run, context.now)) {
     await notifyUsers(context, run, 'waitlist_promoted', await promoteWaitlistedRsvps(context.transaction, run.id));
   }
 }
@@ -37,7 +40,7 @@ export function setRsvp(dependencies: Dependencies, userId: string, runId: strin
     if (hasStarted(run, now)) {
       throw new ApiError('rsvp_closed', `run ${runId} has startsAt ${run.startsAt}`);
     }
-    requireRunStatus(run, ['scheduled']);
+    requireRunStatus(run, ACTIVE_STATUSES);
 
     // Every `going` answer enters through the waitlist, so it never overtakes a member who is already waiting.
     await upsertRsvp(transaction, { run, userId, answer, isWaitlisted: answer === 'going' }, now);

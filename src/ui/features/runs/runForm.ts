@@ -6,7 +6,7 @@ import { LIMITS, SPORTS } from '@domain/generated/catalog';
 import { findCoordinates, formatCoordinates } from '@domain/runs/coordinates';
 import { parseMapPin } from '@domain/runs/mapPin';
 import type { RunFields } from '@domain/runs/runFields';
-import { createTextSchema } from '@ui/shared/forms/schemas';
+import { createTextSchema, isIntegerInRange } from '@ui/shared/forms/schemas';
 
 const fieldsSchema = v.object({
   sport: v.picklist(SPORTS),
@@ -40,7 +40,7 @@ export type RunFormControl = Control<RunFormValues>;
 type PinValues = Pick<RunFormValues, 'locationText' | 'pinText' | 'isPinConfirmed'>;
 
 function isValidCapacity(text: string): boolean {
-  return text === '' || (/^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= LIMITS.run.maxCapacity);
+  return text === '' || isIntegerInRange(text, 1, LIMITS.run.maxCapacity);
 }
 
 /** Directions lead to the pin, so the pin of the initial location is not saved with another location unconfirmed. */

@@ -65,10 +65,10 @@ describe('Home', () => {
     expect(await screen.findByRole('button', { name: /^Cancelled: .+, Tuesday Hoops$/ })).toBeOnTheScreen();
   });
 
-  test('omits the waitlist position of a played run', async () => {
-    await openHome({ mine: [buildRun({ status: 'played', viewerWaitlistPosition: 1 })] });
+  test('keeps a run as the next one when a game ends before its start', async () => {
+    await openHome({ mine: [buildRun({ status: 'played' })] });
 
-    expect(await screen.findByRole('button', { name: /^Played, .+, 1 going$/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Next run, .+, Going$/ })).toBeOnTheScreen();
   });
 });
 

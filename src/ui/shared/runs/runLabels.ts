@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { RsvpAnswer, RunSummary } from '@domain/generated/api';
-import { isInProgress, isOverdue } from '@domain/runs/timing';
+import { isInProgress, isOverdue, isRsvpOpen } from '@domain/runs/timing';
 import { formatRelativeDay, formatTime, formatWeekdayDate } from '../format/dates';
 import type { ColorName } from '../theme';
 
@@ -35,7 +35,7 @@ export function getRunBadge(run: RunSummary, now: Date): { label: string; color:
   if (isInProgress(run, now)) {
     return { label: t('runs.statuses.started'), color: 'primary' };
   }
-  if (run.status !== 'scheduled') {
+  if (run.status !== 'scheduled' && !isRsvpOpen(run, now)) {
     return { label: t(`runs.statuses.${run.status}`), color: COLOR_BY_STATUS[run.status] };
   }
   const answerColor = run.viewerAnswer ? COLOR_BY_ANSWER[run.viewerAnswer] : 'teamA';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Run, RunSummary } from '@domain/generated/api';
-import { isInProgress, isRsvpOpen } from '@domain/runs/timing';
+import { isInProgress, isRsvpOpen, isUpcoming } from '@domain/runs/timing';
 import { Banner, HeroCard, Icon, Row, Text } from '@ui/shared/components';
 import { formatRelativeDay, formatTime, formatWeekdayDate } from '@ui/shared/format/dates';
 import {
@@ -64,7 +64,7 @@ export function RunHero({ run, now }: RunHeroProps): ReactNode {
         )}
         <Row wrap style={styles.details}>
           {isInProgress(run, now) && <Detail icon={mdiWhistleOutline} text={t('runs.statuses.started')} />}
-          {status === 'played' && !isInProgress(run, now) && (
+          {status === 'played' && !isUpcoming(run, now) && (
             <Detail icon={mdiCheckCircle} text={t('runs.statuses.played')} />
           )}
           {isRsvpOpen(run, now) && capacity !== null && (
