@@ -105,6 +105,7 @@ test('scoreboard with 11 a side, a three-digit score and an abandoned timer', as
   await checkScreen(page, 'scoreboard-large-stat-sheet');
 
   await pressButton(page, 'Touchdown');
+  await expect(getVisibleText(page, 'Unfinished')).toBeVisible();
   await checkScreen(page, 'scoreboard-large');
 
   await page.setViewportSize(LANDSCAPE_VIEWPORT);

@@ -3,15 +3,17 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Game } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
-import { Badge, Column, Row, ScreenHeader, Text } from '@ui/shared/components';
+import { Column, Row, ScreenHeader, Text } from '@ui/shared/components';
+import { LiveBadge } from '@ui/shared/games/LiveBadge';
 import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 
-interface ScoreboardHeaderProps extends Pick<Game, 'sport' | 'targetScore' | 'winByTwo'> {
+interface ScoreboardHeaderProps extends Pick<Game, 'sport' | 'startedAt' | 'targetScore' | 'winByTwo'> {
   actions: ReactNode;
 }
 
 export const ScoreboardHeader = memo(function ScoreboardHeader({
   sport,
+  startedAt,
   targetScore,
   winByTwo,
   actions,
@@ -29,7 +31,7 @@ export const ScoreboardHeader = memo(function ScoreboardHeader({
       backButton="minimize"
       title={
         <Row gap="sm">
-          <Badge label={t('scoreboard.live')} color="primary" isSolid />
+          <LiveBadge game={{ status: 'live', startedAt }} />
           <Column style={styles.title}>
             <Text role="heading" variant="sectionTitle" numberOfLines={2}>
               {title}

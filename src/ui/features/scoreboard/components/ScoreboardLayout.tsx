@@ -34,7 +34,7 @@ interface ScoreboardLayoutProps {
 export function ScoreboardLayout({ game, controls, headerActions, footer }: ScoreboardLayoutProps): ReactNode {
   const { t } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
-  const { sport, targetScore, winByTwo, timer, scoreA, scoreB } = game;
+  const { sport, startedAt, targetScore, winByTwo, timer, scoreA, scoreB } = game;
   const announcement = t('scoreboard.scoreAnnouncement', { scoreA, scoreB });
 
   useScoreboardDisplay();
@@ -55,7 +55,15 @@ export function ScoreboardLayout({ game, controls, headerActions, footer }: Scor
   );
   return (
     <Screen
-      header={<ScoreboardHeader sport={sport} targetScore={targetScore} winByTwo={winByTwo} actions={headerActions} />}
+      header={
+        <ScoreboardHeader
+          sport={sport}
+          startedAt={startedAt}
+          targetScore={targetScore}
+          winByTwo={winByTwo}
+          actions={headerActions}
+        />
+      }
       footer={footer}
       hasFixedContent={isLastPlayPinned}
       background={<ScoreboardBackground />}

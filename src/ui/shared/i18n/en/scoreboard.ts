@@ -1,7 +1,6 @@
 export const scoreboard = {
   game: 'Game',
   gone: 'This game is no longer here',
-  live: 'LIVE',
   firstTo: 'First to {{targetScore}}',
   winByTwo: 'Win by 2',
   scoreAnnouncement: 'Team A {{scoreA}}, Team B {{scoreB}}',
