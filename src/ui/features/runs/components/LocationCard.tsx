@@ -7,6 +7,7 @@ import type { Coordinates } from '@domain/runs/coordinates';
 import { Button, Card, Column, Row, Text } from '@ui/shared/components';
 import { mdiDirections } from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
+import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 import { getSportColor, spacing } from '@ui/shared/theme';
 import { formatPin } from '../runText';
 import { StaticMap } from './StaticMap';
@@ -14,6 +15,7 @@ import { StaticMap } from './StaticMap';
 export function LocationCard({ run, pin }: { run: RunSummary; pin: Coordinates | null }): ReactNode {
   const { t } = useTranslation();
   const { links } = useDevice();
+  const hasLargeText = useHasLargeText();
   const openDirections = useAction(() => links.openDirections(pin ? `${pin.lat},${pin.lng}` : run.locationText));
   return (
     <Card style={styles.card}>
@@ -25,7 +27,7 @@ export function LocationCard({ run, pin }: { run: RunSummary; pin: Coordinates |
         />
       )}
       <Row wrap gap="sm" style={styles.details}>
-        <Column style={styles.location}>
+        <Column style={[styles.location, hasLargeText && styles.largeTextLocation]}>
           <Text selectable variant="bodyStrong">
             {run.locationText}
           </Text>
@@ -50,6 +52,6 @@ export function LocationCard({ run, pin }: { run: RunSummary; pin: Coordinates |
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   details: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.sm + spacing.xxs },
-  // Under large text, the button needs more than the other half and wraps to its own line.
   location: { flexGrow: 1, flexBasis: '50%' },
+  largeTextLocation: { flexBasis: '100%' },
 });
