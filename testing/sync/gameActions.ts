@@ -46,7 +46,11 @@ const ACTIONS = {
   deleteEvent: ({ games, localGame }, choice) =>
     games.deleteEvent(localGame.id, pickItem(localGame.events, choice)?.id),
   reassignEvent: ({ games, localGame }, choice) =>
-    games.reassignEvent(localGame.id, pickItem(localGame.events, choice)?.id, pickStat(localGame, choice)),
+    games.reassignEvent(
+      localGame.id,
+      pickItem(localGame.events, choice)?.id ?? randomUUID(),
+      pickStat(localGame, choice),
+    ),
   addPlayer: (phone, choice) => changePlayer(phone, choice, player => [player, createGuest(player.team)]),
   renameGuest: (phone, choice) =>
     changePlayer(phone, choice, player => [{ ...player, guestName: player.guestName && `Guest ${choice}` }]),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { reassignEvent } from '@domain/games/events';
 import { updateGame } from '@domain/games/lifecycle';
 import { toGameListItem } from '@domain/games/listItems';
 import { removePlayer, switchTeam } from '@domain/games/players';
@@ -151,6 +152,22 @@ describe("the move of a player whom the host's other phone removed", () => {
       { playerRef, statKey: 'rebound', team: 'B' },
     ]);
   });
+});
+
+test('an event that two phones reassign counts once', async () => {
+  const phone = await startGame();
+  await phone.games.addEvent(phone.localGame.id, { team: 'A', points: 2 });
+  await phone.games.endGame(phone.localGame.id);
+  await phone.games.synchronize();
+  const game = await fetchGame(host.api, phone.localGame.id);
+  const eventId = game.events[0].id;
+  const remoteGame = reassignEvent(game, eventId, { playerRef: game.players[2].id, statKey: 'two_pointer' });
+
+  await phone.games.reassignEvent(game.id, eventId, { playerRef: game.players[0].id, statKey: 'two_pointer' });
+  await sendOperation(host.api, { type: 'addEvents', game: remoteGame, eventIds: [remoteGame.events[0].id] });
+  await phone.finishSync();
+
+  expect((await fetchGame(host.api, game.id)).scoreA).toBe(2);
 });
 
 const actionArbitrary = fc.record({

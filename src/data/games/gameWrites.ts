@@ -129,8 +129,7 @@ export function createGameWrites(context: SessionContext, { getRecord, submitRec
       editGame(gameId, (game, editContext) => insertEvent(game, position, input, editContext)),
     undoLastEvent: gameId => editGame(gameId, undoLastEvent),
     deleteEvent: (gameId, eventId) => editGame(gameId, game => deleteEvent(game, eventId)),
-    reassignEvent: (gameId, eventId, input) =>
-      editGame(gameId, (game, editContext) => reassignEvent(game, eventId, input, editContext)),
+    reassignEvent: (gameId, eventId, input) => editGame(gameId, game => reassignEvent(game, eventId, input)),
     updateGame: (gameId, changes) => editGame(gameId, game => updateGame(game, changes)),
     updatePlayers,
     updatePlayer: (gameId, shownPlayer, changePlayers) =>

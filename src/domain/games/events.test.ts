@@ -58,10 +58,10 @@ test('deleting an event of a final game changes its winner', () => {
 test('a reassigned event keeps its position and time under a new id', () => {
   const game = buildGame({ events: [buildTeamEvent({ atSec: 12 }), buildEvent({ sequenceNumber: 2 })] });
 
-  const { events } = reassignEvent(game, 'event-1', { playerRef: 'ben', statKey: 'two_pointer' }, CONTEXT);
+  const { events } = reassignEvent(game, 'event-1', { playerRef: 'ben', statKey: 'two_pointer' });
 
   expect(events).toMatchObject([
-    { id: 'new-event', sequenceNumber: 1, atSec: 12, playerRef: 'ben', team: 'B' },
+    { id: expect.not.stringMatching('event-1'), sequenceNumber: 1, atSec: 12, playerRef: 'ben', team: 'B' },
     { id: 'event-2' },
   ]);
 });

@@ -1,8 +1,11 @@
+import { v5 as deriveId } from 'uuid';
 import type { Game, StatEvent, Team } from '../generated/api';
 import { TEAM_POINTS_STAT_KEY } from '../generated/catalog';
 import { calculateScore, getOpposingTeam, getWinner } from './score';
 import { findStatType } from './statTypes';
 import { getElapsedSec } from './timer';
+
+const REASSIGNED_EVENT_NAMESPACE = '3c1f6a0e-8b57-4d2a-9e64-5f0b7d21c9a8';
 
 /** A player's stat, or points for a team. */
 export type EventInput = { playerRef: string; statKey: string } | { team: Team; points: number };
@@ -67,10 +70,14 @@ export function deleteEvent(game: Game, eventId: string): Game {
   return setEvents(game, events);
 }
 
-/** Keeps the position and the time of the event. It gets a new id, because the API cannot update a stored event. */
-export function reassignEvent(game: Game, eventId: string, input: EventInput, { createId }: EditContext): Game {
+/**
+ * Keeps the position and the time of the event. It gets a new id, because the API cannot update a stored event. That id
+ * is derived from `eventId`, so that the server stores one replacement when two phones reassign the same event.
+ */
+export function reassignEvent(game: Game, eventId: string, input: EventInput): Game {
+  const id = deriveId(eventId, REASSIGNED_EVENT_NAMESPACE);
   const events = game.events.map(event =>
-    event.id === eventId ? { ...event, id: createId(), ...resolveCredit(game, input) } : event,
+    event.id === eventId ? { ...event, id, ...resolveCredit(game, input) } : event,
   );
   return setEvents(game, events.sort(compareEvents));
 }
