@@ -68,6 +68,19 @@ test('leagues', async ({ openApp }) => {
   await checkScreen(page, 'leagues');
 });
 
+test('leagues before its setting has loaded', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await stallRequests(page, '**/league-interest');
+  await getButton(page, 'Start Game').waitFor();
+  await setOnline(page, false);
+  await openTab(page, 'Leagues');
+  await checkScreen(page, 'leagues-offline');
+
+  await setOnline(page, true);
+  await page.getByRole('progressbar').waitFor();
+  await checkScreen(page, 'leagues-loading');
+});
+
 test('settings', async ({ openApp }) => {
   const page = await openApp(await signIn('maya@example.com'));
   await openTab(page, 'Profile');
