@@ -65,6 +65,7 @@ test('a guest who plays twice, signs up and is linked has 2 career games', async
   const mike = await createUser('Mike Ross');
   await createFriendship(ana, mike);
   const anaPage = await openApp(ana, { link: 'runback://guests' });
+  await openTab(anaPage, 'My guests');
   await pressButton(anaPage, "Offer Big Mike's games");
   await pressButton(anaPage, `Mike Ross, @${mike.handle}`);
   await pressButton(anaPage, 'Send offer');

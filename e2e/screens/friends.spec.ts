@@ -135,6 +135,7 @@ test('a received guest offer', async ({ openApp }) => {
 
 test('guests without data', async ({ openApp }) => {
   const page = await openApp(await signIn('rookie@example.com'), { link: 'runback://guests' });
+  await openTab(page, 'My guests');
   await getVisibleText(page, 'No guests yet').waitFor();
   await checkScreen(page, 'guests-empty');
 });
@@ -143,6 +144,7 @@ test('a guest with a long name and no possible recipient', async ({ openApp }) =
   const ana = await createUser();
   await createGuestWins(ana, LONG_NAME, 1);
   const page = await openApp(ana, { link: 'runback://guests' });
+  await openTab(page, 'My guests');
   await pressButton(page, /^Offer/);
   await getVisibleText(page, 'Nobody to choose').waitFor();
   await checkScreen(page, 'guests-recipient-empty');

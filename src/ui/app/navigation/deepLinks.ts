@@ -14,7 +14,7 @@ function findListDestination(resourceName: string): Destination | null {
     case 'friends':
       return { name: 'Friends' };
     case 'guests':
-      return { name: 'Guests' };
+      return { name: 'Guests', params: { tab: 'incoming' } };
     case 'squads':
       return { name: 'Tabs', params: { screen: 'Squads' } };
     default:

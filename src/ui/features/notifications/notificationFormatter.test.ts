@@ -58,7 +58,7 @@ test.each([
   ['squad_invite', 'Tabs', { screen: 'Squads' }],
   ['drafted', 'Game', { gameId: SUBJECT_ID }],
   ['tagged', 'HighlightList', { source: { type: 'game', gameId: SUBJECT_ID } }],
-  ['guest_link', 'Guests', undefined],
+  ['guest_link', 'Guests', { tab: 'incoming' }],
   ['champion', 'SeasonDetail', { seasonId: SUBJECT_ID }],
   ['chat', 'SquadDetail', { squadId: SQUAD_ID, tab: 'chat' }],
 ])('opens %s at %s from its link and from the list', (kind, name, params) => {

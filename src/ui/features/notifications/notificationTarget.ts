@@ -43,7 +43,7 @@ export function getNotificationTarget({ kind, squad, run, game, season }: Notifi
     return { url: 'runback://friends', openScreen: navigation => navigation.push('Friends') };
   }
   if (kind === 'guest_link') {
-    return { url: 'runback://guests', openScreen: navigation => navigation.push('Guests') };
+    return { url: 'runback://guests', openScreen: navigation => navigation.push('Guests', { tab: 'incoming' }) };
   }
   return { url: 'runback://squads', openScreen: navigation => navigation.popTo('Tabs', { screen: 'Squads' }) };
 }

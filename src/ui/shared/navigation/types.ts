@@ -32,7 +32,7 @@ export type StackParams = {
   EditProfile: undefined;
   Friends: undefined;
   Leaderboard: undefined;
-  Guests: undefined;
+  Guests: { tab: 'incoming' } | undefined;
 
   SquadDetail: { squadId: string; tab?: SquadTab };
   SquadEditor: { squadId: string } | undefined;

@@ -1,36 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGuestLinks, useGuests } from '@data/people/queries';
-import { Screen, ScreenHeader, ScrollContent, Skeleton, Tabs } from '@ui/shared/components';
+import { Screen, ScreenHeader, Tabs } from '@ui/shared/components';
+import type { ScreenProps } from '@ui/shared/navigation/types';
 import { GuestList } from '../components/GuestList';
 import { GuestOfferList } from '../components/GuestOfferList';
 
 const TAB_KEYS = ['guests', 'incoming', 'outgoing'] as const;
 
-/** Opens on the received offers when there are any. The first tab is chosen once, after one attempt to load them. */
-export function GuestsScreen(): ReactNode {
+export function GuestsScreen({ route }: ScreenProps<'Guests'>): ReactNode {
   const { t } = useTranslation();
   const guestsQuery = useGuests();
-  const { data: offers = [], isLoading, failureCount } = useGuestLinks('incoming');
-  const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>();
-  if (tabKey === undefined && (!isLoading || failureCount > 0)) {
-    setTabKey(offers.length > 0 ? 'incoming' : 'guests');
-  }
-
-  function renderTab(): ReactNode {
-    if (tabKey === undefined) {
-      return (
-        <ScrollContent>
-          <Skeleton rowCount={6} />
-        </ScrollContent>
-      );
-    }
-    return tabKey === 'guests' ? (
-      <GuestList guestsQuery={guestsQuery} />
-    ) : (
-      <GuestOfferList key={tabKey} direction={tabKey} />
-    );
-  }
+  const { data: offers = [] } = useGuestLinks('incoming');
+  const [tabKey, setTabKey] = useState<(typeof TAB_KEYS)[number]>(route.params?.tab ?? 'guests');
 
   return (
     <Screen header={<ScreenHeader title={t('friends.guests.title')} />}>
@@ -41,10 +23,10 @@ export function GuestsScreen(): ReactNode {
           count: key === 'incoming' ? offers.length : 0,
           isCountUnread: true,
         }))}
-        selectedKey={tabKey ?? 'guests'}
+        selectedKey={tabKey}
         onSelect={setTabKey}
       />
-      {renderTab()}
+      {tabKey === 'guests' ? <GuestList guestsQuery={guestsQuery} /> : <GuestOfferList key={tabKey} direction={tabKey} />}
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function GuestOfferNotice(): ReactNode {
         subtitle={t('profile.guestOffer', { hostName: link.host.displayName })}
         leading={<Avatar name={link.guestName} />}
         hasChevron
-        onPress={() => navigation.navigate('Guests')}
+        onPress={() => navigation.navigate('Guests', { tab: 'incoming' })}
       />
     </CardList>
   );
