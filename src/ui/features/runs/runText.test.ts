@@ -23,7 +23,7 @@ test.each([
 test('shares the time, location, note, headcount and link of a run', () => {
   const run = buildRun({ startsAt, lat: 40.801, lng: -73.972, note: 'Bring a dark shirt.', capacity: 10 });
 
-  expect(formatShareText(run).split('\n')).toEqual([
+  expect(formatShareText(run, new Date('2027-01-12T12:00')).split('\n')).toEqual([
     'Basketball with Tuesday Hoops',
     'Tue, Jan 12 · 6:30\u00a0PM',
     'Riverside Park, Court 2 (40.801, -73.972)',
@@ -34,7 +34,7 @@ test('shares the time, location, note, headcount and link of a run', () => {
 });
 
 test('ends the shared text of a cancelled run with its status', () => {
-  expect(formatShareText(buildRun({ startsAt, status: 'cancelled' }))).toMatch(/\nCancelled$/);
+  expect(formatShareText(buildRun({ startsAt, status: 'cancelled' }), NOW)).toMatch(/\nCancelled$/);
 });
 
 test.each([

@@ -6,10 +6,11 @@ import { t } from 'i18next';
 import type { Run, RunRecapPlayer, RunSummary } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
 import { findCoordinates, formatCoordinates, type Coordinates } from '@domain/runs/coordinates';
+import { isRsvpOpen } from '@domain/runs/timing';
 import { getSportConfig } from '@domain/sports';
 import { formatTime, formatWeekdayDate } from '@ui/shared/format/dates';
 import { getPlayerName } from '@ui/shared/games/playerNames';
-import { formatHeadcount } from '@ui/shared/runs/runLabels';
+import { formatHeadcount, getRunBadge } from '@ui/shared/runs/runLabels';
 
 const WEEK_NAME_BY_OFFSET: Partial<Record<number, 'last' | 'current' | 'next'>> = {
   [-1]: 'last',
@@ -55,15 +56,15 @@ export function formatPin({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(4)}, ${lng.toFixed(4)}`.replace(/-/g, '−');
 }
 
-export function formatShareText(run: Run): string {
+export function formatShareText(run: Run, now: Date): string {
   const coordinates = findCoordinates(run);
   const lines = [
     t('runs.detail.shareHeading', { sport: getSportConfig(run.sport).label, squadName: run.squadName }),
     formatDateTime(run.startsAt),
     coordinates ? `${run.locationText} (${formatCoordinates(coordinates)})` : run.locationText,
     run.note,
-    run.status === 'scheduled' ? formatHeadcount(run) : t(`runs.statuses.${run.status}`),
-    run.status === 'scheduled' && t('runs.detail.shareLink', { url: `runback://runs/${run.id}` }),
+    isRsvpOpen(run, now) ? formatHeadcount(run) : getRunBadge(run, now).label,
+    isRsvpOpen(run, now) && t('runs.detail.shareLink', { url: `runback://runs/${run.id}` }),
   ];
   return lines.filter(Boolean).join('\n');
 }

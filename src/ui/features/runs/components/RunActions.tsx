@@ -31,7 +31,7 @@ export function RunActions({ run, now }: { run: Run; now: Date }): ReactNode {
   const navigation = useAppNavigation();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const addToCalendar = useAction(() => exportCalendarEvent(session, run.id));
-  const shareRun = useAction(() => session.device.sharing.shareText(formatShareText(run)));
+  const shareRun = useAction(() => session.device.sharing.shareText(formatShareText(run, now)));
   const closeSheet = (): void => setSheetName(null);
 
   const { id: runId, squadId } = run;
