@@ -98,20 +98,20 @@ test('linking a game clears an overdue run', async ({ openApp }) => {
 });
 
 test('a waitlisted player moves up when the host gives up their spot', async ({ openApp }) => {
-  const [host, member, latecomer] = await Promise.all(
+  const [host, member, waitlistedMember] = await Promise.all(
     ['Ana Bell', 'Ben Cole', 'Cy Diaz'].map(name => createUser(name)),
   );
-  const run = await createRun(host, await createSquad(host, [member, latecomer]), { capacity: 2 });
+  const run = await createRun(host, await createSquad(host, [member, waitlistedMember]), { capacity: 2 });
   await sendRsvp(member, run);
   const hostPage = await openApp(host, { link: getRunLink(run) });
-  const latecomerPage = await openApp(latecomer, { link: getRunLink(run) });
-  await selectOption(latecomerPage, 'Going');
+  const waitlistedPage = await openApp(waitlistedMember, { link: getRunLink(run) });
+  await selectOption(waitlistedPage, 'Going');
   await expect(getButton(hostPage, 'Cy Diaz, Waitlist #1')).toBeVisible();
 
   await selectOption(hostPage, 'Out');
   await pressButton(hostPage, 'Give up spot');
 
-  await expect(getButton(latecomerPage, 'Cy Diaz')).toBeVisible();
+  await expect(getButton(waitlistedPage, 'Cy Diaz')).toBeVisible();
 });
 
 test("a weekly run is saved at the picked time in the phone's time zone, with its pin", async ({ openApp }) => {

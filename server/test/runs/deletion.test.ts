@@ -40,8 +40,8 @@ test("keeps a deleted host's past run, without a host", async () => {
 
   await deleteUser(host);
 
-  const keptRun = await getRun(ana, run);
-  assert.deepEqual([keptRun.status, keptRun.host], ['scheduled', null]);
+  const storedRun = await getRun(ana, run);
+  assert.deepEqual([storedRun.status, storedRun.host], ['scheduled', null]);
 });
 
 test('promotes a waitlisted player when a going player is deleted', async () => {

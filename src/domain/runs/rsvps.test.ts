@@ -1,6 +1,6 @@
 import { buildRsvp, buildRun } from '@testing/builders/runs';
 import { buildUserSummary } from '@testing/builders/users';
-import { applyRsvp, hasContestedSpot } from './rsvps';
+import { applyRsvp, needsAnswerConfirmation } from './rsvps';
 
 const viewer = buildUserSummary();
 const ben = buildUserSummary({ id: 'ben', displayName: 'Ben Cole' });
@@ -45,9 +45,9 @@ test('keeps the spot of a viewer who repeats going', () => {
 });
 
 test('reports a spot as contested while another player is waitlisted', () => {
-  expect(hasContestedSpot(buildRunWithWaitlist())).toBe(true);
+  expect(needsAnswerConfirmation(buildRunWithWaitlist())).toBe(true);
 });
 
 test('does not report a spot in a full run without a waitlist as contested', () => {
-  expect(hasContestedSpot(buildRun({ capacity: 1 }))).toBe(false);
+  expect(needsAnswerConfirmation(buildRun({ capacity: 1 }))).toBe(false);
 });

@@ -7,7 +7,7 @@ export function isFull({ capacity, headcount }: RunSummary): boolean {
 }
 
 /** True when another answer would hand the viewer's spot to a waitlisted player. */
-export function hasContestedSpot(run: Run): boolean {
+export function needsAnswerConfirmation(run: Run): boolean {
   const isInHeadcount = run.viewerAnswer === 'going' && run.viewerWaitlistPosition === null;
   return isInHeadcount && run.rsvps.some(rsvp => rsvp.waitlistPosition !== null);
 }

@@ -6,7 +6,7 @@ import { requestNotificationPermissionOnce } from '@data/notifications/permissio
 import { setRsvp } from '@data/runs/mutations';
 import { useSession } from '@data/session/contexts';
 import type { RsvpAnswer, Run } from '@domain/generated/api';
-import { hasContestedSpot, isFull } from '@domain/runs/rsvps';
+import { needsAnswerConfirmation, isFull } from '@domain/runs/rsvps';
 import { Banner, ConfirmationSheet, Icon, Row, Text, Touchable } from '@ui/shared/components';
 import { mdiCheck, mdiClose, mdiHelp, mdiTimerSand } from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
@@ -85,7 +85,7 @@ export function RsvpBar({ run }: { run: Run }): ReactNode {
     if (answer === run.viewerAnswer) {
       return;
     }
-    if (hasContestedSpot(run)) {
+    if (needsAnswerConfirmation(run)) {
       setUnconfirmedAnswer(answer);
     } else {
       rsvp.run(answer);
