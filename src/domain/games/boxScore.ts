@@ -1,6 +1,7 @@
 import type { Game, GamePlayer, Team } from '../generated/api';
 import { getSportConfig, type StatType } from '../sports';
 import { getTeamScore } from './score';
+import { findStatType } from './statTypes';
 
 const MIN_STAT_COLUMN_COUNT = 3;
 
@@ -35,6 +36,8 @@ export function hasPlayerStats({ events }: Game): boolean {
 export interface TeamBoxScore {
   /** Highest scorer first. */
   rows: BoxScoreRow[];
+  /** Set in a sport whose points are goals. It then names the points, and is not among `columns`. */
+  goalStatType: StatType | undefined;
   columns: StatType[];
   /** From team events and the opponents' own goals. */
   uncreditedPoints: number;
@@ -56,11 +59,13 @@ export function calculateTeamBoxScore(game: Game, team: Team): TeamBoxScore {
   const rows = calculateBoxScore(game)
     .filter(row => row.player.team === team)
     .sort((first, second) => second.points - first.points);
-  const columns = listColumns(game);
+  const goalStatType = findStatType(game.sport, 'goal');
+  const columns = listColumns(game).filter(column => column !== goalStatType);
   const points = getTeamScore(game, team);
   const sumCounts = (statKey: string): number => rows.reduce((sum, row) => sum + (row.statCounts[statKey] ?? 0), 0);
   return {
     rows,
+    goalStatType,
     columns,
     uncreditedPoints: rows.reduce((remainder, row) => remainder - row.points, points),
     total: { points, statCounts: Object.fromEntries(columns.map(({ key }) => [key, sumCounts(key)])) },

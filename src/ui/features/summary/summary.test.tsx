@@ -45,6 +45,13 @@ test('lists the points that no player is credited with', async () => {
   expect(screen.getByLabelText('Team points 3')).toBeOnTheScreen();
 });
 
+test('shows the points of a soccer game once, as goals', async () => {
+  await openSummary({ sport: 'soccer', events: [buildEvent({ statKey: 'goal', points: 1 })] });
+
+  const headings = screen.getAllByText(/^(G|PTS)$/, { includeHiddenElements: true });
+  expect(headings.map(heading => heading.props.children)).toEqual(['G', 'G']);
+});
+
 test('shows no table of zeros for a game without player stats', async () => {
   await openSummary({ events: [buildTeamEvent({ points: 11 })] });
 

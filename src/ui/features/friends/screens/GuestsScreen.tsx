@@ -26,7 +26,11 @@ export function GuestsScreen({ route }: ScreenProps<'Guests'>): ReactNode {
         selectedKey={tabKey}
         onSelect={setTabKey}
       />
-      {tabKey === 'guests' ? <GuestList guestsQuery={guestsQuery} /> : <GuestOfferList key={tabKey} direction={tabKey} />}
+      {tabKey === 'guests' ? (
+        <GuestList guestsQuery={guestsQuery} />
+      ) : (
+        <GuestOfferList key={tabKey} direction={tabKey} />
+      )}
     </Screen>
   );
 }

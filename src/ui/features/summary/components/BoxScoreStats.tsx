@@ -14,14 +14,15 @@ const END_PADDING = 10;
 const MAX_WIDTH_RATIO = 0.43;
 
 /** Shows a whole number of columns, and scrolls sideways to the others. Screen readers get them from the names. */
-export function BoxScoreStats({ rows, columns, uncreditedPoints, total }: TeamBoxScore): ReactNode {
+export function BoxScoreStats({ rows, goalStatType, columns, uncreditedPoints, total }: TeamBoxScore): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { headerStyle, getRowStyle } = useBoxScoreRowStyle();
   const { width, fontScale } = useWindowDimensions();
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
   const cellWidth = CELL_WIDTH * fontScale;
-  const headings = [t('summary.boxScore.pointsAbbreviation'), ...columns.map(column => column.abbreviation)];
+  const pointsHeading = goalStatType?.abbreviation ?? t('summary.boxScore.pointsAbbreviation');
+  const headings = [pointsHeading, ...columns.map(column => column.abbreviation)];
   const visibleCount = Math.min(headings.length, Math.floor((width * MAX_WIDTH_RATIO) / cellWidth));
 
   function renderCell(value: string | number, variant: TextVariant, key?: string): ReactNode {
