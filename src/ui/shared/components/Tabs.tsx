@@ -56,7 +56,7 @@ export function Tabs<Key extends string>({ tabs, selectedKey, onSelect, isInside
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.tabs, isNarrowLayout && styles.narrowTabs]}
+        contentContainerStyle={[styles.tabs, isNarrowLayout && styles.narrowTabs, hasLargeText && styles.largeTextTabs]}
       >
         {tabs.map(({ key, label, count = 0, isCountUnread }) => (
           <Touchable
@@ -87,6 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   insideGutter: { marginHorizontal: -spacing.gutter },
   tabs: { flexGrow: 1, paddingHorizontal: spacing.md },
   narrowTabs: { paddingHorizontal: spacing.xs },
+  largeTextTabs: { width: '100%', flexWrap: 'wrap' },
   tab: { flexGrow: 1, paddingHorizontal: spacing.xs + spacing.xxs },
   largeTextTab: { paddingHorizontal: spacing.sm + spacing.xxs, paddingVertical: spacing.xs },
   badge: {

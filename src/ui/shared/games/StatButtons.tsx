@@ -5,6 +5,7 @@ import { getOpposingTeam } from '@domain/games/score';
 import type { Sport, Team } from '@domain/generated/api';
 import { getSportConfig, type StatType } from '@domain/sports';
 import { Column, Row, Text, Touchable } from '../components';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { createThemedStyles, radius, sizes, spacing, useTheme } from '../theme';
 import { TEAM_COLORS } from './teamColors';
 
@@ -21,10 +22,11 @@ function isScoringStat(statType: StatType): boolean {
   return statType.points > 0 && !statType.creditsOpponent;
 }
 
-/** Three columns, or two for four children. A cell widens when its label needs more room. */
+/** Three columns, or two for four children and with large text. A cell widens when its label needs more room. */
 function ButtonGrid({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
-  const cellStyle = Children.count(children) === 4 ? styles.halfCell : styles.thirdCell;
+  const hasLargeText = useHasLargeText();
+  const cellStyle = hasLargeText || Children.count(children) === 4 ? styles.halfCell : styles.thirdCell;
   return (
     <Row wrap align="stretch" style={styles.grid}>
       {Children.map(children, child => (

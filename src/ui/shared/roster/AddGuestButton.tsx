@@ -6,6 +6,7 @@ import type { DraftDestination } from '@domain/draft/draft';
 import { Button, CardList, Chip, ChipRow, Row, Sheet, SheetTitle, SwitchRow, TextField } from '../components';
 import { getPlayerName } from '../games/playerNames';
 import { mdiAccountPlusOutline } from '../generated/icons';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useGuestsForm, type AddGuestsProps, type GuestsForm } from './useGuestsForm';
 
 function GuestsFields({ form, destinations }: { form: GuestsForm; destinations: DraftDestination[] }): ReactNode {
@@ -59,6 +60,7 @@ function GuestsFields({ form, destinations }: { form: GuestsForm; destinations: 
 /** Opens a sheet that takes one name or a pasted list. The text stays when the sheet closes without a submit. */
 export function AddGuestButton(props: AddGuestsProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const [isOpen, setIsOpen] = useState(false);
 
   function closeSheet(): void {
@@ -70,7 +72,7 @@ export function AddGuestButton(props: AddGuestsProps): ReactNode {
   return (
     <>
       <Button
-        label={t('startGame.guests.shortAction')}
+        label={t(hasLargeText ? 'startGame.guests.action' : 'startGame.guests.shortAction')}
         accessibilityLabel={t('startGame.guests.action')}
         icon={mdiAccountPlusOutline}
         variant="secondary"

@@ -5,7 +5,7 @@ import { StateView } from '@ui/shared/components';
 import { mdiImageOffOutline } from '@ui/shared/generated/icons';
 import { DarkTheme } from '@ui/shared/media/DarkTheme';
 import type { ScreenProps } from '@ui/shared/navigation/types';
-import { THEMES } from '@ui/shared/theme';
+import { spacing, THEMES } from '@ui/shared/theme';
 import { ImageViewerHeader } from '../components/ImageViewerHeader';
 import { ZoomableImage } from '../components/ZoomableImage';
 import type { Size } from '../hooks/useZoomGestures';
@@ -38,13 +38,14 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
           <ActivityIndicator aria-label={t('common.loading')} size="large" color={THEMES.dark.colors.text} />
         )}
         {load.status === 'failed' && (
-          <StateView
+          <View style={styles.error}>
+<StateView
             icon={mdiImageOffOutline}
             iconColor="textSecondary"
             title={t('chat.imageViewer.errorTitle')}
             message={t('chat.imageViewer.errorMessage')}
             action={{ label: t('common.retry'), onPress: () => setLoad({ status: 'loading' }) }}
-          />
+          /></View>
         )}
         {load.status === 'loaded' && <ZoomableImage uri={uri} sourceSize={load.size} onDismiss={closeViewer} />}
         <ImageViewerHeader {...route.params} canShare={load.status === 'loaded'} />
@@ -55,4 +56,5 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
 
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'center', backgroundColor: THEMES.dark.colors.scrim },
+  error: { paddingHorizontal: spacing.gutter },
 });

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Icon } from '@ui/shared/components';
 import { mdiCrown } from '@ui/shared/generated/icons';
+import { spacing } from '@ui/shared/theme';
 import { ProWordmark } from './ProWordmark';
 
 export function PaywallHeading({ hasArtwork, children }: PropsWithChildren<{ hasArtwork: boolean }>): ReactNode {
@@ -18,4 +19,4 @@ export function PaywallHeading({ hasArtwork, children }: PropsWithChildren<{ has
   );
 }
 
-const styles = StyleSheet.create({ heading: { flexGrow: 1 } });
+const styles = StyleSheet.create({ heading: { flexGrow: 1, paddingBottom: spacing.xs } });
