@@ -1,5 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { mdiLockOutline } from '../generated/icons';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 import { QueryContent, type QueryState } from './QueryContent';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
@@ -32,5 +34,7 @@ export function EditorFallback({
 }
 
 export function ReadOnlyState({ title, message }: { title: string; message: string }): ReactNode {
-  return <StateView icon={mdiLockOutline} iconColor="textSecondary" title={title} message={message} />;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return <StateView icon={mdiLockOutline} iconColor="textSecondary" title={title} message={message} action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }} />;
 }

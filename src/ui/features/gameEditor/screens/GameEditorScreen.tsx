@@ -10,14 +10,13 @@ import {
   Column,
   getVisibleData,
   QueryFallback,
+  ReadOnlyState,
   Screen,
   ScreenHeader,
   ScrollContent,
   Skeleton,
-  StateView,
   Tabs,
 } from '@ui/shared/components';
-import { mdiLockOutline } from '@ui/shared/generated/icons';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useCurrentTime } from '@ui/shared/hooks/useCurrentTime';
 import type { ScreenProps } from '@ui/shared/navigation/types';
@@ -63,7 +62,7 @@ function GameEditor({ game, isLocal }: { game: Game; isLocal: boolean }): ReactN
 }
 
 /** Serves a live game and a final one. Each change takes effect at once. */
-export function GameEditorScreen({ route, navigation }: ScreenProps<'GameEditor'>): ReactNode {
+export function GameEditorScreen({ route }: ScreenProps<'GameEditor'>): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const now = useCurrentTime();
@@ -77,12 +76,9 @@ export function GameEditorScreen({ route, navigation }: ScreenProps<'GameEditor'
     <Screen header={<ScreenHeader title={t('gameEditor.title')} />}>
       <ScrollContent>
         {game ? (
-          <StateView
-            icon={mdiLockOutline}
-            iconColor="textSecondary"
+          <ReadOnlyState
             title={t('gameEditor.lockedTitle')}
             message={t('gameEditor.lockedMessage', { hours: LIMITS.game.editWindowHours })}
-            action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
           />
         ) : (
           <QueryFallback query={query} skeleton={<Skeleton cardHeights={[96]} rowCount={6} />} />
