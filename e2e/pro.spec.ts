@@ -123,7 +123,7 @@ test.describe('the Film Room', () => {
 
   test('filters by tagged player', async ({ openApp }) => {
     const page = await openFilmRoom(openApp);
-    await pressButton(page, 'Player, All players');
+    await pressButton(page, 'Player, Anyone');
 
     await pressButton(page, 'Cleo Diaz, 1 highlight');
 

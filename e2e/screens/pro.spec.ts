@@ -73,7 +73,7 @@ test('Film Room', async ({ openApp }) => {
   await page.getByRole('button', { name: /3 highlights$/ }).waitFor();
   await checkScreen(page, 'film-room-games');
 
-  await pressButton(page, 'Player, All players');
+  await pressButton(page, 'Player, Anyone');
   await checkScreen(page, 'film-room-players');
 
   await page.getByRole('button', { name: /^Sam Okafor/ }).click();

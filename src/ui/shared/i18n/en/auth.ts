@@ -3,7 +3,7 @@ export const auth = {
   tagline: 'Keep score, build your record.',
   email: { label: 'Email', placeholder: 'you@example.com', invalid: 'Enter an email like you@example.com.' },
   requestCode: 'Email me a code',
-  noPassword: 'No password. We send a 6-digit code.',
+  noPassword: 'No password. We send a code.',
   code: {
     title: 'Check your email',
     sentTo: 'We sent a 6-digit code to',

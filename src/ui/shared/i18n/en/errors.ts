@@ -42,7 +42,7 @@ export const errors = {
   game_deleted: 'This game was deleted.',
   payload_too_large: "That's too large to send.",
   rate_limited: 'Too many tries. Wait a little and try again.',
-  internal_error: 'Runback ran into a problem. Try again.',
+  internal_error: 'Runback ran into a problem. Try\u00a0again.',
   service_unavailable: 'Runback is unavailable right now. Try again soon.',
   store_unavailable: "Can't reach the store right now. Try again soon.",
   storage_full: "Runback can't take uploads right now. Try again later.",

@@ -114,7 +114,7 @@ export const highlights = {
     game: 'Game',
     player: 'Player',
     allGames: 'All games',
-    allPlayers: 'All players',
+    allPlayers: 'Anyone',
     emptyTitle: 'No film yet',
     emptyMessage: 'Every highlight you record or are tagged in collects here.',
     emptyAction: 'Start Game',
