@@ -36,5 +36,13 @@ export function EditorFallback({
 export function ReadOnlyState({ title, message }: { title: string; message: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  return <StateView icon={mdiLockOutline} iconColor="textSecondary" title={title} message={message} action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }} />;
+  return (
+    <StateView
+      icon={mdiLockOutline}
+      iconColor="textSecondary"
+      title={title}
+      message={message}
+      action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
+    />
+  );
 }

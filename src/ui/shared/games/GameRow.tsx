@@ -10,7 +10,7 @@ import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { spacing } from '../theme';
 import { formatGameTitle, listStatPhrases } from './gameText';
-import { formatLiveStatus, LiveBadge } from './LiveBadge';
+import { formatLiveStatus, GameStatusBadge } from './GameStatusBadge';
 import { SyncBadge } from './SyncBadge';
 import { TEAM_COLORS } from './teamColors';
 
@@ -84,7 +84,7 @@ export function GameRow({ game, title = formatGameTitle(game), isDayHidden = fal
         </Text>
         {(game.status === 'live' || game.syncStatus !== 'synced') && (
           <Row wrap gap="xs" style={styles.badges}>
-            {game.status === 'live' && <LiveBadge game={game} />}
+            {game.status === 'live' && <GameStatusBadge game={game} />}
             <SyncBadge status={game.syncStatus} />
           </Row>
         )}

@@ -39,13 +39,14 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
         )}
         {load.status === 'failed' && (
           <View style={styles.error}>
-<StateView
-            icon={mdiImageOffOutline}
-            iconColor="textSecondary"
-            title={t('chat.imageViewer.errorTitle')}
-            message={t('chat.imageViewer.errorMessage')}
-            action={{ label: t('common.retry'), onPress: () => setLoad({ status: 'loading' }) }}
-          /></View>
+            <StateView
+              icon={mdiImageOffOutline}
+              iconColor="textSecondary"
+              title={t('chat.imageViewer.errorTitle')}
+              message={t('chat.imageViewer.errorMessage')}
+              action={{ label: t('common.retry'), onPress: () => setLoad({ status: 'loading' }) }}
+            />
+          </View>
         )}
         {load.status === 'loaded' && <ZoomableImage uri={uri} sourceSize={load.size} onDismiss={closeViewer} />}
         <ImageViewerHeader {...route.params} canShare={load.status === 'loaded'} />

@@ -5,7 +5,7 @@ import { isUnfinished } from '@domain/games/listItems';
 import { Card, Column, Icon, Row, SportTile, Text, Touchable } from '@ui/shared/components';
 import { formatRelativeDay } from '@ui/shared/format/dates';
 import { formatGameTitle } from '@ui/shared/games/gameText';
-import { LiveBadge } from '@ui/shared/games/LiveBadge';
+import { GameStatusBadge } from '@ui/shared/games/GameStatusBadge';
 import { SyncBadge } from '@ui/shared/games/SyncBadge';
 import { mdiChevronRight } from '@ui/shared/generated/icons';
 import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
@@ -36,7 +36,7 @@ export function LiveGameCard({ game }: { game: ListedGame }): ReactNode {
               {title}
             </Text>
             <Row wrap gap="sm">
-              <LiveBadge game={game} />
+              <GameStatusBadge game={game} />
               {!isInProgress && (
                 <Text variant="secondary" color="textSecondary">
                   {formatRelativeDay(game.startedAt)}

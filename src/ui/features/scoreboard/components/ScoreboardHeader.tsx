@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Game } from '@domain/generated/api';
 import { getSportConfig } from '@domain/sports';
 import { Column, Row, ScreenHeader, Text } from '@ui/shared/components';
-import { LiveBadge } from '@ui/shared/games/LiveBadge';
+import { GameStatusBadge } from '@ui/shared/games/GameStatusBadge';
 import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
 
 interface ScoreboardHeaderProps extends Pick<Game, 'sport' | 'startedAt' | 'targetScore' | 'winByTwo'> {
@@ -31,7 +31,7 @@ export const ScoreboardHeader = memo(function ScoreboardHeader({
       backButton="minimize"
       title={
         <Row gap="sm">
-          <LiveBadge game={{ status: 'live', startedAt }} />
+          <GameStatusBadge game={{ status: 'live', startedAt }} />
           <Column style={styles.title}>
             <Text role="heading" variant="sectionTitle" numberOfLines={2}>
               {title}

@@ -10,7 +10,7 @@ export function formatLiveStatus(game: LiveGame): string {
   return t(isUnfinished(game, new Date()) ? 'home.liveGame.unfinished' : 'home.liveGame.live');
 }
 
-export function LiveBadge({ game }: { game: LiveGame }): ReactNode {
+export function GameStatusBadge({ game }: { game: LiveGame }): ReactNode {
   const isInProgress = !isUnfinished(game, new Date());
   return <Badge label={formatLiveStatus(game)} color={isInProgress ? 'primary' : 'warning'} isSolid={isInProgress} />;
 }
