@@ -8,6 +8,7 @@ export * from './ConfirmationSheet';
 export * from './DateTimeField';
 export * from './DiscardGuard';
 export * from './EditorFallback';
+export * from './EditorLayout';
 export * from './Field';
 export * from './HeroCard';
 export * from './Icon';

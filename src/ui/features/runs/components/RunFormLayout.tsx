@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button, DiscardGuard, Screen, ScreenHeader, ScrollContent } from '@ui/shared/components';
+import { DiscardGuard, EditorLayout, ScrollContent } from '@ui/shared/components';
 import type { Action } from '@ui/shared/hooks/useAction';
 import type { RunFormState } from '../hooks/useRunForm';
 import { RunFormFields } from './RunFormFields';
@@ -23,19 +22,14 @@ export function RunFormLayout({
   submit,
   children,
 }: PropsWithChildren<RunFormLayoutProps>): ReactNode {
-  const { t } = useTranslation();
   return (
-    <Screen
-      header={<ScreenHeader title={title} backButton="close" />}
-      footer={<Button label={submitLabel} onPress={submit.run} isPending={submit.isPending} />}
-      offlineMessage={t('common.states.offlineForm')}
-    >
+    <EditorLayout title={title} submitLabel={submitLabel} submit={submit}>
       <ScrollContent gap="lg">
         <RunPreview control={form.control} squadName={squadName} />
         {children}
         <RunFormFields form={form} />
       </ScrollContent>
       <DiscardGuard hasUnsavedChanges={form.hasChanges && !submit.isPending} />
-    </Screen>
+    </EditorLayout>
   );
 }

@@ -4,16 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Season } from '@domain/generated/api';
 import { LIMITS, SPORTS } from '@domain/generated/catalog';
 import { getSportConfig } from '@domain/sports';
-import {
-  Button,
-  DiscardGuard,
-  Field,
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-  SportChips,
-  TextField,
-} from '@ui/shared/components';
+import { DiscardGuard, EditorLayout, Field, ScrollContent, SportChips, TextField } from '@ui/shared/components';
 import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { useSeasonForm } from '../hooks/useSeasonForm';
 import { SeasonDateFields } from './SeasonDateFields';
@@ -24,21 +15,10 @@ export function SeasonForm({ squadId, season }: { squadId: string; season?: Seas
   const isNarrow = useIsNarrowLayout();
   const { control, isDirty, submit } = useSeasonForm(squadId, season);
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t(season ? 'seasons.editor.editTitle' : 'seasons.editor.createTitle')}
-          backButton="close"
-        />
-      }
-      footer={
-        <Button
-          label={t(season ? 'common.save' : 'seasons.editor.start')}
-          onPress={submit.run}
-          isPending={submit.isPending}
-        />
-      }
-      offlineMessage={t('common.states.offlineForm')}
+    <EditorLayout
+      title={t(season ? 'seasons.editor.editTitle' : 'seasons.editor.createTitle')}
+      submitLabel={t(season ? 'common.save' : 'seasons.editor.start')}
+      submit={submit}
     >
       <ScrollContent gap="lg">
         {!isNarrow && <SeasonPreviewCard control={control} />}
@@ -79,6 +59,6 @@ export function SeasonForm({ squadId, season }: { squadId: string; season?: Seas
         />
       </ScrollContent>
       <DiscardGuard hasUnsavedChanges={isDirty && !submit.isPending} />
-    </Screen>
+    </EditorLayout>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Squad } from '@domain/generated/api';
 import { LIMITS } from '@domain/generated/catalog';
-import { Button, DiscardGuard, Screen, ScreenHeader, ScrollContent, StateView, TextField } from '@ui/shared/components';
+import { DiscardGuard, EditorLayout, ScrollContent, StateView, TextField } from '@ui/shared/components';
 import { mdiShieldAccountOutline } from '@ui/shared/generated/icons';
 import type { ScreenProps } from '@ui/shared/navigation/types';
 import { SquadBoundary } from '../components/SquadBoundary';
@@ -13,18 +13,10 @@ function SquadForm({ squad }: { squad?: Squad }): ReactNode {
   const { t } = useTranslation();
   const { control, isDirty, submit } = useSquadForm(squad);
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t(squad ? 'squads.editor.editTitle' : 'squads.editor.createTitle')} backButton="close" />
-      }
-      footer={
-        <Button
-          label={t(squad ? 'common.save' : 'squads.editor.create')}
-          onPress={submit.run}
-          isPending={submit.isPending}
-        />
-      }
-      offlineMessage={t('common.states.offlineForm')}
+    <EditorLayout
+      title={t(squad ? 'squads.editor.editTitle' : 'squads.editor.createTitle')}
+      submitLabel={t(squad ? 'common.save' : 'squads.editor.create')}
+      submit={submit}
     >
       <ScrollContent gap="xl">
         <TextField
@@ -48,7 +40,7 @@ function SquadForm({ squad }: { squad?: Squad }): ReactNode {
         )}
       </ScrollContent>
       <DiscardGuard hasUnsavedChanges={isDirty && !submit.isPending} />
-    </Screen>
+    </EditorLayout>
   );
 }
 
