@@ -3,7 +3,7 @@ import { checkScreen } from '../support/checkScreen';
 import { startGame } from '../support/draft';
 import { test } from '../support/fixtures';
 import { failRequests, getButton, openTab, pressButton, setOnline, stallRequests } from '../support/phone';
-import { completeProfileSetup, requestCode } from '../support/signIn';
+import { completeProfileSetup, requestCode, signInWithCode } from '../support/signIn';
 
 test('sign-in', async ({ openApp }) => {
   const page = await openApp();
@@ -42,6 +42,15 @@ test('code entry', async ({ openApp }) => {
   await stallRequests(page, '**/me');
   await pressButton(page, 'Retry');
   await checkScreen(page, 'account-loading');
+});
+
+// React logs a render error, which would fail a test that uses `openApp`.
+test('render error', async ({ page }) => {
+  await page.route('**/runs?filter=mine', route => route.fulfill({ json: { items: [null], nextCursor: null } }));
+  await page.goto('/app.html');
+  await signInWithCode(page, (await createUser()).email);
+  await page.getByText('Something broke').waitFor();
+  await checkScreen(page, 'crash');
 });
 
 test('profile setup', async ({ openApp }) => {

@@ -54,6 +54,12 @@ test('summary of a three-digit tie with long names, seen by a drafted stranger',
   await checkScreen(await openSummary(openApp, player, game), 'summary-tie');
 });
 
+test('summary of a soccer game', async ({ openApp }) => {
+  const host = await createUser();
+  const game = await createFinalGame(host, { sport: 'soccer', plays: [{ playerIndex: 0, statKey: 'goal' }] });
+  await checkScreen(await openSummary(openApp, host, game), 'summary-soccer');
+});
+
 test('editor of plays', async ({ openApp }) => {
   const page = await openDemoSummary(openApp);
   await pressButton(page, 'Edit game');
