@@ -12,8 +12,8 @@ export interface SmtpInbox {
   close(): Promise<void>;
 }
 
-/** Starts an SMTP server on a free loopback port that keeps every mail in memory. */
-export async function startSmtpInbox(onMail?: (mail: Mail) => void): Promise<SmtpInbox> {
+/** Starts an SMTP server on a free loopback port that keeps every mail in memory, and accepts it after `onMail`. */
+export async function startSmtpInbox(onMail?: (mail: Mail) => unknown): Promise<SmtpInbox> {
   const mails: Mail[] = [];
 
   async function storeMail(stream: SMTPServerDataStream, { envelope }: SMTPServerSession): Promise<void> {
@@ -21,7 +21,7 @@ export async function startSmtpInbox(onMail?: (mail: Mail) => void): Promise<Smt
     for (const recipient of envelope.rcptTo) {
       const mail = { to: recipient.address, subject, text };
       mails.unshift(mail);
-      onMail?.(mail);
+      await onMail?.(mail);
     }
   }
 

@@ -2,6 +2,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import sql, { type Sql } from 'sql-template-tag';
 import { MINUTE_MS } from './clock.ts';
+import { closePool, createPool, logConnectionError } from './connectionPool.ts';
 
 export interface Queryable {
   queryRows<Row>(statement: Sql): Promise<Row[]>;
@@ -124,18 +125,14 @@ function createConnectionConfig(databaseUrl: string): pg.ClientConfig {
 }
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = new pg.Pool({
+  const poolConfig: pg.PoolConfig = {
     ...createConnectionConfig(databaseUrl),
     connectionTimeoutMillis: 10_000,
     // A new connection has to plan every statement again.
     idleTimeoutMillis: 5 * MINUTE_MS,
     types: typeParsers,
-  });
-
-  // An unhandled 'error' event ends the process. The pool listens only on idle clients.
-  const logConnectionError = (error: Error): void => logger.warn(`database connection lost: ${error.message}`);
-  pool.on('error', logConnectionError);
-  pool.on('connect', client => client.on('error', logConnectionError));
+  };
+  const pool = createPool(poolConfig, logger);
 
   async function attemptTransaction<Result>(callback: TransactionCallback<Result>): Promise<Result> {
     const client = await pool.connect();
@@ -149,7 +146,9 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
       });
       await client.query('COMMIT');
     } catch (error) {
-      await client.query('ROLLBACK').catch(logConnectionError);
+      await client
+        .query('ROLLBACK')
+        .catch((rollbackError: unknown) => logConnectionError(logger, rollbackError as Error));
       throw error;
     } finally {
       client.release();
@@ -170,7 +169,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     }
   }
 
-  return { ...createQueryable(pool), runTransaction, close: () => pool.end() };
+  return { ...createQueryable(pool), runTransaction, close: () => closePool(pool) };
 }
 
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {

@@ -9,6 +9,7 @@ import { createManualClock } from '../../dev/fakes/manualClock.ts';
 import { buildApp } from '../../src/app.ts';
 import { closeDependencies } from '../../src/dependencies.ts';
 import { createWorkerOptions } from '../../src/jobs/worker.ts';
+import { closePool, createPool } from '../../src/lib/connectionPool.ts';
 
 export const START_TIME = '2027-01-08T18:00:00.000Z';
 
@@ -79,6 +80,12 @@ export async function startTestServer(overrides = {}) {
     return createClient((method, url, body) => app.inject({ method, url, body, headers }));
   }
 
+  async function runPendingJobs() {
+    const pgPool = createPool({ connectionString: config.DATABASE_URL }, dependencies.logger);
+    await runOnce({ ...createWorkerOptions(dependencies), pgPool });
+    await closePool(pgPool);
+  }
+
   return {
     app,
     dependencies,
@@ -88,6 +95,6 @@ export async function startTestServer(overrides = {}) {
     createTokenClient: token => createClientWithHeaders({ authorization: `Bearer ${token}` }),
     createUser,
     createUserWithoutProfile,
-    runPendingJobs: () => runOnce(createWorkerOptions(dependencies)),
+    runPendingJobs,
   };
 }
