@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { connectFakeApi, createErrorResponse } from '@testing/fakeApi';
 import { createFakeDeviceServices } from '@testing/fakeDeviceServices';
 import { createAuthStore } from './authStore';
@@ -46,4 +47,29 @@ test('deletes chat drafts at sign-out', async () => {
   await authStore.verifyCode('ana', '123456');
 
   expect(authStore.store.getState().session.chat.drafts.getDraft('channel').text).toBe('');
+});
+
+describe('after an account deletion without a response', () => {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ['deletes the stored data when the token is rejected a day later', 1, null],
+    ['keeps the stored data when the token is rejected after it could have expired', 90, '{}'],
+  ])('%s', async (_description, dayCount, expectedValue) => {
+    const device = createFakeDeviceServices();
+    const api = connectFakeApi(device, { 'POST /auth/verify': { userId: 'ana', token: 'token-of-ana' } });
+    authStore = createAuthStore({ device, reportError: jest.fn(), notificationFormatter: {} });
+    await authStore.verifyCode('ana', '123456');
+    const { session } = authStore.store.getState();
+    await session.storage.setItem('draft', '{}');
+    await Promise.allSettled([authStore.deleteAccount(session)]);
+    jest.setSystemTime(addDays(new Date(), dayCount));
+    api.routes['GET /me'] = createErrorResponse(401, 'unauthenticated');
+
+    await Promise.allSettled([session.api.GET('/me')]);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await session.storage.getItem('draft')).toBe(expectedValue);
+  });
 });

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Credentials } from '@domain/generated/api';
 import { createApiClient, readBody } from '../api/client';
 import { RequestError } from '../api/errors';
+import { deleteUserData, hasRecentDeletionRequest, saveDeletionRequest } from './accountDeletion';
 import { startSession, type Session, type SessionDependencies } from './session';
 
 export interface AuthState {
@@ -34,11 +35,19 @@ export function createAuthStore(dependencies: SessionDependencies): AuthStore {
     await Promise.all([device.secureStorage.deleteSecret(), session.deleteCache()]).catch(reportError);
   }
 
+  /** When the response to an account deletion is lost, the rejected token is the only confirmation. */
+  async function closeRejectedSession(session: Session): Promise<void> {
+    await closeSession(session);
+    if (await hasRecentDeletionRequest(session)) {
+      await deleteUserData(session);
+    }
+  }
+
   /** A late 401 for an earlier user's token does not sign the current user out. */
   function handleTokenRejected(token: string): void {
     const { session } = store.getState();
     if (session?.token === token) {
-      void closeSession(session);
+      closeRejectedSession(session).catch(reportError);
       reportError(new RequestError('unauthenticated', `the token of user ${session.userId} was rejected`, 401));
     }
   }
@@ -85,11 +94,10 @@ export function createAuthStore(dependencies: SessionDependencies): AuthStore {
     },
 
     async deleteAccount(session) {
+      await saveDeletionRequest(session);
       await session.api.DELETE('/me');
       await closeSession(session);
-      await Promise.all([session.games, session.chat, session.clips].map(queue => queue.discardUnsentItems()));
-      const keys = await session.storage.getAllKeys();
-      await Promise.all(keys.map(key => session.storage.removeItem(key)));
+      await deleteUserData(session);
     },
   };
 }
