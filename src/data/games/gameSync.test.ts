@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { pauseTimer, resumeTimer } from '@domain/games/timer';
 import {
   buildEvent,
@@ -37,6 +39,17 @@ describe('a live game', () => {
 
     expect(getRecord().game.scoreA).toBe(2);
     expect(await storage.getAllKeys()).toEqual([]);
+  });
+
+  test('does not count the day before an event that follows an abandoned timer', async () => {
+    const { games, getRecord } = await startLiveGame({ eventCount: 1 });
+    jest.setSystemTime(addDays(new Date(), 1));
+    await games.addEvent(GAME_ID, TWO_POINTS);
+    jest.setSystemTime(addMinutes(new Date(), 1));
+
+    await games.endGame(GAME_ID);
+
+    expect(getRecord().game.elapsedSec).toBe(60);
   });
 
   test('sends consecutive events in one request without being asked', async () => {

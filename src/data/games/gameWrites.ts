@@ -1,7 +1,7 @@
 import { v4 as createId } from 'uuid';
 import { addEvent, deleteEvent, insertEvent, reassignEvent, undoLastEvent } from '@domain/games/events';
 import type { EditContext, EventInput, EventPosition } from '@domain/games/events';
-import { createFinishedGame, createLiveGame, endGame, updateGame } from '@domain/games/lifecycle';
+import { createFinishedGame, createLiveGame, endGame, rewindAbandonedTimer, updateGame } from '@domain/games/lifecycle';
 import type { FinishedGameSetup, GameChanges, GameHost, GameSetup } from '@domain/games/lifecycle';
 import { isValidPlayerList } from '@domain/games/players';
 import { getPlayerState, isSamePlayerState } from '@domain/games/playerStates';
@@ -124,7 +124,10 @@ export function createGameWrites(context: SessionContext, { getRecord, submitRec
   return {
     startGame: setup => insertGame(createLiveGame(setup, getHost(context), new Date())),
     logFinishedGame: setup => insertGame(createFinishedGame(setup, getHost(context), createId)),
-    addEvent: (gameId, input) => editGame(gameId, (game, editContext) => addEvent(game, input, editContext)),
+    addEvent: (gameId, input) =>
+      editGame(gameId, (game, editContext) =>
+        addEvent(rewindAbandonedTimer(game, editContext.now), input, editContext),
+      ),
     insertEvent: (gameId, position, input) =>
       editGame(gameId, (game, editContext) => insertEvent(game, position, input, editContext)),
     undoLastEvent: gameId => editGame(gameId, undoLastEvent),

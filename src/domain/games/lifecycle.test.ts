@@ -1,6 +1,6 @@
 import { buildEvent, buildGame, buildGameSetup } from '@testing/builders/games';
 import { USER_ID } from '@testing/builders/users';
-import { canEditGame, createFinishedGame, endGame } from './lifecycle';
+import { canEditGame, createFinishedGame, endGame, rewindAbandonedTimer } from './lifecycle';
 
 const CONTEXT = { now: new Date('2027-01-08T18:12:00Z'), createId: () => 'new-event' };
 const RUNNING_TIMER = { accumulatedSec: 0, runningSince: '2027-01-08T18:00:00.000Z' };
@@ -58,6 +58,15 @@ describe('a game whose timer was left running for two days', () => {
       { atSec: 600 },
     ]);
   });
+});
+
+test('a paused timer stays paused when it is rewound', () => {
+  const game = buildGame({
+    timer: { accumulatedSec: 90_000, runningSince: null },
+    events: [buildEvent({ atSec: 600 })],
+  });
+
+  expect(rewindAbandonedTimer(game, CONTEXT.now).timer).toEqual({ accumulatedSec: 600, runningSince: null });
 });
 
 test('a game that ends two hours after its last event keeps its whole duration', () => {

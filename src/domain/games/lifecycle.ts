@@ -65,6 +65,15 @@ export function isTimerAbandoned(game: Game, now: Date): boolean {
   return getElapsedSec(game.timer, now) - getLastEventSec(game) > MAX_IDLE_SEC;
 }
 
+/** Sets the abandoned timer of a live game back to its last event. Returns any other game unchanged. */
+export function rewindAbandonedTimer(game: Game, now: Date): Game {
+  if (game.status === 'final' || !isTimerAbandoned(game, now)) {
+    return game;
+  }
+  const runningSince = game.timer.runningSince === null ? null : now.toISOString();
+  return updateGame(game, { timer: { accumulatedSec: getLastEventSec(game), runningSince } });
+}
+
 function getGameEnd(game: Game, now: Date): { elapsedSec: number; endedAt: Date } {
   if (isTimerAbandoned(game, now)) {
     const elapsedSec = getLastEventSec(game);
