@@ -5,6 +5,7 @@ import { getTeamSize, listParticipants, resizeTeams, type Draft, type DraftGroup
 import type { Team } from '@domain/generated/api';
 import { Badge, Card, Column, Row, Stepper, Text } from '@ui/shared/components';
 import { useHasLargeText } from '@ui/shared/hooks/useHasLargeText';
+import { useIsNarrowLayout } from '@ui/shared/hooks/useIsNarrowLayout';
 import { GROUP_COLORS } from '@ui/shared/roster/groupColors';
 import { sizes, spacing, useTheme } from '@ui/shared/theme';
 import { ParticipantRow, type ParticipantListProps } from './ParticipantRow';
@@ -69,13 +70,13 @@ export function PlayerQueueCard({
   ...props
 }: ParticipantListProps & { onChange: (draft: Draft) => void }): ReactNode {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
+  const isNarrowLayout = useIsNarrowLayout();
   const { draft } = props;
   return (
     <GroupCard draft={draft} group="playerQueue" emptyMessage={t('startGame.playerQueue.empty')}>
       <Row wrap>
         {draft.playerQueue.map(participant => (
-          <Column key={participant.id} style={{ width: hasLargeText ? '100%' : '50%' }}>
+          <Column key={participant.id} style={{ width: isNarrowLayout ? '100%' : '50%' }}>
             <ParticipantRow participant={participant} group="playerQueue" {...props} />
           </Column>
         ))}

@@ -30,7 +30,7 @@ export function ParticipantRow({ draft, participant, group, onSelect, onRemove }
   const isNarrowLayout = useIsNarrowLayout();
   const name = getPlayerName(participant);
   return (
-    <Row>
+    <Row style={hasLargeText && styles.largeTextRow}>
       <Touchable
         role="button"
         label={t('startGame.draft.playerLabel', { name, group: t(`startGame.destinations.${group}`) })}
@@ -60,6 +60,7 @@ export function ParticipantRow({ draft, participant, group, onSelect, onRemove }
 }
 
 const styles = StyleSheet.create({
+  largeTextRow: { paddingRight: spacing.sm },
   player: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.md },
   name: { flex: 1, minWidth: 0, marginVertical: spacing.xs },
 });
