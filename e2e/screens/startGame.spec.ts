@@ -2,7 +2,7 @@ import { createUser, signIn } from '../support/api';
 import { checkScreen } from '../support/checkScreen';
 import { addGuests, draftPlayer, openDraft } from '../support/draft';
 import { test } from '../support/fixtures';
-import { createFinalGame, getGameLink } from '../support/games';
+import { addTeamPoints, createFinalGame, endGame, getGameLink } from '../support/games';
 import { LONG_NAME } from '../support/people';
 import { failRequests, getButton, pressButton, restartApp, setOnline, stallRequests } from '../support/phone';
 import { createRun, getRunLink, sendRsvp } from '../support/runs';
@@ -114,6 +114,20 @@ test('draft from a run', async ({ openApp }) => {
   await page.getByRole('button', { name: /^Start game/ }).click();
   await pressButton(page, 'Next up');
   await checkScreen(page, 'draft-from-run');
+});
+
+test('a new draft while players are queued', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await openDraft(page);
+  await addGuests(page, ['Ben']);
+  await addGuests(page, ['Zed', LONG_NAME, 'Noah'], 'Next up');
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Start');
+  await addTeamPoints(page, 'A', 2);
+  await endGame(page);
+  await pressButton(page, 'Back');
+  await openDraft(page);
+  await checkScreen(page, 'draft-with-queue');
 });
 
 test('next game', async ({ openApp }) => {

@@ -12,11 +12,11 @@ export function startDraftedGame(session: Session, draft: Draft, setup: Omit<Gam
   session.device.haptics.playHaptic('impact');
 }
 
-/** A draft without a queue leaves the stored one, which can belong to games that are still being played. */
+/** The stored queue can belong to games that are still being played, so the queue of `draft` only extends it. */
 export function logDraftedGame(session: Session, draft: Draft, setup: Omit<FinishedGameSetup, 'players'>): void {
   session.games.logFinishedGame({ ...setup, players: createGamePlayers(draft, createId) });
   if (draft.playerQueue.length > 0) {
-    void session.playerQueue.saveQueue(draft.playerQueue);
+    void session.playerQueue.saveQueue(moveToFront(draft.playerQueue, session.playerQueue.getQueue()));
   }
   session.device.haptics.playHaptic('success');
 }

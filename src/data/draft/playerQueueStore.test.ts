@@ -37,3 +37,11 @@ test('has an empty queue on the next morning', async () => {
 
   expect(store.getQueue()).toEqual([]);
 });
+
+test('has no recent queue two hours after its last use', async () => {
+  const store = await openStoreWithQueue();
+
+  jest.setSystemTime(new Date('2027-01-08T23:00'));
+
+  expect(store.getRecentQueue()).toEqual([]);
+});

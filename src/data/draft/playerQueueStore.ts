@@ -1,3 +1,4 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import * as v from 'valibot';
 import type { Participant } from '@domain/draft/participants';
 import { isSamePlayDay } from '@domain/draft/playDay';
@@ -6,6 +7,7 @@ import type { SessionContext } from '../session/sessionContext';
 import { openRecordStore } from '../sync/recordStore';
 
 const RECORD_ID = 'current';
+const RECENT_QUEUE_HOURS = 2;
 const EMPTY_QUEUE: Participant[] = [];
 
 const recordSchema = v.object({ savedAt: v.string(), participants: v.array(participantSchema) });
@@ -13,6 +15,8 @@ const recordSchema = v.object({ savedAt: v.string(), participants: v.array(parti
 /** The participants who wait for the next game. The queue exists only on this phone, and expires with its play day. */
 export interface PlayerQueueStore {
   getQueue: () => Participant[];
+  /** Empty when the queue was last saved RECENT_QUEUE_HOURS ago or more. */
+  getRecentQueue: () => Participant[];
   /** `getQueue` returns `participants` at once. Resolves after the storage write. */
   saveQueue: (participants: Participant[]) => Promise<void>;
   subscribe: (listener: () => void) => () => void;
@@ -28,6 +32,11 @@ export async function openPlayerQueueStore(context: SessionContext): Promise<Pla
     getQueue() {
       const record = store.getState()[RECORD_ID];
       return record && isSamePlayDay(record.savedAt, new Date()) ? record.participants : EMPTY_QUEUE;
+    },
+    getRecentQueue() {
+      const record = store.getState()[RECORD_ID];
+      const isRecent = record && differenceInHours(new Date(), record.savedAt) < RECENT_QUEUE_HOURS;
+      return isRecent ? record.participants : EMPTY_QUEUE;
     },
     saveQueue: participants => saveRecord(RECORD_ID, { savedAt: new Date().toISOString(), participants }),
     subscribe: store.subscribe,

@@ -3,8 +3,8 @@ import { v4 as createId } from 'uuid';
 import { useCurrentUser } from '@data/currentUser/queries';
 import { logDraftedGame, startDraftedGame } from '@data/draft/mutations';
 import { useSession } from '@data/session/contexts';
-import { listParticipants, type Draft } from '@domain/draft/draft';
-import { createUserParticipant } from '@domain/draft/participants';
+import type { Draft } from '@domain/draft/draft';
+import { createUserParticipant, excludeParticipants } from '@domain/draft/participants';
 import type { Sport } from '@domain/generated/api';
 import { SPORTS } from '@domain/generated/catalog';
 import { useAction, type Action } from '@ui/shared/hooks/useAction';
@@ -27,9 +27,9 @@ export function useStartGame(origin: GameOrigin, onCreated: (gameId: string) => 
   const [gameId] = useState(() => createId());
   const storedDraft = session.gameDrafts.findDraft(origin);
   const [sport, setSport] = useState<Sport>(storedDraft?.sport ?? origin.run?.sport ?? SPORTS[0]);
-  const [draft, setDraft] = useState(
-    storedDraft?.draft ?? { A: [createUserParticipant(user)], B: [], playerQueue: [] },
-  );
+  const host = createUserParticipant(user);
+  const [initialQueue] = useState(() => excludeParticipants(session.playerQueue.getRecentQueue(), [host]));
+  const [draft, setDraft] = useState(storedDraft?.draft ?? { A: [host], B: [], playerQueue: initialQueue });
   const options = useGameOptions(sport, origin, storedDraft?.options);
   const setup = { id: gameId, sport, squadId: options.squadId, squadName: options.squadName, runId: options.runId };
 
@@ -51,6 +51,7 @@ export function useStartGame(origin: GameOrigin, onCreated: (gameId: string) => 
     }
   }
 
-  const hasDraftedPlayers = listParticipants(draft).some(({ id }) => id !== user.id);
+  const draftedParticipants = [...draft.A, ...draft.B, ...excludeParticipants(draft.playerQueue, initialQueue)];
+  const hasDraftedPlayers = draftedParticipants.some(({ id }) => id !== host.id);
   return { sport, draft, hasDraftedPlayers, options, selectSport, setDraft, submit };
 }
