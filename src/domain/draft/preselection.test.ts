@@ -32,6 +32,12 @@ test("preselects the nearest of today's runs", () => {
   expect(preselectRunId(runs, SQUAD_GAME, NOW)).toBe(RUN_ID);
 });
 
+test('preselects a run that is about to start on the next play day', () => {
+  const runs = [buildRun({ startsAt: '2027-01-09T04:30' })];
+
+  expect(preselectRunId(runs, SQUAD_GAME, new Date('2027-01-09T03:50'))).toBe(RUN_ID);
+});
+
 test('preselects a run that its first game has marked as played', () => {
   expect(preselectRunId([buildRun({ startsAt: '2027-01-08T18:00', status: 'played' })], SQUAD_GAME, NOW)).toBe(RUN_ID);
 });

@@ -1,12 +1,8 @@
-import { addHours } from 'date-fns/addHours';
 import type { GameRules } from '../games/score';
 import type { Game, GameListItem, RunSummary, Sport, Squad } from '../generated/api';
-import { hasStarted, isActive, isUpcoming } from '../runs/timing';
+import { isActive, isCurrentRun } from '../runs/timing';
 import { getSportConfig } from '../sports';
 import { isSamePlayDay } from './playDay';
-
-/** A game that starts up to this long before a run is preselected for it. */
-const EARLY_START_HOURS = 1;
 
 export type GameSquad = Pick<Game, 'squadId' | 'squadName'>;
 
@@ -42,20 +38,17 @@ export function listAttachableRuns(runs: RunSummary[], squadId: string | null, d
     .sort((first, second) => getDistanceMs(first, date) - getDistanceMs(second, date));
 }
 
-/** Returns the id of the squad's run of `sport` on the day of `date`, or null. */
+/** Returns the id of the squad's run of `sport` that is current at `date` or on its play day, or null. */
 export function preselectRunId(
   runs: RunSummary[],
   { squadId, sport }: Pick<Game, 'squadId' | 'sport'>,
   date: Date,
 ): string | null {
-  const squadRuns = listAttachableRuns(runs, squadId, date);
-  return squadRuns.find(run => run.sport === sport && isSamePlayDay(run.startsAt, date))?.id ?? null;
+  const squadRuns = listAttachableRuns(runs, squadId, date).filter(run => run.sport === sport);
+  return squadRuns.find(run => isCurrentRun(run, date) || isSamePlayDay(run.startsAt, date))?.id ?? null;
 }
 
 /** Returns the first of `ownRuns` with `sport` that is in progress at `date` or about to start. */
 export function findCurrentRun(ownRuns: RunSummary[], sport: Sport, date: Date): RunSummary | undefined {
-  const latestStart = addHours(date, EARLY_START_HOURS);
-  return ownRuns.find(
-    run => run.sport === sport && isActive(run) && isUpcoming(run, date) && hasStarted(run, latestStart),
-  );
+  return ownRuns.find(run => run.sport === sport && isCurrentRun(run, date));
 }

@@ -1,5 +1,5 @@
 import { buildRun } from '@testing/builders/runs';
-import { findNextRun, isOverdue, isRsvpOpen, listCancelledRuns, matchesRunFilter } from './timing';
+import { canStartGameEarly, findNextRun, isOverdue, isRsvpOpen, listCancelledRuns, matchesRunFilter } from './timing';
 
 const startsAt = '2027-01-12T18:00:00.000Z';
 const BEFORE_START = new Date('2027-01-12T12:00:00Z');
@@ -9,6 +9,14 @@ test.each([
   ['2027-01-12T21:00:01Z', true],
 ])('is overdue only when more than 3 hours have passed: %s', (now, expected) => {
   expect(isOverdue(buildRun({ startsAt }), new Date(now))).toBe(expected);
+});
+
+test.each([
+  ['2027-01-12T09:00', '2027-01-12T18:00', true],
+  ['2027-01-12T23:50', '2027-01-13T00:00', true],
+  ['2027-01-12T23:50', '2027-01-13T07:00', false],
+])('at %s, a game of the run at %s can start early: %s', (now, runStartsAt, expected) => {
+  expect(canStartGameEarly(buildRun({ startsAt: runStartsAt }), new Date(now))).toBe(expected);
 });
 
 test('closes RSVPs at the start', () => {

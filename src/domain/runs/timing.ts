@@ -1,8 +1,10 @@
 import { addHours } from 'date-fns/addHours';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { Run, RunFilter, RunSummary } from '../generated/api';
 import { LIMITS } from '../generated/catalog';
 
 const CANCELLATION_NOTICE_HOURS = 48;
+const EARLY_START_HOURS = 1;
 
 export function hasStarted(run: RunSummary, now: Date): boolean {
   return new Date(run.startsAt) <= now;
@@ -33,6 +35,16 @@ export function isActive(run: RunSummary): boolean {
 /** The first final game sets the status to `played`, while the run continues. */
 export function isInProgress(run: RunSummary, now: Date): boolean {
   return isActive(run) && hasStarted(run, now) && isUpcoming(run, now);
+}
+
+/** True while the run is in progress, and for EARLY_START_HOURS before. */
+export function isCurrentRun(run: RunSummary, now: Date): boolean {
+  return isActive(run) && isUpcoming(run, now) && hasStarted(run, addHours(now, EARLY_START_HOURS));
+}
+
+/** A run that begins just after midnight is current before its day. */
+export function canStartGameEarly(run: RunSummary, now: Date): boolean {
+  return isRsvpOpen(run, now) && (isSameDay(run.startsAt, now) || isCurrentRun(run, now));
 }
 
 /** Returns the first upcoming active run that the viewer has not answered. `runs` is ordered earliest first. */

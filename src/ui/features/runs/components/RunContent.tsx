@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { useGames } from '@data/games/queries';
 import type { Run } from '@domain/generated/api';
 import { findCoordinates } from '@domain/runs/coordinates';
-import { isOverdue, isRsvpOpen } from '@domain/runs/timing';
+import { canStartGameEarly, isOverdue } from '@domain/runs/timing';
 import { Card, Column, QueryList, Tabs, Text, type QueryState } from '@ui/shared/components';
 import { listAttendeeItems, listAttendeeTabs, type AttendeeGroup } from '../attendees';
 import { AttendeeRow } from './AttendeeRow';
@@ -55,7 +54,7 @@ export function RunContent({ run, runQuery, now }: RunContentProps): ReactNode {
           {run.canManage && isOverdue(run, now) && <OverdueCard run={run} />}
           <RunGames run={run} query={gamesQuery} />
           <LocationCard run={run} pin={findCoordinates(run)} />
-          {isRsvpOpen(run, now) && isSameDay(run.startsAt, now) && <StartGameButton run={run} variant="secondary" />}
+          {canStartGameEarly(run, now) && <StartGameButton run={run} variant="secondary" />}
           <Tabs tabs={listAttendeeTabs(run)} selectedKey={selectedGroup} onSelect={setSelectedGroup} isInsideGutter />
         </>
       }
