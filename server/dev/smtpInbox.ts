@@ -12,7 +12,10 @@ export interface SmtpInbox {
   close(): Promise<void>;
 }
 
-/** Starts an SMTP server on a free loopback port that keeps every mail in memory, and accepts it after `onMail`. */
+/**
+ * Starts an SMTP server on a free loopback port that keeps every mail in memory.
+ * It awaits `onMail` before it acknowledges a mail.
+ */
 export async function startSmtpInbox(onMail?: (mail: Mail) => unknown): Promise<SmtpInbox> {
   const mails: Mail[] = [];
 

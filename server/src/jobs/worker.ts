@@ -27,8 +27,8 @@ export function createWorkerOptions(dependencies: Dependencies): RunnerOptions {
 }
 
 /**
- * graphile-worker does not await the statement that records a job's result, and a pool that it created would end
- * without running that statement. The job would stay locked and run again.
+ * Gives the runner a pool that `stop` drains. graphile-worker does not await the statement that records a job's
+ * result, and a pool of its own would end without running it, so the job would stay locked and run again.
  */
 async function startRunner(
   { config, logger }: Dependencies,
